@@ -1,0 +1,81 @@
+import type { Outputs } from '../contract';
+import type { App } from '../protocol';
+import { isRefusal, refusal } from './failures';
+import type { Api } from './link';
+
+export type Tokens = Outputs['accounts']['signIn'];
+export type Account = Tokens['account'];
+
+/** A phone's secure storage. `read` rejects while the phone is locked, which ends no session. */
+export interface RefreshTokenStore {
+  read(): Promise<string | null>;
+  write(token: string | null): Promise<void>;
+}
+
+export interface SessionOptions {
+  app: App;
+  /** Browsers pass none, as their refresh token is an httpOnly cookie. */
+  tokenStore?: RefreshTokenStore;
+  /** Gets the account at each sign-in and refresh, and null when the session has ended. */
+  onAccount?: (account: Account | null) => void;
+}
+
+const RENEW_EARLY_MS = 60_000;
+
+export function createSession(auth: Api['accounts'], options: SessionOptions) {
+  const { app, tokenStore, onAccount } = options;
+  const device = { app, delivery: tokenStore ? 'body' : 'cookie' } as const;
+
+  let access: { token: string; renewAt: number } | undefined;
+  let refreshing: Promise<string> | undefined;
+  // Counts sign-ins and sign-outs, so that a slow refresh can't bring back the session before one.
+  let epoch = 0;
+
+  const held = async () => ({ ...device, refreshToken: (await tokenStore?.read()) ?? undefined });
+
+  async function keep(tokens: Tokens | null) {
+    await tokenStore?.write(tokens?.refreshToken ?? null);
+    const lifetime = (tokens?.expiresInSeconds ?? 0) * 1000 - RENEW_EARLY_MS;
+    access = tokens ? { token: tokens.accessToken, renewAt: Date.now() + lifetime } : undefined;
+    onAccount?.(tokens?.account ?? null);
+  }
+
+  async function refresh() {
+    const startedIn = epoch;
+    const tokens = await auth.refresh(await held()).catch((error: unknown) => {
+      if (isRefusal(error, 'SESSION_ENDED')) return null;
+      throw error;
+    });
+    if (startedIn === epoch) await keep(tokens);
+    if (!access) throw refusal('SESSION_ENDED');
+    return access.token;
+  }
+
+  return {
+    /** Spread into the input of a sign-in. */
+    device,
+
+    /** Takes the reply of any sign-in. */
+    async begin(tokens: Tokens) {
+      epoch += 1;
+      await keep(tokens);
+    },
+
+    /** Refreshes once, however many callers wait. Pass a token that the server has refused. */
+    async accessToken(refused?: string): Promise<string> {
+      if (access && access.token !== refused && Date.now() < access.renewAt) return access.token;
+      refreshing ??= refresh().finally(() => (refreshing = undefined));
+      return refreshing;
+    },
+
+    /** Signs this device out at once. It rejects if the server could not be told as well. */
+    async end() {
+      const session = await held();
+      epoch += 1;
+      await keep(null);
+      await auth.signOut(session);
+    },
+  };
+}
+
+export type Session = ReturnType<typeof createSession>;

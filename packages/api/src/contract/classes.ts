@@ -1,0 +1,75 @@
+import { classCodeSchema, flag, record, uuid } from '@icc/domain';
+import { string } from 'yup';
+import { count, nameSchema, rows, timestamp, titleSchema } from './fields';
+import { done, route } from './route';
+import { joinedClassSchema, memberSchema, taughtClassSchema } from './shapes';
+import { input, output } from './standard-schema';
+
+const classId = uuid();
+const studentId = uuid();
+
+const forTeachers = {
+  classes: route('GET', '/classes', "The teacher's classes").output(
+    output({ classes: rows(taughtClassSchema) }),
+  ),
+
+  createClass: route('POST', '/classes', 'Create a class with its first code')
+    .input(input({ courseId: uuid(), name: nameSchema }))
+    .output(output({ id: uuid(), code: string().required() })),
+
+  roster: route('GET', '/classes/{classId}', 'A class with its students')
+    .input(input({ classId }))
+    .output(
+      output({
+        class: taughtClassSchema,
+        students: rows(memberSchema.shape({ joinedAt: timestamp() })),
+      }),
+    ),
+
+  renameClass: route('PUT', '/classes/{classId}/name', 'Rename a class')
+    .input(input({ classId, name: nameSchema }))
+    .output(done),
+
+  generateCode: route('POST', '/classes/{classId}/code', 'Replace the class code with a new one')
+    .input(input({ classId }))
+    .output(output({ code: string().required() })),
+
+  revokeCode: route('DELETE', '/classes/{classId}/code', 'Revoke the code and keep the members')
+    .input(input({ classId }))
+    .output(done),
+
+  removeStudent: route(
+    'PUT',
+    '/classes/{classId}/students/{studentId}/removed',
+    'Remove a student, whom no code then readmits, or undo that',
+  )
+    .input(input({ classId, studentId, removed: flag() }))
+    .output(done),
+};
+
+const forStudents = {
+  home: route('GET', '/students/{studentId}/home', 'Everything on Home')
+    .input(input({ studentId }))
+    .output(
+      output({
+        classes: rows(
+          joinedClassSchema.shape({
+            lessonCount: count(),
+            completedCount: count(),
+            /** The first lesson that isn't completed. */
+            nextLesson: record({ id: uuid(), title: titleSchema }).nullable(),
+          }),
+        ),
+      }),
+    ),
+
+  joinClass: route('POST', '/students/{studentId}/classes', 'Join a class by its code')
+    .input(input({ studentId, code: classCodeSchema }))
+    .output(output({ class: joinedClassSchema, alreadyJoined: flag() })),
+
+  leaveClass: route('DELETE', '/students/{studentId}/classes/{classId}', 'Leave a class')
+    .input(input({ studentId, classId }))
+    .output(done),
+};
+
+export const classes = { ...forTeachers, ...forStudents };

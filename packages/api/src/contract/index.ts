@@ -1,0 +1,24 @@
+import type { InferContractRouterInputs, InferContractRouterOutputs } from '@orpc/contract';
+import { accounts } from './accounts';
+import { classes } from './classes';
+import { courses } from './courses';
+import { institute } from './institute';
+import { progress } from './progress';
+import { work } from './work';
+
+export const contract = {
+  accounts,
+  institute,
+  courses,
+  classes,
+  work,
+  progress,
+};
+
+export type Inputs = InferContractRouterInputs<typeof contract>;
+export type Outputs = InferContractRouterOutputs<typeof contract>;
+
+export * from './fields';
+export * from './shapes';
+export { yupSchemaOf } from './standard-schema';
+export type { ProgressCell } from './progress';

@@ -1,0 +1,119 @@
+import {
+  ATTEMPT_STATUSES,
+  flag,
+  imageSchema,
+  integer,
+  LESSON_STATUSES,
+  oneOf,
+  OUTCOMES,
+  publishedExerciseSchema,
+  record,
+  uuid,
+  type AnswerOf,
+  type PartMark,
+} from '@icc/domain';
+import { brandSchema } from '@icc/theme';
+import { mixed, number, string, type InferType } from 'yup';
+import {
+  count,
+  descriptionSchema,
+  languageSchema,
+  nameSchema,
+  rows,
+  timestamp,
+  titleSchema,
+} from './fields';
+
+// The parts that more than one feature's replies are made of.
+
+export const instituteLookSchema = record({
+  id: uuid(),
+  name: nameSchema,
+  brand: brandSchema,
+  logo: imageSchema.nullable(),
+});
+export type InstituteLook = InferType<typeof instituteLookSchema>;
+
+export const courseSchema = record({
+  id: uuid(),
+  title: titleSchema,
+  description: descriptionSchema,
+  language: languageSchema,
+});
+export type Course = InferType<typeof courseSchema>;
+
+/** A class as its student sees it. */
+export const joinedClassSchema = record({
+  id: uuid(),
+  name: nameSchema,
+  course: courseSchema,
+  institute: instituteLookSchema,
+});
+export type JoinedClass = InferType<typeof joinedClassSchema>;
+
+/** A class as its teacher sees it. */
+export const taughtClassSchema = record({
+  id: uuid(),
+  name: nameSchema,
+  course: courseSchema,
+  /** Null once revoked. */
+  code: string().defined().nullable(),
+  studentCount: count(),
+});
+export type TaughtClass = InferType<typeof taughtClassSchema>;
+
+export const memberSchema = record({
+  id: uuid(),
+  displayName: nameSchema,
+  status: oneOf(['active', 'left', 'removed']),
+});
+
+export const testScoreSchema = record({ percent: integer(0, 100).nullable(), isFinal: flag() });
+
+/** One student's standing in one lesson. */
+export const lessonProgressSchema = record({
+  id: uuid(),
+  title: titleSchema,
+  status: oneOf(LESSON_STATUSES),
+  percent: integer(0, 100),
+  completedBlocks: count(),
+  totalBlocks: count(),
+  hasTest: flag(),
+  /** Of the latest sitting that counts; null before the first. */
+  score: testScoreSchema.nullable(),
+});
+export type LessonProgress = InferType<typeof lessonProgressSchema>;
+
+/** Its shape depends on the exercise's kind, which checks it. Null is no answer. */
+export const answerSchema = mixed<AnswerOf>().defined().nullable();
+
+export const attemptSchema = record({
+  id: uuid(),
+  exerciseRevisionId: uuid(),
+  take: count(),
+  answer: answerSchema,
+  /** `draft` while its recording has yet to arrive. */
+  status: oneOf(ATTEMPT_STATUSES),
+  outcome: oneOf(OUTCOMES),
+  /** Points earned; null while it awaits the teacher. */
+  score: number().defined().nullable(),
+  parts: rows(mixed<PartMark>().required()),
+});
+export type Attempt = InferType<typeof attemptSchema>;
+
+/** An answer beside the question as the student saw it. */
+export const markedItemSchema = record({
+  exercise: publishedExerciseSchema,
+  attempt: attemptSchema,
+});
+export type MarkedItem = InferType<typeof markedItemSchema>;
+
+/** One sitting of a test. */
+export const submissionSchema = record({
+  id: uuid(),
+  score: testScoreSchema,
+  /** Sat when no try remained, as on a second offline phone. It is kept, and doesn't count. */
+  isSurplus: flag(),
+  finishedAt: timestamp(),
+});
+export type Submission = InferType<typeof submissionSchema>;

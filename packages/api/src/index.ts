@@ -1,0 +1,6 @@
+export * from './client';
+export * from './contract';
+export * from './events';
+export * from './preview';
+export * from './protocol';
+export * from './refusals';

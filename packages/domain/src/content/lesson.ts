@@ -1,0 +1,52 @@
+import type { InferType } from 'yup';
+import { LIMITS } from '../limits';
+import { integer, list, record } from '../validation/fields';
+import { blockProblems, blockSchema } from './blocks';
+import { exerciseProblems, exerciseSchema } from './exercise';
+import { hasText, localisedText } from './localised';
+import { problemsWhere, type ProblemCode } from './problems';
+
+export const testSettingsSchema = record({
+  tries: integer(1, LIMITS.tries),
+  /** Null for an untimed test. */
+  minutes: integer(1, LIMITS.testMinutes).nullable(),
+});
+
+// yup runs a list's own tests before it has checked the items.
+const hasDistinctIds = (items: ({ id: string } | null)[]) =>
+  new Set(items.map((item) => item?.id)).size === items.length;
+
+export const lessonDraftSchema = record({
+  title: localisedText(LIMITS.title),
+  blocks: list(blockSchema, LIMITS.blocksPerLesson).test('distinct', hasDistinctIds),
+  /** Practice and test exercises together, told apart by `isTest`. */
+  exercises: list(exerciseSchema, LIMITS.exercisesPerLesson).test('distinct', hasDistinctIds),
+  test: testSettingsSchema,
+});
+
+export type TestSettings = InferType<typeof testSettingsSchema>;
+export type LessonDraft = InferType<typeof lessonDraftSchema>;
+
+export const newLessonDraft = (title: LessonDraft['title']): LessonDraft => ({
+  title,
+  blocks: [],
+  exercises: [],
+  test: { tries: 1, minutes: null },
+});
+
+export interface Problem {
+  code: ProblemCode;
+  /** The block or exercise at fault; null for the lesson as a whole. */
+  targetId: string | null;
+}
+
+export function lessonProblems({ title, blocks, exercises }: LessonDraft): Problem[] {
+  const at = (targetId: string | null, codes: ProblemCode[]) =>
+    codes.map((code) => ({ code, targetId }));
+  const emptyLesson = blocks.length + exercises.length === 0;
+  return [
+    ...at(null, problemsWhere({ noTitle: !hasText(title), emptyLesson })),
+    ...blocks.flatMap((block) => at(block.id, blockProblems(block))),
+    ...exercises.flatMap((exercise) => at(exercise.id, exerciseProblems(exercise))),
+  ];
+}

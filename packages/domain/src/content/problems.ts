@@ -1,0 +1,24 @@
+/** What stops a lesson from being published. The console puts each into plain words. */
+export type ProblemCode =
+  | 'noTitle'
+  | 'emptyLesson'
+  | 'noText'
+  | 'noImage'
+  | 'noAudio'
+  | 'noVideo'
+  | 'noPassage'
+  | 'emptyCell'
+  | 'noPrompt'
+  | 'tooFewChoices'
+  | 'emptyChoice'
+  | 'sameChoices'
+  | 'noRightAnswer'
+  | 'severalRightAnswers'
+  | 'noGaps'
+  | 'emptyAnswer';
+
+/** The codes whose condition holds. */
+export function problemsWhere(conditions: Partial<Record<ProblemCode, boolean>>): ProblemCode[];
+export function problemsWhere(conditions: Record<string, boolean>): string[] {
+  return Object.keys(conditions).filter((code) => conditions[code]);
+}
