@@ -1,0 +1,16 @@
+import type { AnswerOf, KeyOf, Kind, PartMark, QuestionOf } from '@icc/domain';
+import type { ComponentType } from 'react';
+
+/** A player is a controlled component: it fetches and saves nothing. */
+export interface PlayerProps<K extends Kind> {
+  question: QuestionOf<K>;
+  answer: AnswerOf<K> | null;
+  onChange: (answer: AnswerOf<K>) => void;
+  /** Null until the answer is marked. */
+  marks: PartMark[] | null;
+  readOnly: boolean;
+  /** Null in a test, until its right answers may be shown. */
+  answerKey: KeyOf<K> | null;
+}
+
+export type Player<K extends Kind> = ComponentType<PlayerProps<K>>;
