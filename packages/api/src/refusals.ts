@@ -20,6 +20,13 @@ export const REFUSALS = {
   LIMIT_REACHED: { status: 409, message: 'A limit has been reached.' },
   /** Its data is `{ limit }`, in bytes. */
   TOO_LARGE: { status: 413, message: 'The request is too large.' },
+  UNSUPPORTED_FILE: { status: 415, message: 'This kind of file cannot be used here.' },
+  DAMAGED_FILE: { status: 422, message: 'The file is damaged or incomplete.' },
+  EMPTY_FILE: { status: 422, message: 'The file is empty.' },
+  /** Its data is `{ limit }`, in minutes. */
+  TOO_LONG: { status: 422, message: 'The recording is too long.' },
+  /** Its data is `{ limit }`, in megapixels. */
+  TOO_MANY_PIXELS: { status: 422, message: 'The picture has too many pixels.' },
   /** Its data is `{ problems }`. */
   NOT_PUBLISHABLE: { status: 422, message: 'The lesson has problems to mend first.' },
   /** Its data is `{ retryAfterSeconds }`. */

@@ -31,4 +31,12 @@ export const LIMITS = {
   tries: 20,
   testMinutes: 240,
   recordingMs: 180_000,
+
+  lessonMediaMs: 3 * 60 * 60_000,
+  recordingBytes: 40 * 1024 * 1024,
+  imageBytes: 40 * 1024 * 1024,
+  imagePixels: 210_000_000,
+  audioBytes: 300 * 1024 * 1024,
+  videoBytes: 1024 * 1024 * 1024,
+  mediaLinks: 1_000,
 } as const;

@@ -1,1 +1,2 @@
+export type * from './file-store';
 export type * from './mailer';

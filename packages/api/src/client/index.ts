@@ -2,10 +2,12 @@ import { exchange, type Outgoing } from './exchange';
 import { createApi } from './link';
 import { createSession, type SessionOptions } from './session';
 import { listen, type ChangeListener } from './socket';
+import { createUpload } from './upload';
 
 export * from './failures';
 export type { Api } from './link';
 export type { Account, RefreshTokenStore, Session, Tokens } from './session';
+export type { DeviceFile } from './transfer';
 
 export function createClient({ serverUrl, ...options }: SessionOptions & { serverUrl: string }) {
   const auth = createApi(serverUrl, exchange).accounts;
@@ -23,6 +25,7 @@ export function createClient({ serverUrl, ...options }: SessionOptions & { serve
     auth,
     session,
     api: createApi(serverUrl, sendSignedIn),
+    upload: createUpload(serverUrl, session),
     listen: (listener: ChangeListener) => listen(serverUrl, session, listener),
   };
 }

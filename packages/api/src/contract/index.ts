@@ -3,6 +3,7 @@ import { accounts } from './accounts';
 import { classes } from './classes';
 import { courses } from './courses';
 import { institute } from './institute';
+import { media } from './media';
 import { progress } from './progress';
 import { work } from './work';
 
@@ -13,6 +14,7 @@ export const contract = {
   classes,
   work,
   progress,
+  media,
 };
 
 export type Inputs = InferContractRouterInputs<typeof contract>;
