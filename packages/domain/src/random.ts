@@ -8,6 +8,10 @@ export const randomText = (alphabet: string, length: number, random: Random): st
 export const newItemId = (random: Random = Math.random): string =>
   randomText('abcdefghijklmnopqrstuvwxyz0123456789', 8, random);
 
+/** A whole number from `min` to `max`, both included. */
+export const randomBetween = (min: number, max: number, random: Random): number =>
+  min + Math.floor(random() * (max - min + 1));
+
 export const shuffled = <T>(items: readonly T[], random: Random): T[] =>
   items
     .map((item) => ({ item, rank: random() }))

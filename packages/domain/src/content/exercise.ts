@@ -12,6 +12,8 @@ interface ExerciseFields<K extends Kind> {
   prompt: Cue;
   points: number;
   isTest: boolean;
+  /** Its Arabic is from the Quran, and so is drawn in the Quran font. */
+  isQuran?: boolean;
   question: QuestionOf<K>;
 }
 
@@ -35,6 +37,7 @@ const schemasWith = (extra: (kind: Kind) => ObjectShape) =>
         prompt: cueSchema,
         points: integer(0, LIMITS.points),
         isTest: flag(),
+        isQuran: flag().optional(),
         question: kinds[kind].question,
         ...extra(kind),
       }),

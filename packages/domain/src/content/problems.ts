@@ -15,7 +15,19 @@ export type ProblemCode =
   | 'noRightAnswer'
   | 'severalRightAnswers'
   | 'noGaps'
-  | 'emptyAnswer';
+  | 'emptyAnswer'
+  | 'tooFewItems'
+  | 'tooFewGroups'
+  | 'emptyItem'
+  | 'unplacedItem'
+  | 'noLetter'
+  | 'noCue'
+  | 'noTarget'
+  | 'noHarakat'
+  | 'notArabic'
+  | 'notOneWord'
+  | 'tooFewWords'
+  | 'tooLong';
 
 /** The codes whose condition holds. */
 export function problemsWhere(conditions: Partial<Record<ProblemCode, boolean>>): ProblemCode[];

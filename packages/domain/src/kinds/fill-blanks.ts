@@ -1,5 +1,4 @@
 import type { InferType } from 'yup';
-import { problemsWhere } from '../content/problems';
 import { LIMITS } from '../limits';
 import { itemId, list, record, text } from '../validation/fields';
 import { defineKind } from './kind';
@@ -23,12 +22,6 @@ export const fillBlanks = defineKind(
     needsPrompt: false,
     blank: () => ({ question: { pieces: [] }, key: { rules: DEFAULT_TEXT_RULES, fields: [] } }),
 
-    problems(content) {
-      const gaps = gapIds(content.question);
-      return problemsWhere({
-        noGaps: gaps.length === 0,
-        emptyAnswer: textFields.lacksAnswer(gaps, content.key),
-      });
-    },
+    problems: (content) => textFields.gapProblems(gapIds(content.question), content.key),
   },
 );

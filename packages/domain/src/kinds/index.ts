@@ -1,4 +1,17 @@
+export { DICTATION_FIELD } from './dictation';
+export { retypeFindWord } from './find-word';
 export * from './kind';
-export * from './marking';
+export { letterRecognitionFrom } from './letter-recognition';
+export { targetOf, type Links } from './markers/links';
+export { tilesIn } from './markers/positions';
 export * from './markers/text-fields';
+export * from './marking';
+export { memoryRecallFrom, recallWords } from './memory-recall';
+export { recitationFrom, recitationSource, type RecitationSource } from './recitation';
+export { reorderingFrom } from './reordering';
 export * from './table';
+export { newTableRow } from './table-completion';
+export { retypeTajweed, ruleAt, withSpot } from './tajweed-spotting';
+export { placeHaraka, vowellingFrom, vowellingWords } from './vowelling';
+export type { VowellingLetter, VowellingWord } from './vowelling';
+export { builtWord, suggestDecoys, wordBuildingFrom } from './word-building';

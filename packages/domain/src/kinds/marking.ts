@@ -12,7 +12,10 @@ export function markAnswer<K extends Kind>(
   exercise: { kind: K; question: QuestionOf<K>; key: KeyOf<K> },
   answer: AnswerOf<K> | null,
 ): AutoMark | null {
-  if (answer === null) return { earned: 0, outOf: 1, parts: [] };
-  const { mark } = kinds[exercise.kind];
-  return mark === 'byTeacher' ? null : mark(exercise, answer);
+  const nothing = { earned: 0, outOf: 1, parts: [] };
+  if (answer === null) return nothing;
+
+  const { mark, isComplete } = kinds[exercise.kind];
+  if (mark !== 'byTeacher') return mark(exercise, answer);
+  return isComplete(exercise.question, answer) ? null : nothing;
 }

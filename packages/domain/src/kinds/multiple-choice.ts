@@ -1,19 +1,15 @@
-import { isEmptyCue, itemSchema, newItem, type Item } from '../content/cue';
-import { localise } from '../content/localised';
+import { isEmptyCue, itemSchema, newItem } from '../content/cue';
 import { problemsWhere } from '../content/problems';
-import { LANGUAGES } from '../languages';
 import { LIMITS } from '../limits';
 import { shuffled } from '../random';
 import { flag, itemId, list, record } from '../validation/fields';
 import { defineKind } from './kind';
 import { markChoices } from './markers/choice';
 import { withFreshIds } from './markers/disguise';
+import { hasTwins, labelOf } from './markers/items';
 import { allOrNothing } from './markers/tally';
 
 const choiceIds = record({ choiceIds: list(itemId(), LIMITS.choices) });
-
-const appearance = ({ text, image, audio }: Item) =>
-  JSON.stringify([LANGUAGES.map((code) => text[code]?.trim()), image?.mediaId, audio?.mediaId]);
 
 export const multipleChoice = defineKind(
   {
@@ -40,7 +36,7 @@ export const multipleChoice = defineKind(
       return problemsWhere({
         tooFewChoices: choices.length < 2,
         emptyChoice: written.length < choices.length,
-        sameChoices: new Set(written.map(appearance)).size < written.length,
+        sameChoices: hasTwins(written),
         noRightAnswer: key.choiceIds.length === 0 || !key.choiceIds.every(isOffered),
         severalRightAnswers: !several && key.choiceIds.length > 1,
       });
@@ -58,9 +54,8 @@ export const multipleChoice = defineKind(
 
     summarise: ({ choices }, answer, reader) =>
       choices
-        .flatMap(({ id, text }, index) =>
-          answer.choiceIds.includes(id) ? localise(text, reader) || `#${index + 1}` : [],
-        )
+        .filter(({ id }) => answer.choiceIds.includes(id))
+        .map(({ id }) => labelOf(choices, id, reader))
         .join(' · '),
   },
 );

@@ -1,6 +1,7 @@
 import type { InferType } from 'yup';
 import { findSlip, matchesText, type TextRules } from '../../arabic';
 import { isFilled } from '../../content/localised';
+import { problemsWhere, type ProblemCode } from '../../content/problems';
 import { LIMITS } from '../../limits';
 import { itemId, list, oneOf, record, text } from '../../validation/fields';
 import type { AutoMark, PartMark } from '../kind';
@@ -37,16 +38,20 @@ function markField(id: string, accepted: string[], typed: string, rules: TextRul
   return { id, verdict: 'wrong', slip: nearest };
 }
 
+/** True where no answer could be right, as with a key of punctuation alone. */
+const lacksAnswer = (ids: string[], right: FieldsKey): boolean =>
+  ids.some((id) => {
+    const [first = ''] = acceptedIn(right, id);
+    return !matchesText(first, first, right.rules);
+  });
+
 /** What the kinds with typed fields share. Each says only which fields its question has. */
 export const textFields = {
   schemas: { key, answer },
+  lacksAnswer,
 
-  /** True where no answer could be right, as with a key of punctuation alone. */
-  lacksAnswer: (ids: string[], right: FieldsKey): boolean =>
-    ids.some((id) => {
-      const [first = ''] = acceptedIn(right, id);
-      return !matchesText(first, first, right.rules);
-    }),
+  gapProblems: (ids: string[], right: FieldsKey): ProblemCode[] =>
+    problemsWhere({ noGaps: ids.length === 0, emptyAnswer: lacksAnswer(ids, right) }),
 
   logic: <Question>(fieldIds: (question: Question) => string[]) => ({
     isComplete: (question: Question, given: FieldsAnswer) =>

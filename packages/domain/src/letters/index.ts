@@ -1,0 +1,6 @@
+export * from './alphabet';
+export * from './forms';
+export * from './harakat';
+export * from './spell';
+export * from './tajweed';
+export * from './without-signs';

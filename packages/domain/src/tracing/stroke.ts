@@ -1,0 +1,25 @@
+import { LIMITS } from '../limits';
+import { lengthOf, pointsOf, thin } from './geometry';
+
+/** The side of the square on which letters are drawn, with y running down. */
+export const TRACE_CANVAS = 320;
+
+/** One touch from landing to lifting, as `[x, y, x, y, …]`. */
+export type Stroke = number[];
+
+const isOnCanvas = (value: unknown) =>
+  typeof value === 'number' && value >= 0 && value <= TRACE_CANVAS;
+
+export const isStroke = (value: unknown): value is Stroke =>
+  Array.isArray(value) &&
+  value.length > 0 &&
+  value.length % 2 === 0 &&
+  value.length <= LIMITS.pointsPerStroke * 2 &&
+  value.every(isOnCanvas);
+
+/** A finger's raw path as it is stored: whole numbers, on the canvas and within the limit. */
+export function compactStroke(raw: readonly number[]): Stroke {
+  const line = pointsOf(raw.map((value) => Math.round(Math.min(Math.max(value, 0), TRACE_CANVAS))));
+  const gap = Math.max(2, lengthOf(line) / (LIMITS.pointsPerStroke - 2));
+  return thin(line, gap).flatMap(({ x, y }) => [x, y]);
+}
