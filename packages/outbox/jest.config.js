@@ -1,0 +1,4 @@
+export default {
+  displayName: 'outbox',
+  transform: { '\\.ts$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+};

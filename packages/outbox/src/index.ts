@@ -1,0 +1,2 @@
+export { createOutbox, type Outbox } from './outbox';
+export type { Entry, Failure, Item, OutboxOptions, OutboxStorage } from './types';
