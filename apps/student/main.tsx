@@ -1,0 +1,8 @@
+import { startApp } from './src/start';
+
+// The web build is served by the server itself. A phone has to be told where that is.
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? globalThis.location?.origin;
+if (!serverUrl)
+  throw new Error("Set EXPO_PUBLIC_SERVER_URL to the server's address, and build again.");
+
+startApp({ serverUrl, consoleOrigin: serverUrl });

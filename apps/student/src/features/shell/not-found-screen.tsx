@@ -1,0 +1,15 @@
+import { router } from 'expo-router';
+import Compass from 'lucide-react-native/icons/compass';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, Screen } from '../../ui';
+
+export function NotFoundScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <EmptyState icon={Compass} title={t('notFound.title')} message={t('notFound.message')}>
+        <Button label={t('notFound.goHome')} onPress={() => router.replace('/')} />
+      </EmptyState>
+    </Screen>
+  );
+}

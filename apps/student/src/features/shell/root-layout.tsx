@@ -1,0 +1,25 @@
+import { DefaultTheme, LocaleProvider, Slot, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { InterfaceRoot, Toasts, useDirection, useTheme } from '../../ui';
+
+function Navigation() {
+  const { scheme, colours } = useTheme();
+  const colors = { ...DefaultTheme.colors, background: colours.background };
+  return (
+    <ThemeProvider value={{ ...DefaultTheme, dark: scheme === 'dark', colors }}>
+      <LocaleProvider direction={useDirection()}>
+        <Slot />
+      </LocaleProvider>
+    </ThemeProvider>
+  );
+}
+
+export function RootLayout() {
+  return (
+    <InterfaceRoot>
+      <StatusBar style="auto" />
+      <Navigation />
+      <Toasts />
+    </InterfaceRoot>
+  );
+}

@@ -1,0 +1,94 @@
+import { isRefusal, refusalOf } from '@icc/api';
+import { hashKey, partialMatchKey, QueryCache, QueryClient } from '@tanstack/react-query';
+import type { DataTag, Query, QueryKey } from '@tanstack/react-query';
+import type { Store } from '../device/store';
+
+/** The socket says when something changes, so this only bounds what a missed message can cost. */
+const FRESH_FOR_MS = 60_000;
+
+/** The `meta` of a query whose replies are kept on the device. */
+export const KEPT = { isKept: true };
+
+const isKept = ({ meta }: Pick<Query, 'meta'>) => meta?.isKept === true;
+
+type KeyOf<Data> = DataTag<QueryKey, Data, unknown>;
+
+/** One student's replies from the server, each stored by itself and with no expiry. */
+export function createCache(copies: Store<unknown>) {
+  // A copy that a full disk refuses costs nothing but reading it offline.
+  const keep = (key: QueryKey, data: unknown) =>
+    copies.set(hashKey(key), data).catch(() => undefined);
+
+  const queries = new QueryClient({
+    queryCache: new QueryCache({
+      onSuccess(data, query) {
+        if (isKept(query)) void keep(query.queryKey, data);
+      },
+      onError(error, query) {
+        if (!isKept(query) || !isRefusal(error, 'NOT_FOUND')) return;
+        query.setState({ data: undefined });
+        void copies.remove(query.queryHash);
+      },
+    }),
+    defaultOptions: {
+      // What the device believes about its network may prompt a request, but never forbids one.
+      mutations: { networkMode: 'always' },
+      queries: {
+        networkMode: 'always',
+        staleTime: FRESH_FOR_MS,
+        refetchOnWindowFocus: false,
+        retry: (failures, error) => failures < 1 && !refusalOf(error),
+        retryDelay: 300,
+      },
+    },
+  });
+
+  /** Brings the stored copy into memory, as stale data, unless something newer is there. */
+  async function restore(key: QueryKey) {
+    if (queries.getQueryData(key) !== undefined) return;
+    const copy = await copies.get(hashKey(key)).catch(() => undefined);
+    if (queries.getQueryData(key) === undefined) queries.setQueryData(key, copy, { updatedAt: 0 });
+  }
+
+  return {
+    queries,
+    restore,
+
+    /** What the device holds, without asking the server. */
+    async peek<Data>(key: KeyOf<Data>): Promise<Data | undefined> {
+      await restore(key);
+      return queries.getQueryData<Data>(key);
+    },
+
+    /** Changes a reply that the device holds, in memory and on disk. */
+    async amend<Data>(key: KeyOf<Data>, change: (data: NoInfer<Data>) => NoInfer<Data>) {
+      await restore(key);
+      const data = queries.setQueryData<Data>(key, (held) => held && change(held), {
+        updatedAt: queries.getQueryState(key)?.isInvalidated
+          ? 0
+          : queries.getQueryState(key)?.dataUpdatedAt,
+      });
+      // A reply already on its way may be older than the change, so it is asked for again.
+      void queries.refetchQueries({ queryKey: key, exact: true, fetchStatus: 'fetching' });
+      if (data !== undefined) await keep(key, data);
+    },
+
+    /** Fetches what is on screen again now, and the rest when it is next shown. */
+    refresh: () => queries.invalidateQueries({ predicate: isKept }),
+
+    hasFailures: () =>
+      queries
+        .getQueryCache()
+        .getAll()
+        .some(({ state }) => state.status === 'error'),
+
+    /** Removes every reply whose key matches, or all of them. */
+    async forget(queryKey: QueryKey = []) {
+      queries.removeQueries({ queryKey });
+      const matches = (hash: string) => partialMatchKey(JSON.parse(hash) as QueryKey, queryKey);
+      await Promise.all((await copies.keys()).filter(matches).map(copies.remove));
+    },
+  };
+}
+
+export type Cache = ReturnType<typeof createCache>;

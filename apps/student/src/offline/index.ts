@@ -1,0 +1,8 @@
+export { openStudent } from './open-student';
+export { cardWithLessons, lessonWithWork } from './overlay';
+export type { HomeClass, Lesson } from './reads';
+export { stayInSync } from './stay-in-sync';
+export { StudentContext, useStudent, type Student } from './student';
+export { useCachedQuery, type Read } from './use-cached-query';
+export { usePendingWork } from './use-pending-work';
+export type { PendingWrite, Write } from './writes';

@@ -1,0 +1,27 @@
+import type { Api, Outputs } from '@icc/api';
+import { createTanstackQueryUtils } from '@orpc/tanstack-query';
+
+export type Home = Outputs['classes']['home'];
+export type HomeClass = Home['classes'][number];
+export type Lesson = Outputs['courses']['lesson'];
+
+/** The query behind each of one student's screens. */
+export function readsFor(api: Api, studentId: string) {
+  const routes = createTanstackQueryUtils(api);
+  const { classes, courses, progress, work } = routes;
+  return {
+    home: () => classes.home.queryOptions({ input: { studentId } }),
+    progress: () => progress.progressForUser.queryOptions({ input: { studentId } }),
+    course: (classId: string) =>
+      courses.lessonsByCourse.queryOptions({ input: { studentId, classId } }),
+    lesson: (classId: string, lessonId: string) =>
+      courses.lesson.queryOptions({ input: { studentId, classId, lessonId } }),
+    correctedTest: (classId: string, submissionId: string) =>
+      work.correctedTest.queryOptions({ input: { studentId, classId, submissionId } }),
+
+    /** A key that matches every read within one class. */
+    keyOfClass: (classId: string) => routes.key({ input: { classId } }),
+  };
+}
+
+export type Reads = ReturnType<typeof readsFor>;

@@ -1,0 +1,45 @@
+import { settle } from './settle';
+import type { Student } from './student';
+import type { QueuedWrite, WriteType } from './writes';
+
+interface Sender<T extends WriteType> {
+  lane: 'answers' | 'uploads';
+  send: (entry: QueuedWrite<T>, student: Student) => Promise<void>;
+}
+
+/** The server corrects for a wrong clock by the difference between the two times. */
+const envelope = ({ id, createdAt }: QueuedWrite, student: Student) => ({
+  id,
+  studentId: student.id,
+  finishedAt: createdAt,
+  sentAt: Date.now(),
+});
+
+export const SENDERS: { [T in WriteType]: Sender<T> } = {
+  submitAttempt: {
+    lane: 'answers',
+    async send(entry, student) {
+      const input = { ...entry.payload, ...envelope(entry, student) };
+      await settle(student, entry, await student.client.api.work.submitAttempt(input));
+    },
+  },
+
+  submitTest: {
+    lane: 'answers',
+    async send(entry, student) {
+      const input = { ...entry.payload, ...envelope(entry, student) };
+      await settle(student, entry, await student.client.api.work.submitTest(input));
+    },
+  },
+
+  viewBlocks: {
+    lane: 'answers',
+    async send(entry, student) {
+      await student.client.api.progress.viewBlocks({ ...entry.payload, studentId: student.id });
+      await settle(student, entry, { blockIds: entry.payload.blockIds });
+    },
+  },
+};
+
+export const send = <T extends WriteType>(entry: QueuedWrite<T>, student: Student) =>
+  SENDERS[entry.type].send(entry, student);

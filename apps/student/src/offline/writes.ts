@@ -1,0 +1,24 @@
+import type { Inputs } from '@icc/api';
+import type { Entry, Item } from '@icc/outbox';
+
+/** The outbox supplies the id and the times. `lessonId` lets screens find their pending work. */
+type LessonWork<Input> = Omit<Input, 'id' | 'studentId' | 'finishedAt' | 'sentAt'> & {
+  lessonId: string;
+};
+
+/** Everything that goes through the outbox. Stored entries outlive app updates, so only add. */
+interface Payloads {
+  submitAttempt: LessonWork<Inputs['work']['submitAttempt']>;
+  submitTest: LessonWork<Inputs['work']['submitTest']>;
+  /** `blockIds` holds every block of the lesson viewed so far, and so gives its progress. */
+  viewBlocks: LessonWork<Inputs['progress']['viewBlocks']>;
+}
+
+export type WriteType = keyof Payloads;
+
+export type Write<T extends WriteType = WriteType> = {
+  [Type in T]: { type: Type; payload: Payloads[Type] };
+}[T];
+
+export type QueuedWrite<T extends WriteType = WriteType> = Entry<Write<T>>;
+export type PendingWrite<T extends WriteType = WriteType> = Item<Write<T>>;

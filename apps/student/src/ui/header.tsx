@@ -1,0 +1,81 @@
+import { SPACE } from '@icc/theme';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Column } from './column';
+import { Text } from './text';
+import { useTheme } from './theme';
+
+interface HeaderProps {
+  title?: string;
+  /** A quiet line above the title. */
+  overline?: string;
+  /** For the first screen of a tab. */
+  large?: boolean;
+  /** In the primary colour, to sit above a `Cover`. */
+  onCover?: boolean;
+  onBack?: () => void;
+  /** Draws a cross in place of the arrow. */
+  onClose?: () => void;
+  /** Tags and buttons after the title. */
+  end?: ReactNode;
+  /** Takes the place of the title, as a progress bar might. */
+  children?: ReactNode;
+}
+
+export function Header(props: HeaderProps) {
+  const { title, overline, large, onCover, onBack, onClose, end, children } = props;
+  const { t } = useTranslation();
+  const { primary, text } = useTheme().colours;
+  const { top } = useSafeAreaInsets();
+  const ink = onCover ? primary.onFill : text;
+  const leave = onClose ?? onBack;
+
+  return (
+    <View style={[{ paddingTop: top }, onCover && { backgroundColor: primary.fill }]}>
+      <Column style={[styles.bar, large && styles.large]}>
+        {leave && (
+          <IconButton
+            icon={onClose ? X : ArrowLeft}
+            label={t(onClose ? 'close' : 'back')}
+            colour={ink}
+            onPress={() => leave()}
+            style={styles.leave}
+          />
+        )}
+        <View style={styles.titles}>
+          {overline !== undefined && (
+            <Text variant="caption" tone={onCover ? 'onCover' : 'muted'}>
+              {overline}
+            </Text>
+          )}
+          {title !== undefined && (
+            <Text role="heading" variant={large ? 'display' : 'heading'} colour={ink}>
+              {title}
+            </Text>
+          )}
+          {children}
+        </View>
+        {end}
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    minHeight: 56,
+    paddingVertical: SPACE.xs,
+  },
+  large: { paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
+  // The icon, and not its larger target, lines up with the margin.
+  leave: { marginStart: -12, marginEnd: -SPACE.xs },
+  titles: { flex: 1 },
+});

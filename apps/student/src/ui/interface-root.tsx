@@ -1,0 +1,24 @@
+import { directionOf } from '@icc/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useLanguage } from '../i18n';
+import { Directed } from './direction';
+import { ThemeProvider } from './theme';
+
+/** The neutral theme in the device's colour scheme, laid out in the language's direction. */
+export function InterfaceRoot({ children }: { children: ReactNode }) {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const direction = directionOf(useLanguage());
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider scheme={scheme}>
+        <Directed direction={direction} style={styles.root}>
+          {children}
+        </Directed>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

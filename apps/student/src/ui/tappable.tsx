@@ -1,0 +1,29 @@
+import type { ReactNode, Ref } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import type { PressableProps, StyleProp, View, ViewStyle } from 'react-native';
+
+export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
+  /** Its accessible name, where the text inside isn't enough. */
+  label?: string;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+  ref?: Ref<View>;
+}
+
+/** The base of everything that can be pressed. It has a role, and shows the press. */
+export function Tappable({ label, role = 'button', style, ...props }: TappableProps) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      {...props}
+      style={({ pressed, hovered }) => [
+        style,
+        hovered && styles.hovered,
+        pressed && styles.pressed,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ hovered: { opacity: 0.92 }, pressed: { opacity: 0.65 } });

@@ -1,0 +1,17 @@
+import { entries } from './memory-storage';
+
+// What needs a phone's native side, which Jest doesn't have.
+jest.mock('../src/device/storage', () => jest.requireActual('./memory-storage'));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-font', () => ({ loadAsync: jest.fn(() => new Promise(() => undefined)) }));
+jest.mock('sonner-native', () => ({ toast: { custom: jest.fn() }, Toaster: () => null }));
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+beforeEach(() => entries.clear());

@@ -1,0 +1,3 @@
+import app from '../../apps/student/app.json';
+
+export default app.expo;
