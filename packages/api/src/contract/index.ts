@@ -5,6 +5,7 @@ import { courses } from './courses';
 import { institute } from './institute';
 import { media } from './media';
 import { progress } from './progress';
+import { quran } from './quran';
 import { work } from './work';
 
 export const contract = {
@@ -14,6 +15,7 @@ export const contract = {
   classes,
   work,
   progress,
+  quran,
   media,
 };
 

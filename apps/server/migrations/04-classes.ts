@@ -1,0 +1,37 @@
+export const classes = /* sql */ `
+create type membership_status as enum ('active', 'left', 'removed');
+
+create table class (
+  id uuid primary key default gen_random_uuid(),
+  "courseId" uuid not null references course,
+  name text not null,
+  "createdAt" timestamptz not null default now()
+);
+create index on class ("courseId");
+
+create table "classTeacher" (
+  "classId" uuid references class on delete cascade,
+  "teacherId" uuid references "user" on delete cascade,
+  primary key ("classId", "teacherId")
+);
+create index on "classTeacher" ("teacherId");
+
+-- Revoked codes stay, so that none is ever issued again.
+create table "classCode" (
+  code text primary key,
+  "classId" uuid not null references class,
+  "revokedAt" timestamptz
+);
+create unique index on "classCode" ("classId") where "revokedAt" is null;
+
+create table membership (
+  "userId" uuid references "user" on delete cascade,
+  "classId" uuid references class,
+  status membership_status not null default 'active',
+  "joinedAt" timestamptz not null default now(),
+  "endedAt" timestamptz,
+  primary key ("userId", "classId"),
+  check ((status = 'active') = ("endedAt" is null))
+);
+create index on membership ("classId");
+`;

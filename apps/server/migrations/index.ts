@@ -1,0 +1,14 @@
+import { accounts } from './01-accounts';
+import { media } from './02-media';
+import { courses } from './03-courses';
+import { classes } from './04-classes';
+import { work } from './05-work';
+
+/** SQL scripts, run once each in the order of their names. */
+export const migrations: Record<string, string> = {
+  '01-accounts': accounts,
+  '02-media': media,
+  '03-courses': courses,
+  '04-classes': classes,
+  '05-work': work,
+};

@@ -1,0 +1,36 @@
+import { refusal } from '@icc/api';
+import { hash, verify } from '@node-rs/argon2';
+import { dictionary } from '@zxcvbn-ts/language-common';
+import type { RateLimit } from '../../platform/rate-limits';
+import type { Services } from '../../platform/services';
+
+export const WRONG_PASSWORDS: RateLimit = { name: 'password', times: 10, minutes: 15 };
+
+const common = new Set(dictionary['passwords-common']);
+
+/** Two keyboards can encode the same accented or Arabic text differently. */
+const canonical = (password: string) => password.normalize('NFKC');
+
+export function ensureUncommon(password: string, email: string): void {
+  const folded = canonical(password).toLowerCase();
+  const isRepetition = /^(.{1,4})\1+$/su.test(folded);
+  if (common.has(folded) || isRepetition || folded === email) throw refusal('COMMON_PASSWORD');
+}
+
+/** argon2id, at the library's defaults. */
+export const hashPassword = (password: string) => hash(canonical(password));
+
+/** The id of the account that has this address and password. */
+export const checkPassword = ({ db, rateLimits }: Services, email: string, password: string) =>
+  rateLimits.countFailure(WRONG_PASSWORDS, email, async () => {
+    const account = await db
+      .selectFrom('account')
+      .where('email', '=', email)
+      .select(['id', 'passwordHash'])
+      .executeTakeFirst();
+    if (account && (await verify(account.passwordHash, canonical(password)))) return account.id;
+
+    // Takes as long as a check, so that the time doesn't tell whether the address has an account.
+    if (!account) await hashPassword(password);
+    throw refusal('WRONG_CREDENTIALS');
+  });

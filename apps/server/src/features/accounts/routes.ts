@@ -1,0 +1,6 @@
+import * as invitation from './invitation-routes';
+import * as profile from './profile-routes';
+import * as session from './session-routes';
+import * as signIn from './sign-in-routes';
+
+export const accounts = { ...signIn, ...session, ...invitation, ...profile };

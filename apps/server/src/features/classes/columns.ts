@@ -1,0 +1,36 @@
+import { expressionBuilder } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
+import { countOf } from '../../platform/database/columns';
+import type { DB } from '../../platform/database/tables';
+import { courseJson } from '../courses/columns';
+
+const eb = expressionBuilder<DB, 'class' | 'institute'>();
+
+const identity = { id: eb.ref('class.id'), name: eb.ref('class.name'), course: courseJson };
+
+export const joinedClassJson = jsonBuildObject({
+  ...identity,
+  institute: jsonBuildObject({
+    id: eb.ref('institute.id'),
+    name: eb.ref('institute.name'),
+    brand: eb.ref('institute.brand'),
+    logo: eb.ref('institute.logo'),
+  }),
+});
+
+export const taughtClassJson = jsonBuildObject({
+  ...identity,
+  code: eb
+    .selectFrom('classCode')
+    .whereRef('classCode.classId', '=', 'class.id')
+    .where('revokedAt', 'is', null)
+    .select('code')
+    .$asScalar()
+    .$castTo<string | null>(),
+  studentCount: countOf(
+    eb
+      .selectFrom('membership')
+      .whereRef('membership.classId', '=', 'class.id')
+      .where('endedAt', 'is', null),
+  ),
+});

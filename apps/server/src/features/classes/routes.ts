@@ -1,0 +1,4 @@
+import * as student from './student-routes';
+import * as teacher from './teacher-routes';
+
+export const classes = { ...teacher, ...student };

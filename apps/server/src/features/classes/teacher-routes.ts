@@ -1,0 +1,98 @@
+import { LIMITS } from '@icc/domain';
+import { taughtClasses, taughtStudents } from '../../platform/access';
+import { studentsOfClass } from '../../platform/audiences';
+import { isoTime, now } from '../../platform/database/columns';
+import { ensureRoom, forTeacher } from '../../platform/routes';
+import { ensureEditableCourse } from '../courses/drafts';
+import { issueClassCode, revokeClassCode } from './codes';
+import { taughtClassJson } from './columns';
+import { announceClass, taughtClass } from './taught-class';
+
+const routes = forTeacher.classes;
+
+export const classes = routes.classes.handler(async ({ context: { db, teacher } }) => {
+  const rows = await taughtClasses(db, teacher.id)
+    .orderBy('class.createdAt')
+    .select(taughtClassJson.as('class'))
+    .execute();
+  return { classes: rows.map((row) => row.class) };
+});
+
+export const createClass = routes.createClass.handler(async ({ context, input }) => {
+  const { db, teacher } = context;
+  await ensureEditableCourse(db, teacher, input.courseId);
+  await ensureRoom(db, taughtClasses(db, teacher.id), LIMITS.classesPerTeacher);
+
+  const created = await db.transaction().execute(async (tx) => {
+    const { id } = await tx
+      .insertInto('class')
+      .values(input)
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await tx.insertInto('classTeacher').values({ classId: id, teacherId: teacher.id }).execute();
+    return { id, code: await issueClassCode(tx, id) };
+  });
+  await announceClass(context, created.id);
+  return created;
+});
+
+export const roster = routes.roster.handler(async ({ context: { db, teacher }, input }) => ({
+  class: await taughtClass(db, teacher, input.classId),
+  students: await taughtStudents(db, teacher.id)
+    .where('class.id', '=', input.classId)
+    .orderBy('displayName')
+    .select((eb) => [
+      'user.id',
+      'displayName',
+      'status',
+      isoTime(eb.ref('joinedAt')).as('joinedAt'),
+    ])
+    .execute(),
+}));
+
+export const renameClass = routes.renameClass.handler(async ({ context, input }) => {
+  const { db, teacher } = context;
+  const { id } = await taughtClass(db, teacher, input.classId);
+  await db.updateTable('class').set({ name: input.name }).where('id', '=', id).execute();
+  await announceClass(context, id, await studentsOfClass(db, id));
+  return {};
+});
+
+export const generateCode = routes.generateCode.handler(async ({ context, input }) => {
+  const { id } = await taughtClass(context.db, context.teacher, input.classId);
+  const code = await context.db.transaction().execute(async (tx) => {
+    await tx.selectFrom('class').where('id', '=', id).forNoKeyUpdate().execute();
+    await revokeClassCode(tx, id);
+    return issueClassCode(tx, id);
+  });
+  await announceClass(context, id);
+  return { code };
+});
+
+export const revokeCode = routes.revokeCode.handler(async ({ context, input }) => {
+  const { id } = await taughtClass(context.db, context.teacher, input.classId);
+  await revokeClassCode(context.db, id);
+  await announceClass(context, id);
+  return {};
+});
+
+export const removeStudent = routes.removeStudent.handler(async ({ context, input }) => {
+  const { db, teacher } = context;
+  const { id } = await taughtClass(db, teacher, input.classId);
+  const member = db
+    .updateTable('membership')
+    .where('classId', '=', id)
+    .where('userId', '=', input.studentId);
+
+  // A student who chose to leave comes back by a code, never by the teacher's say.
+  const update = input.removed
+    ? member.set((eb) => ({ status: 'removed', endedAt: eb.fn.coalesce('endedAt', now) }))
+    : member.set({ status: 'active', endedAt: null }).where('status', '=', 'removed');
+  const changed = await update.returning('userId').execute();
+  await announceClass(
+    context,
+    id,
+    changed.map(({ userId }) => userId),
+  );
+  return {};
+});

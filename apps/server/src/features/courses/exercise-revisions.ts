@@ -1,0 +1,42 @@
+import { createHash } from 'node:crypto';
+import { disguiseExercise, type Exercise } from '@icc/domain';
+import { sql } from 'kysely';
+import type { Database } from '../../platform/database/connect';
+import { secureRandom } from '../../platform/secrets';
+
+/** A published exercise with its key, which only the server and teachers may hold. */
+export type ExerciseRevision = Exercise & { revisionId: string };
+
+export const exerciseRevisionJson = sql<ExerciseRevision>`json_build_object(
+  'id', "exerciseRevision"."exerciseId",
+  'revisionId', "exerciseRevision".id,
+  'kind', "exerciseRevision".kind,
+  'prompt', "exerciseRevision".prompt,
+  'points', "exerciseRevision".points,
+  'isTest', "exerciseRevision"."isTest",
+  'question', "exerciseRevision".question,
+  'key', "exerciseRevision".key
+)`;
+
+/** Stores each exercise unless it is stored already, and returns the revisions' ids in order. */
+export async function reviseExercises(db: Database, lessonId: string, exercises: Exercise[]) {
+  const rows = exercises.map((exercise) => {
+    const { id: exerciseId, ...published } = disguiseExercise(exercise, secureRandom);
+    const sourceHash = createHash('sha256').update(JSON.stringify(exercise)).digest('base64url');
+    return { ...published, lessonId, exerciseId, sourceHash };
+  });
+  await db
+    .insertInto('exerciseRevision')
+    .values(rows)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+  const hashes = rows.map(({ sourceHash }) => sourceHash);
+  return db
+    .selectFrom('exerciseRevision')
+    .where('lessonId', '=', lessonId)
+    .where('sourceHash', 'in', hashes)
+    .orderBy(sql`array_position(${hashes}::text[], "sourceHash")`)
+    .select('id')
+    .execute();
+}

@@ -1,0 +1,87 @@
+import { refusal } from '@icc/api';
+import { lessonProblems, mediaIdsIn, passagesIn, type LessonDraft } from '@icc/domain';
+import { anyOf } from '../../platform/database/columns';
+import type { Database } from '../../platform/database/connect';
+import { forTeacher } from '../../platform/routes';
+import { ensureCurrent } from '../../platform/versions';
+import { completeUnder } from '../progress/completion';
+import { isVerified } from '../quran/text';
+import { announceCourse } from './announce';
+import { lessonState } from './columns';
+import { editableLesson } from './drafts';
+import { reviseExercises } from './exercise-revisions';
+
+async function ensurePublishable(draft: LessonDraft) {
+  const problems = lessonProblems(draft);
+  for (const item of [...draft.blocks, ...draft.exercises]) {
+    const verified = await Promise.all(passagesIn(item).map(isVerified));
+    if (verified.includes(false)) problems.push({ code: 'noPassage', targetId: item.id });
+  }
+  if (problems.length > 0) throw refusal('NOT_PUBLISHABLE', { problems });
+}
+
+async function storeRevision(db: Database, lessonId: string, draft: LessonDraft) {
+  const { title, blocks, exercises, test } = draft;
+  const { id: lessonRevisionId } = await db
+    .insertInto('lessonRevision')
+    .values({
+      ...test,
+      lessonId,
+      title,
+      blocks: JSON.stringify(blocks),
+      blockIds: blocks.map(({ id }) => id),
+      hasTest: exercises.some(({ isTest }) => isTest),
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+
+  if (exercises.length > 0) {
+    const revisions = await reviseExercises(db, lessonId, exercises);
+    await db
+      .insertInto('lessonExercise')
+      .values(
+        revisions.map(({ id }, position) => ({
+          lessonRevisionId,
+          position,
+          exerciseRevisionId: id,
+        })),
+      )
+      .execute();
+  }
+
+  await db
+    .updateTable('lessonMedia')
+    .set({ isPublished: true })
+    .where('lessonId', '=', lessonId)
+    .where('mediaId', '=', anyOf(mediaIdsIn(draft)))
+    .execute();
+  return lessonRevisionId;
+}
+
+export const publishLesson = forTeacher.courses.publishLesson.handler(
+  async ({ context, input }) => {
+    const { lessonId } = input;
+    const published = await context.db.transaction().execute(async (tx) => {
+      const stored = await editableLesson(tx, context.teacher, lessonId)
+        .select(['courseId', 'revisionId', 'draft', 'lessonDraft.version', lessonState.as('state')])
+        .forNoKeyUpdate(['lesson', 'lessonDraft'])
+        .executeTakeFirst();
+      const { courseId, draft, state, revisionId: current } = ensureCurrent(stored, input);
+      if (current && state === 'published') return { courseId, revisionId: current };
+
+      await ensurePublishable(draft);
+      const revisionId = await storeRevision(tx, lessonId, draft);
+      await tx.updateTable('lesson').set({ revisionId }).where('id', '=', lessonId).execute();
+      await tx
+        .updateTable('lessonDraft')
+        .set((eb) => ({ publishedHash: eb.ref('hash') }))
+        .where('lessonId', '=', lessonId)
+        .execute();
+      await completeUnder(tx, lessonId, revisionId);
+      return { courseId, revisionId };
+    });
+
+    await announceCourse(context, published.courseId);
+    return published;
+  },
+);

@@ -1,0 +1,27 @@
+import { forAnyone } from '../platform/routes';
+import { sendCode } from './accounts/email-codes';
+import { sendInvitation } from './accounts/invitations';
+import { accounts } from './accounts/routes';
+import { classes } from './classes/routes';
+import { courses } from './courses/routes';
+import { institute } from './institute/routes';
+import { convertSound } from './media/convert-sound';
+import { media } from './media/routes';
+import { discardUnusedFile } from './media/stored-files';
+import { progress } from './progress/routes';
+import { quran } from './quran/routes';
+import { work } from './work/routes';
+
+/** The compiler checks that this fills the whole contract. */
+export const router = forAnyone.router({
+  accounts,
+  institute,
+  courses,
+  classes,
+  work,
+  progress,
+  quran,
+  media,
+});
+
+export const jobs = [sendCode, sendInvitation, convertSound, discardUnusedFile];

@@ -1,0 +1,38 @@
+import { joinedClasses } from '../../platform/access';
+import { prepare } from '../../platform/database/prepare';
+import { forStudent, found } from '../../platform/routes';
+import { joinedClassJson } from '../classes/columns';
+import { revisionContent } from '../courses/revisions';
+import { announceWork, intakeForLesson } from '../work/intake';
+import { lessonFacts, toLessonProgress } from './lesson-progress';
+import { recordViews } from './record-views';
+import { progressTable } from './table';
+
+const routes = forStudent.progress;
+
+const classesWithLessons = prepare<{ studentId: string }>()((db, arg) =>
+  joinedClasses(db, arg('studentId'))
+    .orderBy('membership.joinedAt')
+    .select([joinedClassJson.as('class'), lessonFacts.as('lessons')]),
+);
+
+export const progress = {
+  viewBlocks: routes.viewBlocks.handler(async ({ context, input }) => {
+    const { db } = context;
+    const intake = found(await intakeForLesson(db, input));
+    const { blocks } = await revisionContent(db, input.lessonRevisionId);
+    const blockIds = blocks.map(({ id }) => id).filter((id) => input.blockIds.includes(id));
+    await recordViews(db, { ...intake, blockIds });
+    announceWork(context, intake);
+    return {};
+  }),
+
+  progressForUser: routes.progressForUser.handler(async ({ context: { db }, input }) => {
+    const rows = await classesWithLessons(db, input);
+    return {
+      classes: rows.map((row) => ({ ...row.class, lessons: row.lessons.map(toLessonProgress) })),
+    };
+  }),
+
+  progressTable,
+};

@@ -1,0 +1,95 @@
+import { refusal, type Attempt, type MarkedItem } from '@icc/api';
+import {
+  itemScore,
+  markAnswer,
+  mediaIdsIn,
+  outcomeOf,
+  parseAnswer,
+  type AnswerOf,
+  type ScoredItem,
+} from '@icc/domain';
+import type { Database } from '../../platform/database/connect';
+import type { Operand } from '../../platform/database/prepare';
+import type { AttemptStatus } from '../../platform/database/tables';
+import type { ExerciseRevision } from '../courses/exercise-revisions';
+
+function checked({ kind }: ExerciseRevision, given: unknown): AnswerOf {
+  const parsed = parseAnswer(kind, given);
+  if (!parsed.ok) throw refusal('INVALID_INPUT', parsed.violation);
+  return parsed.value;
+}
+
+/** Checks and marks what a device sent, as the columns of its attempt. */
+export function markedColumns(exercise: ExerciseRevision, given: unknown) {
+  const answer = given === null ? null : checked(exercise, given);
+  const auto = markAnswer(exercise, answer);
+  const [recordingId = null] = auto ? [] : mediaIdsIn(answer);
+  const unmarked = recordingId ? 'draft' : 'awaitingReview';
+  const status: AttemptStatus = auto ? 'autoMarked' : unmarked;
+
+  return {
+    exerciseRevisionId: exercise.revisionId,
+    answer,
+    recordingId,
+    status,
+    earned: auto?.earned ?? null,
+    outOf: auto?.outOf ?? null,
+    parts: auto?.parts ?? [],
+  };
+}
+
+export const attemptsWithExercises = (db: Database) =>
+  db
+    .selectFrom('attempt')
+    .innerJoin('exerciseRevision', 'exerciseRevision.id', 'attempt.exerciseRevisionId');
+
+export const ATTEMPT_COLUMNS = [
+  'attempt.id',
+  'attempt.exerciseRevisionId',
+  'attempt.take',
+  'attempt.answer',
+  'attempt.status',
+  'attempt.earned',
+  'attempt.outOf',
+  'attempt.parts',
+  'attempt.grade',
+  'exerciseRevision.points',
+] as const;
+
+export const latestPractice = (db: Database, studentId: Operand, lessonId: Operand) =>
+  attemptsWithExercises(db)
+    .where('attempt.userId', '=', studentId)
+    .where('exerciseRevision.lessonId', '=', lessonId)
+    .where('exerciseRevision.isTest', 'is', false)
+    .distinctOn('attempt.exerciseRevisionId')
+    .orderBy('attempt.exerciseRevisionId')
+    .orderBy('attempt.take', 'desc')
+    .orderBy('attempt.finishedAt', 'desc');
+
+interface MarkColumns {
+  points: number;
+  earned: number | null;
+  outOf: number | null;
+  grade?: number | null;
+}
+
+export const toScoredItem = ({ points, earned, outOf, grade }: MarkColumns): ScoredItem => ({
+  points,
+  auto: earned === null || outOf === null ? null : { earned, outOf },
+  grade,
+});
+
+type AttemptRow = MarkColumns & Omit<Attempt, 'outcome' | 'score'>;
+
+export function toAttempt(row: AttemptRow): Attempt {
+  const item = toScoredItem(row);
+  return { ...row, outcome: outcomeOf(item), score: itemScore(item)?.round(2).valueOf() ?? null };
+}
+
+export const toMarkedItem = ({
+  exercise,
+  ...row
+}: AttemptRow & { exercise: ExerciseRevision }): MarkedItem => ({
+  exercise,
+  attempt: toAttempt(row),
+});

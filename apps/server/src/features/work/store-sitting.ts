@@ -1,0 +1,70 @@
+import type { Submission } from '@icc/api';
+import type { TestScore } from '@icc/domain';
+import { sql } from 'kysely';
+import { prepare } from '../../platform/database/prepare';
+import { completionTime, storedStudy } from '../progress/completion';
+import type { Intake } from './intake';
+import { submissionColumns } from './submissions';
+
+interface Sitting extends Intake, TestScore {
+  id: string;
+  lessonRevisionId: string;
+  finishedAt: Date;
+  /** JSON rows from `markedColumns`. */
+  attempts: string;
+}
+
+/**
+ * One statement, so a sitting is stored whole or not at all. It locks the student's progress row to
+ * take a try, so of two sittings that race for the last try only one counts.
+ */
+export const storeSitting = prepare<Sitting>()<Submission>((db, arg) => {
+  const completedWith = (viewed: typeof storedStudy.viewed) =>
+    completionTime(arg('revisionIds'), { viewed, testSubmitted: sql`true` });
+
+  const takeTry = sql`(
+    insert into progress ("userId", "lessonId", sittings, "submissionId", score, "isFinal", "completedAt")
+    values (
+      ${arg('studentId')}, ${arg('lessonId')}, 1, ${arg('id')}, ${arg('percent')}, ${arg('isFinal')},
+      ${completedWith(sql`'{}'`)}
+    )
+    on conflict ("userId", "lessonId") do update set
+      sittings = progress.sittings + 1,
+      "submissionId" = excluded."submissionId",
+      score = excluded.score,
+      "isFinal" = excluded."isFinal",
+      "completedAt" = coalesce(progress."completedAt", ${completedWith(storedStudy.viewed)})
+    where progress.sittings - progress."extraTries" < (
+      select tries from lesson
+      join "lessonRevision" on "lessonRevision".id = lesson."revisionId"
+      where lesson.id = progress."lessonId"
+    )
+    returning 1
+  )`;
+
+  const insertSubmission = sql`(
+    insert into submission
+      (id, "userId", "classId", "lessonRevisionId", score, "isFinal", "isSurplus", "afterClosing", "finishedAt")
+    values (
+      ${arg('id')}, ${arg('studentId')}, ${arg('classId')}, ${arg('lessonRevisionId')}, ${arg('percent')},
+      ${arg('isFinal')}, not exists (select from "takenTry"), ${arg('afterClosing')}, ${arg('finishedAt')}
+    )
+    returning *
+  )`;
+
+  const insertAttempts = sql`(
+    insert into attempt (
+      "submissionId", "userId", "classId", "afterClosing", "finishedAt",
+      "exerciseRevisionId", answer, "recordingId", status, earned, "outOf", parts
+    )
+    select
+      stored.id, stored."userId", stored."classId", stored."afterClosing", stored."finishedAt",
+      "exerciseRevisionId", answer, "recordingId", status, earned, "outOf", parts
+    from stored, jsonb_populate_recordset(null::attempt, ${arg('attempts')})
+  )`;
+
+  const statement = sql<Submission>`
+    with "takenTry" as ${takeTry}, stored as ${insertSubmission}, attempts as ${insertAttempts}
+    select ${sql.join(submissionColumns)} from stored as submission`;
+  return { compile: () => statement.compile(db) };
+});

@@ -1,0 +1,100 @@
+import type { Inputs } from '@icc/api';
+import { LIMITS } from '@icc/domain';
+import { sql } from 'kysely';
+import { taughtStudents } from '../../platform/access';
+import { teachersOfClass } from '../../platform/audiences';
+import type { Teacher } from '../../platform/caller';
+import { isoTime } from '../../platform/database/columns';
+import type { Database } from '../../platform/database/connect';
+import { forTeacher, found } from '../../platform/routes';
+import { courseJson } from '../courses/columns';
+import { exerciseRevisionJson } from '../courses/exercise-revisions';
+import { ATTEMPT_COLUMNS, latestPractice, toMarkedItem } from './attempts';
+import { announceWork } from './intake';
+import { itemsOfSubmissions, submissionColumns, triesLeft } from './submissions';
+
+type Cell = Inputs['work']['studentWork'];
+
+const taughtCell = (db: Database, teacher: Teacher, { classId, studentId, lessonId }: Cell) =>
+  taughtStudents(db, teacher.id)
+    .innerJoin('lesson', 'lesson.courseId', 'course.id')
+    .innerJoin('lessonRevision', 'lessonRevision.id', 'lesson.revisionId')
+    .where('class.id', '=', classId)
+    .where('user.id', '=', studentId)
+    .where('lesson.id', '=', lessonId);
+
+/** A sitting from an earlier class shows its score, while its answers stay with that class. */
+async function sittingsIn(db: Database, cell: Cell, isMember: boolean) {
+  const sittings = await db
+    .selectFrom('submission')
+    .innerJoin('lessonRevision', 'lessonRevision.id', 'submission.lessonRevisionId')
+    .where('userId', '=', cell.studentId)
+    .where('lessonId', '=', cell.lessonId)
+    .$if(!isMember, (query) => query.where('classId', '=', cell.classId))
+    .orderBy('submission.receivedAt', 'desc')
+    .limit(LIMITS.tries * 2)
+    .select(submissionColumns)
+    .select((eb) => ['classId', 'afterClosing', isoTime(eb.ref('receivedAt')).as('receivedAt')])
+    .execute();
+
+  const satHere = sittings.filter(({ classId }) => classId === cell.classId);
+  const items = await itemsOfSubmissions(
+    db,
+    satHere.map(({ id }) => id),
+  );
+  return sittings.map((sitting) => ({
+    ...sitting,
+    items: items.filter(({ submissionId }) => submissionId === sitting.id).map(toMarkedItem),
+  }));
+}
+
+async function practiceIn(db: Database, { classId, studentId, lessonId }: Cell) {
+  const attempts = await latestPractice(db, studentId, lessonId)
+    .where('attempt.classId', '=', classId)
+    .select([...ATTEMPT_COLUMNS, 'afterClosing', 'finishedAt', exerciseRevisionJson.as('exercise')])
+    .execute();
+  return attempts
+    .sort((a, b) => a.finishedAt.getTime() - b.finishedAt.getTime())
+    .map((row) => ({ ...toMarkedItem(row), afterClosing: row.afterClosing }));
+}
+
+export const studentWork = forTeacher.work.studentWork.handler(
+  async ({ context: { db, teacher }, input }) => {
+    const { status, ...summary } = found(
+      await taughtCell(db, teacher, input)
+        .leftJoin('progress', (join) =>
+          join
+            .onRef('progress.lessonId', '=', 'lesson.id')
+            .onRef('progress.userId', '=', 'user.id'),
+        )
+        .select(['displayName as studentName', 'membership.status', 'lessonRevision.title'])
+        .select([courseJson.as('course'), triesLeft.as('triesLeft')])
+        .executeTakeFirst(),
+    );
+    return {
+      ...summary,
+      sittings: await sittingsIn(db, input, status === 'active'),
+      practice: await practiceIn(db, input),
+    };
+  },
+);
+
+export const reopenTest = forTeacher.work.reopenTest.handler(async ({ context, input }) => {
+  const { db, teacher } = context;
+  const { studentId, lessonId, classId } = input;
+  const { tries, courseId } = found(
+    await taughtCell(db, teacher, input)
+      .where('membership.status', '=', 'active')
+      .select(['tries', 'lesson.courseId'])
+      .executeTakeFirst(),
+  );
+
+  await db
+    .updateTable('progress')
+    .set({ extraTries: sql`greatest("extraTries", sittings - ${tries} + 1)` })
+    .where('userId', '=', studentId)
+    .where('lessonId', '=', lessonId)
+    .execute();
+  announceWork(context, { studentId, courseId, teacherIds: await teachersOfClass(db, classId) });
+  return {};
+});

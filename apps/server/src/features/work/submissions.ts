@@ -1,0 +1,34 @@
+import { expressionBuilder, sql } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
+import { anyOf, isoTime } from '../../platform/database/columns';
+import type { Database } from '../../platform/database/connect';
+import type { DB } from '../../platform/database/tables';
+import { exerciseRevisionJson } from '../courses/exercise-revisions';
+import { ATTEMPT_COLUMNS, attemptsWithExercises } from './attempts';
+
+const eb = expressionBuilder<DB, 'submission'>();
+
+export const submissionColumns = [
+  eb.ref('submission.id').as('id'),
+  eb.ref('submission.isSurplus').as('isSurplus'),
+  isoTime(eb.ref('submission.finishedAt')).as('finishedAt'),
+  jsonBuildObject({
+    percent: eb.ref('submission.score'),
+    isFinal: eb.ref('submission.isFinal'),
+  }).as('score'),
+] as const;
+
+/** Needs the lesson's current `lessonRevision`, and the student's `progress` if they have any. */
+export const triesLeft = sql<number>`
+  greatest("lessonRevision".tries + coalesce(progress."extraTries" - progress.sittings, 0), 0)`;
+
+/** Their answers in the order in which they were asked, with the keys. */
+export const itemsOfSubmissions = (db: Database, submissionIds: string[]) =>
+  attemptsWithExercises(db)
+    .innerJoin('submission', 'submission.id', 'attempt.submissionId')
+    .innerJoin('lessonExercise', 'lessonExercise.lessonRevisionId', 'submission.lessonRevisionId')
+    .whereRef('lessonExercise.exerciseRevisionId', '=', 'attempt.exerciseRevisionId')
+    .where('submission.id', '=', anyOf(submissionIds))
+    .orderBy('lessonExercise.position')
+    .select([...ATTEMPT_COLUMNS, 'attempt.submissionId', exerciseRevisionJson.as('exercise')])
+    .execute();

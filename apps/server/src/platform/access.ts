@@ -1,0 +1,59 @@
+import type { QueryCreator } from 'kysely';
+import type { Teacher } from './caller';
+import type { Operand } from './database/prepare';
+import type { DB } from './database/tables';
+
+// Who may reach which rows. Each is the start of a query, and serves lists and single rows alike.
+
+type From = QueryCreator<DB>;
+
+/** Every teacher of an institute may edit all of its courses, and restore deleted ones. */
+export const instituteCourses = (db: From, { instituteId }: Teacher) =>
+  db.selectFrom('course').where('course.instituteId', '=', instituteId);
+
+export const editableCourses = (db: From, teacher: Teacher) =>
+  instituteCourses(db, teacher).where('course.archivedAt', 'is', null);
+
+export const instituteLessons = (db: From, teacher: Teacher) =>
+  editableCourses(db, teacher).innerJoin('lesson', 'lesson.courseId', 'course.id');
+
+export const editableLessons = (db: From, teacher: Teacher) =>
+  instituteLessons(db, teacher)
+    .innerJoin('lessonDraft', 'lessonDraft.lessonId', 'lesson.id')
+    .where('lesson.archivedAt', 'is', null);
+
+/** Students and their work are reached only through these. An owner has no wider right. */
+export const taughtClasses = (db: From, teacherId: Operand) =>
+  db
+    .selectFrom('classTeacher')
+    .innerJoin('class', 'class.id', 'classTeacher.classId')
+    .innerJoin('course', 'course.id', 'class.courseId')
+    .where('classTeacher.teacherId', '=', teacherId)
+    .where('course.archivedAt', 'is', null);
+
+/** Past and present, as the teacher keeps the work of a student who has left. */
+export const taughtStudents = (db: From, teacherId: Operand) =>
+  taughtClasses(db, teacherId)
+    .innerJoin('membership', 'membership.classId', 'class.id')
+    .innerJoin('user', 'user.id', 'membership.userId');
+
+/** Including those that have ended, which only take late work. */
+export const everJoinedClasses = (db: From, studentId: Operand) =>
+  db
+    .selectFrom('membership')
+    .innerJoin('class', 'class.id', 'membership.classId')
+    .innerJoin('course', 'course.id', 'class.courseId')
+    .where('membership.userId', '=', studentId);
+
+export const joinedClasses = (db: From, studentId: Operand) =>
+  everJoinedClasses(db, studentId)
+    .innerJoin('institute', 'institute.id', 'course.instituteId')
+    .where('membership.endedAt', 'is', null)
+    .where('course.archivedAt', 'is', null);
+
+/** The published lessons of a student's classes, each with its current revision. */
+export const openLessons = (db: From, studentId: Operand) =>
+  joinedClasses(db, studentId)
+    .innerJoin('lesson', 'lesson.courseId', 'course.id')
+    .innerJoin('lessonRevision', 'lessonRevision.id', 'lesson.revisionId')
+    .where('lesson.archivedAt', 'is', null);

@@ -1,0 +1,45 @@
+import { API_PATH, refusal } from '@icc/api';
+import type { Violation } from '@icc/domain';
+import { OpenAPIHandler } from '@orpc/openapi/fastify';
+import { onError, ORPCError, ValidationError, type AnyRouter } from '@orpc/server';
+import type { FastifyInstance } from 'fastify';
+import type { RequestContext } from '../routes';
+import type { Services } from '../services';
+import { openApiDocument } from './open-api';
+
+function violationIn(error: unknown): Violation | undefined {
+  const cause = error instanceof ORPCError ? error.cause : undefined;
+  const issue: { message: string; violation?: Violation } | undefined =
+    cause instanceof ValidationError ? cause.issues[0] : undefined;
+  return issue?.violation;
+}
+
+export function serveApi(app: FastifyInstance, services: Services, router: AnyRouter) {
+  const handler = new OpenAPIHandler<RequestContext>(router, {
+    clientInterceptors: [
+      onError((err, { path }) => {
+        const violation = violationIn(err);
+        if (violation) throw refusal('INVALID_INPUT', violation);
+        if (err instanceof ORPCError) return;
+        services.log.error({ err, route: path.join('.') }, 'A request failed');
+      }),
+    ],
+  });
+
+  app.get(`${API_PATH}/health`, () => ({ ok: true }));
+
+  let document: ReturnType<typeof openApiDocument> | undefined;
+  app.get(`${API_PATH}/openapi.json`, () => (document ??= openApiDocument(services.publicUrl)));
+
+  app.route({
+    method: ['GET', 'POST', 'PUT', 'DELETE'],
+    url: `${API_PATH}/*`,
+    async handler(request, reply) {
+      reply.header('cache-control', 'no-store');
+      const context = { ...services, request, reply };
+      const { matched } = await handler.handle(request, reply, { prefix: API_PATH, context });
+      if (!matched) throw refusal('NOT_FOUND');
+      return reply;
+    },
+  });
+}

@@ -1,0 +1,58 @@
+import cookie from '@fastify/cookie';
+import cors from '@fastify/cors';
+import websocket from '@fastify/websocket';
+import { MAX_REQUEST_BYTES, refusal, SERVER_HEADER } from '@icc/api';
+import { ORPCError } from '@orpc/server';
+import Fastify, { type FastifyError } from 'fastify';
+import { logOptions, type LogLevel } from '../log';
+
+export interface HttpOptions {
+  logLevel: LogLevel;
+  /** Addresses of the reverse proxies whose X-Forwarded-For is believed. */
+  trustedProxies?: string[];
+  /** Where the web apps are served from, if not from this server. */
+  allowedOrigins?: string[];
+}
+
+function asRefusal(error: FastifyError): ORPCError<string, unknown> | undefined {
+  if (error instanceof ORPCError) return error;
+  const { statusCode = 500 } = error;
+  if (statusCode === 413) return refusal('TOO_LARGE', { limit: MAX_REQUEST_BYTES });
+  return statusCode < 500 ? refusal('INVALID_INPUT', { path: '', rule: 'malformed' }) : undefined;
+}
+
+export async function createApp({ logLevel, trustedProxies, allowedOrigins }: HttpOptions) {
+  const app = Fastify({
+    ...logOptions(logLevel),
+    bodyLimit: MAX_REQUEST_BYTES,
+    trustProxy: trustedProxies ?? false,
+  });
+
+  // Another site's form can post plain text, but never JSON.
+  app.removeContentTypeParser('text/plain');
+
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header(SERVER_HEADER, '1').header('x-content-type-options', 'nosniff');
+    done();
+  });
+
+  app.setErrorHandler<FastifyError>((err, request, reply) => {
+    const refused = asRefusal(err);
+    if (!refused) app.log.error({ err, route: request.routeOptions.url }, 'A request failed');
+    const answer = refused ?? new ORPCError('INTERNAL_SERVER_ERROR');
+    return reply.status(answer.status).type('application/json').send(answer.toJSON());
+  });
+
+  await app.register(cookie);
+  await app.register(websocket, { options: { maxPayload: 64 * 1024 } });
+  if (allowedOrigins) {
+    await app.register(cors, {
+      origin: allowedOrigins,
+      methods: ['GET', 'POST', 'PUT', 'DELETE'],
+      credentials: true,
+      exposedHeaders: [SERVER_HEADER],
+      maxAge: 7200,
+    });
+  }
+  return { app };
+}

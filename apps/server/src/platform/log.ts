@@ -1,0 +1,20 @@
+import type { FastifyBaseLogger, FastifyError, FastifyServerOptions } from 'fastify';
+
+export type Log = FastifyBaseLogger;
+export const LOG_LEVELS = ['error', 'warn', 'info', 'silent'] as const;
+export type LogLevel = (typeof LOG_LEVELS)[number];
+
+/** Errors quote the input that caused them, and PostgreSQL's carry whole rows. Logs keep neither. */
+export const describeError = (error: Error & Partial<Pick<FastifyError, 'code'>>) => ({
+  type: error.name,
+  code: error.code,
+  message: error.message.replace(/["'`].*["'`]/s, '"…"'),
+  stack: (error.stack?.replace(error.message, '').match(/^ {4}at .*/gm) ?? []).join('\n'),
+});
+
+export const logOptions = (level: LogLevel) =>
+  ({
+    logger: { level, serializers: { err: describeError } },
+    // Addresses can hold media links.
+    disableRequestLogging: true,
+  }) satisfies FastifyServerOptions;

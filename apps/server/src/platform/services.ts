@@ -1,0 +1,23 @@
+import type { FileStore, Mailer } from '@icc/ports';
+import type { Bus } from './bus';
+import type { Database } from './database/connect';
+import type { Log } from './log';
+import type { RateLimits } from './rate-limits';
+import type { Secrets } from './secrets';
+
+export interface Providers {
+  mailer: Mailer;
+  files: FileStore;
+}
+
+/** What routes and jobs work with. */
+export interface Services extends Providers {
+  db: Database;
+  bus: Bus;
+  log: Log;
+  secrets: Secrets;
+  rateLimits: RateLimits;
+  /** Where people reach the server and the console, with no trailing slash. */
+  publicUrl: string;
+  consoleUrl: string;
+}

@@ -1,0 +1,59 @@
+import { existsSync } from 'node:fs';
+import { number, object, string, ValidationError, type InferType, type Schema } from 'yup';
+import { LOG_LEVELS } from './platform/log';
+import { SetupError } from './platform/setup-error';
+
+const address = (pattern: RegExp, advice: string) =>
+  string()
+    .required(`Set \${path} to ${advice}.`)
+    .test(
+      'address',
+      `Set \${path} to ${advice}.`,
+      (value) => !value || (pattern.test(value) && URL.canParse(value)),
+    );
+
+const SECRET_ADVICE = 'Set SECRET to 32 or more random characters, as from "openssl rand -hex 32".';
+const PORT_ADVICE = 'Set PORT to a number from 1 to 65535.';
+const FROM_ADVICE = 'Set MAIL_FROM to the address from which mail is sent.';
+
+export const adminSettings = object({
+  DATABASE_URL: address(
+    /^postgres(ql)?:\/\//,
+    'an address like postgres://role:password@host/database',
+  ),
+  SECRET: string().required(SECRET_ADVICE).min(32, SECRET_ADVICE),
+  PUBLIC_URL: address(
+    /^https?:\/\/[^/?#]+$/,
+    'the address that people open, with no path, like https://learn.example.org',
+  ).transform((url: string) => url.replace(/\/$/, '')),
+});
+
+export const serverSettings = adminSettings.shape({
+  SMTP_URL: address(/^smtps?:\/\//, 'an address like smtp://name:password@host:587'),
+  MAIL_FROM: string().required(FROM_ADVICE).matches(/.@./, FROM_ADVICE),
+  FILES_DIR: string().required('Set FILES_DIR to the folder that will keep uploaded files.'),
+  HOST: string().default('127.0.0.1'),
+  PORT: number()
+    .typeError(PORT_ADVICE)
+    .integer(PORT_ADVICE)
+    .min(1, PORT_ADVICE)
+    .max(65_535, PORT_ADVICE)
+    .default(4000),
+  TRUSTED_PROXIES: string(),
+  LOG_LEVEL: string().oneOf(LOG_LEVELS).default('info'),
+});
+
+/** The environment, over `.env`. An empty value counts as unset. */
+export function environment(): Record<string, string | undefined> {
+  if (existsSync('.env')) process.loadEnvFile();
+  return Object.fromEntries(Object.entries(process.env).filter(([, value]) => value));
+}
+
+export function readSettings<S extends Schema>(schema: S, values = environment()): InferType<S> {
+  try {
+    return schema.validateSync(values, { abortEarly: false, stripUnknown: true });
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    throw new SetupError([...new Set(error.errors)].join('\n'));
+  }
+}

@@ -1,0 +1,18 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    // A server takes up to 11 of PostgreSQL's default 100 connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
+    projects: [
+      'apps/{server,console}/vitest.config.ts',
+      {
+        test: {
+          name: 'packages',
+          include: ['{adapters/*,packages/api,packages/media}/src/**/*.test.ts'],
+        },
+      },
+    ],
+  },
+});
