@@ -1,0 +1,47 @@
+import { generate, PostgresDialect } from 'kysely-codegen';
+import { connect } from '../apps/server/src/platform/database/connect';
+import { migrate } from '../apps/server/src/platform/database/migrate';
+import { scratchDatabase } from './databases';
+
+// Writes the types of the tables from the migrations: `npm run tables`.
+
+const DOMAIN_TYPES = ['AnswerOf', 'Block', 'Cue', 'ImageRef', 'Kind', 'Localised', 'PartMark'];
+
+/** What each JSON column holds. pg would send a list as an SQL array, so lists are written as text. */
+const COLUMNS = {
+  'attempt.answer': 'AnswerOf | null',
+  'attempt.parts': 'JSONColumnType<PartMark[]>',
+  'course.description': 'Localised',
+  'course.title': 'Localised',
+  'exerciseRevision.key': 'object',
+  'exerciseRevision.kind': 'Kind',
+  'exerciseRevision.prompt': 'Cue',
+  'exerciseRevision.question': 'object',
+  'institute.brand': 'Brand',
+  'institute.logo': 'ImageRef | null',
+  'lessonDraft.draft': 'DraftContent',
+  'lessonDraft.title': 'Generated<Localised>',
+  'lessonRevision.blocks': 'JSONColumnType<Block[]>',
+  'lessonRevision.title': 'Localised',
+};
+
+const scratch = await scratchDatabase();
+const { db } = connect(scratch.url, console.error);
+try {
+  await migrate(db);
+  await generate({
+    db,
+    dialect: new PostgresDialect(),
+    outFile: 'apps/server/src/platform/database/tables.ts',
+    overrides: { columns: COLUMNS },
+    typeMapping: { int8: 'number', numeric: 'number' },
+    customImports: {
+      ...Object.fromEntries(DOMAIN_TYPES.map((name) => [name, '@icc/domain'])),
+      Brand: '@icc/theme',
+      DraftContent: '@icc/domain#LessonDraft',
+    },
+  });
+} finally {
+  await db.destroy();
+  await scratch.drop();
+}

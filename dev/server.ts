@@ -1,0 +1,38 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { diskFiles } from '@icc/disk-files';
+import { exitWithAdvice } from '../apps/server/src/platform/setup-error';
+import { startServer } from '../apps/server/src/start';
+import { consoleUrl, listenHost, LOOPBACK, places } from './addresses';
+import { DATABASE_URL } from './databases';
+import { loadSample } from './sample';
+import { createInbox } from './stand-ins/inbox';
+import { serveInbox } from './stand-ins/inbox-page';
+
+/** Made once for this checkout, so that a restart signs nobody out. */
+function localSecret(path = '.data/secret') {
+  mkdirSync('.data', { recursive: true });
+  if (!existsSync(path)) writeFileSync(path, randomBytes(32).toString('hex'), { mode: 0o600 });
+  return readFileSync(path, 'utf8');
+}
+
+const inbox = createInbox();
+
+const server = await startServer({
+  databaseUrl: DATABASE_URL,
+  secret: localSecret(),
+  host: listenHost,
+  port: places.server.port,
+  publicUrl: places.server.url,
+  consoleUrl,
+  allowedOrigins: [places.console.url, places.student.url],
+  logLevel: 'warn',
+  providers: { mailer: inbox.mailer, files: diskFiles('.data/files') },
+}).catch(exitWithAdvice);
+
+const { services } = server;
+const hasInstitute = await services.db.selectFrom('institute').select('id').executeTakeFirst();
+if (!hasInstitute) await loadSample(services, inbox);
+
+// Last, because `npm run dev` takes this port's opening to mean that the sample is loaded.
+serveInbox(inbox).listen(places.inbox.port, LOOPBACK);
