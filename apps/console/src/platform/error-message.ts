@@ -1,13 +1,19 @@
 import { refusalOf, UnreachableError } from '@icc/api';
-import type { Violation } from '@icc/domain';
+import { parse, type Validator, type Violation } from '@icc/domain';
 import { t } from 'i18next';
 
-export function violationMessage({ rule, limit }: Partial<Violation>): string {
+function violationMessage({ rule, limit }: Partial<Violation>): string {
   if (limit !== undefined && (rule === 'min' || rule === 'max'))
     return t(`rules.${rule}`, { limit });
   if (rule === 'email' || rule === 'emailCode') return t(`rules.${rule}`);
   const isMissing = ['required', 'filled', 'optionality', 'nullable'].includes(rule ?? '');
   return t(isMissing ? 'rules.required' : 'rules.invalid');
+}
+
+/** The message to show beside a field, or null where its value keeps every rule. */
+export function problemWith(schema: Validator<unknown>, value: unknown): string | null {
+  const parsed = parse(schema, value);
+  return parsed.ok ? null : violationMessage(parsed.violation);
 }
 
 /** What went wrong and what to do next, in the teacher's language. */

@@ -1,7 +1,17 @@
+import progress from './progress.json';
+import classes from './classes.json';
+import courses from './courses.json';
+import institute from './institute.json';
+import accounts from './accounts.json';
 import common from './common.json';
 import media from './media.json';
 
 export const strings = {
+  progress,
+  classes,
+  courses,
+  institute,
+  accounts,
   common,
   media,
 };

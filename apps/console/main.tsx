@@ -1,0 +1,3 @@
+import { startConsole } from './src/start';
+
+void startConsole({ serverUrl: location.origin, studentUrl: location.origin });

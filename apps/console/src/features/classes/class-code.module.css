@@ -1,0 +1,33 @@
+.cover {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 0.75rem 2rem;
+  padding: 1rem min(var(--icc-gutter), 1.5rem);
+  border-radius: var(--mantine-radius-lg);
+}
+
+.code {
+  font-size: 2.25rem;
+  font-weight: 700;
+  line-height: 1.25;
+  letter-spacing: 0.08em;
+  user-select: all;
+}
+
+.closed {
+  font: 700 1.75rem / 1.6 var(--icc-font-heading);
+}
+
+.actions > button {
+  flex: 1 1 auto;
+  border-color: color-mix(in srgb, currentColor 45%, transparent);
+}
+
+/* The main action, in the cover's colours reversed. */
+.actions > button:first-child:not([data-loading]) {
+  background: var(--icc-primary-on-fill);
+  color: var(--icc-primary-fill);
+  border-color: transparent;
+}

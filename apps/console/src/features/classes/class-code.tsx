@@ -1,0 +1,74 @@
+import type { TaughtClass } from '@icc/api';
+import { formatClassCode } from '@icc/domain';
+import { Button, CopyButton, Group, Text } from '@mantine/core';
+import { Ban, Check, Copy, RefreshCw } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { useClient } from '../../platform';
+import { confirmAction, Cover, useWrite } from '../../ui';
+import styles from './class-code.module.css';
+import { CodeBoardButton } from './code-board';
+
+export function ClassCode({ taught: { id: classId, name, code } }: { taught: TaughtClass }) {
+  const { t } = useTranslation('classes');
+  const { api } = useClient();
+  const writes = {
+    generate: useWrite(() => api.classes.generateCode({ classId })),
+    revoke: useWrite(() => api.classes.revokeCode({ classId })),
+  };
+  const askTo = (verb: keyof typeof writes) =>
+    confirmAction({
+      title: t(`code.${verb}.question`),
+      message: t(`code.${verb}.help`),
+      action: t(`code.${verb}.action`),
+      onConfirm: () => writes[verb].mutate(),
+    });
+  const shown = code && formatClassCode(code);
+
+  return (
+    <Cover className={styles.cover}>
+      <div>
+        <Text size="sm">{t(shown ? 'code.label' : 'code.closedHelp')}</Text>
+        <output
+          aria-label={t('code.label')}
+          dir="auto"
+          className={shown ? styles.code : styles.closed}
+        >
+          {shown ?? t('code.closed')}
+        </output>
+      </div>
+      <Group gap="xs" className={styles.actions}>
+        {shown && (
+          <>
+            <CopyButton value={shown} timeout={2_000}>
+              {({ copied, copy }) => (
+                <Button
+                  leftSection={copied ? <Check size={16} /> : <Copy size={16} />}
+                  onClick={copy}
+                >
+                  {t(copied ? 'code.copied' : 'code.copy')}
+                </Button>
+              )}
+            </CopyButton>
+            <CodeBoardButton name={name} code={shown} />
+          </>
+        )}
+        <Button
+          leftSection={<RefreshCw size={16} />}
+          loading={writes.generate.isPending}
+          onClick={() => (shown ? askTo('generate') : writes.generate.mutate())}
+        >
+          {t('code.generate.action')}
+        </Button>
+        {shown && (
+          <Button
+            leftSection={<Ban size={16} />}
+            loading={writes.revoke.isPending}
+            onClick={() => askTo('revoke')}
+          >
+            {t('code.revoke.action')}
+          </Button>
+        )}
+      </Group>
+    </Cover>
+  );
+}

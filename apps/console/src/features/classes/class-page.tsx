@@ -1,0 +1,64 @@
+import { Anchor, Tabs } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
+import { UserPlus } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { Link, useSearchParams } from 'react-router';
+import { useCourseTitle, useQueries, useRouteId } from '../../platform';
+import { EmptyState, Loaded, Page } from '../../ui';
+import { ClassProgress } from '../progress/class-progress';
+import { ClassCode } from './class-code';
+import { RenameClassButton } from './rename-class';
+import { Roster } from './roster';
+
+export function ClassPage() {
+  const { t } = useTranslation(['classes', 'common']);
+  const classId = useRouteId('classId');
+  const titleOf = useCourseTitle();
+  const query = useQuery(useQueries().progress.progressTable.queryOptions({ input: { classId } }));
+  const [params, setParams] = useSearchParams();
+  const showTab = (tab: string | null) =>
+    setParams(tab === 'students' ? { tab } : {}, { replace: true, preventScrollReset: true });
+
+  return (
+    <Loaded query={query}>
+      {(table) => (
+        <Page
+          wide
+          title={table.class.name}
+          back={{ to: '/classes', label: t('all') }}
+          subtitle={
+            <>
+              <Anchor component={Link} to={`/courses/${table.class.course.id}`} underline="always">
+                <bdi>{titleOf(table.class.course)}</bdi>
+              </Anchor>
+              {` · ${t('common:count.students', { count: table.class.studentCount })}`}
+            </>
+          }
+          actions={<RenameClassButton taught={table.class} />}
+        >
+          <ClassCode taught={table.class} />
+          {table.students.length === 0 ? (
+            <EmptyState icon={UserPlus} title={t('roster.none')} message={t('roster.noneHelp')} />
+          ) : (
+            <Tabs
+              value={params.get('tab') === 'students' ? 'students' : 'progress'}
+              onChange={showTab}
+              keepMounted={false}
+            >
+              <Tabs.List mb="md">
+                <Tabs.Tab value="progress">{t('progress')}</Tabs.Tab>
+                <Tabs.Tab value="students">{t('roster.label')}</Tabs.Tab>
+              </Tabs.List>
+              <Tabs.Panel value="progress">
+                <ClassProgress table={table} />
+              </Tabs.Panel>
+              <Tabs.Panel value="students">
+                <Roster classId={classId} />
+              </Tabs.Panel>
+            </Tabs>
+          )}
+        </Page>
+      )}
+    </Loaded>
+  );
+}

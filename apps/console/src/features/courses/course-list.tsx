@@ -1,0 +1,46 @@
+import { Menu } from '@mantine/core';
+import { Trash2 } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { useClient } from '../../platform';
+import { confirmAction, Rows, SortableList, SortableRow, useOrder, useUndoable } from '../../ui';
+import { useCourseRow, type ListedCourse } from './course-links';
+
+export function CourseList({ courses }: { courses: ListedCourse[] }) {
+  const { t } = useTranslation(['courses', 'common']);
+  const { api } = useClient();
+  const rowOf = useCourseRow();
+  const order = useOrder(courses, (courseIds) => api.courses.reorderCourses({ courseIds }));
+  const archive = useUndoable((courseId, archived) =>
+    api.courses.archiveCourse({ courseId, archived }),
+  );
+
+  function remove(course: ListedCourse) {
+    const { title } = rowOf(course);
+    const onConfirm = () => archive.mutate({ id: course.id, message: t('deleted', { title }) });
+    if (course.classCount === 0) return onConfirm();
+    confirmAction({
+      title: t('deleteTaught', { title }),
+      message: t('deleteTaughtHelp'),
+      action: t('common:delete'),
+      onConfirm,
+    });
+  }
+
+  return (
+    <SortableList ids={order.ids} onReorder={order.reorder}>
+      <Rows label={t('common:nav.courses')}>
+        {order.items.map((course) => (
+          <SortableRow key={course.id} {...rowOf(course)} id={course.id}>
+            <Menu.Item
+              color="wrong"
+              leftSection={<Trash2 size={16} />}
+              onClick={() => remove(course)}
+            >
+              {t('common:delete')}
+            </Menu.Item>
+          </SortableRow>
+        ))}
+      </Rows>
+    </SortableList>
+  );
+}

@@ -1,0 +1,61 @@
+import { localise } from '@icc/domain';
+import { Badge, Menu } from '@mantine/core';
+import { Copy, Trash2 } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { useClient, useReader } from '../../platform';
+import { Khatam, Rows, SortableList, SortableRow, useOrder, useUndoable, useWrite } from '../../ui';
+import type { CourseWithLessons } from './use-course-details';
+
+const STATES = {
+  draft: { star: 'outlined', colour: 'gray' },
+  changed: { star: 'tinted', colour: 'awaiting' },
+  published: { star: 'filled', colour: 'primary' },
+} as const;
+
+export function LessonList({ course, lessons }: Omit<CourseWithLessons, 'version'>) {
+  const { t } = useTranslation(['courses', 'common']);
+  const { api } = useClient();
+  const reader = useReader(course.language);
+  const order = useOrder(lessons, (lessonIds) =>
+    api.courses.reorderLessons({ courseId: course.id, lessonIds }),
+  );
+  const duplicate = useWrite((lessonId: string) => api.courses.duplicateLesson({ lessonId }));
+  const archive = useUndoable((lessonId, archived) =>
+    api.courses.archiveLesson({ lessonId, archived }),
+  );
+
+  return (
+    <SortableList ids={order.ids} onReorder={order.reorder}>
+      <Rows label={t('lessons.label')}>
+        {order.items.map(({ id, state, blockCount, exerciseCount, ...lesson }, index) => {
+          const title = localise(lesson.title, reader) || t('common:untitledLesson');
+          return (
+            <SortableRow
+              key={id}
+              id={id}
+              title={title}
+              to={`/lessons/${id}`}
+              leading={<Khatam variant={STATES[state].star}>{index + 1}</Khatam>}
+              facts={[
+                t('lessons.blocks', { count: blockCount }),
+                t('lessons.exercises', { count: exerciseCount }),
+              ]}
+              badge={<Badge color={STATES[state].colour}>{t(`lessons.state.${state}`)}</Badge>}
+            >
+              <Menu.Item leftSection={<Copy size={16} />} onClick={() => duplicate.mutate(id)}>
+                {t('common:duplicate')}
+              </Menu.Item>
+              <Menu.Item
+                color="wrong"
+                leftSection={<Trash2 size={16} />}
+                onClick={() => archive.mutate({ id, message: t('deleted', { title }) })}
+              >
+                {t('common:delete')}
+              </Menu.Item>
+            </SortableRow>
+          );
+        })}
+      </Rows>
+    </SortableList>
+  );
+}

@@ -1,0 +1,100 @@
+.scroller {
+  --name-width: clamp(7.5rem, 20vw, 15rem);
+  max-height: calc(100dvh - var(--icc-top-bar) - 7.5rem);
+  overflow: auto;
+  overflow-anchor: none;
+  isolation: isolate;
+  border: 1px solid var(--icc-line);
+  border-radius: var(--mantine-radius-lg);
+  background: var(--icc-surface);
+  /* A focused cell scrolls clear of the headings that stay in place. */
+  scroll-padding-block: 8rem 1rem;
+  scroll-padding-inline-start: var(--name-width);
+}
+
+.table {
+  width: 100%;
+  border-spacing: 0;
+  table-layout: fixed;
+}
+
+.table :where(th, td) {
+  padding: 0;
+  border-bottom: 1px solid var(--icc-line);
+}
+
+.table thead {
+  position: sticky;
+  top: 0;
+  z-index: 2;
+  color: var(--icc-muted-text);
+}
+
+.table tr {
+  background: var(--icc-surface);
+}
+
+.row:nth-last-child(2) > * {
+  border-bottom-color: transparent;
+}
+
+.row:hover {
+  background: color-mix(in srgb, var(--icc-sunken) 40%, var(--icc-surface));
+}
+
+.name {
+  position: sticky;
+  inset-inline-start: 0;
+  z-index: 1;
+  width: var(--name-width);
+  padding: 0.25rem min(2.5vw, 1.25rem);
+  border-inline-end: 1px solid var(--icc-line);
+  background: inherit;
+  font-size: var(--mantine-font-size-sm);
+  font-weight: 500;
+  text-align: start;
+}
+
+.note {
+  color: var(--icc-muted-text);
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 400;
+}
+
+.lesson {
+  width: 7rem;
+  padding: 0.75rem 0.5rem 0.625rem;
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 500;
+  vertical-align: top;
+}
+
+/* A long title would push the students off the screen. The answers' drawer shows it whole. */
+.title {
+  display: -webkit-box;
+  margin-top: 0.25rem;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 3;
+}
+
+.cell {
+  display: grid;
+  place-items: center;
+  width: 100%;
+  height: 3rem;
+  padding: 0;
+  border: 0;
+  border-radius: var(--mantine-radius-md);
+  outline-offset: -3px;
+  background: none;
+  cursor: pointer;
+}
+
+.cell:hover {
+  outline: 1px solid var(--icc-outline);
+}
+
+.cell:focus-visible {
+  outline: 2px solid var(--icc-primary-border);
+}

@@ -1,0 +1,60 @@
+import { memo, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../platform';
+import styles from './progress-grid.module.css';
+import { StandingMark, standingOf } from './standing';
+import type { Column, OpenWork, Student } from './table';
+
+interface ProgressRowProps {
+  ref: Ref<HTMLTableRowElement>;
+  index: number;
+  student: Student;
+  columns: Column[];
+  /** The cell that Tab reaches, if it is in this row. */
+  tabColumn: number | null;
+  onOpen: OpenWork;
+}
+
+export const ProgressRow = memo(function ProgressRow({
+  ref,
+  index,
+  student,
+  columns,
+  tabColumn,
+  onOpen,
+}: ProgressRowProps) {
+  const { t } = useTranslation(['progress', 'classes']);
+  const formats = useFormats();
+  const { id, displayName, status, cells } = student;
+
+  return (
+    <tr ref={ref} data-index={index} aria-rowindex={index + 2} className={styles.row}>
+      <th scope="row" className={styles.name}>
+        <bdi>{displayName}</bdi>
+        {status !== 'active' && (
+          <div className={styles.note}>{t(`classes:roster.status.${status}`)}</div>
+        )}
+      </th>
+      {columns.map((lesson, column) => {
+        const cell = cells[column] ?? null;
+        const standing = standingOf(cell);
+        const score = typeof cell?.[1] === 'number' ? formats.percent(cell[1]) : undefined;
+        const label = [displayName, lesson.title, t(`standing.${standing}`), score];
+        return (
+          <td key={lesson.id}>
+            <button
+              type="button"
+              aria-label={label.filter(Boolean).join(', ')}
+              tabIndex={column === tabColumn ? 0 : -1}
+              className={styles.cell}
+              onClick={() => onOpen(id, lesson.id)}
+            >
+              <StandingMark standing={standing} score={score} />
+            </button>
+          </td>
+        );
+      })}
+      <td aria-hidden />
+    </tr>
+  );
+});

@@ -1,0 +1,68 @@
+import type { Outputs } from '@icc/api';
+import { Badge, Group, Text, VisuallyHidden } from '@mantine/core';
+import { Check, Hourglass } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../platform';
+import { Khatam } from '../../ui';
+
+type Sitting = Outputs['work']['studentWork']['sittings'][number];
+
+/** A longer wait between finishing and arriving means that the test was sat offline. */
+const PROMPT_MS = 5 * 60_000;
+
+export function SittingSummary({
+  sitting: { score, finishedAt, receivedAt, items },
+}: {
+  sitting: Sitting;
+}) {
+  const { t } = useTranslation('progress');
+  const formats = useFormats();
+  const percent = score.percent === null ? null : formats.percent(score.percent);
+  const right = items.filter(({ attempt }) => attempt.outcome === 'right').length;
+  const Icon = score.isFinal ? Check : Hourglass;
+
+  return (
+    <Group wrap="nowrap">
+      <Khatam size={72}>
+        {percent ? (
+          <Text span fz={16} fw={700}>
+            {percent}
+          </Text>
+        ) : (
+          <Icon />
+        )}
+      </Khatam>
+      <div>
+        <VisuallyHidden>{percent}</VisuallyHidden>
+        <Group gap="xs">
+          <Text fw={700}>{t('work.tally', { right, total: items.length })}</Text>
+          {!score.isFinal && (
+            <Badge color="awaiting" leftSection={<Hourglass size={12} />}>
+              {t('standing.awaiting')}
+            </Badge>
+          )}
+        </Group>
+        <Text size="sm" c="dimmed">
+          {t('work.finished', { time: formats.dateTime(finishedAt) })}
+        </Text>
+        {Date.parse(receivedAt) - Date.parse(finishedAt) > PROMPT_MS && (
+          <Text size="sm" c="dimmed">
+            {t('work.received', { time: formats.dateTime(receivedAt) })}
+          </Text>
+        )}
+      </div>
+    </Group>
+  );
+}
+
+export function WorkLabel({ name }: { name: 'surplus' | 'late' }) {
+  const { t } = useTranslation('progress');
+  return (
+    <Group gap="xs" align="baseline" wrap="nowrap">
+      <Badge color="awaiting">{t(`work.${name}`)}</Badge>
+      <Text size="sm" c="dimmed">
+        {t(`work.${name}Help`)}
+      </Text>
+    </Group>
+  );
+}

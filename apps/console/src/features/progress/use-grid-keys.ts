@@ -1,0 +1,36 @@
+import { useDirection } from '@mantine/core';
+import { useState, type FocusEvent, type KeyboardEvent } from 'react';
+
+function placeOf(target: EventTarget) {
+  const cell = target instanceof Element ? target.closest('td') : null;
+  // The first cell of a row is the student's name.
+  return cell && { row: Number(cell.parentElement?.dataset.index), column: cell.cellIndex - 1 };
+}
+
+/** The grid is one stop for Tab, and the arrow keys move within it. */
+export function useGridKeys(columnCount: number) {
+  const [tabStop, setTabStop] = useState({ row: 0, column: 0 });
+  const rightwards = useDirection().dir === 'rtl' ? -1 : 1;
+
+  function onKeyDown(event: KeyboardEvent<HTMLTableElement>) {
+    const { row, column } = placeOf(event.target) ?? tabStop;
+    const moves: Record<string, [row: number, column: number]> = {
+      ArrowUp: [row - 1, column],
+      ArrowDown: [row + 1, column],
+      ArrowLeft: [row, column - rightwards],
+      ArrowRight: [row, column + rightwards],
+      Home: [row, 0],
+      End: [row, columnCount - 1],
+    };
+    const move = moves[event.key];
+    if (!move || event.altKey || event.metaKey) return;
+    event.preventDefault();
+    event.currentTarget
+      .querySelectorAll<HTMLElement>(`[data-index="${move[0]}"] button`)
+      [move[1]]?.focus();
+  }
+
+  const onFocus = ({ target }: FocusEvent) => setTabStop(placeOf(target) ?? tabStop);
+
+  return { tabStop, onKeyDown, onFocus };
+}

@@ -1,0 +1,16 @@
+import type { Account } from '@icc/api';
+import { createContext, use } from 'react';
+import { create } from 'zustand';
+
+/** `account` is undefined until the server has said whether this browser is signed in. */
+export const useSession = create<{ account?: Account | null }>(() => ({}));
+
+export type Teacher = Account['users'][number] & Pick<Account, 'email'>;
+
+export const TeacherContext = createContext<Teacher | null>(null);
+
+export function useTeacher(): Teacher {
+  const teacher = use(TeacherContext);
+  if (!teacher) throw new Error('No teacher is signed in.');
+  return teacher;
+}

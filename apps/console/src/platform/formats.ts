@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+import { useLanguage } from '../i18n';
+import { useInstitute } from './institute';
+
+/** Dates are in the institute's time zone, wherever the teacher happens to be. */
+export function useFormats() {
+  const language = useLanguage();
+  const { timeZone } = useInstitute();
+
+  return useMemo(() => {
+    const locale = language === 'en' ? 'en-GB' : `${language}-u-nu-latn`;
+    const date = new Intl.DateTimeFormat(locale, { dateStyle: 'long', timeZone });
+    const time = new Intl.DateTimeFormat(locale, {
+      dateStyle: 'long',
+      timeStyle: 'short',
+      timeZone,
+    });
+    const percent = new Intl.NumberFormat(locale, { style: 'percent' });
+    return {
+      date: (timestamp: string) => date.format(new Date(timestamp)),
+      dateTime: (timestamp: string) => time.format(new Date(timestamp)),
+      percent: (outOf100: number) => percent.format(outOf100 / 100),
+    };
+  }, [language, timeZone]);
+}

@@ -1,0 +1,53 @@
+import { createClient, refusalOf } from '@icc/api';
+import { createTanstackQueryUtils } from '@orpc/tanstack-query';
+import { QueryClient } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+import { useSession } from './account';
+
+export interface Addresses {
+  serverUrl: string;
+  /** The student app's web build, which draws every preview. */
+  studentUrl: string;
+}
+
+export function createServices({ serverUrl, studentUrl }: Addresses) {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // Paused requests would leave a spinner where the teacher needs to hear "you are offline".
+      mutations: { networkMode: 'always' },
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: (failures, error) => failures < 1 && !refusalOf(error),
+      },
+    },
+  });
+
+  const client = createClient({
+    serverUrl,
+    app: 'console',
+    onAccount(account) {
+      const previous = useSession.getState().account;
+      if (previous && previous.id !== account?.id) queryClient.clear();
+      useSession.setState({ account });
+    },
+  });
+
+  return { client, queries: createTanstackQueryUtils(client.api), queryClient, studentUrl };
+}
+
+type Services = ReturnType<typeof createServices>;
+export type Queries = Services['queries'];
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('The console has not been started.');
+  return services;
+}
+
+export const useClient = () => useServices().client;
+
+/** TanStack Query's options and keys for every route of the contract. */
+export const useQueries = () => useServices().queries;

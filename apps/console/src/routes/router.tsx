@@ -1,0 +1,44 @@
+import { CONSOLE_PATH } from '@icc/api';
+import type { ComponentType } from 'react';
+import { createBrowserRouter } from 'react-router';
+import { LoadingState, NotFoundState } from '../ui';
+import { Crash } from './crash';
+import { Root } from './root';
+import { SignedIn } from './signed-in';
+
+const page = (path: string, Component: () => Promise<ComponentType>) => ({
+  path,
+  lazy: { Component },
+});
+
+const teacherPages = [
+  page('', async () => (await import('../features/institute/overview-page')).OverviewPage),
+  page('theme', async () => (await import('../features/institute/theme-page')).ThemePage),
+  page('courses', async () => (await import('../features/courses/courses-page')).CoursesPage),
+  page(
+    'courses/:courseId',
+    async () => (await import('../features/courses/course-page')).CoursePage,
+  ),
+  page('classes', async () => (await import('../features/classes/classes-page')).ClassesPage),
+  page('classes/:classId', async () => (await import('../features/classes/class-page')).ClassPage),
+  { path: '*', Component: NotFoundState },
+];
+
+export const createRouter = () =>
+  createBrowserRouter(
+    [
+      {
+        Component: Root,
+        ErrorBoundary: Crash,
+        HydrateFallback: LoadingState,
+        children: [
+          page(
+            'invitation',
+            async () => (await import('../features/accounts/invitation-page')).InvitationPage,
+          ),
+          { Component: SignedIn, children: [{ ErrorBoundary: Crash, children: teacherPages }] },
+        ],
+      },
+    ],
+    { basename: `${CONSOLE_PATH}/` },
+  );

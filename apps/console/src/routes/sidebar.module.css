@@ -1,0 +1,53 @@
+.sidebar {
+  display: flex;
+  flex-direction: column;
+  height: 100%;
+  overflow-y: auto;
+  /* Keeps a white or black cover apart from the page. */
+  box-shadow: 0 0 0 1px color-mix(in srgb, var(--icc-line) 40%, transparent);
+}
+
+.institute {
+  display: grid;
+  justify-items: start;
+  gap: 0.75rem;
+  padding: 2rem 1.5rem 1.5rem;
+  font: 700 1.125rem / var(--icc-title-leading) var(--icc-font-heading);
+  overflow-wrap: anywhere;
+}
+
+.sections {
+  display: grid;
+  flex: 1;
+  align-content: start;
+  gap: 0.25rem;
+  padding-inline-start: 0.75rem;
+}
+
+.section {
+  display: flex;
+  align-items: center;
+  gap: 0.75rem;
+  min-height: 3rem;
+  padding-inline: 0.875rem;
+  border-start-start-radius: var(--mantine-radius-md);
+  border-end-start-radius: var(--mantine-radius-md);
+  color: inherit;
+  font-weight: 500;
+  text-decoration: none;
+  transition: background-color 150ms;
+}
+
+.section:hover {
+  background: color-mix(in srgb, currentColor 10%, transparent);
+}
+
+.section[aria-current] {
+  background: var(--icc-background);
+  color: var(--icc-primary-text);
+}
+
+.sections .section:focus-visible {
+  outline: 2px solid currentColor;
+  outline-offset: -5px;
+}

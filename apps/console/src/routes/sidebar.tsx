@@ -1,0 +1,46 @@
+import { BookOpen, House, Palette, Users } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { Link, useLocation } from 'react-router';
+import { AccountMenu } from '../features/accounts/account-menu';
+import { InstituteLogo } from '../features/institute/institute-logo';
+import { useInstitute } from '../platform';
+import { Cover } from '../ui';
+import styles from './sidebar.module.css';
+
+const SECTIONS = [
+  { name: 'overview', Icon: House, to: '/', holds: /^\/$/ },
+  { name: 'courses', Icon: BookOpen, to: '/courses', holds: /^\/(courses|lessons)/ },
+  { name: 'classes', Icon: Users, to: '/classes', holds: /^\/classes/ },
+  { name: 'theme', Icon: Palette, to: '/theme', holds: /^\/theme/ },
+] as const;
+
+/** The book's cover, with the open section as a tab cut from the page. */
+export function Sidebar({ onNavigate }: { onNavigate?: () => void }) {
+  const { t } = useTranslation();
+  const { pathname } = useLocation();
+  const institute = useInstitute();
+
+  return (
+    <Cover lattice="bottom" className={styles.sidebar}>
+      <div className={styles.institute}>
+        <InstituteLogo />
+        <bdi>{institute.name}</bdi>
+      </div>
+      <nav aria-label={t('nav.label')} className={styles.sections}>
+        {SECTIONS.map(({ name, Icon, to, holds }) => (
+          <Link
+            key={name}
+            to={to}
+            aria-current={holds.test(pathname) ? 'page' : undefined}
+            className={styles.section}
+            onClick={onNavigate}
+          >
+            <Icon size={20} strokeWidth={1.75} />
+            {t(`nav.${name}`)}
+          </Link>
+        ))}
+      </nav>
+      <AccountMenu />
+    </Cover>
+  );
+}

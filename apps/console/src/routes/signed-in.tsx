@@ -1,0 +1,55 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { SignInPage } from '../features/accounts/sign-in-page';
+import { setLanguage } from '../i18n';
+import {
+  InstituteContext,
+  TeacherContext,
+  useClient,
+  useLiveChanges,
+  useLook,
+  useQueries,
+  useSession,
+  type Teacher,
+} from '../platform';
+import { Loaded } from '../ui';
+import { Shell } from './shell';
+
+/** Signing in happens in place, so a link or an ended session leads back to the same page. */
+export function SignedIn() {
+  const { session } = useClient();
+  const account = useSession((state) => state.account);
+  const resumed = useQuery({
+    queryKey: ['session'],
+    queryFn: async () => Boolean(await session.accessToken()),
+    enabled: account === undefined,
+  });
+
+  if (account === undefined) return <Loaded query={resumed}>{() => null}</Loaded>;
+  const user = account?.users[0];
+  if (!account || !user) return <SignInPage />;
+  return <Workplace key={user.id} teacher={{ ...user, email: account.email }} />;
+}
+
+function Workplace({ teacher }: { teacher: Teacher }) {
+  const query = useQuery(useQueries().institute.institute.queryOptions());
+  const { name, brand } = query.data ?? {};
+  useLiveChanges();
+
+  useEffect(() => void setLanguage(teacher.language), [teacher.language]);
+  useEffect(() => {
+    if (brand) useLook.setState({ name, brand });
+  }, [name, brand]);
+
+  return (
+    <Loaded query={query}>
+      {(institute) => (
+        <TeacherContext value={teacher}>
+          <InstituteContext value={institute}>
+            <Shell />
+          </InstituteContext>
+        </TeacherContext>
+      )}
+    </Loaded>
+  );
+}

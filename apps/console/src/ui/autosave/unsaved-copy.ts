@@ -1,0 +1,36 @@
+export interface Unsaved<T> {
+  value: T;
+  basedOn: string[];
+}
+
+export interface UnsavedCopy<T> {
+  /** Takes over what a closed tab left unsaved. */
+  recover(): Unsaved<T> | null;
+  write(unsaved: Unsaved<T>): void;
+  clear(): void;
+}
+
+/** Each tab writes under a name of its own, so that two never overwrite each other's text. */
+export function unsavedCopy<T>(storage: Storage, key: string): UnsavedCopy<T> {
+  const prefix = `icc:console:unsaved:${key}:`;
+  const own = prefix + crypto.randomUUID();
+
+  return {
+    recover() {
+      const left = Object.keys(storage).find((name) => name.startsWith(prefix));
+      const text = left && storage.getItem(left);
+      if (!text) return null;
+      storage.removeItem(left);
+      storage.setItem(own, text);
+      return JSON.parse(text) as Unsaved<T>;
+    },
+    write(unsaved) {
+      try {
+        storage.setItem(own, JSON.stringify(unsaved));
+      } catch {
+        // Full storage must not stop the save itself, and closing the tab still asks first.
+      }
+    },
+    clear: () => storage.removeItem(own),
+  };
+}

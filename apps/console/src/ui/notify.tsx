@@ -1,0 +1,40 @@
+import { Button, Group, Text } from '@mantine/core';
+import { notifications } from '@mantine/notifications';
+import { t } from 'i18next';
+import { errorMessage } from '../platform';
+
+const UNDO_MS = 12_000;
+
+export function notify(message: string) {
+  notifications.show({ role: 'status', title: message, message: null });
+}
+
+export function notifyError(error: unknown) {
+  notifications.show({
+    color: 'wrong',
+    title: errorMessage(error),
+    message: null,
+    autoClose: 8_000,
+  });
+}
+
+export function notifyUndo(message: string, onUndo: () => void) {
+  const undo = () => {
+    notifications.hide(id);
+    onUndo();
+  };
+  const id = notifications.show({
+    role: 'status',
+    autoClose: UNDO_MS,
+    message: (
+      <Group justify="space-between" wrap="nowrap">
+        <Text size="sm" c="bright">
+          {message}
+        </Text>
+        <Button variant="light" flex="none" onClick={undo}>
+          {t('undo')}
+        </Button>
+      </Group>
+    ),
+  });
+}

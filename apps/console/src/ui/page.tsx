@@ -1,0 +1,45 @@
+import { Anchor, Group, Text, Title } from '@mantine/core';
+import { ChevronLeft } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { Link } from 'react-router';
+import { useInstitute } from '../platform';
+import styles from './page.module.css';
+
+interface PageProps {
+  title: string;
+  subtitle?: ReactNode;
+  back?: { to: string; label: string };
+  actions?: ReactNode;
+  /** Takes the whole window, for tables and editors. */
+  wide?: boolean;
+  children: ReactNode;
+}
+
+export function Page({ title, subtitle, back, actions, wide, children }: PageProps) {
+  const institute = useInstitute();
+  return (
+    <div className={styles.page} data-wide={wide || undefined}>
+      <title>{`${title} · ${institute.name}`}</title>
+      <header className={styles.header}>
+        <div className={styles.heading}>
+          {back && (
+            <Anchor component={Link} to={back.to} className={styles.back} size="sm">
+              <ChevronLeft size={16} />
+              <bdi>{back.label}</bdi>
+            </Anchor>
+          )}
+          <Title order={1}>
+            <bdi>{title}</bdi>
+          </Title>
+          {subtitle && (
+            <Text component="div" c="dimmed" mt={4}>
+              {subtitle}
+            </Text>
+          )}
+        </div>
+        {actions && <Group gap="sm">{actions}</Group>}
+      </header>
+      {children}
+    </div>
+  );
+}

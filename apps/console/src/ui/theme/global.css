@@ -1,0 +1,128 @@
+:root {
+  --icc-text-scale: 1;
+  --icc-leading: 1.5;
+  --icc-title-leading: 1.3;
+  --icc-control: 2.5rem;
+  --icc-gutter: clamp(1rem, 3vw, 2.5rem);
+  /* What a sticky element must clear. Only narrow screens have a bar at the top. */
+  --icc-top-bar: 0rem;
+}
+
+:root[dir='rtl'] {
+  --icc-text-scale: 1.125;
+  --icc-leading: 1.8;
+  --icc-title-leading: 1.6;
+}
+
+@media (width < 62em) {
+  :root {
+    --icc-top-bar: 3.5rem;
+  }
+}
+
+body {
+  background: var(--icc-background);
+  font-synthesis: none;
+  overflow-wrap: break-word;
+}
+
+.lucide {
+  flex: none;
+}
+
+/* Icons that point along the line of text. */
+[dir='rtl']
+  :is(
+    .lucide-arrow-left,
+    .lucide-arrow-right,
+    .lucide-chevron-left,
+    .lucide-chevron-right,
+    .lucide-log-out,
+    .lucide-redo-2,
+    .lucide-send,
+    .lucide-undo-2
+  ) {
+  scale: -1 1;
+}
+
+.mantine-Button-root {
+  --button-height-sm: var(--icc-control);
+}
+
+.mantine-Button-label {
+  overflow: visible;
+}
+
+.mantine-Input-wrapper {
+  --input-height-sm: var(--icc-control);
+}
+
+.mantine-Input-wrapper[data-variant='default']:not([data-error]) {
+  --input-bd: var(--icc-outline);
+  --input-bg: var(--icc-surface);
+}
+
+.mantine-Input-input[data-variant='default']:focus {
+  outline: 1px solid var(--input-bd);
+}
+
+:is(.mantine-Checkbox-input, .mantine-Radio-radio):not(:checked) {
+  border-color: var(--icc-outline);
+}
+
+.mantine-InputWrapper-label {
+  margin-block-end: 0.25rem;
+}
+
+.mantine-InputWrapper-description,
+.mantine-InputWrapper-error {
+  font-size: var(--mantine-font-size-xs);
+  line-height: var(--icc-leading);
+}
+
+.mantine-Badge-root {
+  flex: none;
+  height: auto;
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 500;
+  line-height: 1.75;
+  letter-spacing: 0;
+  text-transform: none;
+}
+
+.mantine-Badge-label {
+  overflow: visible;
+}
+
+.mantine-Modal-title,
+.mantine-Drawer-title {
+  font: 700 1.25rem / var(--icc-title-leading) var(--icc-font-heading);
+}
+
+.mantine-Tabs-tab {
+  min-height: var(--icc-control);
+  font-weight: 500;
+}
+
+.mantine-Tabs-tab:not([data-active]) {
+  color: var(--icc-muted-text);
+}
+
+@media (pointer: coarse) {
+  :root {
+    --icc-control: 3rem;
+  }
+
+  .mantine-ActionIcon-root {
+    --ai-size-lg: 2.75rem;
+  }
+
+  .mantine-Menu-item {
+    min-height: 2.75rem;
+  }
+
+  /* Safari on a phone zooms in on any field with smaller text. */
+  .mantine-Input-wrapper {
+    --mantine-font-size-sm: 1rem;
+  }
+}
