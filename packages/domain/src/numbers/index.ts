@@ -1,0 +1,2 @@
+export { matchesNumber } from './matches-number';
+export { readNumber, type NumberReading } from './read-number';
