@@ -9,6 +9,7 @@ const UNCOMPILED = [
   '@expo',
   'standard-navigation',
   '@orpc',
+  'culori',
   '@shopify/flash-list',
   'lucide-react-native',
 ];

@@ -3,7 +3,9 @@ import 'react-native';
 // react-native-web takes its direction from this prop. Phones ignore it and read the style.
 declare module 'react-native' {
   interface ViewProps {
+    onMouseDown?: (event: { preventDefault: () => void }) => void;
     dir?: 'ltr' | 'rtl';
+    onKeyDown?: (event: NativeSyntheticEvent<{ key: string }>) => void;
   }
   interface TextProps {
     dir?: 'ltr' | 'rtl';

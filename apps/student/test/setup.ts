@@ -3,6 +3,18 @@ import { entries } from './memory-storage';
 // What needs a phone's native side, which Jest doesn't have.
 jest.mock('../src/device/storage', () => jest.requireActual('./memory-storage'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-secure-store', () => {
+  const values = new Map();
+  return {
+    getItemAsync: async (key) => values.get(key) ?? null,
+    setItemAsync: async (key, value) => void values.set(key, value),
+    deleteItemAsync: async (key) => void values.delete(key),
+  };
+});
+jest.mock('partysocket/ws');
+jest.mock('expo-audio', () => jest.requireActual('./mocks/expo-audio'));
+jest.mock('expo-file-system', () => jest.requireActual('./mocks/expo-file-system'));
+jest.mock('expo-video', () => jest.requireActual('./mocks/expo-video'));
 jest.mock('expo-font', () => ({ loadAsync: jest.fn(() => new Promise(() => undefined)) }));
 jest.mock('sonner-native', () => ({ toast: { custom: jest.fn() }, Toaster: () => null }));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));

@@ -14,7 +14,9 @@ export function createOutbox<Write extends object>(options: OutboxOptions<Write>
 
   function sendWhatIsReady() {
     const unsent = new Set(ledger.items().map(({ id }) => id));
-    for (const item of ledger.items()) {
+    // Entries that keep timing out would otherwise take every turn.
+    const leastTriedFirst = [...ledger.items()].sort((a, b) => a.failures - b.failures);
+    for (const item of leastTriedFirst) {
       const isReady =
         item.status === 'waiting' &&
         !resting.has(item.id) &&

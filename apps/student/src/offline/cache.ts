@@ -1,15 +1,22 @@
 import { isRefusal, refusalOf } from '@icc/api';
 import { hashKey, partialMatchKey, QueryCache, QueryClient } from '@tanstack/react-query';
-import type { DataTag, Query, QueryKey } from '@tanstack/react-query';
+import type { DataTag, Query, QueryFunction, QueryKey } from '@tanstack/react-query';
 import type { Store } from '../device/store';
 
 /** The socket says when something changes, so this only bounds what a missed message can cost. */
 const FRESH_FOR_MS = 60_000;
 
+const STALE = { updatedAt: 0 };
+
 /** The `meta` of a query whose replies are kept on the device. */
 export const KEPT = { isKept: true };
 
 const isKept = ({ meta }: Pick<Query, 'meta'>) => meta?.isKept === true;
+
+export interface ReadOptions<Data> {
+  queryKey: QueryKey;
+  queryFn: QueryFunction<Data>;
+}
 
 type KeyOf<Data> = DataTag<QueryKey, Data, unknown>;
 
@@ -47,7 +54,7 @@ export function createCache(copies: Store<unknown>) {
   async function restore(key: QueryKey) {
     if (queries.getQueryData(key) !== undefined) return;
     const copy = await copies.get(hashKey(key)).catch(() => undefined);
-    if (queries.getQueryData(key) === undefined) queries.setQueryData(key, copy, { updatedAt: 0 });
+    if (queries.getQueryData(key) === undefined) queries.setQueryData(key, copy, STALE);
   }
 
   return {
@@ -60,16 +67,18 @@ export function createCache(copies: Store<unknown>) {
       return queries.getQueryData<Data>(key);
     },
 
+    /** Fetches and keeps a reply that no screen is showing yet. It never rejects. */
+    fetchAhead: <Data>({ queryKey, queryFn }: ReadOptions<Data>) =>
+      queries.prefetchQuery({ queryKey, queryFn, meta: KEPT, staleTime: 0 }),
+
     /** Changes a reply that the device holds, in memory and on disk. */
     async amend<Data>(key: KeyOf<Data>, change: (data: NoInfer<Data>) => NoInfer<Data>) {
       await restore(key);
-      const data = queries.setQueryData<Data>(key, (held) => held && change(held), {
-        updatedAt: queries.getQueryState(key)?.isInvalidated
-          ? 0
-          : queries.getQueryState(key)?.dataUpdatedAt,
-      });
       // A reply already on its way may be older than the change, so it is asked for again.
-      void queries.refetchQueries({ queryKey: key, exact: true, fetchStatus: 'fetching' });
+      const wasFetching = queries.isFetching({ queryKey: key }) > 0;
+      if (wasFetching) await queries.cancelQueries({ queryKey: key });
+      const data = queries.setQueryData<Data>(key, (held) => held && change(held), STALE);
+      if (wasFetching) void queries.invalidateQueries({ queryKey: key });
       if (data !== undefined) await keep(key, data);
     },
 

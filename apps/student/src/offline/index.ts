@@ -1,5 +1,5 @@
 export { openStudent } from './open-student';
-export { cardWithLessons, lessonWithWork } from './overlay';
+export { cardWithLessons, countCompleted, withPendingWork, type ShownLesson } from './overlay';
 export type { HomeClass, Lesson } from './reads';
 export { stayInSync } from './stay-in-sync';
 export { StudentContext, useStudent, type Student } from './student';

@@ -1,7 +1,7 @@
 import type { LessonProgress } from '@icc/api';
 import { lessonStanding } from '@icc/domain';
 import type { HomeClass } from './reads';
-import type { Write } from './writes';
+import type { PendingWrite, Write } from './writes';
 
 // A write whose reply was lost is both pending and in the server's figures, so laying it over
 // them twice must change nothing.
@@ -25,12 +25,33 @@ export function lessonWithWork(lesson: LessonProgress, writes: readonly Write[])
   return { ...lesson, completedBlocks, ...standing };
 }
 
+/** A lesson as its student should see it, whatever has yet to reach the server. */
+export interface ShownLesson extends LessonProgress {
+  unsent?: 'waitingTest' | 'refused';
+}
+
+export function withPendingWork(
+  lesson: LessonProgress,
+  pending: readonly PendingWrite[],
+): ShownLesson {
+  const own = pending.filter(({ payload }) => payload.lessonId === lesson.id);
+  const onItsWay = own.filter(({ status }) => status !== 'refused');
+  const shown = lessonWithWork(lesson, onItsWay);
+  if (onItsWay.length < own.length) return { ...shown, unsent: 'refused' };
+  return own.some(({ type }) => type === 'submitTest')
+    ? { ...shown, unsent: 'waitingTest' }
+    : shown;
+}
+
+export const countCompleted = (lessons: readonly LessonProgress[]): number =>
+  lessons.filter(({ status }) => status === 'completed').length;
+
 /**
  * Moves a Home card on to where its lessons stand. The list may be an older copy than the card,
  * so it never moves the card back.
  */
 export function cardWithLessons(card: HomeClass, lessons: readonly LessonProgress[]): HomeClass {
-  const completedCount = lessons.filter(({ status }) => status === 'completed').length;
+  const completedCount = countCompleted(lessons);
   if (completedCount <= card.completedCount) return card;
 
   const next = lessons.find(({ status }) => status !== 'completed');

@@ -1,3 +1,4 @@
+import { queueTakes, uploadTake } from './media/takes';
 import { settle } from './settle';
 import type { Student } from './student';
 import type { QueuedWrite, WriteType } from './writes';
@@ -21,6 +22,7 @@ export const SENDERS: { [T in WriteType]: Sender<T> } = {
     async send(entry, student) {
       const input = { ...entry.payload, ...envelope(entry, student) };
       await settle(student, entry, await student.client.api.work.submitAttempt(input));
+      await queueTakes(entry, student);
     },
   },
 
@@ -29,6 +31,7 @@ export const SENDERS: { [T in WriteType]: Sender<T> } = {
     async send(entry, student) {
       const input = { ...entry.payload, ...envelope(entry, student) };
       await settle(student, entry, await student.client.api.work.submitTest(input));
+      await queueTakes(entry, student);
     },
   },
 
@@ -39,6 +42,8 @@ export const SENDERS: { [T in WriteType]: Sender<T> } = {
       await settle(student, entry, { blockIds: entry.payload.blockIds });
     },
   },
+
+  uploadTake: { lane: 'uploads', send: uploadTake },
 };
 
 export const send = <T extends WriteType>(entry: QueuedWrite<T>, student: Student) =>

@@ -1,7 +1,7 @@
 import { UnreachableError } from '@icc/api';
-import { useQuery, type QueryFunction, type QueryKey } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { KEPT } from './cache';
+import { KEPT, type ReadOptions } from './cache';
 import { useStudent } from './student';
 
 export interface Read<Data> {
@@ -21,13 +21,13 @@ interface Options {
 
 /** Shows the device's copy at once, and refreshes it while its screen is the one in view. */
 export function useCachedQuery<Data>(
-  { queryKey, queryFn }: { queryKey: QueryKey; queryFn: QueryFunction<Data> },
+  { queryKey, queryFn }: ReadOptions<Data>,
   { enabled = true, passive = false }: Options = {},
 ): Read<Data> {
   const { cache } = useStudent();
   const isInView = useIsFocused() && !passive;
 
-  const { data, error, isFetching, refetch } = useQuery({
+  const { data, error, isFetching, refetch } = useQuery<Data>({
     queryKey,
     meta: KEPT,
     enabled: ({ state }) => enabled && (isInView || state.data === undefined),

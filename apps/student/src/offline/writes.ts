@@ -12,6 +12,8 @@ interface Payloads {
   submitTest: LessonWork<Inputs['work']['submitTest']>;
   /** `blockIds` holds every block of the lesson viewed so far, and so gives its progress. */
   viewBlocks: LessonWork<Inputs['progress']['viewBlocks']>;
+  /** The file of a recorded answer. `workId` is the attempt or sitting that named it. */
+  uploadTake: LessonWork<{ classId: string; workId: string; mediaId: string }>;
 }
 
 export type WriteType = keyof Payloads;

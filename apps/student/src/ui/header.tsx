@@ -1,4 +1,4 @@
-import { SPACE } from '@icc/theme';
+import { LATTICE, SPACE } from '@icc/theme';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Column } from './column';
+import { Cover } from './cover';
 import { Text } from './text';
 import { useTheme } from './theme';
 
@@ -34,34 +35,37 @@ export function Header(props: HeaderProps) {
   const { top } = useSafeAreaInsets();
   const ink = onCover ? primary.onFill : text;
   const leave = onClose ?? onBack;
+  const Ground = onCover ? Cover : View;
 
   return (
     <View style={[{ paddingTop: top }, onCover && { backgroundColor: primary.fill }]}>
-      <Column style={[styles.bar, large && styles.large]}>
-        {leave && (
-          <IconButton
-            icon={onClose ? X : ArrowLeft}
-            label={t(onClose ? 'close' : 'back')}
-            colour={ink}
-            onPress={() => leave()}
-            style={styles.leave}
-          />
-        )}
-        <View style={styles.titles}>
-          {overline !== undefined && (
-            <Text variant="caption" tone={onCover ? 'onCover' : 'muted'}>
-              {overline}
-            </Text>
+      <Ground>
+        <Column style={[styles.bar, large && styles.large]}>
+          {leave && (
+            <IconButton
+              icon={onClose ? X : ArrowLeft}
+              label={t(onClose ? 'close' : 'back')}
+              colour={ink}
+              onPress={() => leave()}
+              style={styles.leave}
+            />
           )}
-          {title !== undefined && (
-            <Text role="heading" variant={large ? 'display' : 'heading'} colour={ink}>
-              {title}
-            </Text>
-          )}
-          {children}
-        </View>
-        {end}
-      </Column>
+          <View style={styles.titles}>
+            {overline !== undefined && (
+              <Text variant="caption" tone={onCover ? 'onCover' : 'muted'}>
+                {overline}
+              </Text>
+            )}
+            {title !== undefined && (
+              <Text role="heading" variant={large ? 'display' : 'heading'} colour={ink}>
+                {title}
+              </Text>
+            )}
+            {children}
+          </View>
+          {end}
+        </Column>
+      </Ground>
     </View>
   );
 }
@@ -71,7 +75,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    minHeight: 56,
+    // One tile, so that the lattice runs on into a cover below.
+    minHeight: LATTICE.size,
     paddingVertical: SPACE.xs,
   },
   large: { paddingTop: SPACE.lg, paddingBottom: SPACE.sm },

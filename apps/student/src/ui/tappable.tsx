@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
-import type { PressableProps, StyleProp, View, ViewStyle } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
+import type { PressableProps, StyleProp, View, ViewProps, ViewStyle } from 'react-native';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** Its accessible name, where the text inside isn't enough. */
@@ -10,12 +10,22 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
   ref?: Ref<View>;
 }
 
+/** react-native-web lets Space press only buttons, though it should choose a radio or a tab too. */
+const pressOnSpace = Platform.select<ViewProps['onKeyDown']>({
+  web(event) {
+    if (event.nativeEvent.key !== ' ' || !(event.target instanceof HTMLElement)) return;
+    event.preventDefault();
+    event.target.click();
+  },
+});
+
 /** The base of everything that can be pressed. It has a role, and shows the press. */
 export function Tappable({ label, role = 'button', style, ...props }: TappableProps) {
   return (
     <Pressable
       role={role}
       aria-label={label}
+      onKeyDown={role === 'button' || role === 'link' ? undefined : pressOnSpace}
       {...props}
       style={({ pressed, hovered }) => [
         style,

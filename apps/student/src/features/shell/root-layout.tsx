@@ -1,6 +1,7 @@
 import { DefaultTheme, LocaleProvider, Slot, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { InterfaceRoot, Toasts, useDirection, useTheme } from '../../ui';
+import { AccountProvider } from '../accounts/account-provider';
 
 function Navigation() {
   const { scheme, colours } = useTheme();
@@ -18,7 +19,9 @@ export function RootLayout() {
   return (
     <InterfaceRoot>
       <StatusBar style="auto" />
-      <Navigation />
+      <AccountProvider>
+        <Navigation />
+      </AccountProvider>
       <Toasts />
     </InterfaceRoot>
   );

@@ -1,0 +1,1 @@
+export { WelcomeLayout as default } from '../../features/accounts/welcome/welcome-layout';

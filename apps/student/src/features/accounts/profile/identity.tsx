@@ -1,0 +1,68 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { nameSchema } from '@icc/api';
+import { record } from '@icc/domain';
+import { SPACE } from '@icc/theme';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton, initialOf, Khatam, Notice, Sheet, Text } from '../../../ui';
+import { FormField, useSubmission } from '../../../ui/form';
+import { useAccount, useAccountKeeper, useUser } from '../account-provider';
+import { useAccountFields } from '../use-account-fields';
+
+const resolver = yupResolver(record({ displayName: nameSchema.trim() }));
+
+function NameForm({ onSaved }: { onSaved: () => void }) {
+  const { t } = useTranslation();
+  const { updateProfile } = useAccountKeeper();
+  const user = useUser();
+  const fields = useAccountFields();
+  const form = useForm({ resolver, defaultValues: { displayName: user.displayName } });
+  const { submit, isBusy, failure } = useSubmission(form, (values) =>
+    updateProfile({ ...user, ...values }).then(onSaved),
+  );
+
+  return (
+    <>
+      <FormField
+        control={form.control}
+        {...fields.displayName}
+        autoFocus
+        onSubmitEditing={submit}
+      />
+      {failure !== undefined && <Notice tone="wrong" message={failure} />}
+      <Button label={t('save')} isBusy={isBusy} onPress={submit} />
+    </>
+  );
+}
+
+export function Identity() {
+  const { t } = useTranslation('accounts');
+  const { displayName } = useUser();
+  const { account } = useAccount();
+  const [isEditing, setEditing] = useState(false);
+  const close = () => setEditing(false);
+
+  return (
+    <View style={styles.identity}>
+      <Khatam size={64} look="filled" label={initialOf(displayName)} />
+      <View style={styles.names}>
+        <Text variant="heading">{displayName}</Text>
+        <Text variant="caption" tone="muted">
+          {account?.email}
+        </Text>
+      </View>
+      <IconButton icon={Pencil} label={t('profile.changeName')} onPress={() => setEditing(true)} />
+      <Sheet isOpen={isEditing} title={t('profile.changeName')} onClose={close}>
+        <NameForm onSaved={close} />
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center' },
+  names: { flex: 1, marginStart: SPACE.md },
+});

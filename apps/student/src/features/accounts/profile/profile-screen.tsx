@@ -1,0 +1,67 @@
+import { SPACE } from '@icc/theme';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Header, makeStyles, Screen, showToast, Text } from '../../../ui';
+import { useFailureMessage } from '../../../ui/form';
+import { JoinedClasses } from '../../classes/joined-classes';
+import { useAccountKeeper, useUser } from '../account-provider';
+import { LanguageChoice } from '../language-choice';
+import { Identity } from './identity';
+import { QuranCredit } from './quran-credit';
+import { QuranSize } from './quran-size';
+import { SignOut } from './sign-out';
+
+function Section({ title, children }: { title: string; children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.section}>
+      <Text role="heading" aria-level={2} variant="heading">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+export function ProfileScreen() {
+  const { t } = useTranslation('accounts', { keyPrefix: 'profile' });
+  const { updateProfile } = useAccountKeeper();
+  const user = useUser();
+  const describe = useFailureMessage();
+  const report = (error: unknown) => showToast(describe(error), 'wrong');
+
+  return (
+    <Screen header={<Header large title={t('title')} />}>
+      <Identity />
+      <Section title={t('language')}>
+        <LanguageChoice
+          onChoose={(language) => void updateProfile({ ...user, language }).catch(report)}
+        />
+      </Section>
+      <Section title={t('quranSize')}>
+        <QuranSize />
+      </Section>
+      <Section title={t('classes')}>
+        <JoinedClasses />
+      </Section>
+      <Section title={t('about')}>
+        <Text variant="caption" tone="muted">
+          {t('privacy')}
+        </Text>
+        <QuranCredit />
+      </Section>
+      <SignOut />
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  section: {
+    gap: 12,
+    marginTop: SPACE.sm,
+    paddingTop: SPACE.lg,
+    borderTopWidth: 1,
+    borderColor: colours.line,
+  },
+}));

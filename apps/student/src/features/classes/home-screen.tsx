@@ -1,0 +1,60 @@
+import { SPACE } from '@icc/theme';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useCachedQuery, useStudent, type HomeClass } from '../../offline';
+import { Button, Column, Header, List, PendingState, Screen, SyncTag } from '../../ui';
+import { useUser } from '../accounts/account-provider';
+import { UnsentWork } from '../progress/unsent-work';
+import { ClassCard } from './class-card';
+import { ClassLook } from './class-look';
+import { FirstSteps } from './first-steps';
+import { homeRead } from './membership';
+
+const renderCard = ({ item }: { item: HomeClass }) => (
+  <Column style={styles.row}>
+    <ClassLook of={item}>
+      <ClassCard joined={item} />
+    </ClassLook>
+  </Column>
+);
+
+export function HomeScreen() {
+  const { t } = useTranslation('classes');
+  const { displayName } = useUser();
+  const home = useCachedQuery(homeRead(useStudent()));
+  const header = (
+    <Header large overline={t('home.greeting')} title={displayName} end={<SyncTag read={home} />} />
+  );
+
+  if (!home.data?.classes.length) {
+    return (
+      <Screen header={header}>{home.data ? <FirstSteps /> : <PendingState read={home} />}</Screen>
+    );
+  }
+
+  return (
+    <Screen header={header} scroll={false}>
+      <List
+        data={home.data.classes}
+        keyExtractor={({ id }) => id}
+        renderItem={renderCard}
+        onRefresh={home.refetch}
+        ListHeaderComponent={<UnsentWork />}
+        ListFooterComponent={
+          <Column style={styles.row}>
+            <Button
+              variant="plain"
+              icon={Plus}
+              label={t('enterCode')}
+              onPress={() => router.push('/join')}
+            />
+          </Column>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: SPACE.sm } });

@@ -1,0 +1,51 @@
+import { SPACE } from '@icc/theme';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ShownLesson } from '../../offline';
+import { makeStyles, ProgressBar, Tappable, Text, useLocalise } from '../../ui';
+import { TestStanding } from './test-standing';
+
+export function ProgressRow({ classId, lesson }: { classId: string; lesson: ShownLesson }) {
+  const { t } = useTranslation(['progress', 'common']);
+  const styles = useStyles();
+  const localise = useLocalise();
+  const { id, title, status, percent, hasTest, score, unsent } = lesson;
+  const isTestDue = status === 'inProgress' && hasTest && !score && !unsent;
+
+  return (
+    <Tappable
+      role="link"
+      onPress={() => router.navigate(`/classes/${classId}/lessons/${id}`)}
+      style={styles.row}
+    >
+      <View style={styles.titleLine}>
+        <Text style={styles.title}>{localise(title)}</Text>
+        <Text variant="label" tone={status === 'notStarted' ? 'muted' : 'text'}>
+          {t('common:percent', { percent })}
+        </Text>
+      </View>
+      {status !== 'notStarted' && (
+        <ProgressBar percent={percent} label={t(`status.${status}`)} style={styles.bar} />
+      )}
+      {(score ?? unsent) && (
+        <View style={styles.standing}>
+          <TestStanding lesson={lesson} />
+        </View>
+      )}
+      {isTestDue && (
+        <Text variant="caption" tone="muted">
+          {t('testNotTaken')}
+        </Text>
+      )}
+    </Tappable>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  row: { gap: SPACE.sm, paddingVertical: SPACE.md, borderTopWidth: 1, borderColor: colours.line },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  title: { flex: 1 },
+  bar: { height: 6 },
+  standing: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: 2 },
+}));

@@ -1,0 +1,74 @@
+import { RADIUS, SPACE } from '@icc/theme';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import House from 'lucide-react-native/icons/house';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, makeStyles, Tappable, Text, useDirection, useIsTablet } from '../../ui';
+
+export const TABS = [
+  { name: 'index', label: 'tabs.home', icon: House },
+  { name: 'progress', label: 'tabs.progress', icon: ChartNoAxesColumn },
+  { name: 'profile', label: 'tabs.profile', icon: UserRound },
+] as const;
+
+/** A bar at the foot of a phone, and a rail down the side of a tablet. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isRail = useIsTablet();
+  const startInset = useDirection() === 'rtl' ? insets.right : insets.left;
+  const frame = isRail
+    ? [styles.rail, { paddingTop: insets.top + SPACE.lg, paddingStart: startInset }]
+    : [styles.bar, { paddingBottom: insets.bottom }];
+
+  return (
+    <View role="tablist" style={[styles.tabs, frame]}>
+      {TABS.map(({ name, label, icon }) => {
+        const isCurrent = state.routes[state.index]?.name === name;
+        const tone = isCurrent ? 'primary' : 'muted';
+        return (
+          <Tappable
+            key={name}
+            role="tab"
+            aria-selected={isCurrent}
+            onPress={() => navigation.navigate(name)}
+            style={[styles.tab, isRail ? styles.inRail : styles.inBar]}
+          >
+            <View style={[styles.pill, isCurrent && styles.current]}>
+              <Icon icon={icon} tone={tone} />
+            </View>
+            <Text
+              variant="caption"
+              size={13}
+              align="center"
+              bold={isCurrent}
+              tone={tone}
+              maxFontSizeMultiplier={1.4}
+            >
+              {t(label)}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  tabs: { borderColor: colours.line, backgroundColor: colours.surface },
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  rail: { gap: SPACE.sm, borderEndWidth: 1 },
+  tab: { alignItems: 'center', gap: 2, paddingTop: SPACE.sm, paddingBottom: 6 },
+  inBar: { flex: 1 },
+  inRail: { width: 96 },
+  // Android squares the corners of a background that arrives later, unless the view clips.
+  pill: {
+    overflow: 'hidden',
+    paddingHorizontal: 18,
+    paddingVertical: 5,
+    borderRadius: RADIUS.round,
+  },
+  current: { backgroundColor: colours.primary.tint },
+}));

@@ -1,0 +1,29 @@
+import { SPACE } from '@icc/theme';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useTransition } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'refreshing'> {
+  /** Pulling down shows a spinner until this resolves. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** A screen's scrolling list. It spans the window, so its rows each sit in a `Column`. */
+export function List<Item>({ onRefresh, ...props }: ListProps<Item>) {
+  const { bottom } = useSafeAreaInsets();
+  const [isRefreshing, startRefreshing] = useTransition();
+  const refresh = () =>
+    startRefreshing(async () => {
+      await onRefresh?.();
+    });
+
+  return (
+    <FlashList
+      contentContainerStyle={{ paddingBottom: bottom + SPACE.lg }}
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...props}
+      refreshing={isRefreshing}
+      onRefresh={onRefresh && refresh}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import { act, renderRouter } from 'expo-router/testing-library';
+import { join } from 'node:path';
+import { usePreferences } from '../src/device/preferences';
+import { openStore } from '../src/device/store';
+import { SettingsContext } from '../src/settings';
+import { maryam, tokensFor } from './family';
+
+const settings = { serverUrl: 'https://school.test', consoleOrigin: 'https://school.test' };
+
+/** Leaves the device as an earlier sign-in would have. */
+export const rememberAccount = (user = maryam) =>
+  openStore('device').set('account', { account: tokensFor(user).account, ending: null });
+
+/** Starts the whole app cold, on whatever the device's storage holds. */
+export async function launchApp(initialUrl = '/') {
+  usePreferences.setState(usePreferences.getInitialState());
+  const app = renderRouter(join(__dirname, '../src/app'), {
+    initialUrl,
+    wrapper: ({ children }) => <SettingsContext value={settings}>{children}</SettingsContext>,
+  });
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  return app;
+}
