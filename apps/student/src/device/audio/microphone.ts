@@ -1,0 +1,66 @@
+import {
+  AudioModule,
+  AudioQuality,
+  getRecordingPermissionsAsync,
+  IOSOutputFormat,
+  requestRecordingPermissionsAsync,
+  type RecordingOptions,
+} from 'expo-audio';
+import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { setAudioMode } from './audio-mode';
+import { BITS_PER_SECOND, type StartRecording } from './recording';
+
+const MONO_AAC: RecordingOptions = {
+  directory: 'document',
+  extension: '.m4a',
+  sampleRate: 44_100,
+  numberOfChannels: 1,
+  bitRate: BITS_PER_SECOND,
+  isMeteringEnabled: true,
+  android: { outputFormat: 'mpeg4', audioEncoder: 'aac' },
+  ios: { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.HIGH },
+  web: {},
+};
+
+const isAllowed = async () =>
+  (await getRecordingPermissionsAsync()).granted ||
+  (await requestRecordingPermissionsAsync()).granted;
+
+/**
+ * Each take has a recorder of its own, made at the tap. One that was prepared earlier would start
+ * by itself on iOS, and `useAudioRecorder`'s is released with its screen, which spoils the file.
+ */
+export const startRecording: StartRecording = async () => {
+  if (!(await isAllowed())) return 'refused';
+
+  const format = Platform.OS === 'ios' ? MONO_AAC.ios : MONO_AAC.android;
+  const recorder = new AudioModule.AudioRecorder({ ...MONO_AAC, ...format });
+
+  async function release() {
+    recorder.release();
+    // This fails during a call, which must not cost the take. The next sound sets the mode again.
+    await Promise.allSettled([setAudioMode('playback')]);
+  }
+
+  try {
+    await setAudioMode('recording');
+    await recorder.prepareToRecordAsync();
+    recorder.record();
+  } catch (error) {
+    await release();
+    throw error;
+  }
+
+  return {
+    read() {
+      const { durationMillis, metering = null } = recorder.getStatus();
+      return { durationMs: durationMillis, decibels: metering, isLive: recorder.isRecording };
+    },
+    async stop() {
+      const { uri } = recorder;
+      await recorder.stop().finally(release);
+      return uri ? { address: uri, extension: 'm4a', discard: () => new File(uri).delete() } : null;
+    },
+  };
+};

@@ -1,0 +1,3 @@
+export { dropCachedMedia, dropClassMedia } from './library';
+export { StudentMedia } from './student-media';
+export { useKeepMedia } from './use-keep-media';

@@ -1,0 +1,73 @@
+import type { AudioRef } from '@icc/domain';
+import { SIZE, SPACE } from '@icc/theme';
+import Mic from 'lucide-react-native/icons/mic';
+import Square from 'lucide-react-native/icons/square';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { IconButton, Text } from '../../ui';
+import { AudioPlayer, KeepAwake, useMediaSource } from '../../ui/media';
+import { LevelMeter } from './level-meter';
+import { createRecorder } from './recorder-machine';
+import { RecorderNotice } from './recorder-notice';
+
+interface RecorderProps {
+  answer: { recording: AudioRef } | null;
+  onChange: (answer: { recording: AudioRef }) => void;
+  readOnly: boolean;
+}
+
+function OpenRecorder({ answer, onChange }: RecorderProps) {
+  const { t } = useTranslation('media', { keyPrefix: 'recorder' });
+  const { keepTake, dropTake } = useMediaSource();
+  const [recorder] = useState(createRecorder);
+  const phase = useStore(recorder.store, (state) => state.phase);
+  const note = useStore(recorder.store, (state) => state.note);
+  useEffect(() => () => void recorder.stop(), [recorder]);
+
+  // Bound at the tap, to this student and this exercise, whatever is on screen when it ends.
+  const start = () =>
+    recorder.start(async (file, durationMs) => {
+      onChange({ recording: { mediaId: await keepTake(file), durationMs } });
+      if (answer) void dropTake(answer.recording.mediaId);
+    });
+
+  const isLive = phase === 'recording' || phase === 'saving';
+  const take = isLive ? undefined : answer?.recording;
+  const action = isLive ? t('stop') : t(take ? 'recordAgain' : 'record');
+
+  return (
+    <View role="group" aria-label={t('yourTurn')} style={styles.recorder}>
+      {isLive && <KeepAwake />}
+      {take ? <AudioPlayer audio={take} label={t('take')} /> : <LevelMeter recorder={recorder} />}
+      <View style={styles.action}>
+        <IconButton
+          label={action}
+          icon={isLive ? Square : Mic}
+          variant={take ? 'outlined' : 'filled'}
+          size={SIZE.recordButton}
+          isBusy={phase === 'starting' || phase === 'saving'}
+          onPress={() => void (isLive ? recorder.stop() : start())}
+        />
+        <Text aria-hidden variant="label" align="center">
+          {action}
+        </Text>
+      </View>
+      {note && <RecorderNotice note={note} onSaveAgain={() => void recorder.saveAgain()} />}
+    </View>
+  );
+}
+
+/** Makes a take the answer. Sending it is the screen's job. */
+export function Recorder(props: RecorderProps) {
+  const { t } = useTranslation('media', { keyPrefix: 'recorder' });
+  if (!props.readOnly) return <OpenRecorder {...props} />;
+  if (!props.answer) return <Text tone="muted">{t('noTake')}</Text>;
+  return <AudioPlayer audio={props.answer.recording} label={t('answer')} />;
+}
+
+const styles = StyleSheet.create({
+  recorder: { gap: SPACE.md },
+  action: { alignItems: 'center', gap: SPACE.xs },
+});

@@ -1,0 +1,91 @@
+import { compactStroke, TRACE_CANVAS, type Stroke } from '@icc/domain';
+import { RADIUS } from '@icc/theme';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Svg from 'react-native-svg';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import { makeStyles } from '../../ui';
+import { Ink } from './ink';
+
+const LARGEST_SIDE = 440;
+/** Leaves part of a short screen to scroll by. */
+const SHARE_OF_HEIGHT = 0.55;
+
+function WetInk({ pen, colour }: { pen: StoreApi<Stroke>; colour: string }) {
+  return <Ink strokes={[useStore(pen)]} stroke={colour} />;
+}
+
+interface SlateProps {
+  label: string;
+  inkColour: string;
+  canDraw: boolean;
+  onTouch: () => void;
+  onStroke: (stroke: Stroke) => void;
+  /** SVG on the tracing canvas, under the stroke being drawn. */
+  children: ReactNode;
+}
+
+/** A square to draw on. While the finger moves, only the wet stroke is drawn again. */
+export function Slate({ label, inkColour, canDraw, onTouch, onStroke, children }: SlateProps) {
+  const styles = useStyles();
+  const maxWidth = Math.min(useWindowDimensions().height * SHARE_OF_HEIGHT, LARGEST_SIDE);
+  const [scale, setScale] = useState(1);
+  const [pen] = useState(() => createStore<Stroke>(() => []));
+
+  function drawTo({ x, y }: { x: number; y: number }) {
+    pen.setState((stroke) => [...stroke, x * scale, y * scale], true);
+  }
+
+  // With no distance to wait for, it wins over the page's scrolling. A tap never makes it active,
+  // so a stroke runs from `onBegin` to `onFinalize`.
+  const drawing = Gesture.Pan()
+    .withTestId('trace')
+    .enabled(canDraw)
+    .runOnJS(true)
+    .minDistance(0)
+    .maxPointers(1)
+    .onBegin((touch) => {
+      onTouch();
+      drawTo(touch);
+    })
+    .onUpdate(drawTo)
+    .onFinalize(() => {
+      const stroke = compactStroke(pen.getState());
+      if (stroke.length > 0) onStroke(stroke);
+      pen.setState([], true);
+    });
+
+  return (
+    <GestureDetector gesture={drawing} touchAction={canDraw ? 'none' : 'auto'}>
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        onLayout={({ nativeEvent }) => setScale(TRACE_CANVAS / nativeEvent.layout.width)}
+        style={[styles.slate, { maxWidth }]}
+      >
+        <View style={styles.paper} />
+        <View style={styles.drawing}>
+          <Svg width="100%" height="100%" viewBox={`0 0 ${TRACE_CANVAS} ${TRACE_CANVAS}`}>
+            {children}
+            <WetInk pen={pen} colour={inkColour} />
+          </Svg>
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  slate: { alignSelf: 'center', width: '100%', aspectRatio: 1 },
+  // A border on the slate itself would shift the drawing away from the finger.
+  paper: {
+    ...StyleSheet.absoluteFill,
+    borderWidth: 1,
+    borderColor: colours.line,
+    borderRadius: RADIUS.lg,
+    backgroundColor: colours.surface,
+  },
+  drawing: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+}));

@@ -1,0 +1,10 @@
+export { AudioPlayer } from './audio-player';
+export { clockTime } from './clock-time';
+export { KeepAwake } from './keep-awake';
+export { LinkedMedia } from './linked-media';
+export { MediaProvider, useMediaSource, type MediaSource } from './media-source';
+export { Picture } from './picture';
+export { SoundButton } from './sound-button';
+export { endTurn, stopMedia, takeTurn, useIsRecording } from './turn';
+export { useSound } from './use-sound';
+export { VideoPlayer } from './video-player';

@@ -1,0 +1,28 @@
+import type { AudioRef } from '@icc/domain';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { useTranslation } from 'react-i18next';
+import { PlayButton } from './play-button';
+import { useSound } from './use-sound';
+
+interface SoundButtonProps {
+  audio: AudioRef;
+  /** Its accessible name. */
+  label?: string;
+  size?: number;
+}
+
+export function SoundButton({ audio, label, size }: SoundButtonProps) {
+  const { t } = useTranslation('media');
+  const { play, stop, isPlaying, isLoading } = useSound(audio);
+  return (
+    <PlayButton
+      label={label ?? t('listen')}
+      icon={isPlaying ? AudioLines : Volume2}
+      size={size}
+      isPlaying={isPlaying}
+      isLoading={isLoading}
+      onPress={isPlaying ? stop : play}
+    />
+  );
+}
