@@ -8,6 +8,7 @@ export * from './failures';
 export type { Api } from './link';
 export type { Account, RefreshTokenStore, Session, Tokens } from './session';
 export type { DeviceFile } from './transfer';
+export { uploadResult } from './upload';
 
 export function createClient({ serverUrl, ...options }: SessionOptions & { serverUrl: string }) {
   const auth = createApi(serverUrl, exchange).accounts;

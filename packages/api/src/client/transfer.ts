@@ -20,6 +20,11 @@ export interface Transfer {
   signal?: AbortSignal;
 }
 
+export interface Reply {
+  status: number;
+  text: string;
+}
+
 interface FileForm {
   append(field: string, file: Blob | { uri: string; name: string; type: string }): void;
 }
@@ -34,7 +39,7 @@ function formWith(file: Blob | DeviceFile) {
 
 /** One multipart request. It uses XMLHttpRequest because `fetch` reports no upload progress. */
 export function transfer(url: string, accessToken: string, { file, onProgress, signal }: Transfer) {
-  return new Promise<{ status: number; text: string }>((resolve, reject) => {
+  return new Promise<Reply>((resolve, reject) => {
     if (signal?.aborted) return reject(new UnreachableError());
 
     const request = new XMLHttpRequest();

@@ -3,9 +3,15 @@ import { MEDIA_PURPOSES, uploadPath } from '../media';
 import type { MediaPurpose, RefFor, UploadTarget } from '../media';
 import { refusal, UnreachableError } from './failures';
 import type { Session } from './session';
-import { transfer, type Transfer } from './transfer';
+import { transfer, type Reply, type Transfer } from './transfer';
 
 export type Upload<P extends MediaPurpose> = UploadTarget<P> & Transfer;
+
+export function uploadResult<P extends MediaPurpose>({ status, text }: Reply): RefFor<P> {
+  if (status === 200) return JSON.parse(text) as RefFor<P>;
+  const failure: unknown = JSON.parse(text);
+  throw isORPCErrorJson(failure) ? createORPCErrorFromJson(failure) : new UnreachableError();
+}
 
 /** It fails as any call does: with a refusal, or with an error after which a repeat is safe. */
 export const createUpload = (serverUrl: string, session: Pick<Session, 'accessToken'>) =>
@@ -21,8 +27,5 @@ export const createUpload = (serverUrl: string, session: Pick<Session, 'accessTo
     if (reply.status === 401) {
       reply = await transfer(url, await session.accessToken(token), request);
     }
-
-    if (reply.status === 200) return JSON.parse(reply.text) as RefFor<P>;
-    const failure: unknown = JSON.parse(reply.text);
-    throw isORPCErrorJson(failure) ? createORPCErrorFromJson(failure) : new UnreachableError();
+    return uploadResult(reply);
   };

@@ -5,62 +5,50 @@ import type { FileStore } from '@icc/ports';
 import { Piscina } from 'piscina';
 import type * as worker from './media-worker';
 
-export interface StoredFile {
-  key: string;
-  bytes: number;
-}
+type Tasks = typeof worker;
 
-type Task = keyof typeof worker;
-
-function createPool<Name extends Task>(files: FileStore, name: Name, timeoutMs: number) {
-  const pool = new Piscina<worker.RemoteFile, Awaited<ReturnType<(typeof worker)[Name]>>>({
+/**
+ * Sound and video are parsed off the main thread, where a hostile file can be stopped. Each task
+ * has its own pool, so that an upload's reply never waits behind a long conversion.
+ */
+function onThreads<Name extends keyof Tasks>(name: Name, timeoutMs: number) {
+  const pool = new Piscina<worker.RemoteFile, Awaited<ReturnType<Tasks[Name]>>>({
     filename: new URL('./media-worker.js', import.meta.url).href,
     name,
     minThreads: 0,
     maxThreads: Math.min(4, Math.ceil(availableParallelism() / 2)),
     idleTimeout: 5 * 60_000,
-    // The encoder has a thread of its own, which must be able to end after a task has.
+    // The encoder has a thread of its own, which must be able to end after its task has.
     atomics: 'disabled',
     resourceLimits: { maxOldGenerationSizeMb: 512 },
   });
+  // A thread that dies between tasks is replaced, and must not end the process.
+  pool.setMaxListeners(0).on('error', () => undefined);
 
-  async function run({ key, bytes }: StoredFile) {
+  return async (files: FileStore, { fileKey, bytes }: { fileKey: string; bytes: number }) => {
     const { port1: requests, port2: port } = new MessageChannel();
-    const stop = new AbortController();
-    const timer = setTimeout(() => stop.abort(new Error(`${name} took too long.`)), timeoutMs);
+    const task = new AbortController();
+    const fail = (error: unknown) => task.abort(error);
+    const timer = setTimeout(() => fail(new Error(`${name} took too long.`)), timeoutMs);
+    pool.on('error', fail);
 
     // A failing store ends the task, so that its fault is never taken for the file's.
     requests.on('message', ({ range, replyTo }: worker.RangeRequest) => {
-      buffer(files.read(key, range)).then(
-        (data) => replyTo.postMessage(data),
-        (error: unknown) => stop.abort(error),
-      );
+      buffer(files.read(fileKey, range)).then((data) => replyTo.postMessage(data), fail);
     });
 
     try {
-      return await pool.run({ port, bytes }, { transferList: [port], signal: stop.signal });
+      return await pool.run({ port, bytes }, { transferList: [port], signal: task.signal });
+    } catch (error) {
+      task.signal.throwIfAborted();
+      throw error;
     } finally {
+      pool.off('error', fail);
       clearTimeout(timer);
       requests.close();
     }
-  }
-
-  return { run, close: () => pool.destroy() };
-}
-
-/**
- * Sound and video are parsed off the main thread, where a hostile file can be stopped. There are
- * two pools, so that an upload's reply never waits behind a long conversion.
- */
-export function createMediaThreads(files: FileStore) {
-  const inspecting = createPool(files, 'inspectFile', 2 * 60_000);
-  const converting = createPool(files, 'convertFile', 30 * 60_000);
-
-  return {
-    inspect: inspecting.run,
-    convert: converting.run,
-    close: () => Promise.all([inspecting.close(), converting.close()]),
   };
 }
 
-export type MediaThreads = ReturnType<typeof createMediaThreads>;
+export const inspectFile = onThreads('inspectFile', 60_000);
+export const convertFile = onThreads('convertFile', 30 * 60_000);

@@ -1,0 +1,70 @@
+import { refusal } from '@icc/api';
+import { sql } from 'kysely';
+import { joinedClasses, taughtClasses } from '../../platform/access';
+import type { Caller } from '../../platform/caller';
+import { anyOf, exists } from '../../platform/database/columns';
+import type { Database } from '../../platform/database/connect';
+import { prepare, type Operand } from '../../platform/database/prepare';
+
+const THIS_FILE = sql.ref<string>('media.id');
+
+const mediaAmong = (db: Database, ids: Operand<string[]>) =>
+  db
+    .selectFrom('media')
+    .where('media.id', '=', anyOf(ids))
+    .select(['media.id', 'fileKey', 'type', 'bytes', 'sha256'])
+    .select(sql<boolean>`coalesce("convertingUntil" > now(), false)`.as('isConverting'));
+
+/** An attempt that names someone else's recording shows the teacher nothing. */
+const taughtAttemptsWithIt = (db: Database, teacherId: Operand) =>
+  taughtClasses(db, teacherId)
+    .innerJoin('attempt', 'attempt.classId', 'class.id')
+    .where('attempt.recordingId', '=', THIS_FILE)
+    .where('attempt.userId', '=', sql.ref<string>('media.studentId'));
+
+/** A deleted lesson still counts for a student who worked on it, whose corrected work shows it. */
+const publishedLessonsWithIt = (db: Database, studentId: Operand) =>
+  joinedClasses(db, studentId)
+    .innerJoin('lesson', 'lesson.courseId', 'course.id')
+    .innerJoin('lessonMedia', 'lessonMedia.lessonId', 'lesson.id')
+    .leftJoin('progress', (join) =>
+      join.onRef('progress.lessonId', '=', 'lesson.id').on('progress.userId', '=', studentId),
+    )
+    .where('lessonMedia.mediaId', '=', THIS_FILE)
+    .where('lessonMedia.isPublished', 'is', true)
+    .where((eb) => eb('lesson.archivedAt', 'is', null).or('progress.userId', 'is not', null));
+
+const readByTeacher = prepare<{ ids: string[]; id: string; instituteId: string }>()((db, arg) =>
+  mediaAmong(db, arg('ids')).where((eb) =>
+    eb('media.instituteId', '=', arg('instituteId')).or(
+      exists(taughtAttemptsWithIt(db, arg('id'))),
+    ),
+  ),
+);
+
+const readByStudent = prepare<{ ids: string[]; id: string }>()((db, arg) =>
+  mediaAmong(db, arg('ids')).where((eb) =>
+    eb.or([
+      eb('media.studentId', '=', arg('id')),
+      exists(publishedLessonsWithIt(db, arg('id'))),
+      exists(joinedClasses(db, arg('id')).where('institute.logoId', '=', THIS_FILE)),
+    ]),
+  ),
+);
+
+/** Every request from the student app names its student, who must be of the signed-in account. */
+export function ownStudent({ role, userIds }: Caller, studentId = ''): string {
+  if (role !== 'student' || !userIds.includes(studentId)) throw refusal('NOT_FOUND');
+  return studentId;
+}
+
+export interface Reader {
+  caller: Caller;
+  studentId?: string;
+}
+
+/** Those of the files that this reader may have now. Links and fetches both ask here. */
+export const readableMedia = (db: Database, { caller, studentId }: Reader, ids: string[]) =>
+  caller.teacher
+    ? readByTeacher(db, { ...caller.teacher, ids })
+    : readByStudent(db, { id: ownStudent(caller, studentId), ids });
