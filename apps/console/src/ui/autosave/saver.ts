@@ -49,7 +49,7 @@ export function createSaver<T>(stored: Versioned<T>, firstRemote: Remote<T>, cop
   let failures = 0;
 
   const keepCopy = () => copy.write({ value: getState().value, basedOn });
-  const saveIn = (ms: number) => (timer ??= setTimeout(() => void flush(), ms));
+  const saveIn = (ms: number) => (timer ??= setTimeout(() => void save(), ms));
 
   function adopt({ version, value }: Versioned<T>) {
     seen.add(version);
@@ -60,12 +60,14 @@ export function createSaver<T>(stored: Versioned<T>, firstRemote: Remote<T>, cop
 
   async function send(sending: Versioned<T>): Promise<Versioned<T>> {
     seen.add(sending.version);
-    basedOn = [...new Set([...basedOn, sending.version])];
+    const before = basedOn;
+    basedOn = [...new Set([...before, sending.version])];
     keepCopy();
     try {
       await remote.save(sending.value, { version: sending.version, basedOn });
       return sending;
     } catch (error) {
+      if (refusalOf(error)) basedOn = before;
       if (!isRefusal(error, 'STALE_VERSION')) throw error;
       // Another tab may have saved this very text, which leaves nothing to choose between.
       const theirs = await remote.load();
@@ -94,30 +96,33 @@ export function createSaver<T>(stored: Versioned<T>, firstRemote: Remote<T>, cop
     const isLatest = unanswered?.value === getState().value;
     unanswered = undefined;
     if (isRefusal(error, 'STALE_VERSION')) return setState({ status: 'conflict', error });
-    // Refused at its first sending, this version can't be the stored one.
-    if (failures === 0) basedOn = basedOn.slice(0, -1);
-    failures = 0;
     setState({ status: isLatest ? 'refused' : 'saving', error });
   }
 
-  async function saveLatest() {
-    do {
-      const { value } = getState();
-      if (!unanswered && remote.isValid?.(value) === false) return setState({ status: 'invalid' });
-      unanswered ??= { version: crypto.randomUUID(), value };
-      await send(unanswered).then(succeed, fail);
-    } while (getState().status === 'saving');
+  /** Starts a request if one is needed, or joins the one in flight. */
+  async function save() {
+    clearTimeout(timer);
+    timer = undefined;
+    const { status, value } = getState();
+    if (running || status === 'saved' || status === 'conflict') return running;
+    if (!unanswered && remote.isValid?.(value) === false) return setState({ status: 'invalid' });
+
+    unanswered ??= { version: crypto.randomUUID(), value };
+    running = send(unanswered)
+      .then(succeed, fail)
+      .finally(() => {
+        running = undefined;
+        if (getState().status === 'saving') saveIn(SAVE_EVERY_MS);
+      });
+    return running;
   }
 
   /** Saves now. Resolves to the stored version, or to null if the text could not be saved. */
   async function flush(): Promise<string | null> {
-    clearTimeout(timer);
-    timer = undefined;
-    const { status } = getState();
-    if (status !== 'saved') keepCopy();
-    if (status !== 'saved' && status !== 'conflict') {
-      await (running ??= saveLatest().finally(() => (running = undefined)));
-    }
+    // Another tab may have taken over this one's copy.
+    if (getState().status !== 'saved') keepCopy();
+    do await save();
+    while (getState().status === 'saving');
     return getState().status === 'saved' ? (basedOn[0] ?? null) : null;
   }
 
@@ -127,6 +132,8 @@ export function createSaver<T>(stored: Versioned<T>, firstRemote: Remote<T>, cop
     keepCopy();
     saveIn(SAVE_EVERY_MS);
   }
+
+  if (recovered) saveIn(0);
 
   return {
     store,

@@ -4,7 +4,7 @@ export interface Unsaved<T> {
 }
 
 export interface UnsavedCopy<T> {
-  /** Takes over what a closed tab left unsaved. */
+  /** Takes over the oldest text that another tab left unsaved. */
   recover(): Unsaved<T> | null;
   write(unsaved: Unsaved<T>): void;
   clear(): void;
@@ -13,14 +13,16 @@ export interface UnsavedCopy<T> {
 /** Each tab writes under a name of its own, so that two never overwrite each other's text. */
 export function unsavedCopy<T>(storage: Storage, key: string): UnsavedCopy<T> {
   const prefix = `icc:console:unsaved:${key}:`;
-  const own = prefix + crypto.randomUUID();
+  const own = `${prefix}${Date.now()}:${crypto.randomUUID()}`;
 
   return {
     recover() {
-      const left = Object.keys(storage).find((name) => name.startsWith(prefix));
-      const text = left && storage.getItem(left);
+      const [oldest] = Object.keys(storage)
+        .filter((name) => name.startsWith(prefix))
+        .sort();
+      const text = oldest && storage.getItem(oldest);
       if (!text) return null;
-      storage.removeItem(left);
+      storage.removeItem(oldest);
       storage.setItem(own, text);
       return JSON.parse(text) as Unsaved<T>;
     },
