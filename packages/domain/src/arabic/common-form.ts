@@ -52,6 +52,9 @@ const SPACED_HARAKAT = /[\ufc5e-\ufc63\ufe70-\ufe7f]/g;
 
 const TANWIN_ON_ALEF = /\u064e?(\u0651?)([اى\u06cc])\u064b(?!\u0651?ا)/g;
 
+/** Keyboards have one key for لا, so the harakat of its lam often land on its alef. */
+const HARAKAT_ON_LAM_ALEF = /ل(\u0651?)ا((?:\u064b|\u064e)?)(\u0651?)/g;
+
 function change(text: string, changes: Change[]): string {
   return changes.reduce((changed, [find, write]) => changed.replace(find, write), text);
 }
@@ -68,5 +71,7 @@ function unify(text: string): string {
  */
 export function toCommonForm(text: string): string {
   const unified = KEYBOARD_TEXT.test(text) ? text.normalize('NFC').toLowerCase() : unify(text);
-  return unified.replace(TANWIN_ON_ALEF, `${FATHATAN}$1$2`);
+  return unified
+    .replace(HARAKAT_ON_LAM_ALEF, 'ل$2$1$3ا')
+    .replace(TANWIN_ON_ALEF, `${FATHATAN}$1$2`);
 }

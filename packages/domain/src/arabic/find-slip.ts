@@ -48,7 +48,9 @@ function kindAt(place: Place, key: Word[], answer: Word[], rules: TextRules): Sl
   if (!wanted) return 'extraWord';
 
   const wants = everydayWords(key.slice(place.key));
-  const gots = everydayWords(answer.slice(place.answer));
+  const gots = everydayWords(
+    answer.slice(place.answer, place.answer + 2 * wants.length + SKIPS.length),
+  );
   if (wants.join('') === gots.join('')) return 'spelling';
   if (wants[0] !== gots[0] && wants.sort().join() === gots.sort().join()) return 'wordOrder';
 

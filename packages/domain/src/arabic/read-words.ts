@@ -10,17 +10,10 @@ export interface Word {
   mayBeAyaNumber: boolean;
 }
 
-const TOKEN = new RegExp(
-  [
-    /\p{L}[\p{L}\p{M}]*/u,
-    BRACKETED_NUMBER,
-    /(?:(?<![\p{L}\p{M}\d])-)?\d+(?:[./:]\d+)*/u,
-    /[\p{Sc}%+=<>×÷]/u,
-  ]
-    .map(({ source }) => source)
-    .join('|'),
-  'gu',
-);
+const LETTERS = String.raw`\p{L}[\p{L}\p{M}]*`;
+const NUMBER = String.raw`(?:(?<![\p{L}\p{M}\d])-)?\d+(?:[./:]\d+)*`;
+const SYMBOL = String.raw`[\p{Sc}%+=<>\xd7\xf7]`;
+const TOKEN = new RegExp([LETTERS, BRACKETED_NUMBER.source, NUMBER, SYMBOL].join('|'), 'gu');
 
 /** One comma between digits is a decimal sign. Several make a list. */
 const DECIMAL_COMMA = /(?<![\d,\u060c])(\d+)[,\u060c\u066b](?=\d+(?![,\u060c]?\d))/g;

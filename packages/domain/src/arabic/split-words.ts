@@ -1,26 +1,25 @@
 import { BRACKETED_NUMBER, isFromMushaf, ORNATE_AYA_NUMBER } from './aya-numbers';
 import { hasArabic } from './direction';
 
-const TOKEN = new RegExp(`(?:${ORNATE_AYA_NUMBER.source}|[\\S\\ufeff])+`, 'gu');
 const ONLY_SIGNS = /^[\p{P}\p{M}\p{Cf}۞۩]*$/u;
 const OPENING = /^[۞(«“‘[{¿¡\ufd3f]+$/;
 
 /** Stands on its own between spaces, but is no word. */
 function isSign(token: string, isArabic: boolean, isMushaf: boolean): boolean {
-  let rest = token.replace(ORNATE_AYA_NUMBER, '');
-  if (isArabic) rest = rest.replace(BRACKETED_NUMBER, '');
-  if (isMushaf) rest = rest.replace(/\p{Nd}/gu, '');
-  return ONLY_SIGNS.test(rest);
+  const rest = isArabic ? token.replace(BRACKETED_NUMBER, '') : token;
+  return ONLY_SIGNS.test(isMushaf ? rest.replace(/\p{Nd}/gu, '') : rest);
 }
 
 /** The words as written. A pause sign, aya number or lone punctuation stays with its neighbour. */
 export function splitWords(text: string): string[] {
   const isArabic = hasArabic(text);
   const isMushaf = isFromMushaf(text);
+  // An ornate aya number may hold spaces. Masked, it is one run of punctuation.
+  const masked = text.replace(ORNATE_AYA_NUMBER, (number) => '.'.repeat(number.length));
   const spans: { start: number; end: number }[] = [];
   let openedAt: number | null = null;
 
-  for (const { 0: token, index } of text.matchAll(TOKEN)) {
+  for (const { 0: token, index } of masked.matchAll(/[\S\ufeff]+/g)) {
     const end = index + token.length;
     const last = spans[spans.length - 1];
     if (!isSign(token, isArabic, isMushaf)) {

@@ -17,7 +17,7 @@ const UNWRITTEN_ALEF = 'هٰذ هٰؤل هٰكذ ذٰلك لٰكن ولٰئك ل
   .map(([before = '', after = '']) => `(?<=${before}.)${after}`)
   .join('|');
 
-const WAW_FOR_ALEF = `و${DAGGER_ALEF}(?:(?<=${FATHA}${SHADDA}?..)|(?=[ةا]))`;
+const WAW_FOR_ALEF = `و${DAGGER_ALEF}(?:(?<=${FATHA}${SHADDA}?..)|(?=[ةا]))|${DAGGER_ALEF}و(?=ة)`;
 
 /** Long vowels that the mushaf writes small, or on another letter. */
 export const LONG_VOWELS: SpellingRule[] = [
@@ -43,7 +43,7 @@ export const LONG_VOWELS: SpellingRule[] = [
   {
     name: 'A waw that only carries a dagger alef is an alef',
     example: ['ٱلصَّلَوٰةَ', 'الصلاة'],
-    find: `${WAW_FOR_ALEF}(?:ا${SUKUN}?)?`,
+    find: `(?:${WAW_FOR_ALEF})(?:ا${SUKUN}?)?`,
     write: 'ا',
     keepsBoth: true,
   },
@@ -62,7 +62,7 @@ export const LONG_VOWELS: SpellingRule[] = [
   {
     name: 'Inside a word, a ya or alef that only carries a dagger alef is an alef',
     example: ['ٱلتَّوْرَىٰةَ', 'التوراة'],
-    find: `[ىا]${DAGGER_ALEF}`,
+    find: `[ىاآ]${DAGGER_ALEF}|${DAGGER_ALEF}[اآ]`,
     write: 'ا',
   },
   {

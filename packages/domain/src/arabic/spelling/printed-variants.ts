@@ -1,4 +1,4 @@
-import { DAMMA, FATHA, KASRA, KASRATAN, SHADDA } from '../signs';
+import { DAMMA, KASRA, KASRATAN, SHADDA } from '../signs';
 import { anyOf, MARKS, NOUN_START, type SpellingRule } from './rule';
 
 /** Everyday words that books spell in two ways. Key and answer are both read, so one direction is enough. */
@@ -6,7 +6,7 @@ export const PRINTED_VARIANTS: SpellingRule[] = [
   {
     name: 'Before a long waw, a hamza sits on a waw or on a ya',
     example: ['مسئول', 'مسؤول'],
-    find: `ئ(?<!${KASRA}${SHADDA}?.|[اآدذرزو]${MARKS}.)(?=${DAMMA}?و)`,
+    find: `ئ(?<!${KASRA}[${SHADDA}ي]?.|[اآدذرزو]${MARKS}.)(?=${DAMMA}?و)`,
     write: 'ؤ',
     keepsBoth: true,
   },

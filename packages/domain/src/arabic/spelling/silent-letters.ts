@@ -1,5 +1,5 @@
-import { DAMMA, DAMMATAN, FATHA, KASRA, SEATLESS_HAMZA, SHADDA, SUKUN } from '../signs';
-import { anyOf, MARKS, NOUN_START, START, type SpellingRule } from './rule';
+import { DAMMA, FATHA, KASRA, SEATLESS_HAMZA, SHADDA, SUKUN } from '../signs';
+import { anyOf, NOUN_START, START, type SpellingRule } from './rule';
 
 /** The mushaf's rounded zero, which has become a sukun in common form. */
 const SILENT_ALEF = `ا${SUKUN}`;
@@ -32,7 +32,7 @@ export const SILENT_LETTERS: SpellingRule[] = [
   {
     name: 'So is one at the end of a few nouns',
     example: ['ثَمُودَا۟', 'ثمود'],
-    find: `${SILENT_ALEF}$(?<=(?:${DAMMATAN}|${anyOf('ثمود سلاسل قوارير')})..)`,
+    find: `${SILENT_ALEF}$(?<=${anyOf('امرؤ ثمود سلاسل قوارير')}..)`,
     write: '',
     keepsBoth: true,
   },
