@@ -15,6 +15,7 @@ export * from './letters';
 export * from './limits';
 export * from './numbers';
 export * from './progress';
+export * from './quran';
 export * from './random';
 export * from './score';
 export * from './tracing';

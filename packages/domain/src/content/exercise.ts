@@ -57,8 +57,9 @@ export function newExercise<K extends Kind>(kind: K, id: string, isTest: boolean
 
 export function exerciseProblems<K extends Kind>(exercise: Exercise<K>): ProblemCode[] {
   const logic = kinds[exercise.kind];
+  const needsPrompt = logic.isUnclearAlone?.(exercise.question) ?? logic.needsPrompt;
   return [
-    ...problemsWhere({ noPrompt: logic.needsPrompt && isEmptyCue(exercise.prompt) }),
+    ...problemsWhere({ noPrompt: needsPrompt && isEmptyCue(exercise.prompt) }),
     ...logic.problems(exercise),
   ];
 }

@@ -35,6 +35,8 @@ export interface KindLogic<Question, Key, Answer> {
   answer: Schema<Answer>;
   /** False where the kind's standard instruction is enough. */
   needsPrompt: boolean;
+  /** For a kind that needs none as a rule: true where this question doesn't say what to do. */
+  isUnclearAlone?: (question: Question) => boolean;
   blank: () => Content<Question, Key>;
   problems: (content: Content<Question, Key>) => ProblemCode[];
   /** Shuffles and renames items whose order or ids would give away the key. */

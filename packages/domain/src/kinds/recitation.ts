@@ -42,6 +42,7 @@ export const recitation = defineKind(
   { question, key: recited, answer: recording.answer },
   {
     ...recording.logic,
+    isUnclearAlone: ({ hideText, citation, audio }) => hideText && !citation && !audio,
     blank: () => recitationFrom({ text: '', hideText: false }),
 
     problems(content) {

@@ -1,7 +1,7 @@
 import type { InferType } from 'yup';
 import { problemsWhere } from '../content/problems';
-import { harakatOf, SUKUN, toggleHaraka } from '../letters';
-import { letterText } from '../letters/split-letters';
+import { harakatOf, toggleHaraka } from '../letters';
+import { letterText, settleTanwin } from '../letters/split-letters';
 import { LIMITS } from '../limits';
 import { integer, itemId, list, oneOf, record, text } from '../validation/fields';
 import { defineKind, type Content, type PartMark } from './kind';
@@ -74,12 +74,11 @@ export function placeHaraka(answer: Answer | null, id: string, sign: string | nu
   return { letters: harakat ? [...others, { id, harakat }] : others };
 }
 
+/** The letters that the student may vowel, each with the harakat that they placed. */
 const openLetters = (question: Question, answer: Answer) =>
-  vowellingWords(question, answer).flatMap(({ letters }) => letters.filter(({ isOpen }) => isOpen));
-
-/** The mushaf leaves sukun off long vowels and merging letters, where other books write it. */
-const isOptionalSukun = ({ seat, placed }: VowellingLetter) =>
-  placed === SUKUN && !/[اآل]/.test(seat);
+  vowellingWords(question, answer)
+    .map(({ letters }) => letters.filter(({ isOpen }) => isOpen))
+    .flatMap((open) => settleTanwin(open.map((letter) => ({ ...letter, harakat: letter.placed }))));
 
 export const vowelling = defineKind(schemas, {
   needsPrompt: false,
@@ -93,18 +92,17 @@ export const vowelling = defineKind(schemas, {
 
   // Which letters stay bare is part of the answer, so only endings can be counted.
   isComplete(question, answer) {
-    const areVowelled = openLetters(question, answer).map(({ placed }) => placed !== '');
+    const areVowelled = openLetters(question, answer).map(({ harakat }) => harakat !== '');
     return question.scope === 'all' ? areVowelled.some(Boolean) : areVowelled.every(Boolean);
   },
 
   mark({ question, key }, answer) {
-    const { asked } = unvowel(key.text, question.scope);
+    const { asked, implied } = unvowel(key.text, question.scope);
     const rightOn = new Map(asked.map(({ id, harakat }) => [id, harakat]));
     return partByPart(
-      openLetters(question, answer).flatMap((letter): PartMark[] => {
-        const { id, placed } = letter;
+      openLetters(question, answer).flatMap(({ id, harakat: placed }): PartMark[] => {
         const right = rightOn.get(id);
-        if (!right && (!placed || isOptionalSukun(letter))) return [];
+        if (!right && (!placed || implied.get(id)?.includes(placed))) return [];
         return [{ id, verdict: placed ? verdictOf(placed === right) : 'missed' }];
       }),
     );

@@ -11,7 +11,7 @@ import { markPositions, tileOrder, tilesIn } from './markers/positions';
 const MOST_LETTERS = LIMITS.tiles - LIMITS.choices;
 
 const schemas = {
-  /** A tile's text is one letter in one form, as `glyphText` writes it. */
+  /** A tile's text is one letter in one form. */
   question: record({ tiles: list(record({ id: itemId(), text: text(4) }), LIMITS.tiles) }),
   key: record({
     word: text(LIMITS.tile),
@@ -22,6 +22,9 @@ const schemas = {
 
 type Question = InferType<typeof schemas.question>;
 type Key = InferType<typeof schemas.key>;
+
+/** Fonts draw a lone ه like its initial form. Its presentation form keeps the round shape. */
+const tileText = (glyph: Glyph) => glyphText(glyph).replace(/^ه$/, '\ufee9');
 
 /** Wrong forms of the word's letters, and their look-alikes. Their number hides its length. */
 export function suggestDecoys(word: string, random: Random = Math.random): Glyph[] {
@@ -37,7 +40,7 @@ export function suggestDecoys(word: string, random: Random = Math.random): Glyph
 
 export function wordBuildingFrom(key: Key, random: Random = Math.random): Content<Question, Key> {
   const glyphs = shuffled([...spell(key.word).slice(0, MOST_LETTERS), ...key.decoys], random);
-  const tiles = glyphs.map((glyph) => ({ id: newItemId(random), text: glyphText(glyph) }));
+  const tiles = glyphs.map((glyph) => ({ id: newItemId(random), text: tileText(glyph) }));
   return { question: { tiles }, key };
 }
 
@@ -67,14 +70,14 @@ export const wordBuilding = defineKind(schemas, {
 
   mark: ({ question, key }, { order }) =>
     markPositions(
-      spell(key.word).map(glyphText),
+      spell(key.word).map(tileText),
       tilesIn(question.tiles, order),
       (tile, wanted) => tile.text === wanted,
     ),
 
   solution({ question: { tiles }, key }) {
     const order: string[] = [];
-    for (const wanted of spell(key.word).map(glyphText)) {
+    for (const wanted of spell(key.word).map(tileText)) {
       const next = tiles.find((tile) => tile.text === wanted && !order.includes(tile.id));
       if (next) order.push(next.id);
     }

@@ -1,3 +1,4 @@
+export { SHADDA } from '../arabic/signs';
 export * from './alphabet';
 export * from './forms';
 export * from './harakat';

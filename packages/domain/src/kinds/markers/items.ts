@@ -1,22 +1,33 @@
 import { readsTheSame } from '../../arabic';
 import type { Item } from '../../content/cue';
-import { localise, type Reader } from '../../content/localised';
+import { isFilled, localise, type Reader } from '../../content/localised';
 import { LANGUAGES } from '../../languages';
 
 export const findById = <T extends { id: string }>(items: readonly T[], id?: string) =>
   items.find((item) => item.id === id);
 
-/** Whether a student would take one for the other. A version that only one has tells nothing. */
+/** A stub of line at either end shows a letter's form, so عـ and ـع are different items. */
+const stubsOf = (text: string) => [/^\s*ـ/.test(text), /ـ\p{M}*\s*$/u.test(text)].join();
+
+const lookAlike = (a: string, b: string) => stubsOf(a) === stubsOf(b) && readsTheSame(a, b);
+
+/** Whether a student, in any of the languages, would take one for the other. */
 export function areTwins(first?: Item, second?: Item): boolean {
   if (!first || !second) return false;
   if (first.id === second.id) return true;
   if (first.image?.mediaId !== second.image?.mediaId) return false;
   if (first.audio?.mediaId !== second.audio?.mediaId) return false;
 
-  return LANGUAGES.some((language) => {
-    const reader = { language, courseLanguage: language };
-    return readsTheSame(localise(first.text, reader).trim(), localise(second.text, reader).trim());
-  });
+  const written = LANGUAGES.filter(
+    (code) => isFilled(first.text[code]) || isFilled(second.text[code]),
+  );
+  return (
+    written.length === 0 ||
+    written.some((language) => {
+      const reader = { language, courseLanguage: language };
+      return lookAlike(localise(first.text, reader), localise(second.text, reader));
+    })
+  );
 }
 
 export const hasTwins = (items: readonly Item[]): boolean =>

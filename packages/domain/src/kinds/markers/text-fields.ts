@@ -73,10 +73,11 @@ export const textFields = {
 
     accept: (right: FieldsKey, given: FieldsAnswer, partId: string): FieldsKey => ({
       ...right,
-      fields: right.fields.map(({ id, accepted }) => ({
-        id,
-        accepted: id === partId ? [...accepted, typedIn(given, id)] : accepted,
-      })),
+      fields: right.fields.map(({ id, accepted }) => {
+        const typed = typedIn(given, id).trim();
+        const isNew = id === partId && typed !== '' && !accepted.includes(typed);
+        return { id, accepted: isNew ? [...accepted, typed] : accepted };
+      }),
     }),
 
     summarise: (question: Question, given: FieldsAnswer) =>

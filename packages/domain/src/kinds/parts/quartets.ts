@@ -1,5 +1,5 @@
 import { readsTheSame, searchKey } from '../../arabic';
-import { withoutHarakat } from '../../letters';
+import { withoutHarakat } from '../../arabic/signs';
 import { shuffled, type Random } from '../../random';
 
 export const QUARTET = 4;

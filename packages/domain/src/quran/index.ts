@@ -1,0 +1,2 @@
+export { exercisesFromPassage } from './exercises-from-passage';
+export { passageText } from './portions';
