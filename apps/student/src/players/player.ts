@@ -11,6 +11,8 @@ export interface PlayerProps<K extends Kind> {
   readOnly: boolean;
   /** Null in a test, until its right answers may be shown. */
   answerKey: KeyOf<K> | null;
+  /** It draws the right answer beneath the student's, and so need not repeat the question. */
+  isSolution?: boolean;
 }
 
 export type Player<K extends Kind> = ComponentType<PlayerProps<K>>;

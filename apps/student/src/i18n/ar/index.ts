@@ -1,13 +1,21 @@
 import accounts from './accounts.json';
 import classes from './classes.json';
 import common from './common.json';
+import lesson from './lesson.json';
 import media from './media.json';
+import players from './players.json';
 import progress from './progress.json';
+import quran from './quran.json';
+import work from './work.json';
 
 export const strings = {
   accounts,
   classes,
   common,
+  lesson,
   media,
+  players,
   progress,
+  quran,
+  work,
 };

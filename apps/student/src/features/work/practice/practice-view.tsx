@@ -1,0 +1,86 @@
+import { isAutoMarked, isKind, type AnswerOf, type PublishedExercise } from '@icc/domain';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionBar,
+  Correction,
+  correctionFor,
+  ExerciseView,
+  isAnswered,
+  type MarkedAnswer,
+} from '../../../players';
+import { Button, Screen } from '../../../ui';
+import { useIsRecording } from '../../../ui/media';
+import { StepHeader } from '../step-header';
+import { answerToMend } from './answer-to-mend';
+
+interface PracticeViewProps {
+  exercise: PublishedExercise;
+  number: number;
+  total: number;
+  answer: AnswerOf | null;
+  /** Null while the student is answering. */
+  marked: MarkedAnswer | null;
+  /** Above the pinned action. */
+  feedback: ReactNode;
+  /** For a draft that can't be marked yet. */
+  isUnfinished?: boolean;
+  /** Also begins another try. */
+  onChange: (answer: AnswerOf | null) => void;
+  onCheck: () => void;
+  onContinue: () => void;
+  onClose: () => void;
+}
+
+/** One exercise on a screen of its own. It saves nothing, so the console's preview shows it too. */
+export function PracticeView(props: PracticeViewProps) {
+  const { exercise, number, total, answer, marked, onChange } = props;
+  const { t } = useTranslation(['work', 'common']);
+  const isRecording = useIsRecording();
+  const solution = marked && correctionFor(exercise, marked);
+  const isPlayable = isKind(exercise.kind) && !props.isUnfinished;
+
+  const tryAgain = marked && isPlayable && (
+    <Button
+      variant="outlined"
+      label={t('common:tryAgain')}
+      onPress={() => onChange(answerToMend(exercise.kind, marked))}
+    />
+  );
+
+  const action =
+    marked || !isPlayable ? (
+      <Button label={t('continue')} endIcon={ArrowRight} onPress={props.onContinue} />
+    ) : (
+      <Button
+        {...(isAutoMarked(exercise.kind)
+          ? { label: t('check') }
+          : { label: t('send'), endIcon: SendHorizontal })}
+        disabled={isRecording || !isAnswered(exercise, answer)}
+        onPress={props.onCheck}
+      />
+    );
+
+  return (
+    <Screen
+      ground="surface"
+      header={<StepHeader number={number} total={total} onClose={props.onClose} />}
+      footer={
+        <>
+          {props.feedback}
+          <ActionBar start={tryAgain}>{action}</ActionBar>
+        </>
+      }
+    >
+      <ExerciseView
+        exercise={exercise}
+        answer={marked ? marked.answer : answer}
+        marks={marked?.parts}
+        onChange={marked ? undefined : onChange}
+      />
+      {solution && <Correction exercise={exercise} solution={solution} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Submission } from '@icc/api';
+import { SPACE } from '@icc/theme';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { OutcomeBadge } from '../../../players';
+import { Khatam, Text } from '../../../ui';
+
+export function ScoreSummary({ score: { percent, isFinal } }: Pick<Submission, 'score'>) {
+  const { t } = useTranslation(['work', 'common']);
+  const scored = isFinal ? 'result.score' : 'result.scoreSoFar';
+
+  return (
+    <View style={styles.summary}>
+      <Khatam
+        size={144}
+        tone="secondary"
+        {...(percent === null && { icon: isFinal ? Check : Clock })}
+      >
+        {percent !== null && (
+          <Text variant="display" size={32} align="center" maxFontSizeMultiplier={1.1}>
+            {t('common:percent', { percent })}
+          </Text>
+        )}
+      </Khatam>
+      <Text role="heading" variant="title" align="center">
+        {t(percent === null ? 'result.submitted' : scored)}
+      </Text>
+      {!isFinal && <OutcomeBadge outcome="awaiting" />}
+      <Text tone="muted" align="center">
+        {t(isFinal ? 'result.final' : 'result.notFinal')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { alignItems: 'center', gap: SPACE.sm } });

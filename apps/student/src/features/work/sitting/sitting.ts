@@ -1,0 +1,80 @@
+import type { AnswerOf, PublishedExercise } from '@icc/domain';
+import type { Lesson, Student } from '../../../offline';
+import type { Kept } from '../kept';
+
+const MINUTE_MS = 60_000;
+
+/** One try at a test. It holds its own questions, so that a republished lesson can't change them. */
+export interface Sitting {
+  /** Also its id in the outbox and on the server, which is why it can't arrive twice. */
+  id: string;
+  classId: string;
+  lessonId: string;
+  lessonRevisionId: string;
+  exercises: PublishedExercise[];
+  startedAt: number;
+  /** Null for an untimed test. */
+  minutes: number | null;
+  /** It takes no more answers, and is on its way to the outbox. */
+  isClosed: boolean;
+}
+
+/** What a student has begun and not yet handed to the outbox. */
+export interface WorkInHand {
+  /** By exercise revision in practice, and by `draftKey` in a test. */
+  drafts: Kept<{ answer: AnswerOf | null }>;
+  /** By lesson. */
+  sittings: Kept<Sitting>;
+  outbox: Student['outbox'];
+}
+
+export const draftKey = (sitting: Sitting, { revisionId }: PublishedExercise) =>
+  `${sitting.id}:${revisionId}`;
+
+export function timeLeft({ startedAt, minutes }: Sitting, now: number): number {
+  if (minutes === null) return Infinity;
+  return Math.max(minutes * MINUTE_MS - Math.max(now - startedAt, 0), 0);
+}
+
+export const isOver = (sitting: Sitting, now: number): boolean =>
+  sitting.isClosed || timeLeft(sitting, now) === 0;
+
+/** Rejects if the device can't keep the sitting. One that is already open stays as it is. */
+export async function startSitting({ sittings }: WorkInHand, lesson: Lesson, id: string) {
+  await sittings.add(lesson.id, {
+    id,
+    classId: lesson.class.id,
+    lessonId: lesson.id,
+    lessonRevisionId: lesson.revisionId,
+    exercises: lesson.exercises.filter(({ isTest }) => isTest),
+    startedAt: Date.now(),
+    minutes: lesson.test.minutes,
+    isClosed: false,
+  });
+}
+
+/**
+ * Moves a sitting to the outbox. Each step can be repeated, so after a crash or a full disk it is
+ * simply called again.
+ */
+export async function handIn({ sittings, drafts, outbox }: WorkInHand, sitting: Sitting) {
+  const { id, classId, lessonId, lessonRevisionId, exercises } = sitting;
+  await Promise.all([sittings.load(), drafts.load()]);
+  if (sittings.get(lessonId)?.id !== id) return;
+
+  const answers = exercises.map((exercise) => ({
+    exerciseRevisionId: exercise.revisionId,
+    answer: drafts.get(draftKey(sitting, exercise))?.answer ?? null,
+  }));
+  await sittings.set(lessonId, { ...sitting, isClosed: true });
+  await outbox.add(
+    { type: 'submitTest', payload: { classId, lessonId, lessonRevisionId, answers } },
+    { id },
+  );
+
+  // The answers outlive the sitting, or a repeat could send it empty.
+  if (!(await sittings.set(lessonId, undefined))) return;
+  await Promise.all(
+    exercises.map((exercise) => drafts.set(draftKey(sitting, exercise), undefined)),
+  );
+}

@@ -1,0 +1,34 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useStudent, type Student } from '../../offline';
+import { createKept } from './kept';
+import type { Sitting, WorkInHand } from './sitting/sitting';
+
+const opened = new WeakMap<Student, WorkInHand>();
+
+function workOf(student: Student): WorkInHand {
+  const work: WorkInHand = opened.get(student) ?? {
+    drafts: createKept(student.store('drafts')),
+    sittings: createKept(student.store('sittings')),
+    outbox: student.outbox,
+  };
+  opened.set(student, work);
+  return work;
+}
+
+export const useWorkInHand = (): WorkInHand => workOf(useStudent());
+
+/** Reads the device afresh, and says whether it has been read at all. */
+export function useLoadWork(): boolean {
+  const { drafts, sittings } = useWorkInHand();
+  useEffect(() => {
+    void sittings.load();
+    void drafts.load();
+  }, [sittings, drafts]);
+
+  const hasDrafts = useStore(drafts.state, ({ isLoaded }) => isLoaded);
+  return useStore(sittings.state, ({ isLoaded }) => isLoaded) && hasDrafts;
+}
+
+export const useSitting = (lessonId: string): Sitting | undefined =>
+  useStore(useWorkInHand().sittings.state, ({ values }) => values[lessonId]);

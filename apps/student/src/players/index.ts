@@ -1,0 +1,8 @@
+export { ActionBar } from './action-bar';
+export { isAnswered, markOnDevice, type MarkedAnswer } from './answers';
+export { Correction, correctionFor } from './correction';
+export { AnswerView, ExerciseView, UpdateNotice } from './exercise-view';
+export { OUTCOME_LOOKS, OutcomeBadge } from './outcome';
+export { withArabicEnlarged } from './parts/content-text';
+export { Prompt } from './prompt';
+export { Slips } from './slips';
