@@ -76,9 +76,12 @@ export function placeHaraka(answer: Answer | null, id: string, sign: string | nu
 
 /** The letters that the student may vowel, each with the harakat that they placed. */
 const openLetters = (question: Question, answer: Answer) =>
-  vowellingWords(question, answer)
-    .map(({ letters }) => letters.filter(({ isOpen }) => isOpen))
-    .flatMap((open) => settleTanwin(open.map((letter) => ({ ...letter, harakat: letter.placed }))));
+  vowellingWords(question, answer).flatMap(({ letters }) => {
+    const open = letters.flatMap((letter) =>
+      letter.isOpen ? { ...letter, harakat: letter.placed } : [],
+    );
+    return letters.slice(-2).every(({ isOpen }) => isOpen) ? settleTanwin(open) : open;
+  });
 
 export const vowelling = defineKind(schemas, {
   needsPrompt: false,

@@ -33,7 +33,7 @@ const KING_FAHD_SIGNS: Record<string, string> = {
 };
 
 const isKingFahd = (text: string) =>
-  /\u06e1|\u0656|\u0657|\u065e/.test(text) && /ٱ|\u065e|\u0657[اى]|ا\u0652/.test(text);
+  /\u06e1|\u0656|\u0657|\u065e/.test(text) && /[ٱأإ]|\u065e|\u0657[اى]|ا\u0652/.test(text);
 
 /** Writes each haraka as the on-screen keys do. No letter changes. */
 export function withStandardSigns(text: string): string {

@@ -4,7 +4,6 @@ import type { Localised } from '../content/localised';
 import { citationOf, type Passage } from '../content/passage';
 import { memoryRecallFrom, recitationFrom, reorderingFrom, vowellingFrom } from '../kinds';
 import type { Content, KeyOf, Kind, QuestionOf } from '../kinds';
-import { LIMITS } from '../limits';
 import { shuffled, type Random } from '../random';
 import { gapsIn } from './gaps';
 import { passageText, phrasesOf, portionsOf, spreadOver } from './portions';
@@ -27,7 +26,6 @@ function titleOf(passage: Passage): Localised {
 /** How far a phrase is from the length that suits tiles and vowelling. */
 function misfitOf(phrase: { text: string }): number {
   const words = splitWords(phrase.text).length;
-  if (words === 1) return LIMITS.tiles;
   return Math.max(PHRASE_WORDS.fewest - words, words - PHRASE_WORDS.most, 0);
 }
 

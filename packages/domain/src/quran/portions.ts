@@ -30,6 +30,7 @@ export const phrasesOf = (passage: Passage): { text: string; aya: Passage }[] =>
   passage.ayat.flatMap((aya) =>
     aya.text
       .split(/ [\u06d6-\u06d8\u06da] /)
+      .filter((text) => splitWords(text).length > 1)
       .map((text) => ({ text, aya: { ...passage, ayat: [aya] } })),
   );
 

@@ -4,7 +4,7 @@ import { LIMITS } from '../../limits';
 import { integer, record } from '../../validation/fields';
 
 /** A recorder stops a moment after it is told to. */
-const GRACE_MS = 3_000;
+const GRACE_MS = 1_000;
 
 const answer = record({
   recording: audioSchema.shape({ durationMs: integer(1, LIMITS.recordingMs + GRACE_MS) }),

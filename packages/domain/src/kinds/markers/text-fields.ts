@@ -38,7 +38,7 @@ function markField(id: string, accepted: string[], typed: string, rules: TextRul
   return { id, verdict: 'wrong', slip: nearest };
 }
 
-/** True where no answer could be right, as with a key of punctuation alone. */
+/** True where no answer could be right, as with a key of invisible marks alone. */
 const lacksAnswer = (ids: string[], right: FieldsKey): boolean =>
   ids.some((id) => {
     const [first = ''] = acceptedIn(right, id);
