@@ -43,7 +43,7 @@ export const LIMITS = {
   recordingBytes: 40 * 1024 * 1024,
   imageBytes: 40 * 1024 * 1024,
   imagePixels: 210_000_000,
-  audioBytes: 300 * 1024 * 1024,
+  audioBytes: 200 * 1024 * 1024,
   videoBytes: 1024 * 1024 * 1024,
   mediaLinks: 1_000,
 } as const;

@@ -1,8 +1,4 @@
-import { exercise, items, type Samples } from './sample';
-
-const linked = (targets: Record<string, string>) => ({
-  links: Object.entries(targets).map(([itemId, targetId]) => ({ itemId, targetId })),
-});
+import { exercise, items, linked, type Samples } from './sample';
 
 const MEANINGS = { shams: 'sun', qamar: 'moon', najm: 'star' };
 const GROUPS = { shams: 'sun', nur: 'sun', qamar: 'moon', bayt: 'moon' };

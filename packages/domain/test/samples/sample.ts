@@ -33,6 +33,10 @@ export const exercise = <K extends Kind>(
 export const items = (texts: Record<string, string>, language = 'ar'): Item[] =>
   Object.entries(texts).map(([id, text]) => ({ id, text: { [language]: text } }));
 
+export const linked = (targets: Record<string, string>) => ({
+  links: Object.entries(targets).map(([itemId, targetId]) => ({ itemId, targetId })),
+});
+
 export const SOUND: AudioRef = { mediaId: uuid(101), durationMs: 2_400 };
 export const TAKE: AudioRef = { mediaId: uuid(102), durationMs: 12_000 };
 
