@@ -1,0 +1,24 @@
+import { build } from 'esbuild';
+
+await build({
+  entryPoints: {
+    main: 'main.ts',
+    'media-worker': 'src/features/media/worker/media-worker.ts',
+  },
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  plugins: [
+    {
+      // Our own workspaces are TypeScript source, so they alone are bundled.
+      name: 'leave-npm-packages',
+      setup: (plugin) =>
+        plugin.onResolve({ filter: /^[^./]/ }, ({ path, kind }) =>
+          kind === 'entry-point' || path.startsWith('@icc/') ? undefined : { external: true },
+        ),
+    },
+  ],
+});

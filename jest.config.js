@@ -1,0 +1,3 @@
+export default {
+  projects: ['<rootDir>/packages/*/jest.config.js'],
+};

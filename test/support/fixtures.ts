@@ -1,0 +1,50 @@
+import { test as base, expect } from '@playwright/test';
+import { connect } from '../../apps/server/src/platform/database/connect';
+import { createSecrets } from '../../apps/server/src/platform/secrets';
+import { createCast } from '../../apps/server/test/cast';
+import { startProduction } from './production';
+
+export { expect };
+
+export const PHONE = { viewport: { width: 360, height: 740 }, hasTouch: true };
+export const DESKTOP = { viewport: { width: 1440, height: 900 } };
+
+export const test = base.extend({
+  /** More settings for the server: `test.use({ settings: { … } })`. */
+  settings: [{}, { option: true, scope: 'worker' }],
+
+  /** A production server, with ways to set people up through its API. */
+  site: [
+    async ({ settings }, provide) => {
+      const site = await startProduction(settings);
+      const { db } = connect(site.env.DATABASE_URL, console.error);
+      const inviter = {
+        db,
+        secrets: createSecrets(site.env.SECRET),
+        consoleUrl: `${site.url}/console`,
+      };
+      await provide({ ...site, db, ...createCast(site.url, site.inbox, inviter) });
+      await db.destroy();
+      await site.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** Opens a browser of someone's own. An uncaught error or a blocked resource fails the test. */
+  async newBrowser({ browser, site }, provide) {
+    const contexts = [];
+    const faults = [];
+    await provide(async (options = PHONE) => {
+      const context = await browser.newContext({ baseURL: site.url, ...options });
+      contexts.push(context);
+      context.on('weberror', (fault) => faults.push(fault.error().stack));
+      context.on(
+        'console',
+        (line) => /Content.Security.Policy/.test(line.text()) && faults.push(line.text()),
+      );
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(faults).toEqual([]);
+  },
+});
