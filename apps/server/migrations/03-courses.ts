@@ -60,6 +60,7 @@ create table "exerciseRevision" (
   key jsonb not null,
   points integer not null check (points >= 0),
   "isTest" boolean not null,
+  "isQuran" boolean not null default false,
   unique ("lessonId", "sourceHash")
 );
 

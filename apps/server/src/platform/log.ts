@@ -1,4 +1,9 @@
-import type { FastifyBaseLogger, FastifyError, FastifyServerOptions } from 'fastify';
+import {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyError,
+  type FastifyServerOptions,
+} from 'fastify';
 
 export type Log = FastifyBaseLogger;
 export const LOG_LEVELS = ['error', 'warn', 'info', 'silent'] as const;
@@ -16,5 +21,5 @@ export const logOptions = (level: LogLevel) =>
   ({
     logger: { level, serializers: { err: describeError } },
     // Addresses can hold media links.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
   }) satisfies FastifyServerOptions;

@@ -14,6 +14,7 @@ export const exerciseRevisionJson = sql<ExerciseRevision>`json_build_object(
   'prompt', "exerciseRevision".prompt,
   'points', "exerciseRevision".points,
   'isTest', "exerciseRevision"."isTest",
+  'isQuran', "exerciseRevision"."isQuran",
   'question', "exerciseRevision".question,
   'key', "exerciseRevision".key
 )`;

@@ -17,6 +17,7 @@ const singlePageApp = (root: string) => async (scope: FastifyInstance) => {
   await scope.register(serveStatic, {
     root,
     preCompressed: true,
+    allowedPath: (path) => !path.endsWith('.map'),
     cacheControl: false,
     setHeaders(reply, path) {
       const isHashed = HASHED.test(path.slice(root.length));

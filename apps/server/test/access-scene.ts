@@ -1,0 +1,136 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import {
+  attemptOf,
+  openLesson,
+  RIGHT,
+  sitTest,
+  sittingOf,
+  testQuestion,
+  textBlock,
+  withLesson,
+} from './lessons';
+
+/** What anyone in the class may do in their own name. */
+const STUDYING = ['submitAttempt', 'submitTest', 'viewBlocks', 'leaveClass'];
+
+/** What any teacher of the institute may do. */
+const AUTHORING = [
+  'reorderCourses',
+  'saveCourse',
+  'archiveCourse',
+  'createClass',
+  'createLesson',
+  'reorderLessons',
+  'saveLessonDraft',
+  'publishLesson',
+  'duplicateLesson',
+  'archiveLesson',
+];
+
+/** One student's work in one class, an input for each route that aims at it, and those kept out. */
+export async function newScene(world) {
+  const content = {
+    blocks: [textBlock()],
+    exercises: [testQuestion({ isTest: false }), testQuestion()],
+  };
+  const room = await withLesson(await world.newClassroom(), content);
+  const { teacher, studentId, classId, courseId, lessonId, draft, code } = room;
+  const lesson = await openLesson(room);
+  const { id: submissionId } = await sitTest(room, [RIGHT]);
+
+  const institute = await teacher.api.institute.institute();
+  const { course, version: courseVersion } = await teacher.api.courses.course({ courseId });
+  const { version: lessonVersion } = await teacher.api.courses.lessonDraft({ lessonId });
+  const after = (version) => ({ version: randomUUID(), basedOn: [version] });
+
+  const inputs = {
+    me: undefined,
+    updateProfile: { userId: studentId, displayName: 'Changed', language: 'fr' },
+    institute: undefined,
+    courses: undefined,
+    reorderCourses: { courseIds: [courseId] },
+    course: { courseId },
+    saveCourse: { ...course, courseId, ...after(courseVersion) },
+    archiveCourse: { courseId, archived: true },
+    createLesson: { courseId, title: {} },
+    reorderLessons: { courseId, lessonIds: [lessonId] },
+    lessonDraft: { lessonId },
+    saveLessonDraft: { lessonId, draft, ...after(lessonVersion) },
+    publishLesson: { lessonId, version: lessonVersion },
+    duplicateLesson: { lessonId },
+    archiveLesson: { lessonId, archived: true },
+    lessonsByCourse: { studentId, classId },
+    lesson: { studentId, classId, lessonId },
+    classes: undefined,
+    createClass: { courseId, name: 'Mine' },
+    roster: { classId },
+    renameClass: { classId, name: 'Changed' },
+    generateCode: { classId },
+    revokeCode: { classId },
+    removeStudent: { classId, studentId, removed: true },
+    home: { studentId },
+    joinClass: { studentId, code: 'AAAAAAAA' },
+    leaveClass: { studentId, classId },
+    submitAttempt: attemptOf(room, lesson.exercises[0], RIGHT),
+    submitTest: sittingOf(room, lesson, [RIGHT]),
+    correctedTest: { studentId, classId, submissionId },
+    studentWork: { classId, studentId, lessonId },
+    reopenTest: { classId, studentId, lessonId },
+    viewBlocks: {
+      studentId,
+      classId,
+      lessonRevisionId: lesson.revisionId,
+      blockIds: [draft.blocks[0].id],
+    },
+    progressForUser: { studentId },
+    progressTable: { classId },
+    suras: undefined,
+    passage: { sura: 1, from: 1, to: 1 },
+    searchQuran: { words: 'الحمد' },
+    mediaLinks: { studentId, ids: [randomUUID()] },
+  };
+
+  const owner = await world.newColleague(teacher);
+  await world.db.updateTable('user').set({ isOwner: true }).where('id', '=', owner.id).execute();
+  const leaver = await world.newStudent({ code });
+  await leaver.api.classes.leaveClass({ studentId: leaver.id, classId });
+
+  const outsiders = [
+    { name: 'a stranger', person: await world.newStudent() },
+    {
+      name: 'a classmate',
+      person: await world.newStudent({ code }),
+      mayCall: STUDYING,
+      knowsCourse: true,
+    },
+    { name: 'a student who left', person: leaver, mayCall: STUDYING },
+    {
+      name: "an owner who doesn't teach the class",
+      person: owner,
+      mayCall: AUTHORING,
+      knowsCourse: true,
+    },
+    { name: 'a teacher of another institute', person: await world.newTeacher() },
+  ];
+
+  const tables = (await world.db.introspection.getTables()).filter(
+    ({ schema, name }) => schema === 'public' && name !== 'rateLimit',
+  );
+  const digests = tables.map(({ name }) =>
+    sql`(select md5(string_agg(t::text, '' order by t::text)) from ${sql.table(name)} as t)`.as(
+      name,
+    ),
+  );
+
+  return {
+    room,
+    inputs,
+    outsiders,
+    /** Ids that only the student and their teacher may learn, and those that the course's people may. */
+    privateIds: [studentId, submissionId, code],
+    courseIds: [institute.id, courseId, lessonId, draft.blocks[0].id],
+    /** A digest of every table. */
+    snapshot: () => world.db.selectNoFrom(digests).executeTakeFirst(),
+  };
+}
