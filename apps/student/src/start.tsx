@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import './device/polyfills';
 import { Routes } from './routes';
 import { SettingsContext, type Settings } from './settings';
 

@@ -4,6 +4,10 @@ import { usePreferences } from '../src/device/preferences';
 import { openStore } from '../src/device/store';
 import { SettingsContext } from '../src/settings';
 import { maryam, tokensFor } from './family';
+// Routes load in the middle of a test, too late for these to register their hooks.
+import './mocks/expo-audio';
+import './mocks/expo-file-system';
+import './mocks/expo-video';
 
 const settings = { serverUrl: 'https://school.test', consoleOrigin: 'https://school.test' };
 

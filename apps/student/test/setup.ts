@@ -11,7 +11,9 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void values.delete(key),
   };
 });
-jest.mock('partysocket/ws');
+jest.mock('partysocket/ws', () =>
+  jest.fn(() => ({ OPEN: 1, addEventListener: jest.fn(), close: jest.fn() })),
+);
 jest.mock('expo-audio', () => jest.requireActual('./mocks/expo-audio'));
 jest.mock('expo-file-system', () => jest.requireActual('./mocks/expo-file-system'));
 jest.mock('expo-video', () => jest.requireActual('./mocks/expo-video'));

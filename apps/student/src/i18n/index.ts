@@ -1,4 +1,3 @@
-import 'intl-pluralrules';
 import { directionOf, preferredLanguage, type Language } from '@icc/domain';
 import { createInstance, type ResourceLanguage } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';

@@ -15,8 +15,6 @@ interface HeaderProps {
   title?: string;
   /** A quiet line above the title. */
   overline?: string;
-  /** For the first screen of a tab. */
-  large?: boolean;
   /** In the primary colour, to sit above a `Cover`. */
   onCover?: boolean;
   onBack?: () => void;
@@ -29,18 +27,19 @@ interface HeaderProps {
 }
 
 export function Header(props: HeaderProps) {
-  const { title, overline, large, onCover, onBack, onClose, end, children } = props;
+  const { title, overline, onCover, onBack, onClose, end, children } = props;
   const { t } = useTranslation();
-  const { primary, text } = useTheme().colours;
+  const { primary, text, line } = useTheme().colours;
   const { top } = useSafeAreaInsets();
   const ink = onCover ? primary.onFill : text;
   const leave = onClose ?? onBack;
+  const rule = title !== undefined && { borderBottomWidth: 1, borderColor: line };
   const Ground = onCover ? Cover : View;
 
   return (
-    <View style={[{ paddingTop: top }, onCover && { backgroundColor: primary.fill }]}>
+    <View style={[{ paddingTop: top }, onCover ? { backgroundColor: primary.fill } : rule]}>
       <Ground>
-        <Column style={[styles.bar, large && styles.large]}>
+        <Column style={styles.bar}>
           {leave && (
             <IconButton
               icon={onClose ? X : ArrowLeft}
@@ -57,7 +56,7 @@ export function Header(props: HeaderProps) {
               </Text>
             )}
             {title !== undefined && (
-              <Text role="heading" variant={large ? 'display' : 'heading'} colour={ink}>
+              <Text role="heading" variant="heading" colour={ink}>
                 {title}
               </Text>
             )}
@@ -79,8 +78,7 @@ const styles = StyleSheet.create({
     minHeight: LATTICE.size,
     paddingVertical: SPACE.xs,
   },
-  large: { paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
   // The icon, and not its larger target, lines up with the margin.
   leave: { marginStart: -12, marginEnd: -SPACE.xs },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: SPACE.xs },
 });

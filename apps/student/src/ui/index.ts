@@ -14,6 +14,7 @@ export { InterfaceRoot } from './interface-root';
 export { Khatam, type KhatamProps } from './khatam';
 export { List } from './list';
 export { Notice } from './notice';
+export { PageTitle } from './page-title';
 export { ProgressBar } from './progress-bar';
 export { CourseLanguage, useLocalise, useReader } from './reader';
 export { Screen } from './screen';

@@ -5,16 +5,17 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useLanguage } from '../i18n';
 import { Directed } from './direction';
 import { ThemeProvider } from './theme';
+import { InterfaceLanguage } from './typography';
 
 /** The neutral theme in the device's colour scheme, laid out in the language's direction. */
 export function InterfaceRoot({ children }: { children: ReactNode }) {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const direction = directionOf(useLanguage());
+  const language = useLanguage();
   return (
     <GestureHandlerRootView>
       <ThemeProvider scheme={scheme}>
-        <Directed direction={direction} style={styles.root}>
-          {children}
+        <Directed direction={directionOf(language)} style={styles.root}>
+          <InterfaceLanguage value={language}>{children}</InterfaceLanguage>
         </Directed>
       </ThemeProvider>
     </GestureHandlerRootView>

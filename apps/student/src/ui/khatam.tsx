@@ -46,7 +46,7 @@ export function Khatam(props: KhatamProps) {
         {label !== undefined && (
           <Text
             variant="label"
-            size={size * (label.length > 2 ? 0.24 : 0.34)}
+            size={size * (label.length > 2 ? 0.24 : 0.37)}
             colour={ink}
             maxFontSizeMultiplier={1.2}
           >

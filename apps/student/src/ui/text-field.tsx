@@ -35,7 +35,10 @@ export function TextField(props: TextFieldProps) {
   const [isRevealed, setRevealed] = useState(false);
 
   const direction = given ?? textDirection(input.value ?? '') ?? layout;
-  const { lineHeight, ...type } = useTypeStyle(variant, { isArabic: direction === 'rtl' });
+  const { lineHeight, ...type } = useTypeStyle(variant, {
+    isArabic: direction === 'rtl',
+    words: input.value,
+  });
   const note = error ?? hint;
   useAnnouncement(error);
 

@@ -48,7 +48,7 @@ function Paragraph(props: TextProps) {
   const theme = useTheme();
   const layout = useDirection();
   const words = wordsOf(children);
-  const type = useTypeStyle(variant, { isArabic: hasArabic(words), bold, size });
+  const type = useTypeStyle(variant, { isArabic: hasArabic(words), words, bold, size });
 
   const own = given ?? (isArabicVariant(variant) ? 'rtl' : undefined);
   const direction = own && own !== 'auto' ? own : (sentenceDirection(words) ?? layout);
@@ -70,8 +70,8 @@ function Paragraph(props: TextProps) {
 function Span({ outer, ...props }: TextProps & { outer: TextVariant }) {
   const { variant, tone, colour, bold, size, style, ...native } = props;
   const theme = useTheme();
-  const isArabic = hasArabic(wordsOf(native.children));
-  const type = useTypeStyle(variant ?? outer, { isArabic, bold, size });
+  const words = wordsOf(native.children);
+  const type = useTypeStyle(variant ?? outer, { isArabic: hasArabic(words), words, bold, size });
   const color = colour ?? (tone && inkColour(theme, tone));
 
   return (
@@ -79,7 +79,7 @@ function Span({ outer, ...props }: TextProps & { outer: TextVariant }) {
       {...native}
       style={[
         bold !== undefined && { fontFamily: type.fontFamily },
-        (variant ?? size) !== undefined && type,
+        (variant ?? size) !== undefined && { ...type, top: 0 },
         color !== undefined && { color },
         style,
       ]}

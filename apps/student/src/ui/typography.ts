@@ -1,8 +1,14 @@
+import type { Language } from '@icc/domain';
 import { FONTS, type Theme } from '@icc/theme';
+import { createContext, use } from 'react';
 import { usePreferences } from '../device/preferences';
+import { CORRECTIONS, fontThatDraws } from './font-fit';
 import { useTheme } from './theme';
 import { useFont } from './use-font';
 import { useIsTablet } from './use-is-tablet';
+
+/** Cheaper for every text to read than a subscription to i18next. */
+export const InterfaceLanguage = createContext<Language>('en');
 
 type ByScript = [latin: number, arabic: number];
 
@@ -33,20 +39,31 @@ export const isArabicVariant = (variant: TextVariant) => !('leading' in FACES[va
 
 interface TypeOptions {
   isArabic: boolean;
+  words?: string;
   bold?: boolean;
   size?: number;
 }
 
 /** The font, size and line height of a variant, for the script that it is set in. */
-export function useTypeStyle(variant: TextVariant, { isArabic, bold, size }: TypeOptions) {
+export function useTypeStyle(variant: TextVariant, options: TypeOptions) {
+  const { isArabic, words = '', bold, size } = options;
   const face: Face = FACES[variant];
   const script = isArabic ? 1 : 0;
-  const font = useTheme().fonts[face.font];
+  const language = use(InterfaceLanguage);
+  const chosen = useTheme().fonts[face.font];
+  const font = isArabic ? fontThatDraws(words, chosen, language) : chosen;
   const fontFamily = useFont(font, (bold ?? face.isBold) ? 'bold' : 'regular');
   const tabletSize = useIsTablet() ? face.tabletSize : undefined;
-  const scale = usePreferences(({ quranScale }) => (variant === 'quran' ? quranScale : 1));
+  const quranScale = usePreferences((held) => (variant === 'quran' ? held.quranScale : 1));
 
+  const { arabicScale = 1, drop = 0 } = (face.leading && fontFamily && CORRECTIONS[font]) || {};
+  const scale = quranScale * (isArabic ? arabicScale : 1);
   const fontSize = Math.round((size ?? tabletSize ?? face.size[script]) * scale);
   const leading = face.leading?.[script] ?? FONTS[font].vowelledLineHeight;
-  return { fontFamily, fontSize, lineHeight: Math.round(fontSize * leading) };
+  return {
+    fontFamily,
+    fontSize,
+    lineHeight: Math.round(fontSize * leading),
+    top: Math.round(fontSize * drop),
+  };
 }

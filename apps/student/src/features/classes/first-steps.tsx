@@ -43,7 +43,7 @@ export function FirstSteps() {
 }
 
 const styles = StyleSheet.create({
-  cover: { gap: SPACE.sm, marginTop: -SPACE.sm, padding: SPACE.lg, borderRadius: RADIUS.lg },
+  cover: { gap: SPACE.sm, padding: SPACE.lg, borderRadius: RADIUS.lg },
   promise: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, marginTop: SPACE.sm },
   words: { flex: 1, gap: 2 },
 });

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCachedQuery, useStudent, type HomeClass } from '../../offline';
-import { Button, Column, Header, List, PendingState, Screen, SyncTag } from '../../ui';
+import { Button, Column, List, PageTitle, PendingState, Screen, SyncTag } from '../../ui';
 import { useUser } from '../accounts/account-provider';
 import { UnsentWork } from '../progress/unsent-work';
 import { ClassCard } from './class-card';
@@ -24,24 +24,32 @@ export function HomeScreen() {
   const { t } = useTranslation('classes');
   const { displayName } = useUser();
   const home = useCachedQuery(homeRead(useStudent()));
-  const header = (
-    <Header large overline={t('home.greeting')} title={displayName} end={<SyncTag read={home} />} />
+  const title = (
+    <PageTitle overline={t('home.greeting')} title={displayName} tag={<SyncTag read={home} />} />
   );
 
   if (!home.data?.classes.length) {
     return (
-      <Screen header={header}>{home.data ? <FirstSteps /> : <PendingState read={home} />}</Screen>
+      <Screen>
+        {title}
+        {home.data ? <FirstSteps /> : <PendingState read={home} />}
+      </Screen>
     );
   }
 
   return (
-    <Screen header={header} scroll={false}>
+    <Screen scroll={false}>
       <List
         data={home.data.classes}
         keyExtractor={({ id }) => id}
         renderItem={renderCard}
         onRefresh={home.refetch}
-        ListHeaderComponent={<UnsentWork />}
+        ListHeaderComponent={
+          <>
+            <Column style={styles.title}>{title}</Column>
+            <UnsentWork />
+          </>
+        }
         ListFooterComponent={
           <Column style={styles.row}>
             <Button
@@ -57,4 +65,7 @@ export function HomeScreen() {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: SPACE.sm } });
+const styles = StyleSheet.create({
+  title: { paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+  row: { paddingVertical: SPACE.sm },
+});

@@ -12,7 +12,9 @@ export function Completion({ completed, total }: { completed: number; total: num
       <Text variant="caption" tone="muted">
         {total === 0 ? t('noLessons') : t('completion', { completed, count: total })}
       </Text>
-      {total > 0 && <ProgressBar percent={percentOf(completed, total)} label={t('title')} />}
+      {total > 0 && (
+        <ProgressBar aria-hidden percent={percentOf(completed, total)} label={t('title')} />
+      )}
     </View>
   );
 }

@@ -26,7 +26,12 @@ export function ProgressRow({ classId, lesson }: { classId: string; lesson: Show
         </Text>
       </View>
       {status !== 'notStarted' && (
-        <ProgressBar percent={percent} label={t(`status.${status}`)} style={styles.bar} />
+        <ProgressBar
+          aria-hidden
+          percent={percent}
+          label={t(`status.${status}`)}
+          style={styles.bar}
+        />
       )}
       {(score ?? unsent) && (
         <View style={styles.standing}>
@@ -46,6 +51,6 @@ const useStyles = makeStyles(({ colours }) => ({
   row: { gap: SPACE.sm, paddingVertical: SPACE.md, borderTopWidth: 1, borderColor: colours.line },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   title: { flex: 1 },
-  bar: { height: 6 },
+  bar: { height: 4 },
   standing: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: 2 },
 }));

@@ -16,8 +16,8 @@ import {
   Button,
   Column,
   EmptyState,
-  Header,
   List,
+  PageTitle,
   PendingState,
   Screen,
   SyncTag,
@@ -53,7 +53,7 @@ export function ProgressScreen() {
   const { t } = useTranslation(['progress', 'classes']);
   const progress = useCachedQuery(useStudent().reads.progress());
   const pending = usePendingWork();
-  const header = <Header large title={t('title')} end={<SyncTag read={progress} />} />;
+  const title = <PageTitle title={t('title')} tag={<SyncTag read={progress} />} />;
 
   const rows = progress.data?.classes.flatMap((joined): Row[] => {
     const lessons = joined.lessons.map((lesson) => withPendingWork(lesson, pending));
@@ -63,7 +63,8 @@ export function ProgressScreen() {
 
   if (!rows?.length) {
     return (
-      <Screen header={header}>
+      <Screen>
+        {title}
         {rows ? (
           <EmptyState icon={Sprout} title={t('empty.title')} message={t('empty.message')}>
             <Button label={t('classes:enterCode')} onPress={() => router.push('/join')} />
@@ -76,7 +77,7 @@ export function ProgressScreen() {
   }
 
   return (
-    <Screen header={header} scroll={false}>
+    <Screen scroll={false}>
       <List
         data={rows}
         keyExtractor={keyOf}
@@ -84,7 +85,8 @@ export function ProgressScreen() {
         renderItem={renderRow}
         onRefresh={progress.refetch}
         ListHeaderComponent={
-          <Column>
+          <Column style={styles.title}>
+            {title}
             <Text variant="caption" tone="muted">
               {t('private')}
             </Text>
@@ -95,4 +97,7 @@ export function ProgressScreen() {
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: SPACE.md, paddingVertical: SPACE.lg } });
+const styles = StyleSheet.create({
+  title: { gap: SPACE.xs, paddingTop: SPACE.md },
+  summary: { gap: SPACE.md, paddingVertical: SPACE.lg },
+});

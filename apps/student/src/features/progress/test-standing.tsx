@@ -14,10 +14,7 @@ export function TestStanding({ lesson: { score, unsent } }: { lesson: ShownLesso
   return (
     <>
       {typeof score?.percent === 'number' && (
-        <Badge
-          tone="secondary"
-          label={t(score.isFinal ? 'score' : 'scoreSoFar', { percent: score.percent })}
-        />
+        <Badge label={t(score.isFinal ? 'score' : 'scoreSoFar', { percent: score.percent })} />
       )}
       {score?.isFinal === false && (
         <Badge tone="awaiting" icon={Clock} label={t('awaitingTeacher')} />

@@ -27,21 +27,21 @@ test('Home, Progress and Course all count unsent work, and its score arrives by 
   const server = await finishLessonUnsent();
   server.isReachable = false;
   await launchApp();
-  expect(await screen.findByRole('link', { name: 'Next lesson Lesson ba' })).toBeVisible();
+  expect(await screen.findByText('1 of 2 lessons done')).toBeVisible();
+  expect(screen.getByRole('link', { name: 'Next lesson' })).toHaveTextContent(/Lesson ba/);
   expect(screen.getByText(/Your work is saved on this device/)).toBeVisible();
 
   fireEvent.press(screen.getByRole('tab', { name: 'Progress' }));
   expect(await screen.findByText('100%')).toBeVisible();
 
   act(() => router.push('/classes/saturday'));
-  expect(
-    await screen.findByRole('link', { name: /Lesson alif Completed Waiting to send/ }),
-  ).toBeVisible();
+  const row = await screen.findByRole('link', { name: 'Lesson alif' });
+  expect(row).toHaveTextContent(/Completed.*Waiting to send/);
 
   await wait(1_000);
   server.isReachable = true;
   await wait(60_000);
-  expect(screen.getByRole('link', { name: /Lesson alif Completed Test: 75%/ })).toBeVisible();
+  expect(row).toHaveTextContent(/Completed.*Test: 75%/);
 });
 
 test('a refused test shows "Not sent – retry", and goes when that is pressed', async () => {

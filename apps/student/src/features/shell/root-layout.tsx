@@ -1,11 +1,15 @@
 import { DefaultTheme, LocaleProvider, Slot, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
 import { InterfaceRoot, Toasts, useDirection, useTheme } from '../../ui';
 import { AccountProvider } from '../accounts/account-provider';
 
 function Navigation() {
   const { scheme, colours } = useTheme();
   const colors = { ...DefaultTheme.colors, background: colours.background };
+  useEffect(() => void setBackgroundColorAsync(colours.background), [colours.background]);
+
   return (
     <ThemeProvider value={{ ...DefaultTheme, dark: scheme === 'dark', colors }}>
       <LocaleProvider direction={useDirection()}>

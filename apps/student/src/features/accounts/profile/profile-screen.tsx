@@ -2,7 +2,7 @@ import { SPACE } from '@icc/theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Header, makeStyles, Screen, showToast, Text } from '../../../ui';
+import { makeStyles, PageTitle, Screen, showToast, Text } from '../../../ui';
 import { useFailureMessage } from '../../../ui/form';
 import { JoinedClasses } from '../../classes/joined-classes';
 import { useAccountKeeper, useUser } from '../account-provider';
@@ -32,7 +32,8 @@ export function ProfileScreen() {
   const report = (error: unknown) => showToast(describe(error), 'wrong');
 
   return (
-    <Screen header={<Header large title={t('title')} />}>
+    <Screen>
+      <PageTitle title={t('title')} />
       <Identity />
       <Section title={t('language')}>
         <LanguageChoice

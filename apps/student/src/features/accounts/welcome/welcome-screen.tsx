@@ -25,6 +25,7 @@ export function WelcomeScreen() {
   const { t } = useTranslation(['accounts', 'common']);
   const styles = useStyles();
   const isTablet = useIsTablet();
+  const emblemSize = isTablet ? 184 : 140;
   const { top, bottom } = useSafeAreaInsets();
   const keeper = useAccountKeeper();
   const { ending } = useAccount();
@@ -35,7 +36,9 @@ export function WelcomeScreen() {
       <Cover textAt="bottom" style={[styles.cover, { paddingTop: top + SPACE.xl }]}>
         <Column style={styles.titles}>
           <View aria-hidden style={styles.emblem}>
-            <Khatam size={isTablet ? 168 : 120} look="filled" tone="secondary" label={IQRA} />
+            <Khatam size={emblemSize} look="filled" tone="secondary">
+              <Khatam size={emblemSize * 0.88} look="inverse" label={IQRA} />
+            </Khatam>
           </View>
           <Text
             role="heading"

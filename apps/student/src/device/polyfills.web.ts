@@ -1,0 +1,2 @@
+// Browsers have everything that the phones' file adds.
+export {};
