@@ -1,11 +1,12 @@
 import { SPACE } from '@icc/theme';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useTransition } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useTransition, type Ref } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'refreshing'> {
   /** Pulling down shows a spinner until this resolves. */
   onRefresh?: () => Promise<unknown>;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A screen's scrolling list. It spans the window, so its rows each sit in a `Column`. */

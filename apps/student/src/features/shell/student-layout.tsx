@@ -5,6 +5,7 @@ import { stayInSync, StudentContext } from '../../offline';
 import { Screen, ScreenStack } from '../../ui';
 import { useAccount, useAccountKeeper, UserContext } from '../accounts/account-provider';
 import { StudentMedia } from '../media';
+import { Invigilator } from '../work/sitting/invigilator';
 
 function StudentScreens({ studentId }: { studentId: string }) {
   const keeper = useAccountKeeper();
@@ -30,6 +31,7 @@ function StudentScreens({ studentId }: { studentId: string }) {
       <QueryClientProvider client={student.cache.queries}>
         <StudentMedia>
           <ScreenStack />
+          <Invigilator />
         </StudentMedia>
       </QueryClientProvider>
     </StudentContext>

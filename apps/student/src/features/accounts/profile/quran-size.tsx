@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { setPreferences, usePreferences } from '../../../device/preferences';
 import { IconButton, makeStyles, Text } from '../../../ui';
+import { BASMALA } from '../../../ui/quran/basmala';
 
 const SCALES = [0.85, 1, 1.15, 1.3, 1.5, 1.75];
-
-const BASMALA = 'بِسْمِ ٱللَّهِ ٱلرَّحْمَـٰنِ ٱلرَّحِيمِ';
 
 export function QuranSize() {
   const { t } = useTranslation(['accounts', 'common']);
