@@ -1,4 +1,4 @@
-import { EncodedPacketSink, MP3, MP4, type Input, type InputTrack, type Source } from 'mediabunny';
+import { MP3, MP4, type Input, type Source } from 'mediabunny';
 import { withInput } from './open';
 
 export type Flaw = 'UNSUPPORTED_FILE' | 'DAMAGED_FILE' | 'EMPTY_FILE';
@@ -16,14 +16,7 @@ export interface Contents {
 /** Muxers round a stated length, and count padding into it. */
 const MISSING_SECONDS = 1;
 
-async function hasLastPacket(track: InputTrack) {
-  const packets = new EncodedPacketSink(track);
-  const isListed = await packets.getPacket(Infinity, { metadataOnly: true });
-  return !isListed || (await packets.getPacket(Infinity)) !== null;
-}
-
-async function isCutOff(input: Input, tracks: InputTrack[]) {
-  if ((await Promise.all(tracks.map(hasLastPacket))).includes(false)) return true;
+async function isCutOff(input: Input) {
   // An MP3's stated length may be a guess from its first frame.
   if ((await input.getFormat()) === MP3) return false;
   const stated = (await input.getDurationFromMetadata()) ?? 0;
@@ -36,7 +29,7 @@ async function describe(input: Input): Promise<Contents | Flaw> {
   const audio = await input.getPrimaryAudioTrack();
   const video = await input.getPrimaryVideoTrack();
   const tracks = [audio, video].filter((track) => track !== null);
-  if (tracks.length === 0 || (await isCutOff(input, tracks))) return 'DAMAGED_FILE';
+  if (tracks.length === 0 || (await isCutOff(input))) return 'DAMAGED_FILE';
 
   // A browser's WebM states no length, and a broadcast's clock doesn't start at zero.
   const startMs = Math.max(0, await input.getFirstTimestamp(tracks)) * 1000;

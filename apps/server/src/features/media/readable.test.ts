@@ -142,7 +142,7 @@ test('a link expires within a quarter of an hour', async () => {
 
 test('a link dies with its membership', async () => {
   const { teacher, studentId, classId, path } = await roomWithSound();
-  await teacher.api.classes.removeStudent({ classId, studentId });
+  await teacher.api.classes.removeStudent({ classId, studentId, removed: true });
 
   expect(await follow(path)).toBe(404);
 });

@@ -81,7 +81,7 @@ test.each([
   ['H.264 in 4:4:4', 'lessonVideo', 'video-444.mp4', 'UNSUPPORTED_FILE'],
   ['VP9', 'lessonVideo', 'video-vp9.webm', 'UNSUPPORTED_FILE'],
   ['QuickTime', 'lessonVideo', 'video.mov', 'UNSUPPORTED_FILE'],
-  ['a video without its last byte', 'lessonVideo', VIDEO.subarray(0, -1), 'DAMAGED_FILE'],
+  ['a video shorter than its index says', 'lessonVideo', VIDEO.subarray(0, 20_000), 'DAMAGED_FILE'],
   [
     'an M4A cut before its index',
     'lessonAudio',

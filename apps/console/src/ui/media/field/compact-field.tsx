@@ -1,8 +1,7 @@
 import type { MediaKind } from '@icc/api';
 import { ActionIcon, Popover, RingProgress, Tooltip } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
 import { CircleAlert } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Upload } from '../uploading/upload';
@@ -28,8 +27,13 @@ interface CompactFieldProps {
 export function CompactField(props: CompactFieldProps) {
   const { kind, label, isFilled, thumbnail, upload, onClose, children } = props;
   const { t } = useTranslation('media');
-  const [isOpen, { toggle, close }] = useDisclosure(false, { onClose });
+  const [isOpen, setIsOpen] = useState(false);
   const Icon = KIND_ICONS[kind];
+
+  function close() {
+    setIsOpen(false);
+    onClose();
+  }
 
   return (
     <Popover
@@ -48,7 +52,7 @@ export function CompactField(props: CompactFieldProps) {
             {...(upload && { variant: 'subtle' })}
             aria-label={label}
             aria-description={isFilled ? t('added') : undefined}
-            onClick={toggle}
+            onClick={isOpen ? close : () => setIsOpen(true)}
           >
             {upload ? <UploadSign upload={upload} /> : (thumbnail ?? <Icon size={18} />)}
           </ActionIcon>

@@ -48,8 +48,12 @@ export function beginUpload<P extends MediaPurpose>(
   let converted: Blob | undefined;
 
   function enter(phase: 'converting' | 'sending') {
-    const onProgress = (progress: number) => {
-      if (!signal.aborted) state.setState({ phase, progress }, true);
+    let shown: number | undefined;
+    const onProgress = (fraction: number) => {
+      // A conversion reports every packet, and drawing each would take longer than the work.
+      const progress = Math.floor(fraction * 100) / 100;
+      if (progress !== shown && !signal.aborted) state.setState({ phase, progress }, true);
+      shown = progress;
     };
     onProgress(0);
     return { onProgress, signal };

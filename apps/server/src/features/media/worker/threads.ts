@@ -34,7 +34,8 @@ function onThreads<Name extends keyof Tasks>(name: Name, timeoutMs: number) {
 
     // A failing store ends the task, so that its fault is never taken for the file's.
     requests.on('message', ({ range, replyTo }: worker.RangeRequest) => {
-      buffer(files.read(fileKey, range)).then((data) => replyTo.postMessage(data), fail);
+      const answer = async () => replyTo.postMessage(await buffer(files.read(fileKey, range)));
+      answer().catch(fail);
     });
 
     try {
