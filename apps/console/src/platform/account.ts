@@ -2,8 +2,14 @@ import type { Account } from '@icc/api';
 import { createContext, use } from 'react';
 import { create } from 'zustand';
 
-/** `account` is undefined until the server has said whether this browser is signed in. */
-export const useSession = create<{ account?: Account | null }>(() => ({}));
+interface SessionState {
+  /** Undefined until the server has said whether this browser is signed in. */
+  account?: Account | null;
+  /** The session ended without the teacher asking for it. */
+  wasCutShort?: boolean;
+}
+
+export const useSession = create<SessionState>(() => ({}));
 
 export type Teacher = Account['users'][number] & Pick<Account, 'email'>;
 

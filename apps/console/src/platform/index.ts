@@ -3,6 +3,7 @@ export * from './error-message';
 export * from './formats';
 export * from './institute';
 export * from './live-changes';
+export * from './new-id';
 export * from './reader';
 export * from './route-id';
 export * from './services';

@@ -26,11 +26,14 @@ export function createServices({ serverUrl, studentUrl }: Addresses) {
   const client = createClient({
     serverUrl,
     app: 'console',
-    onAccount(account) {
-      const previous = useSession.getState().account;
-      if (previous && previous.id !== account?.id) queryClient.clear();
-      useSession.setState({ account });
-    },
+    onAccount: (account) =>
+      useSession.setState((before) =>
+        before.account ? { account, wasCutShort: !account } : { account },
+      ),
+  });
+
+  useSession.subscribe(({ account }, before) => {
+    if (before.account && before.account.id !== account?.id) queryClient.clear();
   });
 
   return { client, queries: createTanstackQueryUtils(client.api), queryClient, studentUrl };

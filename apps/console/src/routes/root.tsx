@@ -6,7 +6,7 @@ export function Root() {
   return (
     <ModalsProvider>
       <Outlet />
-      <Notifications position="bottom-center" />
+      <Notifications position="bottom-center" pauseResetOnHover="notification" />
       <ScrollRestoration />
     </ModalsProvider>
   );

@@ -14,6 +14,7 @@ const page = (path: string, Component: () => Promise<ComponentType>) => ({
 const teacherPages = [
   page('', async () => (await import('../features/institute/overview-page')).OverviewPage),
   page('theme', async () => (await import('../features/institute/theme-page')).ThemePage),
+  page('profile', async () => (await import('../features/accounts/profile-page')).ProfilePage),
   page('courses', async () => (await import('../features/courses/courses-page')).CoursesPage),
   page(
     'courses/:courseId',

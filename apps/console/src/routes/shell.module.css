@@ -1,4 +1,4 @@
-.header {
+.frame {
   position: sticky;
   top: 0;
   z-index: var(--mantine-z-index-app);
@@ -23,6 +23,8 @@
   place-items: center;
   width: 3rem;
   height: 3rem;
+  border-radius: var(--mantine-radius-md);
+  outline-offset: -4px;
 }
 
 .main {

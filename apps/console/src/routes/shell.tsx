@@ -17,7 +17,7 @@ export function Shell() {
 
   return (
     <div className={styles.shell}>
-      <header className={styles.header}>
+      <aside className={styles.frame}>
         <a href="#page" className={styles.skip}>
           {t('nav.skip')}
         </a>
@@ -37,7 +37,7 @@ export function Shell() {
             <bdi>{institute.name}</bdi>
           </Text>
         </Cover>
-      </header>
+      </aside>
 
       <Drawer.Root opened={isMenuOpen} onClose={menu.close} size={280}>
         <Drawer.Overlay />

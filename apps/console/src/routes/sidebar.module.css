@@ -12,7 +12,7 @@
   justify-items: start;
   gap: 0.75rem;
   padding: 2rem 1.5rem 1.5rem;
-  font: 700 1.125rem / var(--icc-title-leading) var(--icc-font-heading);
+  font: 700 var(--mantine-font-size-lg) / var(--icc-title-leading) var(--icc-font-heading);
   overflow-wrap: anywhere;
 }
 

@@ -24,7 +24,9 @@ export function Sidebar({ onNavigate }: { onNavigate?: () => void }) {
     <Cover lattice="bottom" className={styles.sidebar}>
       <div className={styles.institute}>
         <InstituteLogo />
-        <bdi>{institute.name}</bdi>
+        <div>
+          <bdi>{institute.name}</bdi>
+        </div>
       </div>
       <nav aria-label={t('nav.label')} className={styles.sections}>
         {SECTIONS.map(({ name, Icon, to, holds }) => (
@@ -40,7 +42,7 @@ export function Sidebar({ onNavigate }: { onNavigate?: () => void }) {
           </Link>
         ))}
       </nav>
-      <AccountMenu />
+      <AccountMenu onNavigate={onNavigate} />
     </Cover>
   );
 }

@@ -1,6 +1,7 @@
+import { modals } from '@mantine/modals';
+import { notifications } from '@mantine/notifications';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { SignInPage } from '../features/accounts/sign-in-page';
+import { lazy, Suspense, useEffect } from 'react';
 import { setLanguage } from '../i18n';
 import {
   InstituteContext,
@@ -15,6 +16,10 @@ import {
 import { Loaded } from '../ui';
 import { Shell } from './shell';
 
+const SignInPage = lazy(async () => ({
+  default: (await import('../features/accounts/sign-in-page')).SignInPage,
+}));
+
 /** Signing in happens in place, so a link or an ended session leads back to the same page. */
 export function SignedIn() {
   const { session } = useClient();
@@ -27,8 +32,19 @@ export function SignedIn() {
 
   if (account === undefined) return <Loaded query={resumed}>{() => null}</Loaded>;
   const user = account?.users[0];
-  if (!account || !user) return <SignInPage />;
+  if (!account || !user)
+    return (
+      <Suspense>
+        <SignInPage />
+      </Suspense>
+    );
   return <Workplace key={user.id} teacher={{ ...user, email: account.email }} />;
+}
+
+/** They may name a student, and so mustn't outlast the session. */
+function clearOverlays() {
+  notifications.clean();
+  modals.closeAll();
 }
 
 function Workplace({ teacher }: { teacher: Teacher }) {
@@ -40,6 +56,7 @@ function Workplace({ teacher }: { teacher: Teacher }) {
   useEffect(() => {
     if (brand) useLook.setState({ name, brand });
   }, [name, brand]);
+  useEffect(() => clearOverlays, []);
 
   return (
     <Loaded query={query}>

@@ -26,7 +26,7 @@ export function StudentSearch({ search }: SearchProps) {
       aria-label={t('search.label')}
       placeholder={t('search.label')}
       leftSection={<Search size={16} />}
-      flex="0 1 20rem"
+      flex="0 1 21rem"
       value={search.typed}
       onChange={({ target }) => search.setTyped(target.value)}
     />

@@ -3,8 +3,8 @@ import { filledText, LIMITS } from '@icc/domain';
 import { Anchor, Button, Divider } from '@mantine/core';
 import { Mail } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { useClient } from '../../platform';
-import { Form, useServerForm } from '../../ui';
+import { useClient, useSession } from '../../platform';
+import { Form, Notice, useServerForm } from '../../ui';
 import { DoorHeading } from './door';
 import { EmailField, PasswordField } from './fields';
 import type { CodePurpose } from './request-code-form';
@@ -17,6 +17,7 @@ interface PasswordFormProps {
 export function PasswordForm({ email, onWantCode }: PasswordFormProps) {
   const { t } = useTranslation('accounts');
   const { auth, session } = useClient();
+  const wasCutShort = useSession((state) => state.wasCutShort);
   const form = useServerForm({
     initialValues: { email, password: '' },
     schemas: { email: emailSchema, password: filledText(LIMITS.passwordMax) },
@@ -29,6 +30,7 @@ export function PasswordForm({ email, onWantCode }: PasswordFormProps) {
   return (
     <>
       <DoorHeading title={t('signIn')}>{t('signInHelp')}</DoorHeading>
+      {wasCutShort && <Notice tone="awaiting" message={t('cutShort')} />}
       <Form form={form} action={t('signIn')} unreachable={t('unavailable')}>
         <EmailField autoFocus {...form.field('email')} />
         <PasswordField {...form.field('password')} />

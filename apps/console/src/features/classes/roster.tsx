@@ -68,7 +68,7 @@ function Members({ classId, students }: { classId: string; students: Member[] })
   });
 
   return (
-    <Stack maw="48rem">
+    <Stack>
       <Group>
         <StudentSearch search={search} />
       </Group>

@@ -1,6 +1,6 @@
 import { localise } from '@icc/domain';
 import { Badge, Menu } from '@mantine/core';
-import { Copy, Trash2 } from 'lucide-react';
+import { Copy, PenLine, Trash2 } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useClient, useReader } from '../../platform';
 import { Khatam, Rows, SortableList, SortableRow, useOrder, useUndoable, useWrite } from '../../ui';
@@ -23,11 +23,13 @@ export function LessonList({ course, lessons }: Omit<CourseWithLessons, 'version
   const archive = useUndoable((lessonId, archived) =>
     api.courses.archiveLesson({ lessonId, archived }),
   );
+  // Drafts take no number, so that lesson 5 here is lesson 5 for students too.
+  const numbered = order.items.filter(({ state }) => state !== 'draft').map(({ id }) => id);
 
   return (
     <SortableList ids={order.ids} onReorder={order.reorder}>
       <Rows label={t('lessons.label')}>
-        {order.items.map(({ id, state, blockCount, exerciseCount, ...lesson }, index) => {
+        {order.items.map(({ id, state, blockCount, exerciseCount, ...lesson }) => {
           const title = localise(lesson.title, reader) || t('common:untitledLesson');
           return (
             <SortableRow
@@ -35,7 +37,11 @@ export function LessonList({ course, lessons }: Omit<CourseWithLessons, 'version
               id={id}
               title={title}
               to={`/lessons/${id}`}
-              leading={<Khatam variant={STATES[state].star}>{index + 1}</Khatam>}
+              leading={
+                <Khatam variant={STATES[state].star}>
+                  {state === 'draft' ? <PenLine size={16} /> : numbered.indexOf(id) + 1}
+                </Khatam>
+              }
               facts={[
                 t('lessons.blocks', { count: blockCount }),
                 t('lessons.exercises', { count: exerciseCount }),

@@ -16,9 +16,8 @@ export function AnswerTabs({
   const { t } = useTranslation('progress');
   const [chosen, choose] = useState<string | null>(null);
   const showsPractice = chosen === 'practice' && practice.length > 0;
-  const sitting = showsPractice
-    ? undefined
-    : (sittings.find(({ id }) => id === chosen) ?? sittings[0]);
+  const counted = sittings.find(({ isSurplus }) => !isSurplus) ?? sittings[0];
+  const sitting = showsPractice ? undefined : (sittings.find(({ id }) => id === chosen) ?? counted);
   const tab = sitting?.id ?? 'practice';
   const items = sitting?.items ?? practice;
   const scene = useMemo((): PreviewScene => ({ type: 'answers', items }), [items]);

@@ -62,20 +62,14 @@
 }
 
 .lesson {
-  width: 7rem;
   padding: 0.75rem 0.5rem 0.625rem;
   font-size: var(--mantine-font-size-xs);
   font-weight: 500;
   vertical-align: top;
 }
 
-/* A long title would push the students off the screen. The answers' drawer shows it whole. */
 .title {
-  display: -webkit-box;
   margin-top: 0.25rem;
-  overflow: hidden;
-  -webkit-box-orient: vertical;
-  -webkit-line-clamp: 3;
 }
 
 .cell {

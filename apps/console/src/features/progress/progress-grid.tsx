@@ -9,6 +9,9 @@ import { useGridKeys } from './use-grid-keys';
 
 const ROW_HEIGHT = 49;
 
+/** A long title widens its column, so that it is never cut short and the heading stays low. */
+const widthFor = (title: string) => `clamp(7rem, ${title.length / 2}ch, 20rem)`;
+
 interface ProgressGridProps {
   students: Student[];
   columns: Column[];
@@ -44,11 +47,11 @@ export function ProgressGrid({ students, columns, onOpen }: ProgressGridProps) {
               {t('student')}
             </th>
             {columns.map(({ id, title }, index) => (
-              <th key={id} scope="col" className={styles.lesson}>
+              <th key={id} scope="col" className={styles.lesson} style={{ width: widthFor(title) }}>
                 <Khatam size={32} variant="outlined">
                   {index + 1}
                 </Khatam>
-                <div dir="auto" title={title} className={styles.title}>
+                <div dir="auto" className={styles.title}>
                   {title}
                 </div>
               </th>

@@ -1,5 +1,5 @@
 import type { Inputs } from '@icc/api';
-import { Box, Button, Divider, Group, Text } from '@mantine/core';
+import { Box, Button, Group, Text } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { NotebookPen, RotateCcw } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
@@ -30,26 +30,23 @@ export function StudentWork({ cell, hasTest }: StudentWorkProps) {
             </Box>
           )}
           {hasTest && (
-            <>
-              <Divider />
-              <Group justify="space-between" px="md" py="sm" mih={64}>
-                <Text role="status" size="sm" c="dimmed">
-                  {work.triesLeft > 0
-                    ? t('work.triesLeft', { count: work.triesLeft })
-                    : t('work.noTries')}
-                </Text>
-                {work.triesLeft === 0 && (
-                  <Button
-                    variant="default"
-                    leftSection={<RotateCcw size={16} />}
-                    loading={reopen.isPending}
-                    onClick={() => reopen.mutate()}
-                  >
-                    {t('work.reopen')}
-                  </Button>
-                )}
-              </Group>
-            </>
+            <Group justify="space-between" px="md" py="sm" mih={64} bg="var(--icc-background)">
+              <Text role="status" size="sm" c="dimmed">
+                {work.triesLeft > 0
+                  ? t('work.triesLeft', { count: work.triesLeft })
+                  : t('work.noTries')}
+              </Text>
+              {work.triesLeft === 0 && (
+                <Button
+                  variant="default"
+                  leftSection={<RotateCcw size={16} />}
+                  loading={reopen.isPending}
+                  onClick={() => reopen.mutate()}
+                >
+                  {t('work.reopen')}
+                </Button>
+              )}
+            </Group>
           )}
         </>
       )}

@@ -43,7 +43,7 @@ export function WorkDrawer({
     >
       <Drawer.Overlay />
       <Drawer.Content>
-        <Drawer.Header role="presentation">
+        <Drawer.Header>
           <Box flex={1} miw={0}>
             <Drawer.Title>
               <bdi>{students[index]?.displayName}</bdi>

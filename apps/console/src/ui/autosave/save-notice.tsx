@@ -1,4 +1,4 @@
-import { Button } from '@mantine/core';
+import { Box, Button } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { errorMessage } from '../../platform';
@@ -17,24 +17,26 @@ export function SaveNotice({ autosave }: { autosave: AutosaveControls }) {
   });
   const isBusy = keepMine.isPending || takeTheirs.isPending;
 
-  if (autosave.status === 'refused') {
-    return (
-      <Notice tone="wrong" title={t('save.refused')} message={errorMessage(autosave.error)}>
-        <Button variant="default" onClick={() => void autosave.flush()}>
-          {t('retry')}
-        </Button>
-      </Notice>
-    );
-  }
-  if (autosave.status !== 'conflict') return null;
+  if (autosave.status !== 'refused' && autosave.status !== 'conflict') return null;
   return (
-    <Notice tone="awaiting" title={t('save.conflict')} message={t('save.conflictHelp')}>
-      <Button disabled={isBusy} onClick={() => keepMine.mutate()}>
-        {t('save.keepMine')}
-      </Button>
-      <Button disabled={isBusy} variant="default" onClick={() => takeTheirs.mutate()}>
-        {t('save.takeTheirs')}
-      </Button>
-    </Notice>
+    // It stays in view, however far down the page the teacher is writing.
+    <Box pos="sticky" top="calc(var(--icc-top-bar) + 0.5rem)" style={{ zIndex: 90 }}>
+      {autosave.status === 'refused' ? (
+        <Notice tone="wrong" title={t('save.refused')} message={errorMessage(autosave.error)}>
+          <Button variant="default" onClick={() => void autosave.flush()}>
+            {t('retry')}
+          </Button>
+        </Notice>
+      ) : (
+        <Notice tone="awaiting" title={t('save.conflict')} message={t('save.conflictHelp')}>
+          <Button disabled={isBusy} onClick={() => keepMine.mutate()}>
+            {t('save.keepMine')}
+          </Button>
+          <Button disabled={isBusy} variant="default" onClick={() => takeTheirs.mutate()}>
+            {t('save.takeTheirs')}
+          </Button>
+        </Notice>
+      )}
+    </Box>
   );
 }

@@ -1,6 +1,7 @@
 import { isRefusal, refusalOf } from '@icc/api';
 import { hashKey } from '@tanstack/react-query';
 import { createStore } from 'zustand';
+import { newId } from '../../platform';
 import type { UnsavedCopy } from './unsaved-copy';
 
 export interface Versioned<T> {
@@ -107,7 +108,7 @@ export function createSaver<T>(stored: Versioned<T>, firstRemote: Remote<T>, cop
     if (running || status === 'saved' || status === 'conflict') return running;
     if (!unanswered && remote.isValid?.(value) === false) return setState({ status: 'invalid' });
 
-    unanswered ??= { version: crypto.randomUUID(), value };
+    unanswered ??= { version: newId(), value };
     running = send(unanswered)
       .then(succeed, fail)
       .finally(() => {

@@ -1,4 +1,6 @@
-export interface Unsaved<T> {
+import { newId } from '../../platform';
+
+interface Unsaved<T> {
   value: T;
   basedOn: string[];
 }
@@ -13,7 +15,7 @@ export interface UnsavedCopy<T> {
 /** Each tab writes under a name of its own, so that two never overwrite each other's text. */
 export function unsavedCopy<T>(storage: Storage, key: string): UnsavedCopy<T> {
   const prefix = `icc:console:unsaved:${key}:`;
-  const own = `${prefix}${Date.now()}:${crypto.randomUUID()}`;
+  const own = `${prefix}${Date.now()}:${newId()}`;
 
   return {
     recover() {

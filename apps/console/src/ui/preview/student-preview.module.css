@@ -1,7 +1,7 @@
 .phone {
   position: relative;
   width: min(376px, 100%);
-  height: clamp(26rem, 100dvh - 11rem, 760px);
+  height: clamp(26rem, 100dvh - 12rem, 760px);
   margin-inline: auto;
   overflow: hidden;
   border: 8px solid var(--mantine-color-dark-6);

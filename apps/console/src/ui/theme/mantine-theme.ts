@@ -22,8 +22,11 @@ const variantColorResolver: VariantColorsResolver = (input) => {
   };
 };
 
-const heading = (size: number) => ({ fontSize: rem(size), lineHeight: 'var(--icc-title-leading)' });
 const textSize = (size: number) => `calc(${size / 16}rem * var(--icc-text-scale))`;
+const heading = (size: number) => ({
+  fontSize: textSize(size),
+  lineHeight: 'var(--icc-title-leading)',
+});
 
 export function mantineTheme(closeLabel: string) {
   const closable = { closeButtonProps: { 'aria-label': closeLabel } };
@@ -75,6 +78,8 @@ export function mantineTheme(closeLabel: string) {
     components: {
       ActionIcon: { defaultProps: { variant: 'subtle', color: 'gray', size: 'lg' } },
       Badge: { defaultProps: { variant: 'light' } },
+      // With no variant named, Mantine would not ask the resolver for a background.
+      Button: { defaultProps: { variant: 'filled' } },
       Checkbox: { defaultProps: { radius: 6, iconColor: 'var(--icc-surface)' } },
       Radio: { defaultProps: { iconColor: 'var(--icc-surface)' } },
       Drawer: { defaultProps: { ...closable, padding: 'lg' } },
@@ -83,6 +88,8 @@ export function mantineTheme(closeLabel: string) {
       Menu: {
         defaultProps: { shadow: 'md', position: 'bottom-end', withInitialFocusPlaceholder: false },
       },
+      Overlay: { defaultProps: { bg: 'var(--icc-scrim)' } },
+      Popover: { defaultProps: { shadow: 'md' } },
       Select: { defaultProps: { allowDeselect: false, checkIconPosition: 'right' } },
       Tooltip: {
         defaultProps: { radius: 'sm', openDelay: 300, events: { hover: true, focus: true } },
