@@ -5,7 +5,7 @@ declare module 'react-native' {
   interface ViewProps {
     onMouseDown?: (event: { preventDefault: () => void }) => void;
     dir?: 'ltr' | 'rtl';
-    onKeyDown?: (event: NativeSyntheticEvent<{ key: string }>) => void;
+    onKeyDown?: (event: { nativeEvent: { key: string }; preventDefault: () => void }) => void;
   }
   interface TextProps {
     dir?: 'ltr' | 'rtl';

@@ -27,7 +27,7 @@ async function hear(label) {
 test('a student hears the model, records, and hears their own take', async () => {
   await renderUi(<Exercise />);
   expect(screen.getByText('بَابٌ')).toBeOnTheScreen();
-  expect(await hear('Listen first')).toBe(links.model);
+  expect(await hear('Example')).toBe(links.model);
 
   await press('Record');
   await pass(1_500);

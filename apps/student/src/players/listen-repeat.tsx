@@ -1,18 +1,14 @@
-import { useTranslation } from 'react-i18next';
-import { AudioPlayer } from '../ui/media';
-import { ContentText } from './parts/content-text';
 import type { PlayerProps } from './player';
+import { ModelAudio } from './recorder/model-audio';
 import { Recorder } from './recorder/recorder';
+import { WordsToSay } from './recorder/words-to-say';
 
 export function ListenRepeatPlayer({ question, ...answering }: PlayerProps<'listenRepeat'>) {
-  const { t } = useTranslation('media');
   const { audio, text } = question;
   return (
     <>
-      {text !== '' && <ContentText text={text} align="center" />}
-      {audio && (
-        <AudioPlayer audio={audio} label={t('recorder.model')} practice={!answering.readOnly} />
-      )}
+      {text !== '' && <WordsToSay text={text} />}
+      {audio && <ModelAudio audio={audio} readOnly={answering.readOnly} />}
       <Recorder {...answering} />
     </>
   );

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLanguage } from '../i18n';
 import { Icon, makeStyles, Text } from '../ui';
-import { AudioPlayer } from '../ui/media';
 import { PassageView } from '../ui/quran/passage-view';
-import { ContentText } from './parts/content-text';
 import type { PlayerProps } from './player';
+import { ModelAudio } from './recorder/model-audio';
 import { Recorder } from './recorder/recorder';
+import { WordsToSay } from './recorder/words-to-say';
 
 /** About three lines of vowelled Arabic on a small phone. */
 const LONGEST_SHORT_TEXT = 140;
@@ -35,7 +35,6 @@ function FromMemory({ citation }: { citation: Citation | undefined }) {
 }
 
 export function RecitationPlayer({ question, answerKey, ...answering }: PlayerProps<'recitation'>) {
-  const { t } = useTranslation('media');
   const { readOnly } = answering;
   // Practice carries its key, but hidden words show only once the recitation is sent.
   const { passage, text, audio } = recitationSource({ question, key: readOnly ? answerKey : null });
@@ -43,16 +42,12 @@ export function RecitationPlayer({ question, answerKey, ...answering }: PlayerPr
   // Under a long text, the student would have to start recording and then scroll back up.
   const recordsFirst = words.length > LONGEST_SHORT_TEXT;
 
-  const shown = passage ? (
-    <PassageView passage={passage} />
-  ) : (
-    <ContentText text={text} align="center" />
-  );
+  const shown = passage ? <PassageView passage={passage} /> : <WordsToSay text={text} />;
   return (
     <>
       {words === '' && question.hideText && <FromMemory citation={question.citation} />}
       {words !== '' && !recordsFirst && shown}
-      {audio && <AudioPlayer audio={audio} label={t('recorder.model')} practice={!readOnly} />}
+      {audio && <ModelAudio audio={audio} readOnly={readOnly} />}
       <Recorder {...answering} />
       {recordsFirst && shown}
     </>

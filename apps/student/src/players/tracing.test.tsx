@@ -1,4 +1,4 @@
-import { kinds, letterShape, LIMITS } from '@icc/domain';
+import { kinds, letterShape, LIMITS, pointsOf } from '@icc/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { State } from 'react-native-gesture-handler';
@@ -6,12 +6,14 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { pass, press } from '../../test/phone';
 import { renderUi } from '../../test/render';
 import { TracingPlayer } from './tracing';
+import { letterWindow } from './tracing/letter-window';
 
 jest.useFakeTimers();
 
 const TA = letterShape('ت', 'isolated');
-/** The slate is drawn a quarter larger than the canvas. */
-const ZOOM = 1.25;
+const SLATE = 400;
+const { left, top, side } = letterWindow(TA);
+const onSlate = ({ x, y }) => ({ x: ((x - left) * SLATE) / side, y: ((y - top) * SLATE) / side });
 
 async function setUp(model = []) {
   const question = { letter: 'ت', form: 'isolated', model };
@@ -23,7 +25,7 @@ async function setUp(model = []) {
   }
   await renderUi(<Exercise />);
   const slate = screen.getByRole('img', { name: /Tracing area/ });
-  fireEvent(slate, 'layout', { nativeEvent: { layout: { width: 320 * ZOOM } } });
+  fireEvent(slate, 'layout', { nativeEvent: { layout: { width: SLATE } } });
   await pass();
   return { question, onRender, answer: () => onRender.mock.lastCall[0] };
 }
@@ -33,12 +35,11 @@ async function touch(events) {
   await pass();
 }
 
-const draw = (stroke) =>
-  touch(stroke.flatMap((x, at) => (at % 2 ? [] : { x: x * ZOOM, y: stroke[at + 1] * ZOOM })));
+const draw = (stroke) => touch(pointsOf(stroke).map(onSlate));
 
 /** A finger that doesn't move never makes the gesture active. */
 const tap = ([x, y]) =>
-  touch([State.BEGAN, State.FAILED].map((state) => ({ state, x: x * ZOOM, y: y * ZOOM })));
+  touch([State.BEGAN, State.FAILED].map((state) => ({ state, ...onSlate({ x, y }) })));
 
 test('it says what is missing at each step, and a complete trace earns the mark', async () => {
   const { question, answer } = await setUp();

@@ -11,6 +11,7 @@ import { Path } from 'react-native-svg';
 import { Button, Text, useAnnouncement, useTheme } from '../ui';
 import type { PlayerProps } from './player';
 import { Ink } from './tracing/ink';
+import { letterWindow } from './tracing/letter-window';
 import { MissingParts } from './tracing/missing-parts';
 import { ModelReplay } from './tracing/model-replay';
 import { Slate } from './tracing/slate';
@@ -58,12 +59,13 @@ export function TracingPlayer(props: PlayerProps<'tracing'>) {
     <View style={styles.player}>
       <Slate
         label={t('canvas', { letter: glyphText(question) })}
+        shown={letterWindow(shape)}
         inkColour={inkColour}
         canDraw={!readOnly && strokes.length < LIMITS.strokes}
         onTouch={endReplay}
         onStroke={(stroke) => onChange({ strokes: [...strokes, stroke] })}
       >
-        <Path d={shape.outline} fill={colours.sunken} stroke={colours.outline} />
+        <Path d={shape.outline} fill={colours.sunken} stroke={colours.outline} strokeWidth={0.8} />
         {showsModel ? (
           <ModelReplay model={question.model} onEnd={endReplay} />
         ) : (

@@ -1,4 +1,4 @@
-import { refusal, UnreachableError } from '@icc/api';
+import { createClient, refusal, UnreachableError } from '@icc/api';
 import fc from 'fast-check';
 import { entries } from '../../../test/memory-storage';
 import { disk } from '../../../test/mocks/expo-file-system';
@@ -25,7 +25,8 @@ function serverWith(fates = []) {
     submitAttempt: route('attempt', { attempt: null }),
     submitTest: route('test', { submission: null }),
   };
-  return { arrived, client: { api: { work }, upload: route('file') } };
+  const { classes, courses, progress } = createClient({ serverUrl: '', app: 'student' }).api;
+  return { arrived, client: { api: { classes, courses, progress, work }, upload: route('file') } };
 }
 
 async function recordedAnswer(student) {

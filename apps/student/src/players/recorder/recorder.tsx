@@ -1,16 +1,16 @@
 import type { AudioRef } from '@icc/domain';
 import { SIZE, SPACE } from '@icc/theme';
 import Mic from 'lucide-react-native/icons/mic';
-import Square from 'lucide-react-native/icons/square';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { IconButton, Text } from '../../ui';
-import { AudioPlayer, KeepAwake, useMediaSource } from '../../ui/media';
+import { Text } from '../../ui';
+import { AudioPlayer, KeepAwake, RoundButton, StopIcon, useMediaSource } from '../../ui/media';
 import { LevelMeter } from './level-meter';
 import { createRecorder } from './recorder-machine';
 import { RecorderNotice } from './recorder-notice';
+import { Step } from './step';
 
 interface RecorderProps {
   answer: { recording: AudioRef } | null;
@@ -38,23 +38,27 @@ function OpenRecorder({ answer, onChange }: RecorderProps) {
   const action = isLive ? t('stop') : t(take ? 'recordAgain' : 'record');
 
   return (
-    <View role="group" aria-label={t('yourTurn')} style={styles.recorder}>
+    <View style={styles.recorder}>
       {isLive && <KeepAwake />}
-      {take ? <AudioPlayer audio={take} label={t('take')} /> : <LevelMeter recorder={recorder} />}
+      <Step title={t(take ? 'take' : 'yourTurn')}>
+        {take && <AudioPlayer audio={take} label={t('take')} />}
+        {!take && !note && <LevelMeter recorder={recorder} />}
+        {/* Under the button, it would be off a small screen. */}
+        {note && <RecorderNotice note={note} onSaveAgain={() => void recorder.saveAgain()} />}
+      </Step>
       <View style={styles.action}>
-        <IconButton
+        <RoundButton
           label={action}
-          icon={isLive ? Square : Mic}
+          icon={isLive ? StopIcon : Mic}
           variant={take ? 'outlined' : 'filled'}
           size={SIZE.recordButton}
-          isBusy={phase === 'starting' || phase === 'saving'}
+          isLoading={phase === 'starting' || phase === 'saving'}
           onPress={() => void (isLive ? recorder.stop() : start())}
         />
         <Text aria-hidden variant="label" align="center">
           {action}
         </Text>
       </View>
-      {note && <RecorderNotice note={note} onSaveAgain={() => void recorder.saveAgain()} />}
     </View>
   );
 }
@@ -64,7 +68,11 @@ export function Recorder(props: RecorderProps) {
   const { t } = useTranslation('media', { keyPrefix: 'recorder' });
   if (!props.readOnly) return <OpenRecorder {...props} />;
   if (!props.answer) return <Text tone="muted">{t('noTake')}</Text>;
-  return <AudioPlayer audio={props.answer.recording} label={t('answer')} />;
+  return (
+    <Step title={t('answer')}>
+      <AudioPlayer audio={props.answer.recording} label={t('answer')} />
+    </Step>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import { pointsOf, type Stroke } from '@icc/domain';
 import { Path, type PathProps } from 'react-native-svg';
 
-const INK_WIDTH = 14;
+const INK_WIDTH = 12;
 
 /** Curves through the midpoints of a stroke. The tiny first step makes a tap show as a dot. */
 function pathOf(stroke: Stroke): string {

@@ -7,10 +7,10 @@ import { Ink } from './ink';
 export function MissingParts({ check: { missingStrokes, missingDots } }: { check: TraceCheck }) {
   const { text } = useTheme().colours.secondary;
   if (missingStrokes.length > 0) {
-    return <Ink strokes={missingStrokes} stroke={text} strokeWidth={3} strokeDasharray={[4, 7]} />;
+    return <Ink strokes={missingStrokes} stroke={text} strokeWidth={2} strokeDasharray={[3, 5]} />;
   }
   return (
-    <G fill="none" stroke={text} strokeWidth={2.5}>
+    <G fill="none" stroke={text} strokeWidth={2}>
       {missingDots.map(([x, y]) => (
         <Circle key={`${x} ${y}`} cx={x} cy={y} r={15} />
       ))}

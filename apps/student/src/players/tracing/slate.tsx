@@ -1,4 +1,4 @@
-import { compactStroke, TRACE_CANVAS, type Stroke } from '@icc/domain';
+import { compactStroke, type Stroke } from '@icc/domain';
 import { RADIUS } from '@icc/theme';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -7,6 +7,7 @@ import Svg from 'react-native-svg';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { makeStyles } from '../../ui';
 import { Ink } from './ink';
+import type { LetterWindow } from './letter-window';
 
 const LARGEST_SIDE = 440;
 /** Leaves part of a short screen to scroll by. */
@@ -18,6 +19,7 @@ function WetInk({ pen, colour }: { pen: StoreApi<Stroke>; colour: string }) {
 
 interface SlateProps {
   label: string;
+  shown: LetterWindow;
   inkColour: string;
   canDraw: boolean;
   onTouch: () => void;
@@ -27,14 +29,26 @@ interface SlateProps {
 }
 
 /** A square to draw on. While the finger moves, only the wet stroke is drawn again. */
-export function Slate({ label, inkColour, canDraw, onTouch, onStroke, children }: SlateProps) {
+export function Slate({
+  label,
+  shown,
+  inkColour,
+  canDraw,
+  onTouch,
+  onStroke,
+  children,
+}: SlateProps) {
   const styles = useStyles();
   const maxWidth = Math.min(useWindowDimensions().height * SHARE_OF_HEIGHT, LARGEST_SIDE);
-  const [scale, setScale] = useState(1);
+  const { left, top, side } = shown;
+  const [width, setWidth] = useState(side);
   const [pen] = useState(() => createStore<Stroke>(() => []));
 
   function drawTo({ x, y }: { x: number; y: number }) {
-    pen.setState((stroke) => [...stroke, x * scale, y * scale], true);
+    pen.setState(
+      (stroke) => [...stroke, left + (x * side) / width, top + (y * side) / width],
+      true,
+    );
   }
 
   // With no distance to wait for, it wins over the page's scrolling. A tap never makes it active,
@@ -62,12 +76,12 @@ export function Slate({ label, inkColour, canDraw, onTouch, onStroke, children }
         accessible
         role="img"
         aria-label={label}
-        onLayout={({ nativeEvent }) => setScale(TRACE_CANVAS / nativeEvent.layout.width)}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={[styles.slate, { maxWidth }]}
       >
         <View style={styles.paper} />
         <View style={styles.drawing}>
-          <Svg width="100%" height="100%" viewBox={`0 0 ${TRACE_CANVAS} ${TRACE_CANVAS}`}>
+          <Svg width="100%" height="100%" viewBox={`${left} ${top} ${side} ${side}`}>
             {children}
             <WetInk pen={pen} colour={inkColour} />
           </Svg>
@@ -87,5 +101,10 @@ const useStyles = makeStyles(({ colours }) => ({
     borderRadius: RADIUS.lg,
     backgroundColor: colours.surface,
   },
-  drawing: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  drawing: {
+    ...StyleSheet.absoluteFill,
+    overflow: 'hidden',
+    borderRadius: RADIUS.lg,
+    pointerEvents: 'none',
+  },
 }));

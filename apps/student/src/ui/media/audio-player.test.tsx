@@ -138,7 +138,7 @@ test.each([
   await setUp(null, language);
   fireEvent(slider(), 'layout', { nativeEvent: { layout: { width: 216 } } });
   await pass();
-  await act(async () => fireGestureHandler(getByGestureTestId('seek'), [{ x: 100 }, { x: 54 }]));
+  await act(async () => fireGestureHandler(getByGestureTestId('seek'), [{ x: 100 }, { x: 58 }]));
   expect(slider()).toHaveAccessibilityValue({ now: dragged });
 
   fireEvent(slider(), 'keyDown', { nativeEvent: { key: 'ArrowRight' }, preventDefault: jest.fn() });

@@ -1,8 +1,6 @@
 import type { AudioRef } from '@icc/domain';
 import { RADIUS, SPACE } from '@icc/theme';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Turtle from 'lucide-react-native/icons/turtle';
 import { useEffect } from 'react';
@@ -12,11 +10,12 @@ import { Notice } from '../notice';
 import { makeStyles } from '../theme';
 import { KeepAwake } from './keep-awake';
 import { useMediaSource } from './media-source';
-import { PlayButton } from './play-button';
 import { dismiss, pause, play, seek, setSlow } from './playback';
+import { RoundButton } from './round-button';
 import { SeekBar } from './seek-bar';
 import { ToggleChip } from './toggle-chip';
 import { changeTrack, useTrack } from './tracks';
+import { PauseIcon, PlayIcon } from './transport-icons';
 
 interface AudioPlayerProps {
   audio: AudioRef;
@@ -38,10 +37,10 @@ export function AudioPlayer({ audio: { mediaId, durationMs }, label, practice }:
     <View role="group" aria-label={label} style={styles.player}>
       {isPlaying && <KeepAwake />}
       <View style={styles.transport}>
-        <PlayButton
+        <RoundButton
           label={t(isPlaying ? 'pause' : 'play')}
-          icon={isPlaying ? Pause : Play}
-          isPlaying={isPlaying}
+          icon={isPlaying ? PauseIcon : PlayIcon}
+          variant={isPlaying ? 'filled' : 'tinted'}
           isLoading={status === 'loading'}
           onPress={() => (isPlaying ? pause(mediaId) : play(mediaId, source))}
         />

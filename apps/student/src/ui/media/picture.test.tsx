@@ -10,7 +10,8 @@ jest.useFakeTimers();
 const drawn = () => screen.UNSAFE_getByType(Image).props;
 
 async function show(locate) {
-  await renderUi(
+  await renderUi(<></>);
+  screen.rerender(
     <MediaProvider value={{ locate }}>
       <Picture image={{ mediaId: 'camel', width: 800, height: 400 }} label="A camel" />
     </MediaProvider>,

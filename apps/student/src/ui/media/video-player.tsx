@@ -1,18 +1,18 @@
 import type { VideoRef } from '@icc/domain';
 import { RADIUS, SIZE, SPACE } from '@icc/theme';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import Play from 'lucide-react-native/icons/play';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../button';
 import { Text } from '../text';
 import { makeStyles } from '../theme';
 import { useAnnouncement } from '../use-announcement';
 import { clockLength } from './clock-time';
 import { fitted } from './fitted';
 import { problemOf, useMediaSource, type MediaProblem } from './media-source';
+import { RoundButton } from './round-button';
+import { PlayIcon } from './transport-icons';
 import { watchVideo, type Viewing } from './watch-video';
 
 /** The platform's own controls bring seeking, full screen and their screen-reader support. */
@@ -40,7 +40,7 @@ interface VideoPlayerProps {
 
 interface Poster {
   fromMs: number;
-  isBusy?: boolean;
+  isLoading?: boolean;
   problem?: MediaProblem;
 }
 
@@ -56,7 +56,7 @@ function OneVideo({ video, label }: VideoPlayerProps) {
     const { fromMs } = stage;
     const locate = (failedAddress?: string) => source.locate(video.mediaId, failedAddress);
     const onProblem = (problem: MediaProblem, atMs: number) => setStage({ problem, fromMs: atMs });
-    setStage({ fromMs, isBusy: true });
+    setStage({ fromMs, isLoading: true });
     locate().then(
       (address) => setStage({ address, fromMs, locate, onProblem }),
       (error: unknown) => onProblem(problemOf(error), fromMs),
@@ -69,13 +69,13 @@ function OneVideo({ video, label }: VideoPlayerProps) {
         <Showing viewing={stage} />
       ) : (
         <View style={styles.poster}>
-          <IconButton
+          <RoundButton
             label={t('playVideo')}
-            icon={message ? RotateCw : Play}
+            icon={message ? RotateCw : PlayIcon}
             variant="filled"
             size={message ? SIZE.target : SIZE.recordButton}
-            isBusy={stage.isBusy}
-            onPress={open}
+            isLoading={stage.isLoading === true}
+            onPress={stage.isLoading ? undefined : open}
           />
           <Text role="status" variant="caption" align="center">
             {message || clockLength(video.durationMs)}

@@ -1,4 +1,4 @@
-import type { VideoPlayer } from 'expo-video';
+import type { VideoPlayer, VideoPlayerStatus } from 'expo-video';
 import { problemOf, type MediaProblem } from './media-source';
 import { secondChances } from './second-chance';
 import { endTurn, takeTurn } from './turn';
@@ -50,17 +50,18 @@ export function watchVideo(player: VideoPlayer, { locate, onProblem, ...start }:
     }
   }
 
-  const subscriptions = [
-    player.addListener('statusChange', ({ status }) => {
-      notePosition();
-      if (status === 'readyToPlay' && isOpening) resume();
-      // Some players wait on an expired link rather than fail, so each wait checks the address.
-      if (status === 'loading' && !isOpening) void renew();
-      if (status !== 'error') return;
-      if (deservesAnotherTry(positionMs)) void renew(address);
-      else onProblem('failed', positionMs);
-    }),
+  function follow(status: VideoPlayerStatus) {
+    notePosition();
+    if (status === 'readyToPlay' && isOpening) resume();
+    // Some players wait on an expired link rather than fail, so each wait checks the address.
+    if (status === 'loading' && !isOpening) void renew();
+    if (status !== 'error') return;
+    if (deservesAnotherTry(positionMs)) void renew(address);
+    else onProblem('failed', positionMs);
+  }
 
+  const subscriptions = [
+    player.addListener('statusChange', ({ status }) => follow(status)),
     player.addListener('playingChange', ({ isPlaying }) => {
       if (isOpening) return;
       // A player that runs dry also stops playing, though nobody paused it.
@@ -71,8 +72,8 @@ export function watchVideo(player: VideoPlayer, { locate, onProblem, ...start }:
 
   void takeTurn(turn);
   // Safari on an iPhone loads nothing until it is asked to play.
-  if (player.status === 'readyToPlay') resume();
-  else player.play();
+  player.play();
+  follow(player.status);
 
   return () => {
     isWatched = false;

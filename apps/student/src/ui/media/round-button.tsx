@@ -1,8 +1,6 @@
-import { SIZE } from '@icc/theme';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ComponentProps } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { IconButton } from '../button';
-import type { Glyph } from '../icon';
 import { makeStyles, useTheme } from '../theme';
 
 /** A copy on the device starts sooner than this, and so never flashes a spinner. */
@@ -19,34 +17,24 @@ function LateSpinner() {
   return isLate && <ActivityIndicator aria-hidden color={onFill} style={styles.spinner} />;
 }
 
-interface PlayButtonProps {
-  label: string;
-  icon: Glyph;
-  isPlaying: boolean;
-  isLoading: boolean;
-  size?: number;
-  onPress: () => void;
-}
+type RoundButtonProps = ComponentProps<typeof IconButton> & { isLoading: boolean };
 
-/** Unlike a busy button, it takes presses while it loads, so that a slow sound can be given up. */
-export function PlayButton({
-  isPlaying,
-  isLoading,
-  size = SIZE.target,
-  ...button
-}: PlayButtonProps) {
+/** Unlike a busy button, it keeps the focus while it loads, and a slow sound can be given up. */
+export function RoundButton({ isLoading, ...button }: RoundButtonProps) {
+  const styles = useStyles();
   return (
-    <View aria-busy={isLoading} style={{ width: size, height: size }}>
-      <IconButton {...button} size={size} variant={isPlaying ? 'filled' : 'tinted'} />
+    <View aria-busy={isLoading} style={styles.holder}>
+      <IconButton {...button} />
       {isLoading && <LateSpinner />}
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colours }) => ({
+  holder: { alignSelf: 'center' },
   spinner: {
     ...StyleSheet.absoluteFill,
-    margin: 2,
+    margin: 1,
     borderRadius: '50%',
     backgroundColor: colours.primary.fill,
     pointerEvents: 'none',
