@@ -1,4 +1,4 @@
-import type { ObjectShape } from 'yup';
+import type { ObjectShape, Schema } from 'yup';
 import { KINDS, kinds, type KeyOf, type Kind, type QuestionOf } from '../kinds';
 import { LIMITS } from '../limits';
 import type { Random } from '../random';
@@ -46,8 +46,11 @@ const schemasWith = (extra: (kind: Kind) => ObjectShape) =>
 
 export const exerciseSchema = variants<Exercise>(schemasWith((kind) => ({ key: kinds[kind].key })));
 
+// yup types `nullable()` loosely on its base class.
+const orNull = (schema: { nullable: () => Schema }) => schema.nullable();
+
 export const publishedExerciseSchema = variants<PublishedExercise>(
-  schemasWith((kind) => ({ revisionId: uuid(), key: kinds[kind].key.nullable() })),
+  schemasWith((kind) => ({ revisionId: uuid(), key: orNull(kinds[kind].key) })),
 );
 
 export function newExercise<K extends Kind>(kind: K, id: string, isTest: boolean): Exercise<K> {

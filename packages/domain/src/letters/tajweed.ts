@@ -13,7 +13,7 @@ export const TAJWEED_RULES: readonly TajweedRule[] = Object.values(TAJWEED_FAMIL
 
 const FINAL_NUN = /(ن[\u0652\u06e1\u06e2]?|[\u064b-\u064d\u0656\u0657\u065e]\p{M}*[اى]?)$/u;
 const FINAL_MIM = /م[\u0652\u06e1]?$/;
-const FINAL_MADD = /[اآويى\u0670\u06e5\u06e6]\u0653?(ا\p{M}?)?$/u;
+const FINAL_MADD = /[\u0670اآويى\u06e5\u06e6]\u0653?(ا\p{M}?)?$/u;
 
 /** How the first word ends and the second begins, for the rules that can fall between two. */
 const MEETINGS: Partial<Record<TajweedRule, [end: RegExp, start: RegExp]>> = {

@@ -43,7 +43,7 @@ export const links = {
   }),
 
   /** Shuffles the items. The targets stay in the order given. */
-  disguise({ question: shown, key }: Content<Question, Links>, random: Random) {
+  disguise: ({ question: shown, key }: Content<Question, Links>, random: Random) => {
     const items = withFreshIds(shuffled(shown.items, random), random);
     const targets = withFreshIds(shown.targets, random);
     const renamed = key.links.map((link) => ({
@@ -54,7 +54,7 @@ export const links = {
   },
 
   /** Twins stand for each other, but each pair of the key earns its mark once. */
-  mark({ question: shown, key }: Content<Question, Links>, given: Links): AutoMark {
+  mark: ({ question: shown, key }: Content<Question, Links>, given: Links): AutoMark => {
     const unclaimed = new Set(pairsOf(shown, key));
     return partByPart(
       pairsOf(shown, given).map(({ item, target }) => {
