@@ -1,4 +1,4 @@
-import { textDirection, type Cue, type Kind } from '@icc/domain';
+import { kinds, textDirection, type Cue, type Kind } from '@icc/domain';
 import { SPACE } from '@icc/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,11 +18,20 @@ interface PromptProps {
 /** The teacher's prompt, or the kind's standard instruction where it has no words. */
 export function Prompt({ kind, prompt, isCompact }: PromptProps) {
   const { t } = useTranslation('players');
-  const text = useLocalise()(prompt.text) || t(`instruction.${kind}`);
+  const written = useLocalise()(prompt.text);
+  const instruction = t(`instruction.${kind}`);
+  const text = written || instruction;
+  // An optional prompt is often only a translation, which doesn't say what to do.
+  const showsBoth = written !== '' && !kinds[kind].needsPrompt && !isCompact;
   const isHeadline = text.length <= LONGEST_HEADLINE;
 
   return (
     <View style={styles.prompt}>
+      {showsBoth && (
+        <Text variant="caption" bold tone="primary" style={styles.instruction}>
+          {instruction}
+        </Text>
+      )}
       <View style={styles.line}>
         <Text
           role="heading"
@@ -42,6 +51,7 @@ export function Prompt({ kind, prompt, isCompact }: PromptProps) {
 
 const styles = StyleSheet.create({
   prompt: { gap: SPACE.md },
+  instruction: { marginBottom: -12 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   words: { flex: 1 },
 });

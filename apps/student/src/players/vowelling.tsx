@@ -51,7 +51,11 @@ export function VowellingPlayer(props: PlayerProps<'vowelling'>) {
   return (
     <View style={styles.player}>
       {words.length === 1 || (readOnly && !marks) ? (
-        <ContentText text={words.map(({ text }) => text).join(' ')} size={36} align="center" />
+        <ContentText
+          text={words.map(({ text }) => text).join(' ')}
+          size={words.length === 1 ? 48 : undefined}
+          align="center"
+        />
       ) : (
         <TappableWords
           role="radio"

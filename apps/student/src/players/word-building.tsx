@@ -4,7 +4,7 @@ import { letterFace } from './parts/faces';
 import { TileLine } from './parts/tile-line';
 import type { PlayerProps } from './player';
 
-export function WordBuildingPlayer({ question, ...line }: PlayerProps<'wordBuilding'>) {
+export function WordBuildingPlayer({ question, isSolution, ...line }: PlayerProps<'wordBuilding'>) {
   const word = builtWord(question, line.answer);
   return (
     <>
@@ -18,7 +18,9 @@ export function WordBuildingPlayer({ question, ...line }: PlayerProps<'wordBuild
       >
         {word || '…'}
       </Text>
-      <TileLine {...line} tiles={question.tiles.map((tile) => letterFace(tile, 32))} />
+      {!isSolution && (
+        <TileLine {...line} tiles={question.tiles.map((tile) => letterFace(tile, 32))} />
+      )}
     </>
   );
 }

@@ -7,13 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Directed, Icon, makeStyles, Tappable, Text } from '../../ui';
 import { BACKSPACE } from './edit-text';
-import { activeField, useKeyboard } from './keyboard-store';
+import { activeField, useIsKeyboardOpen } from './keyboard-store';
 
 // In the alphabet's order, which a child knows, and not a typewriter's.
 const LETTERS = [...ALPHABET, 'ة', 'ى'];
 const LETTER_ROWS = [LETTERS.slice(0, 10), LETTERS.slice(10, 20), LETTERS.slice(20)];
 const HAMZAS = ['ء', 'أ', 'إ', 'آ', 'ؤ', 'ئ'];
-const DOTTED_CIRCLE = '\u25cc';
+const TATWEEL = 'ـ';
 
 interface KeyProps {
   types: string;
@@ -23,7 +23,7 @@ interface KeyProps {
   cap?: ReactNode;
 }
 
-function Key({ types, name, width = 1, cap = types }: KeyProps) {
+function Key({ types, name, width = 1, cap }: KeyProps) {
   const styles = useStyles();
   return (
     <Tappable
@@ -32,12 +32,10 @@ function Key({ types, name, width = 1, cap = types }: KeyProps) {
       style={{ flex: width }}
     >
       <View style={[styles.cap, name !== undefined && styles.tinted]}>
-        {typeof cap === 'string' ? (
+        {cap ?? (
           <Text variant="letter" size={22} align="center" allowFontScaling={false}>
-            {cap}
+            {types}
           </Text>
-        ) : (
-          <View style={styles.mirrored}>{cap}</View>
         )}
       </View>
     </Tappable>
@@ -50,8 +48,7 @@ const letterKeys = (letters: string[]) => letters.map((key) => <Key key={key} ty
 export const ArabicKeyboard = memo(function ArabicKeyboard() {
   const { t } = useTranslation('players');
   const styles = useStyles();
-  const isShown = useKeyboard(({ isOpen, fields }) => isOpen && fields.length > 0);
-  if (!isShown) return null;
+  if (!useIsKeyboardOpen()) return null;
 
   return (
     <Directed
@@ -64,7 +61,22 @@ export const ArabicKeyboard = memo(function ArabicKeyboard() {
     >
       <View style={styles.row}>
         {HARAKAT.map(({ name, sign }) => (
-          <Key key={name} types={sign} name={t(`harakat.${name}`)} cap={DOTTED_CIRCLE + sign} />
+          <Key
+            key={name}
+            types={sign}
+            name={t(`harakat.${name}`)}
+            cap={
+              <Text
+                variant="letter"
+                size={38}
+                align="center"
+                allowFontScaling={false}
+                style={styles.sign}
+              >
+                {TATWEEL + sign + TATWEEL}
+              </Text>
+            }
+          />
         ))}
         <Key types="،" name={t('keyboard.comma')} />
         <Key types="." name={t('keyboard.fullStop')} />
@@ -79,7 +91,11 @@ export const ArabicKeyboard = memo(function ArabicKeyboard() {
           types={BACKSPACE}
           name={t('keyboard.delete')}
           width={1.5}
-          cap={<Icon icon={Delete} />}
+          cap={
+            <View style={styles.mirrored}>
+              <Icon icon={Delete} />
+            </View>
+          }
         />
         {letterKeys(HAMZAS.slice(0, 3))}
         <Key types=" " name={t('keyboard.space')} width={2.5} cap={<Icon icon={Space} />} />
@@ -108,5 +124,7 @@ const useStyles = makeStyles(({ colours }) => ({
     backgroundColor: colours.surface,
   },
   tinted: { backgroundColor: colours.line },
+  // A sign is drawn large enough to tell from the others, on a line taller than its key.
+  sign: { marginVertical: -14, pointerEvents: 'none' },
   mirrored: { transform: [{ scaleX: -1 }] },
 }));

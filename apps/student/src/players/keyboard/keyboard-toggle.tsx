@@ -5,19 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Tappable, Text } from '../../ui';
 import { usePartStyles } from '../parts/verdict';
-import { activeField, useKeyboard } from './keyboard-store';
+import { activeField, setKeyboardOpen, useIsKeyboardOpen, useKeyboard } from './keyboard-store';
 
 /** Swaps the system's keyboard for the Arabic one. It shows only where there is a field for it. */
 export function KeyboardToggle() {
   const { t } = useTranslation('players');
   const looks = usePartStyles();
-  const isOpen = useKeyboard((keyboard) => keyboard.isOpen);
+  const isOpen = useIsKeyboardOpen();
   const hasField = useKeyboard(({ fields }) => fields.length > 0);
 
-  const wasOpen = useRef(isOpen);
+  const wasPressed = useRef(false);
   useEffect(() => {
-    if (wasOpen.current !== isOpen) activeField()?.refocus();
-    wasOpen.current = isOpen;
+    if (wasPressed.current) activeField()?.refocus();
+    wasPressed.current = false;
   }, [isOpen]);
 
   if (!hasField) return null;
@@ -25,7 +25,10 @@ export function KeyboardToggle() {
     <Tappable
       label={t('keyboard.name')}
       aria-expanded={isOpen}
-      onPress={() => useKeyboard.setState({ isOpen: !isOpen })}
+      onPress={() => {
+        wasPressed.current = true;
+        setKeyboardOpen(!isOpen);
+      }}
       style={[looks.part, styles.toggle, isOpen && looks.selected]}
     >
       <Icon icon={Keyboard} tone="primary" />

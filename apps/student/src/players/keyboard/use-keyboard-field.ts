@@ -1,7 +1,7 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import type { TextInput, TextInputSelectionChangeEvent } from 'react-native';
 import { editText, type Selection } from './edit-text';
-import { activateField, attachField, useKeyboard, type KeyboardField } from './keyboard-store';
+import { attachField, useKeyboard, type KeyboardField } from './keyboard-store';
 
 interface Options {
   value: string;
@@ -11,7 +11,7 @@ interface Options {
 
 /** The props of an input that the on-screen Arabic keyboard can type in. */
 export function useKeyboardField({ value, onChange, maxLength }: Options) {
-  const isOpen = useKeyboard((keyboard) => keyboard.isOpen);
+  const isChosen = useKeyboard((keyboard) => keyboard.isChosen);
   const input = useRef<TextInput>(null);
   const field = useRef<KeyboardField>(null);
   const cursor = useRef<Selection>({ start: value.length, end: value.length });
@@ -19,6 +19,7 @@ export function useKeyboardField({ value, onChange, maxLength }: Options) {
   const [selection, setSelection] = useState<Selection>();
 
   useImperativeHandle(field, () => ({
+    input: input.current,
     type(key) {
       const edited = editText(value, cursor.current, key);
       if (edited.text.length > maxLength) return;
@@ -40,8 +41,8 @@ export function useKeyboardField({ value, onChange, maxLength }: Options) {
     value,
     maxLength,
     selection,
-    inputMode: isOpen ? 'none' : 'text',
-    onFocus: () => activateField(field),
+    inputMode: isChosen ? 'none' : 'text',
+    onFocus: () => useKeyboard.setState({ active: field }),
     onChangeText: (text: string) => {
       setSelection(undefined);
       onChange(text);

@@ -1,5 +1,6 @@
 import type { Verdict } from '@icc/domain';
 import { SIZE, SPACE } from '@icc/theme';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TextField } from '../../ui';
@@ -32,6 +33,7 @@ interface AnswerFieldProps extends TypedField {
 
 function AnswerInput({ value, onChange, maxLength, minHeight }: AnswerFieldProps) {
   const { t } = useTranslation('players');
+  const [textHeight, setTextHeight] = useState(0);
   return (
     <TextField
       {...UNASSISTED}
@@ -40,7 +42,8 @@ function AnswerInput({ value, onChange, maxLength, minHeight }: AnswerFieldProps
       label={t('yourAnswer')}
       variant={useContentType(value).variant}
       hint={value.length >= maxLength ? t('full', { limit: maxLength }) : undefined}
-      style={{ minHeight }}
+      onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
+      style={{ minHeight: Math.max(minHeight, textHeight) }}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { Item } from '@icc/domain';
 import { SPACE } from '@icc/theme';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text, useLocalise } from '../../ui';
 import { ContentText } from './content-text';
 import { CuePicture } from './cue-picture';

@@ -31,7 +31,13 @@ export function HarakaPalette({ letter, onPlace }: HarakaPaletteProps) {
             <Text variant="letter" size={30} align="center" maxFontSizeMultiplier={1.3}>
               {letter.seat + sign}
             </Text>
-            <Text variant="caption" size={12} tone="muted" align="center">
+            <Text
+              variant="caption"
+              size={12}
+              tone="muted"
+              align="center"
+              maxFontSizeMultiplier={1.15}
+            >
               {t(`harakat.${name}`)}
             </Text>
           </Tappable>
@@ -43,5 +49,5 @@ export function HarakaPalette({ letter, onPlace }: HarakaPaletteProps) {
 
 const styles = StyleSheet.create({
   palette: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  sign: { flexGrow: 1, minWidth: '22%', paddingBottom: SPACE.xs },
+  sign: { flexGrow: 1, flexBasis: '22%', paddingBottom: SPACE.xs },
 });

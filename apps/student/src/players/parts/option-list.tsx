@@ -1,20 +1,10 @@
 import type { PartMark } from '@icc/domain';
 import { SPACE } from '@icc/theme';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../ui';
+import { Indicator, INDICATOR_SIZE } from './indicator';
 import { Tile, type Face } from './tile';
 import { verdictIn } from './verdict';
-
-const INDICATOR_SIZE = 22;
-const INDICATORS = {
-  radio: { on: CircleDot, off: Circle },
-  checkbox: { on: SquareCheck, off: Square },
-};
 
 interface OptionListProps {
   options: Face[];
@@ -31,7 +21,7 @@ interface OptionListProps {
 export function OptionList(props: OptionListProps) {
   const { options, chosenIds, role = 'radio', isGrid, marks = null, readOnly = false } = props;
   const { t } = useTranslation('players');
-  const indicator = role === 'checkbox' || (role === 'radio' && !isGrid) ? INDICATORS[role] : null;
+  const hasIndicator = role === 'checkbox' || (role === 'radio' && !isGrid);
 
   return (
     <View
@@ -41,13 +31,11 @@ export function OptionList(props: OptionListProps) {
     >
       {options.map((option) => {
         const isChosen = chosenIds.includes(option.id);
-        const view = indicator && (
+        const verdict = verdictIn(marks, option.id);
+        const tone = verdict === 'right' || verdict === 'wrong' ? verdict : 'primary';
+        const view = hasIndicator && (
           <View style={[styles.row, !isGrid && !option.audio && styles.balanced]}>
-            <Icon
-              icon={isChosen ? indicator.on : indicator.off}
-              size={INDICATOR_SIZE}
-              tone={isChosen ? 'text' : 'muted'}
-            />
+            <Indicator isSquare={role === 'checkbox'} isChosen={isChosen} tone={tone} />
             <View style={styles.face}>{option.view}</View>
           </View>
         );
@@ -58,7 +46,7 @@ export function OptionList(props: OptionListProps) {
             role={role}
             face={view ? { ...option, view } : option}
             isSelected={isChosen}
-            verdict={verdictIn(marks, option.id)}
+            verdict={verdict}
             readOnly={readOnly}
             onPress={() => props.onChoose(option.id)}
             style={isGrid && styles.cell}

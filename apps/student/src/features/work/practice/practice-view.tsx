@@ -4,14 +4,14 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  ActionBar,
   Correction,
   correctionFor,
+  ExercisePage,
   ExerciseView,
   isAnswered,
   type MarkedAnswer,
 } from '../../../players';
-import { Button, Screen } from '../../../ui';
+import { Button } from '../../../ui';
 import { useIsRecording } from '../../../ui/media';
 import { StepHeader } from '../step-header';
 import { answerToMend } from './answer-to-mend';
@@ -64,15 +64,11 @@ export function PracticeView(props: PracticeViewProps) {
     );
 
   return (
-    <Screen
-      ground="surface"
+    <ExercisePage
       header={<StepHeader number={number} total={total} onClose={props.onClose} />}
-      footer={
-        <>
-          {props.feedback}
-          <ActionBar start={tryAgain}>{action}</ActionBar>
-        </>
-      }
+      notice={props.feedback}
+      lesserAction={tryAgain}
+      action={action}
     >
       <ExerciseView
         exercise={exercise}
@@ -81,6 +77,6 @@ export function PracticeView(props: PracticeViewProps) {
         onChange={marked ? undefined : onChange}
       />
       {solution && <Correction exercise={exercise} solution={solution} />}
-    </Screen>
+    </ExercisePage>
   );
 }

@@ -26,13 +26,7 @@ export function Overview({ items, countdown, onOpen, onBack, onSend }: OverviewP
     <Screen
       ground="surface"
       header={<Header title={t('title')} onBack={onBack} end={countdown} />}
-      footer={
-        <Button
-          label={t('send')}
-          endIcon={SendHorizontal}
-          onPress={open.length === 0 ? onSend : () => setAsking(true)}
-        />
-      }
+      footer={<Button label={t('send')} endIcon={SendHorizontal} onPress={() => setAsking(true)} />}
     >
       <Text tone="muted">{`${summary} ${t('tapToChange')}`}</Text>
       <View>
@@ -61,8 +55,8 @@ export function Overview({ items, countdown, onOpen, onBack, onSend }: OverviewP
       <ConfirmSheet
         isOpen={isAsking}
         title={t('confirm')}
-        message={summary}
-        confirmLabel={t('sendAnyway')}
+        message={`${summary} ${t('final')}`}
+        confirmLabel={t('sendNow')}
         cancelLabel={t('keepWorking')}
         onConfirm={onSend}
         onClose={() => setAsking(false)}

@@ -4,8 +4,8 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { ActionBar, ExerciseView, isAnswered } from '../../../players';
-import { Button, IconButton, Notice, Screen } from '../../../ui';
+import { ExercisePage, ExerciseView, isAnswered } from '../../../players';
+import { Button, IconButton, Notice } from '../../../ui';
 import { stopMedia } from '../../../ui/media';
 import { StepHeader } from '../step-header';
 import { useWorkInHand } from '../work-in-hand';
@@ -66,28 +66,24 @@ export function SittingView({ sitting, onSend, onClose }: SittingViewProps) {
   );
 
   return (
-    <Screen
+    <ExercisePage
       key={index}
-      ground="surface"
       header={<StepHeader number={index + 1} total={items.length} onClose={onClose} end={tools} />}
-      footer={
-        <>
-          {isUnsaved && <Notice tone="wrong" message={t('notSaved')} />}
-          <ActionBar start={previous}>
-            <Button
-              variant={isAnswered(item.exercise, item.answer) ? 'filled' : 'tinted'}
-              label={t(isLast ? 'test.review' : 'test.next')}
-              endIcon={ArrowRight}
-              onPress={() => (isLast ? goTo(index, true) : goTo(index + 1))}
-            />
-          </ActionBar>
-        </>
+      notice={isUnsaved && <Notice tone="wrong" message={t('notSaved')} />}
+      lesserAction={previous}
+      action={
+        <Button
+          variant={isAnswered(item.exercise, item.answer) ? 'filled' : 'tinted'}
+          label={t(isLast ? 'test.review' : 'test.next')}
+          endIcon={ArrowRight}
+          onPress={() => (isLast ? goTo(index, true) : goTo(index + 1))}
+        />
       }
     >
       <ExerciseView
         {...item}
         onChange={(answer) => void drafts.set(draftKey(sitting, item.exercise), { answer })}
       />
-    </Screen>
+    </ExercisePage>
   );
 }

@@ -1,0 +1,82 @@
+import { SPACE } from '@icc/theme';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { Screen } from '../ui';
+import { ArabicKeyboard } from './keyboard/arabic-keyboard';
+import { activeField, useKeyboard } from './keyboard/keyboard-store';
+import { KeyboardToggle } from './keyboard/keyboard-toggle';
+
+/** The system does this for its own keyboard, but knows nothing of ours. */
+function scrollToField(scroller: ScrollView | null, content: View | null) {
+  if (!scroller || !content || !useKeyboard.getState().isChosen) return;
+  scroller.getNativeScrollRef()?.measure((_x, _y, _width, room) => {
+    activeField()?.input?.measureLayout(content, (_left, top, _fieldWidth, height) => {
+      scroller.scrollTo({ y: Math.max(top + height + SPACE.xl - room, 0), animated: false });
+    });
+  });
+}
+
+/** A main action that takes the room which the lesser ones before it leave. */
+export function ActionBar({ start, children }: { start?: ReactNode; children: ReactNode }) {
+  return (
+    <View style={styles.bar}>
+      {start}
+      <View style={styles.main}>{children}</View>
+    </View>
+  );
+}
+
+interface ExercisePageProps {
+  header: ReactNode;
+  /** Above the action. */
+  notice?: ReactNode;
+  action: ReactNode;
+  lesserAction?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen for one exercise, with the Arabic keyboard docked above its pinned action. */
+export function ExercisePage({
+  header,
+  notice,
+  action,
+  lesserAction,
+  children,
+}: ExercisePageProps) {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const typedIn = useKeyboard(({ isChosen, active }) => isChosen && active);
+  useEffect(() => scrollToField(scroller.current, content.current), [typedIn]);
+
+  const start = (
+    <>
+      {lesserAction}
+      <KeyboardToggle />
+    </>
+  );
+  const footer = (
+    <>
+      {notice}
+      <ArabicKeyboard />
+      <ActionBar start={start}>{action}</ActionBar>
+    </>
+  );
+
+  return (
+    <Screen ground="surface" header={header} footer={footer} scrollRef={scroller}>
+      <View
+        ref={content}
+        onLayout={() => scrollToField(scroller.current, content.current)}
+        style={styles.content}
+      >
+        {children}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACE.md },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  main: { flexGrow: 1, maxWidth: '100%' },
+});
