@@ -1,18 +1,29 @@
 import { formatClassCode } from '@icc/domain';
 import type { Database } from '../apps/server/src/platform/database/connect';
 import { consoleUrl, isOnLan, places } from './addresses';
-import { STUDENT, TEACHER } from './sample';
+import { FRENCH_TEACHER, STUDENT, TEACHER } from './sample/people';
 
-export async function greeting(db: Database): Promise<string> {
-  const classes = await db
+/** One that the sample student has yet to join, for as long as there is one. */
+const classToJoin = (db: Database) =>
+  db
     .selectFrom('classCode')
     .innerJoin('class', 'class.id', 'classCode.classId')
     .where('revokedAt', 'is', null)
-    .orderBy('createdAt')
-    .limit(3)
+    .orderBy(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('membership')
+          .innerJoin('user', 'user.id', 'membership.userId')
+          .innerJoin('account', 'account.id', 'user.authSubject')
+          .whereRef('membership.classId', '=', 'class.id')
+          .where('account.email', '=', STUDENT.email),
+      ),
+    )
+    .orderBy('class.createdAt')
     .select(['code', 'name'])
-    .execute();
+    .executeTakeFirst();
 
+export async function greeting(db: Database): Promise<string> {
+  const open = await classToJoin(db);
   const phone = isOnLan
     ? `${places.student.url.replace('http', 'exp')} in Expo Go`
     : 'run "npm run dev -- --lan" instead';
@@ -22,12 +33,12 @@ export async function greeting(db: Database): Promise<string> {
 
   Console      ${consoleUrl}/
                ${TEACHER.email}, password ${TEACHER.password}
+               ${FRENCH_TEACHER.email} has a second institute, with the same password
   Student app  ${places.student.url} (its first load takes a minute or two to bundle)
                ${STUDENT.email}, password ${STUDENT.password}
+  Class code   ${open ? `${formatClassCode(open.code)} joins ${open.name}` : 'make one in the console'}
   On a phone   ${phone}
   Mail         ${places.inbox.url}
   API          ${places.server.url}/api/openapi.json
-
-${classes.map(({ code, name }) => `  Class code   ${formatClassCode(code)}  ${name}`).join('\n')}
 `;
 }

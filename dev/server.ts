@@ -5,7 +5,7 @@ import { exitWithAdvice } from '../apps/server/src/platform/setup-error';
 import { startServer } from '../apps/server/src/start';
 import { consoleUrl, listenHost, LOOPBACK, places } from './addresses';
 import { DATABASE_URL } from './databases';
-import { loadSample } from './sample';
+import { ensureSample } from './sample/load';
 import { createInbox } from './stand-ins/inbox';
 import { serveInbox } from './stand-ins/inbox-page';
 
@@ -30,9 +30,7 @@ const server = await startServer({
   providers: { mailer: inbox.mailer, files: diskFiles('.data/files') },
 }).catch(exitWithAdvice);
 
-const { services } = server;
-const hasInstitute = await services.db.selectFrom('institute').select('id').executeTakeFirst();
-if (!hasInstitute) await loadSample(services, inbox);
+await ensureSample(server.services, inbox);
 
 // Last, because `npm run dev` takes this port's opening to mean that the sample is loaded.
 serveInbox(inbox).listen(places.inbox.port, LOOPBACK);

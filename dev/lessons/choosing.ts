@@ -1,0 +1,50 @@
+import { letterRecognitionFrom, lookAlikes, memoryRecallFrom } from '@icc/domain';
+import type { LetterForm, TajweedRule } from '@icc/domain';
+import { exercise, fromQuran, toCue, toItem, type Shown } from './exercise';
+import { positionsOf } from './words';
+
+export function choose(prompt: Shown, choices: { right: Shown[]; wrong: Shown[] }) {
+  const [right, wrong] = [choices.right.map(toItem), choices.wrong.map(toItem)];
+  return exercise('multipleChoice', prompt, {
+    question: { choices: [...right, ...wrong], several: right.length > 1, keepOrder: false },
+    key: { choiceIds: right.map(({ id }) => id) },
+  });
+}
+
+export const trueOrFalse = (value: boolean, statement: Shown) =>
+  exercise('trueFalse', statement, { question: {}, key: { value } });
+
+const recognise = (letter: string, form: LetterForm, cue: Shown | null) =>
+  exercise(
+    'letterRecognition',
+    {},
+    letterRecognitionFrom({
+      letter,
+      form,
+      decoys: lookAlikes(letter).slice(0, 3),
+      cue: cue === null ? null : toCue(cue),
+    }),
+  );
+
+export const pickLetter = (letter: string, cue: Shown) => recognise(letter, 'isolated', cue);
+
+export const nameForm = (letter: string, form: LetterForm) => recognise(letter, form, null);
+
+export const findWords = (prompt: Shown, text: string, words: string[]) =>
+  exercise('findWord', prompt, {
+    question: { text },
+    key: { positions: words.flatMap((word) => positionsOf(text, word)) },
+  });
+
+export function spotTajweed(prompt: Shown, text: string, ruleOn: Record<string, TajweedRule>) {
+  const spots = Object.entries(ruleOn).flatMap(([word, rule]) =>
+    positionsOf(text, word).map((position) => ({ position, rule })),
+  );
+  const rules = [...new Set(Object.values(ruleOn))];
+  return fromQuran(
+    exercise('tajweedSpotting', prompt, { question: { text, rules }, key: { spots } }),
+  );
+}
+
+export const recall = (text: string, openingWords = 1) =>
+  fromQuran(exercise('memoryRecall', {}, memoryRecallFrom({ text, openingWords })));
