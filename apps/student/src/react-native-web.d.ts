@@ -1,11 +1,11 @@
-import 'react-native';
+import type { KeyboardEvent } from 'react';
 
 // react-native-web takes its direction from this prop. Phones ignore it and read the style.
 declare module 'react-native' {
   interface ViewProps {
     onMouseDown?: (event: { preventDefault: () => void }) => void;
     dir?: 'ltr' | 'rtl';
-    onKeyDown?: (event: { nativeEvent: { key: string }; preventDefault: () => void }) => void;
+    onKeyDown?: (event: KeyboardEvent) => void;
   }
   interface TextProps {
     dir?: 'ltr' | 'rtl';

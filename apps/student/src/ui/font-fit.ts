@@ -3,7 +3,7 @@ import { FONTS, NEUTRAL_BRAND, type FontId } from '@icc/theme';
 
 const LACK_URDU: FontId[] = ['readex-pro', 'tajawal'];
 const URDU_LETTER = /[\u0679-\u06d3]/;
-const QURANIC_SIGN = /[\u0653-\u065f\u0670-\u0671\u06d6-\u06ed]/;
+const QURANIC_SIGN = /[\u0653-\u065f]|\u0670|\u0671|[\u06d6-\u06ed]/;
 
 /**
  * The theme's font, unless it can't draw these Arabic-script words. The system would then fill in

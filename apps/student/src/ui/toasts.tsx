@@ -1,10 +1,16 @@
-import { RADIUS } from '@icc/theme';
+import { MOTION_MS, RADIUS } from '@icc/theme';
 import { View } from 'react-native';
+import { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { toast, Toaster } from 'sonner-native';
 import { Column } from './column';
 import type { Tone } from './ink';
 import { Notice } from './notice';
 import { makeStyles } from './theme';
+
+const ANIMATION = {
+  enter: FadeInUp.duration(MOTION_MS.calm),
+  exit: FadeOutUp.duration(MOTION_MS.quick),
+};
 
 function Toast({ message, tone }: { message: string; tone: Tone }) {
   const styles = useStyles();
@@ -23,7 +29,7 @@ export function showToast(message: string, tone: Tone = 'muted') {
 }
 
 export function Toasts() {
-  return <Toaster position="top-center" />;
+  return <Toaster position="top-center" animation={ANIMATION} />;
 }
 
 const useStyles = makeStyles(({ colours }) => ({
