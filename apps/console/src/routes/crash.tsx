@@ -7,7 +7,7 @@ import { EmptyState } from '../ui';
 export function Crash() {
   const { t } = useTranslation();
   return (
-    <EmptyState icon={CircleAlert} title={t('loadFailed')} message={t('crashed')}>
+    <EmptyState headingLevel={1} icon={CircleAlert} title={t('loadFailed')} message={t('crashed')}>
       <Button onClick={() => location.reload()}>{t('reload')}</Button>
     </EmptyState>
   );

@@ -6,9 +6,10 @@ import { Crash } from './crash';
 import { Root } from './root';
 import { SignedIn } from './signed-in';
 
-const page = (path: string, Component: () => Promise<ComponentType>) => ({
+/** A page's code is fetched when it is first opened, which may be with no network. */
+const page = (path: string, load: () => Promise<ComponentType>) => ({
   path,
-  lazy: { Component },
+  lazy: async () => ({ Component: await load().catch(() => Crash) }),
 });
 
 const teacherPages = [

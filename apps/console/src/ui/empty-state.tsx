@@ -7,17 +7,25 @@ interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
   message: string;
+  /** 1 where it takes the place of a page. */
+  headingLevel?: 1 | 2;
   /** What to do next. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon: Icon, title, message, children }: EmptyStateProps) {
+export function EmptyState({
+  icon: Icon,
+  title,
+  message,
+  headingLevel = 2,
+  children,
+}: EmptyStateProps) {
   return (
     <Stack align="center" ta="center" gap="xs" maw={460} mx="auto" px="md" py={48}>
       <Khatam size={88}>
         <Icon size={32} strokeWidth={1.5} />
       </Khatam>
-      <Title order={2} size="h3" mt="sm">
+      <Title order={headingLevel} size="h3" mt="sm">
         {title}
       </Title>
       <Text c="dimmed">{message}</Text>

@@ -36,7 +36,12 @@ export function LoadingState() {
 export function NotFoundState() {
   const { t } = useTranslation();
   return (
-    <EmptyState icon={SearchX} title={t('notFound')} message={t('refusals.NOT_FOUND')}>
+    <EmptyState
+      headingLevel={1}
+      icon={SearchX}
+      title={t('notFound')}
+      message={t('refusals.NOT_FOUND')}
+    >
       <Button component={Link} to="/">
         {t('toOverview')}
       </Button>
@@ -50,6 +55,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   return (
     <div role="alert">
       <EmptyState
+        headingLevel={1}
         icon={isOffline ? WifiOff : CircleAlert}
         title={t(isOffline ? 'noConnection' : 'loadFailed')}
         message={errorMessage(error)}

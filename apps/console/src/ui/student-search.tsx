@@ -11,7 +11,7 @@ export function useStudentSearch<Student extends Named>(students: Student[]) {
   const [typed, setTyped] = useState('');
   const sought = useDeferredValue(typed);
   const found = useMemo(() => findByName(students, sought, language), [students, sought, language]);
-  return { typed, setTyped, found };
+  return { typed, setTyped, sought, found };
 }
 
 interface SearchProps {

@@ -1,6 +1,7 @@
 import { localise } from '@icc/domain';
 import { Badge, Menu } from '@mantine/core';
 import { Copy, PenLine, Trash2 } from 'lucide-react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient, useReader } from '../../platform';
 import { Khatam, Rows, SortableList, SortableRow, useOrder, useUndoable, useWrite } from '../../ui';
@@ -12,7 +13,9 @@ const STATES = {
   published: { star: 'filled', colour: 'primary' },
 } as const;
 
-export function LessonList({ course, lessons }: Omit<CourseWithLessons, 'version'>) {
+type LessonListProps = Omit<CourseWithLessons, 'version'>;
+
+export const LessonList = memo(function LessonList({ course, lessons }: LessonListProps) {
   const { t } = useTranslation(['courses', 'common']);
   const { api } = useClient();
   const reader = useReader(course.language);
@@ -64,4 +67,4 @@ export function LessonList({ course, lessons }: Omit<CourseWithLessons, 'version
       </Rows>
     </SortableList>
   );
-}
+});

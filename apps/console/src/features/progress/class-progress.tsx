@@ -46,7 +46,7 @@ export function ClassProgress({ table }: { table: Table }) {
         <Legend />
       </Group>
       {search.found.length > 0 ? (
-        <ProgressGrid students={search.found} columns={columns} onOpen={open} />
+        <ProgressGrid key={search.sought} students={search.found} columns={columns} onOpen={open} />
       ) : (
         <NoStudentFound search={search} />
       )}

@@ -4,6 +4,7 @@
   overflow: auto;
   overflow-anchor: none;
   isolation: isolate;
+  will-change: scroll-position;
   border: 1px solid var(--icc-line);
   border-radius: var(--mantine-radius-lg);
   background: var(--icc-surface);
@@ -32,10 +33,6 @@
 
 .table tr {
   background: var(--icc-surface);
-}
-
-.row:nth-last-child(2) > * {
-  border-bottom-color: transparent;
 }
 
 .row:hover {

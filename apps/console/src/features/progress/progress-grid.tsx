@@ -1,5 +1,7 @@
+import { useDirection } from '@mantine/core';
+import { clamp } from '@mantine/hooks';
 import { useVirtualizer } from '@tanstack/react-virtual';
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Khatam } from '../../ui';
 import styles from './progress-grid.module.css';
@@ -10,7 +12,29 @@ import { useGridKeys } from './use-grid-keys';
 const ROW_HEIGHT = 49;
 
 /** A long title widens its column, so that it is never cut short and the heading stays low. */
-const widthFor = (title: string) => `clamp(7rem, ${title.length / 2}ch, 20rem)`;
+const widthFor = (title = '') => clamp(title.length * 4, 112, 320);
+
+const Headings = memo(function Headings({ columns }: { columns: Column[] }) {
+  const { t } = useTranslation('progress');
+  return (
+    <tr aria-rowindex={1}>
+      <th scope="col" className={styles.name}>
+        {t('student')}
+      </th>
+      {columns.map(({ id, title }, index) => (
+        <th key={id} scope="col" className={styles.lesson} style={{ width: widthFor(title) }}>
+          <Khatam size={32} variant="outlined">
+            {index + 1}
+          </Khatam>
+          <div dir="auto" className={styles.title}>
+            {title}
+          </div>
+        </th>
+      ))}
+      <td aria-hidden />
+    </tr>
+  );
+});
 
 interface ProgressGridProps {
   students: Student[];
@@ -18,19 +42,31 @@ interface ProgressGridProps {
   onOpen: OpenWork;
 }
 
-/** Draws only the rows in view, between two spacers that stand for the rest. */
+/** Draws only the cells in view. Two spacers stand for the other rows. */
 export function ProgressGrid({ students, columns, onOpen }: ProgressGridProps) {
   const { t } = useTranslation('progress');
   const scrollerRef = useRef<HTMLDivElement>(null);
-  const virtualiser = useVirtualizer({
+  const down = useVirtualizer({
     count: students.length,
     getScrollElement: () => scrollerRef.current,
     estimateSize: () => ROW_HEIGHT,
-    overscan: 8,
+    overscan: 5,
   });
-  const rows = virtualiser.getVirtualItems();
+  const across = useVirtualizer({
+    horizontal: true,
+    isRtl: useDirection().dir === 'rtl',
+    count: columns.length,
+    getScrollElement: () => scrollerRef.current,
+    getItemKey: (index) => columns[index]?.id ?? index,
+    estimateSize: (index) => widthFor(columns[index]?.title),
+    overscan: 2,
+  }).getVirtualItems();
+  const rows = down.getVirtualItems();
+  const [from, to] = [across[0]?.index ?? 0, across.at(-1)?.index ?? 0];
+
   const { tabStop, ...keys } = useGridKeys(columns.length);
   const tabRow = (rows.find(({ index }) => index === tabStop.row) ?? rows[0])?.index;
+  const tabColumn = clamp(tabStop.column, from, to);
 
   return (
     <div ref={scrollerRef} className={styles.scroller}>
@@ -42,47 +78,29 @@ export function ProgressGrid({ students, columns, onOpen }: ProgressGridProps) {
         {...keys}
       >
         <thead>
-          <tr aria-rowindex={1}>
-            <th scope="col" className={styles.name}>
-              {t('student')}
-            </th>
-            {columns.map(({ id, title }, index) => (
-              <th key={id} scope="col" className={styles.lesson} style={{ width: widthFor(title) }}>
-                <Khatam size={32} variant="outlined">
-                  {index + 1}
-                </Khatam>
-                <div dir="auto" className={styles.title}>
-                  {title}
-                </div>
-              </th>
-            ))}
-            <td aria-hidden />
-          </tr>
+          <Headings columns={columns} />
         </thead>
         <tbody>
           <tr aria-hidden style={{ height: rows[0]?.start }} />
           {rows.map(({ index }) => {
             const student = students[index];
-            const tabColumn =
-              index === tabRow ? Math.min(tabStop.column, columns.length - 1) : null;
             return (
               student && (
                 <ProgressRow
                   key={student.id}
-                  ref={virtualiser.measureElement}
+                  ref={down.measureElement}
                   index={index}
                   student={student}
                   columns={columns}
-                  tabColumn={tabColumn}
+                  from={from}
+                  to={to}
+                  tabColumn={index === tabRow ? tabColumn : null}
                   onOpen={onOpen}
                 />
               )
             );
           })}
-          <tr
-            aria-hidden
-            style={{ height: virtualiser.getTotalSize() - (rows.at(-1)?.end ?? 0) }}
-          />
+          <tr aria-hidden style={{ height: down.getTotalSize() - (rows.at(-1)?.end ?? 0) }} />
         </tbody>
       </table>
     </div>

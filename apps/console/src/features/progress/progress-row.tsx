@@ -10,6 +10,9 @@ interface ProgressRowProps {
   index: number;
   student: Student;
   columns: Column[];
+  /** The columns in view. The first and last are always drawn too, for the Home and End keys. */
+  from: number;
+  to: number;
   /** The cell that Tab reaches, if it is in this row. */
   tabColumn: number | null;
   onOpen: OpenWork;
@@ -20,6 +23,8 @@ export const ProgressRow = memo(function ProgressRow({
   index,
   student,
   columns,
+  from,
+  to,
   tabColumn,
   onOpen,
 }: ProgressRowProps) {
@@ -36,6 +41,9 @@ export const ProgressRow = memo(function ProgressRow({
         )}
       </th>
       {columns.map((lesson, column) => {
+        const isAtEdge = column === 0 || column === columns.length - 1;
+        if (!isAtEdge && (column < from || column > to)) return <td key={lesson.id} />;
+
         const cell = cells[column] ?? null;
         const standing = standingOf(cell);
         const score = typeof cell?.[1] === 'number' ? formats.percent(cell[1]) : undefined;

@@ -25,9 +25,8 @@ export function useGridKeys(columnCount: number) {
     const move = moves[event.key];
     if (!move || event.altKey || event.metaKey) return;
     event.preventDefault();
-    event.currentTarget
-      .querySelectorAll<HTMLElement>(`[data-index="${move[0]}"] button`)
-      [move[1]]?.focus();
+    const cells = event.currentTarget.querySelectorAll(`[data-index="${move[0]}"] td`);
+    cells[move[1]]?.querySelector('button')?.focus();
   }
 
   const onFocus = ({ target }: FocusEvent) => setTabStop(placeOf(target) ?? tabStop);
