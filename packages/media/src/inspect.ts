@@ -1,11 +1,11 @@
-import { MP3, MP4, type Input, type Source } from 'mediabunny';
+import { MP3, type Input, type Source } from 'mediabunny';
 import { withInput } from './open';
 
 export type Flaw = 'UNSUPPORTED_FILE' | 'DAMAGED_FILE' | 'EMPTY_FILE';
 
 /** Codecs are named as in RFC 6381, and an unknown one is the empty string. */
 export interface Contents {
-  container: 'mp4' | 'mp3' | 'other';
+  /** The container's, so an MP4 is `video/mp4` even if it holds only sound. */
   mimeType: string;
   startMs: number;
   durationMs: number;
@@ -38,7 +38,6 @@ async function describe(input: Input): Promise<Contents | Flaw> {
   if (durationMs <= 0) return 'EMPTY_FILE';
 
   return {
-    container: format === MP4 ? 'mp4' : format === MP3 ? 'mp3' : 'other',
     mimeType: format.mimeType,
     startMs,
     durationMs,

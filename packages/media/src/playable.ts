@@ -17,14 +17,14 @@ export function hasPhonePicture({ video }: Contents) {
 }
 
 export const isPhoneVideo = (contents: Contents) =>
-  contents.container === 'mp4' &&
+  contents.mimeType === 'video/mp4' &&
   hasPhonePicture(contents) &&
   (contents.audio === null || hasPhoneSound(contents));
 
 /** What the server does to make a sound playable everywhere. Null if it has no decoder for it. */
 export function audioTreatment(contents: Contents): 'none' | 'repackage' | 'encode' | null {
   if (!contents.audio || contents.video) return null;
-  if (contents.container === 'mp3') return 'none';
+  if (contents.mimeType === 'audio/mpeg') return 'none';
   if (hasPhoneSound(contents)) return 'repackage';
   const { codec, channels } = contents.audio;
   return /^(opus|ulaw|alaw|pcm-\w+)$/.test(codec) && channels <= 2 ? 'encode' : null;

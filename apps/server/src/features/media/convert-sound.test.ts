@@ -40,7 +40,10 @@ test.each([
   const served = await inspect(new BufferSource(body));
 
   expect(headers['content-type']).toBe('audio/mp4');
-  expect(served).toMatchObject({ container: 'mp4', audio: { codec: 'mp4a.40.2', channels: 1 } });
+  expect(served).toMatchObject({
+    mimeType: 'video/mp4',
+    audio: { codec: 'mp4a.40.2', channels: 1 },
+  });
   expect(served.audio.sampleRate).toBeLessThanOrEqual(48_000);
   expect(body.indexOf('moov')).toBeLessThan(body.indexOf('mdat'));
   expect(Math.abs(ref.durationMs - durationMs)).toBeLessThan(100);

@@ -1,6 +1,9 @@
+import { PassThrough } from 'node:stream';
 import { expect, test } from 'vitest';
-import { download, fixture, upload } from '../../../test/media';
+import { bearer, download, fixture, upload } from '../../../test/media';
 import { startWorld } from '../../../test/world';
+import { createApp } from '../../platform/http/app';
+import { serveMedia } from './routes';
 
 const world = await startWorld();
 const teacher = await world.newTeacher();
@@ -54,4 +57,16 @@ test('a browser may reuse its copy only while its reader is still allowed', asyn
 
 test('an id that is no id is refused', async () => {
   expect((await download(teacher, '..%2Fsecret')).status).toBe(400);
+});
+
+test('a download that never ends does not keep its server from stopping', async () => {
+  const stalled = new PassThrough();
+  stalled.write('first bytes');
+  const { app } = await createApp({ logLevel: 'error' });
+  await serveMedia(app, { ...world.services, files: { read: () => stalled } });
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  const response = await fetch(`${url}/media/${mediaId}`, { headers: await bearer(teacher) });
+  await app.close();
+
+  await expect(response.arrayBuffer()).rejects.toThrow();
 });

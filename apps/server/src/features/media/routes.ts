@@ -1,3 +1,4 @@
+import type { ServerResponse } from 'node:http';
 import multipart from '@fastify/multipart';
 import { extensionOf, MEDIA_PATH } from '@icc/api';
 import type { FastifyInstance } from 'fastify';
@@ -46,9 +47,19 @@ export const serveMedia = (app: FastifyInstance, services: Services) =>
       uploadMedia(services, request).finally(() => request.raw.unpipe().resume()),
     );
 
+    // A paused video holds its connection, which must not hold up a restart. Players ask again.
+    const downloads = new Set<ServerResponse>();
+    scope.addHook('preClose', (done) => {
+      downloads.forEach((download) => download.destroy());
+      done();
+    });
+
     scope.route<MediaRoute>({
       method: ['HEAD', 'GET'],
       url,
-      handler: (request, reply) => fetchMedia(services, request, reply),
+      handler(request, reply) {
+        downloads.add(reply.raw.once('close', () => downloads.delete(reply.raw)));
+        return fetchMedia(services, request, reply);
+      },
     });
   });

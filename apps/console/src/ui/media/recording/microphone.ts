@@ -1,6 +1,6 @@
 import { askBeforeLeaving } from '../ask-before-leaving';
 
-export type MicrophoneFault = 'refused' | 'missing' | 'busy' | 'silent';
+export type MicrophoneFault = 'insecure' | 'refused' | 'missing' | 'busy' | 'silent';
 
 /** Browsers take a held vowel for noise, and fade it. */
 const UNTOUCHED = { noiseSuppression: false, autoGainControl: false, echoCancellation: false };
@@ -9,6 +9,7 @@ const UNTOUCHED = { noiseSuppression: false, autoGainControl: false, echoCancell
 const METER_DECIBELS = 60;
 
 export function faultOf(error: unknown): MicrophoneFault {
+  if (!isSecureContext) return 'insecure';
   const name = error instanceof DOMException ? error.name : '';
   if (name === 'NotFoundError') return 'missing';
   return name === 'NotReadableError' || name === 'AbortError' ? 'busy' : 'refused';

@@ -2,21 +2,10 @@ import { refusal } from '@icc/api';
 import { LIMITS } from '@icc/domain';
 import { audioTreatment, convertAudio, convertVideo, inspect, NoCodecError } from '@icc/media';
 import type { ConversionTask } from '@icc/media';
-import { BlobSource, StreamTarget, type StreamTargetChunk } from 'mediabunny';
+import { BlobSource } from 'mediabunny';
+import { scratchTarget } from './scratch-target';
 
-type Watcher = Pick<ConversionTask, 'onProgress' | 'signal'>;
-
-/** A browser pages a large blob out to disk, where a buffer would have to fit in memory. */
-function blobTarget() {
-  let blob = new Blob();
-  const stream = new WritableStream<StreamTargetChunk>({
-    write({ data, position }) {
-      const gap = new Uint8Array(Math.max(0, position - blob.size));
-      blob = new Blob([blob.slice(0, position), gap, data, blob.slice(position + data.length)]);
-    },
-  });
-  return { target: new StreamTarget(stream, { chunked: true }), written: () => blob };
-}
+type Watcher = Required<Pick<ConversionTask, 'onProgress' | 'signal'>>;
 
 /** Makes a file that the server takes, with the browser's own decoders. */
 export async function convert(kind: 'audio' | 'video', file: Blob, watcher: Watcher) {
@@ -28,7 +17,7 @@ export async function convert(kind: 'audio' | 'video', file: Blob, watcher: Watc
   }
   if (audioTreatment(contents) === 'none' && file.size <= LIMITS.audioBytes) return file;
 
-  const { target, written } = blobTarget();
+  const { target, written } = await scratchTarget(file, watcher.signal);
   const task = { ...watcher, source: new BlobSource(file), contents, target };
   await (kind === 'audio' ? convertAudio(task) : convertVideo(task)).catch((error: unknown) => {
     if (error instanceof NoCodecError) throw refusal('UNSUPPORTED_FILE');

@@ -1,6 +1,7 @@
 import { isRefusal, MEDIA_PURPOSES } from '@icc/api';
 import type { Client, MediaKind, MediaPurpose, RefFor } from '@icc/api';
 import { createStore, type StoreApi } from 'zustand';
+import { newId } from '../../../platform';
 import { askBeforeLeaving } from '../ask-before-leaving';
 import { redraw } from './redraw';
 
@@ -40,7 +41,7 @@ export function beginUpload<P extends MediaPurpose>(
   original: Blob,
   onUploaded: (ref: RefFor<P>) => void,
 ): Upload {
-  const id = crypto.randomUUID();
+  const id = newId();
   const kind: MediaKind = MEDIA_PURPOSES[purpose].kind;
   const state = createStore<UploadState>(() => ({ phase: 'sending', progress: 0 }));
   const work = new AbortController();
