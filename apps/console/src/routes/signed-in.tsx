@@ -13,9 +13,9 @@ import {
   useSession,
   type Teacher,
 } from '../platform';
-import { Loaded } from '../ui';
-import { Shell } from './shell';
+import { Loaded, LoadingState } from '../ui';
 
+const Shell = lazy(async () => ({ default: (await import('./shell')).Shell }));
 const SignInPage = lazy(async () => ({
   default: (await import('../features/accounts/sign-in-page')).SignInPage,
 }));
@@ -63,7 +63,9 @@ function Workplace({ teacher }: { teacher: Teacher }) {
       {(institute) => (
         <TeacherContext value={teacher}>
           <InstituteContext value={institute}>
-            <Shell />
+            <Suspense fallback={<LoadingState />}>
+              <Shell />
+            </Suspense>
           </InstituteContext>
         </TeacherContext>
       )}

@@ -45,9 +45,10 @@ export function Checklist({ firstCourseId, firstClassId }: ChecklistProps) {
         {steps.map(({ name, to }, index) => {
           const isDone = checklist[name];
           const isNext = name === next;
+          const unfinished = isNext ? 'tinted' : 'outlined';
           return (
             <li key={name} aria-current={isNext ? 'step' : undefined} className={styles.step}>
-              <Khatam variant={isDone ? 'filled' : isNext ? 'tinted' : 'outlined'}>
+              <Khatam variant={isDone ? 'filled' : unfinished}>
                 {isDone ? <Check size={18} /> : index + 1}
               </Khatam>
               <Group gap="xs" flex={1} mih={44}>

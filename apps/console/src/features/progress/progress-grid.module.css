@@ -4,7 +4,6 @@
   overflow: auto;
   overflow-anchor: none;
   isolation: isolate;
-  will-change: scroll-position;
   border: 1px solid var(--icc-line);
   border-radius: var(--mantine-radius-lg);
   background: var(--icc-surface);

@@ -46,6 +46,7 @@ interface ProgressGridProps {
 export function ProgressGrid({ students, columns, onOpen }: ProgressGridProps) {
   const { t } = useTranslation('progress');
   const scrollerRef = useRef<HTMLDivElement>(null);
+  // eslint-disable-next-line react-hooks/incompatible-library -- the console has no React Compiler
   const down = useVirtualizer({
     count: students.length,
     getScrollElement: () => scrollerRef.current,
