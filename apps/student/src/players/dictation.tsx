@@ -11,7 +11,7 @@ export function DictationPlayer({ question, isSolution, ...typed }: PlayerProps<
       <AnswerField
         {...fieldOf(typed, DICTATION_FIELD)}
         maxLength={LIMITS.shortAnswer}
-        minHeight={88}
+        minHeight={72}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import { targetOf } from '@icc/domain';
 import { RADIUS, SPACE } from '@icc/theme';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Directed, makeStyles, Text } from '../ui';
@@ -13,6 +13,9 @@ import { TileTray } from './parts/tile-tray';
 import { usePartStyles, verdictIn } from './parts/verdict';
 import { withLink } from './parts/with-link';
 import type { PlayerProps } from './player';
+
+/** With more, the tray follows the slot that is asking, or it would be off the screen. */
+const PAIRS_IN_VIEW = 4;
 
 /** One slot at a time asks for its partner, so that a pair takes a single tap. */
 export function MatchingPlayer(props: PlayerProps<'matching'>) {
@@ -27,6 +30,14 @@ export function MatchingPlayer(props: PlayerProps<'matching'>) {
 
   const unpaired = readOnly ? [] : items.filter(({ id }) => !targetOf(answer, id));
   const asking = unpaired.find(({ id }) => id === pickedId) ?? unpaired[0];
+  const isLong = items.length > PAIRS_IN_VIEW;
+  const tray = asking && (
+    <TileTray
+      tiles={targets}
+      usedIds={answer?.links.map(({ targetId }) => targetId) ?? []}
+      onTake={(targetId) => onChange(withLink(answer, asking.id, targetId))}
+    />
+  );
   const questionMark = (
     <Text variant="title" tone="primary" align="center">
       {t('questionMark')}
@@ -40,34 +51,31 @@ export function MatchingPlayer(props: PlayerProps<'matching'>) {
           const partner = targets.find(({ id }) => id === targetOf(answer, item.id));
           const name = `${item.name}: ${partner?.name ?? t('noPartner')}`;
           return (
-            <View key={item.id} style={styles.pair}>
-              <View style={[styles.half, styles.item]}>
-                <FaceLabel face={item} />
+            <Fragment key={item.id}>
+              <View style={styles.pair}>
+                <View style={[styles.half, styles.item]}>
+                  <FaceLabel face={item} />
+                </View>
+                <View style={styles.link} />
+                <Tile
+                  isWide
+                  face={{ view: item === asking && questionMark, ...partner, name }}
+                  isSelected={item === asking}
+                  verdict={verdictIn(marks, item.id)}
+                  readOnly={readOnly}
+                  onPress={() => {
+                    setPickedId(item.id);
+                    if (partner) onChange(withLink(answer, item.id, null));
+                  }}
+                  style={[styles.half, partner ? styles.filled : looks.empty]}
+                />
               </View>
-              <View style={styles.link} />
-              <Tile
-                isWide
-                face={{ view: item === asking && questionMark, ...partner, name }}
-                isSelected={item === asking}
-                verdict={verdictIn(marks, item.id)}
-                readOnly={readOnly}
-                onPress={() => {
-                  setPickedId(item.id);
-                  if (partner) onChange(withLink(answer, item.id, null));
-                }}
-                style={[styles.half, partner ? styles.filled : looks.empty]}
-              />
-            </View>
+              {isLong && item === asking && tray}
+            </Fragment>
           );
         })}
       </Directed>
-      {asking && (
-        <TileTray
-          tiles={targets}
-          usedIds={answer?.links.map(({ targetId }) => targetId) ?? []}
-          onTake={(targetId) => onChange(withLink(answer, asking.id, targetId))}
-        />
-      )}
+      {!isLong && tray}
       {!readOnly && <Hint text={t(asking ? 'hint.matching' : 'hint.takeBack')} />}
     </>
   );

@@ -1,5 +1,5 @@
 import { recallWords, splitWords, type Verdict } from '@icc/domain';
-import { RADIUS, SIZE, SPACE } from '@icc/theme';
+import { SIZE } from '@icc/theme';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -49,7 +49,7 @@ export function MemoryRecallPlayer(props: PlayerProps<'memoryRecall'>) {
   const wasRight = lastWord === chosen.at(-1);
 
   return (
-    <>
+    <View style={styles.step}>
       <Directed direction="rtl" style={styles.step}>
         <WordFlow
           words={step ? [...soFar.slice(-WORDS_IN_VIEW), gap] : soFar}
@@ -67,11 +67,6 @@ export function MemoryRecallPlayer(props: PlayerProps<'memoryRecall'>) {
           />
         )}
       </Directed>
-      {step && (
-        <Hint
-          text={t('recall.step', { number: chosen.length + 1, total: question.steps.length })}
-        />
-      )}
       {lastWord !== undefined &&
         (answerKey ? (
           <Notice
@@ -86,13 +81,18 @@ export function MemoryRecallPlayer(props: PlayerProps<'memoryRecall'>) {
             onPress={() => onChange({ words: chosen.slice(0, -1) })}
           />
         ))}
-    </>
+      {step && (
+        <Hint
+          text={t('recall.step', { number: chosen.length + 1, total: question.steps.length })}
+        />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  step: { gap: SPACE.md },
+  step: { gap: 12 },
   passage: { justifyContent: 'center', alignContent: 'center' },
-  steady: { minHeight: 140 },
-  gap: { width: 80, height: SIZE.target, borderRadius: RADIUS.md },
+  steady: { rowGap: 0, minHeight: 128 },
+  gap: { width: 80, height: SIZE.target },
 });

@@ -14,6 +14,9 @@ import { usePartStyles, verdictIn } from './parts/verdict';
 import { withLink } from './parts/with-link';
 import type { PlayerProps } from './player';
 
+/** More would push the groups off the screen, and so are dealt one at a time. */
+const TILES_IN_VIEW = 8;
+
 /** The next tile is always in hand, so that sorting it takes one tap on its group. */
 export function SortingPlayer(props: PlayerProps<'sorting'>) {
   const { question, answer, onChange, marks, readOnly } = props;
@@ -46,7 +49,7 @@ export function SortingPlayer(props: PlayerProps<'sorting'>) {
     <>
       {inHand && (
         <TileTray
-          tiles={items}
+          tiles={items.length > TILES_IN_VIEW ? [inHand] : items}
           usedIds={answer?.links.map(({ itemId }) => itemId) ?? []}
           selectedId={inHand.id}
           onTake={setPickedId}

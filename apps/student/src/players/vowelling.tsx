@@ -17,6 +17,7 @@ import { HarakaPalette } from './parts/haraka-palette';
 import { TappableWords } from './parts/tappable-words';
 import { Tile } from './parts/tile';
 import { verdictIn } from './parts/verdict';
+import { WordPages } from './parts/word-pages';
 import type { PlayerProps } from './player';
 
 const openIn = ({ letters }: VowellingWord) => letters.filter(({ isOpen }) => isOpen);
@@ -46,29 +47,43 @@ export function VowellingPlayer(props: PlayerProps<'vowelling'>) {
     if (isFinished) setPickedId((open[open.indexOf(letter) + 1] ?? letter).id);
   }
 
-  const spelledOut = words.filter((word) => isInHand(word) || verdictOn(word.letters) === 'wrong');
+  const isMistaken = ({ letters }: VowellingWord) =>
+    verdictOn(letters) === 'wrong' && letters.some(({ placed }) => placed !== '');
+  const spelledOut = words.filter((word) => isInHand(word) || isMistaken(word));
+  const stops = words.filter((word) => openIn(word).length > 0);
+  const current = words.find(isInHand);
+  const pick = (word?: VowellingWord) => setPickedId(word && openIn(word)[0]?.id);
+
+  const drawWords = (shown: VowellingWord[]) =>
+    words.length === 1 || props.isSolution ? (
+      <ContentText
+        text={shown.map(({ text }) => text).join(' ')}
+        size={words.length === 1 ? 48 : undefined}
+        align="center"
+      />
+    ) : (
+      <TappableWords
+        role="radio"
+        label={t('words')}
+        readOnly={readOnly}
+        onTap={(position) => pick(shown[position])}
+        words={shown.map((word) => ({
+          text: word.text,
+          isSelected: word === current,
+          isFixed: !stops.includes(word),
+          verdict: verdictOn(word.letters),
+        }))}
+      />
+    );
 
   return (
     <View style={styles.player}>
-      {words.length === 1 || (readOnly && !marks) ? (
-        <ContentText
-          text={words.map(({ text }) => text).join(' ')}
-          size={words.length === 1 ? 48 : undefined}
-          align="center"
-        />
+      {current ? (
+        <WordPages words={words} stops={stops} current={current} onTurn={pick}>
+          {drawWords}
+        </WordPages>
       ) : (
-        <TappableWords
-          role="radio"
-          label={t('words')}
-          readOnly={readOnly}
-          onTap={(position) => setPickedId(words.map(openIn)[position]?.[0]?.id)}
-          words={words.map((word) => ({
-            text: word.text,
-            isSelected: isInHand(word),
-            isFixed: openIn(word).length === 0,
-            verdict: verdictOn(word.letters),
-          }))}
-        />
+        drawWords(words)
       )}
       {spelledOut.map((word, index) => (
         <Directed

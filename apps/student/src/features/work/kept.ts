@@ -65,10 +65,11 @@ export function createKept<T>(store: Store<T>) {
       if (!isWritten) throw new Error('The device could not store the value.');
     },
 
-    /** Takes in what an earlier run, or another tab, has written. */
-    async load() {
-      await inTurn(read);
+    /** Takes in what an earlier run, or another tab, has written. False if it could not be read. */
+    async load(): Promise<boolean> {
+      const isRead = await inTurn(read);
       state.setState({ isLoaded: true });
+      return isRead;
     },
   };
 }

@@ -5,7 +5,7 @@ import { goBack, Header, PendingState, Screen } from '../../ui';
 import { useKeepMedia } from '../media';
 import { useLoadWork } from './work-in-hand';
 
-export const pathOf = (lesson: Lesson) =>
+export const pathOf = (lesson: { id: string; class: { id: string } }) =>
   `/classes/${lesson.class.id}/lessons/${lesson.id}` as const;
 
 /** Holds a screen back until the lesson in its address, and the work begun on it, are at hand. */

@@ -2,7 +2,7 @@ import type { Verdict } from '@icc/domain';
 import { SIZE, SPACE } from '@icc/theme';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { TextField } from '../../ui';
 import { useKeyboardField } from '../keyboard/use-keyboard-field';
 import { ContentText, useContentType } from './content-text';
@@ -39,6 +39,10 @@ function AnswerInput({ value, onChange, maxLength, minHeight }: AnswerFieldProps
       {...UNASSISTED}
       {...useKeyboardField({ value, onChange, maxLength })}
       multiline
+      // A browser would start with two rows. On a phone, this would be the most it shows.
+      numberOfLines={Platform.select({ web: 1 })}
+      hideLabel
+      placeholder={t('writeHere')}
       label={t('yourAnswer')}
       variant={useContentType(value).variant}
       hint={value.length >= maxLength ? t('full', { limit: maxLength }) : undefined}

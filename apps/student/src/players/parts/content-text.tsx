@@ -1,5 +1,6 @@
 import { bindSigns, textDirection } from '@icc/domain';
 import { createContext, use, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Text, type TextProps, type TextVariant } from '../../ui';
 
 /** The face for the Arabic of one exercise. */
@@ -15,7 +16,7 @@ export const withArabicEnlarged = (text: string, bold?: boolean): ReactNode[] =>
     index % 2 === 0 ? (
       run
     ) : (
-      <Text key={index} variant="arabic" size={22} bold={bold}>
+      <Text key={index} variant="arabic" size={22} bold={bold} style={styles.quoted}>
         {run}
       </Text>
     ),
@@ -35,3 +36,6 @@ export function ContentText({ text, ...props }: TextProps & { text: string }) {
     </Text>
   );
 }
+
+// The line height of the sentence around it, so that its lines stay evenly spaced.
+const styles = StyleSheet.create({ quoted: { lineHeight: 33 } });

@@ -100,7 +100,7 @@ export function BlockPartView({ part }: { part: BlockPart }) {
 }
 
 const styles = StyleSheet.create({
-  opening: { paddingTop: SPACE.lg },
+  opening: { paddingTop: SPACE.xl },
   hint: { paddingBottom: SPACE.sm },
   caption: { paddingTop: SPACE.sm },
 });

@@ -86,7 +86,7 @@ export function LessonView(props: LessonViewProps) {
 }
 
 const styles = StyleSheet.create({
-  title: { paddingTop: SPACE.sm },
+  title: { paddingTop: SPACE.sm, marginBottom: -SPACE.md },
   practice: { paddingTop: SPACE.xl + SPACE.sm, paddingBottom: SPACE.xs },
   ending: { gap: SPACE.lg, paddingVertical: SPACE.xl },
 });

@@ -77,7 +77,7 @@ function Corrected({ lesson, submissionId }: { lesson: Lesson; submissionId: str
 }
 
 function Result({ lesson }: { lesson: Lesson }) {
-  const { t } = useTranslation(['work', 'common']);
+  const { t } = useTranslation('work');
   const localise = useLocalise();
   const { queued, triesLeft, latestId } = testStanding(lesson, usePendingWork());
   const { sittingId = latestId } = useLocalSearchParams<{ sittingId?: string }>();
@@ -88,7 +88,7 @@ function Result({ lesson }: { lesson: Lesson }) {
   const tryAgain = triesLeft > 0 && (
     <Button
       variant="outlined"
-      label={t('common:tryAgain')}
+      label={t('result.retake')}
       onPress={() => router.replace(`${path}/test`)}
     />
   );
@@ -121,6 +121,6 @@ export function ResultScreen() {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACE.md, paddingVertical: SPACE.sm },
+  header: { gap: SPACE.md, paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
   centred: { alignItems: 'center' },
 });

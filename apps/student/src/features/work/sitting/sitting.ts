@@ -59,14 +59,16 @@ export async function startSitting({ sittings }: WorkInHand, lesson: Lesson, id:
  */
 export async function handIn({ sittings, drafts, outbox }: WorkInHand, sitting: Sitting) {
   const { id, classId, lessonId, lessonRevisionId, exercises } = sitting;
-  await Promise.all([sittings.load(), drafts.load()]);
+  await sittings.load();
   if (sittings.get(lessonId)?.id !== id) return;
+
+  await sittings.set(lessonId, { ...sitting, isClosed: true });
+  if (!(await drafts.load())) throw new Error('The answers could not be read.');
 
   const answers = exercises.map((exercise) => ({
     exerciseRevisionId: exercise.revisionId,
     answer: drafts.get(draftKey(sitting, exercise))?.answer ?? null,
   }));
-  await sittings.set(lessonId, { ...sitting, isClosed: true });
   await outbox.add(
     { type: 'submitTest', payload: { classId, lessonId, lessonRevisionId, answers } },
     { id },

@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+import { launchApp, rememberAccount } from '../../../../test/app';
+import { repliesFor } from '../../../../test/family';
+import { ALIF, lessonWith, practised } from '../../../../test/lessons';
+import { storage } from '../../../../test/memory-storage';
+import { tap, type } from '../../../../test/play';
+import { refuse, scriptServer } from '../../../../test/server';
+
+const forReview = (sent) => ({
+  attempt: { ...sent, status: 'awaitingReview', outcome: 'awaiting', score: null, parts: [] },
+});
+
+async function openExercise(kind, handlers = {}) {
+  const lesson = () => lessonWith({ exercises: [practised(kind)] });
+  const server = scriptServer({ ...repliesFor(), lesson, ...handlers });
+  await rememberAccount();
+  await launchApp(`${ALIF}/exercises/${kind}`);
+  await screen.findByText('1 of 1');
+  return server;
+}
+
+async function restart(kind) {
+  screen.unmount();
+  await launchApp(`${ALIF}/exercises/${kind}`);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('an answer is marked with no network, and is still marked after a restart', async () => {
+  const server = await openExercise('fillBlanks');
+  server.isReachable = false;
+  await type('Blank 1', 'الكتاب');
+  await type('Blank 2', 'المكتبه');
+  await tap('button', 'Check');
+  expect(await screen.findByText('Nearly there, check the last letter')).toBeOnTheScreen();
+
+  await restart('fillBlanks');
+  expect(await screen.findByText('Partly right')).toBeOnTheScreen();
+  expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
+});
+
+test('an unfinished answer survives a restart', async () => {
+  await openExercise('writtenAnswer');
+  await type('Your answer', 'My family is');
+  await restart('writtenAnswer');
+  expect(await screen.findByDisplayValue('My family is')).toBeOnTheScreen();
+});
+
+test('a refused answer is not called sent until a retry succeeds', async () => {
+  const server = await openExercise('writtenAnswer', { submitAttempt: refuse('NOT_FOUND') });
+  await type('Your answer', 'My family is small.');
+  await tap('button', 'Send');
+  await screen.findByText('Not sent – retry');
+  expect(screen.queryByText('Sent for review')).toBeNull();
+
+  server.handlers.submitAttempt = forReview;
+  await tap('button', 'Not sent – retry');
+  expect(await screen.findByText('Sent for review')).toBeOnTheScreen();
+});
+
+test('another try starts from what was written, and is a later take', async () => {
+  const server = await openExercise('writtenAnswer', { submitAttempt: forReview });
+  await type('Your answer', 'My family is small.');
+  await tap('button', 'Send', 'Try again', 'Send');
+  await screen.findByText('Sent for review');
+
+  const sent = server.calls.filter(({ name }) => name === 'submitAttempt');
+  expect(sent.map(({ input }) => [input.take, input.answer.text])).toEqual([
+    [1, 'My family is small.'],
+    [2, 'My family is small.'],
+  ]);
+});
+
+test('a full device gives no verdict, says so, and keeps the answer on screen', async () => {
+  await openExercise('trueFalse');
+  jest.spyOn(storage, 'set').mockRejectedValue(new Error('The disk is full.'));
+  await tap('radio', 'True');
+  await tap('button', 'Check');
+
+  expect(await screen.findByText(/could not save your work/)).toBeOnTheScreen();
+  expect(screen.queryByText('Correct')).toBeNull();
+  expect(screen.getByRole('radio', { name: 'True' })).toBeChecked();
+});
