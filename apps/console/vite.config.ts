@@ -4,6 +4,8 @@ import { defineConfig } from 'vite';
 export default defineConfig({
   base: '/console/',
   plugins: [react()],
-  // The page's Content-Security-Policy refuses fonts that are inlined as data.
-  build: { assetsInlineLimit: 0 },
+  build: {
+    // An inlined font would be downloaded whether or not any text is drawn in it.
+    assetsInlineLimit: 0,
+  },
 });

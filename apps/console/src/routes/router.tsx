@@ -21,6 +21,11 @@ const teacherPages = [
     'courses/:courseId',
     async () => (await import('../features/courses/course-page')).CoursePage,
   ),
+  page(
+    'lessons/:lessonId',
+    async () =>
+      (await import('../features/courses/lesson-editor/lesson-editor-page')).LessonEditorPage,
+  ),
   page('classes', async () => (await import('../features/classes/classes-page')).ClassesPage),
   page('classes/:classId', async () => (await import('../features/classes/class-page')).ClassPage),
   { path: '*', Component: NotFoundState },

@@ -6,12 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useClient, useReader } from '../../platform';
 import { Khatam, Rows, SortableList, SortableRow, useOrder, useUndoable, useWrite } from '../../ui';
 import type { CourseWithLessons } from './use-course-details';
-
-const STATES = {
-  draft: { star: 'outlined', colour: 'gray' },
-  changed: { star: 'tinted', colour: 'awaiting' },
-  published: { star: 'filled', colour: 'primary' },
-} as const;
+import { LESSON_STATES } from './lesson-states';
 
 type LessonListProps = Omit<CourseWithLessons, 'version'>;
 
@@ -41,7 +36,7 @@ export const LessonList = memo(function LessonList({ course, lessons }: LessonLi
               title={title}
               to={`/lessons/${id}`}
               leading={
-                <Khatam variant={STATES[state].star}>
+                <Khatam variant={LESSON_STATES[state].star}>
                   {state === 'draft' ? <PenLine size={16} /> : numbered.indexOf(id) + 1}
                 </Khatam>
               }
@@ -49,7 +44,9 @@ export const LessonList = memo(function LessonList({ course, lessons }: LessonLi
                 t('lessons.blocks', { count: blockCount }),
                 t('lessons.exercises', { count: exerciseCount }),
               ]}
-              badge={<Badge color={STATES[state].colour}>{t(`lessons.state.${state}`)}</Badge>}
+              badge={
+                <Badge color={LESSON_STATES[state].colour}>{t(`lessons.state.${state}`)}</Badge>
+              }
             >
               <Menu.Item leftSection={<Copy size={16} />} onClick={() => duplicate.mutate(id)}>
                 {t('common:duplicate')}

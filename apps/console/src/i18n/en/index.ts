@@ -1,3 +1,5 @@
+import lesson from './lesson.json';
+import editors from './editors.json';
 import progress from './progress.json';
 import classes from './classes.json';
 import courses from './courses.json';
@@ -14,4 +16,6 @@ export const strings = {
   accounts,
   common,
   media,
+  lesson,
+  editors,
 };
