@@ -65,7 +65,7 @@ export function TracingPlayer(props: PlayerProps<'tracing'>) {
         onTouch={endReplay}
         onStroke={(stroke) => onChange({ strokes: [...strokes, stroke] })}
       >
-        <Path d={shape.outline} fill={colours.sunken} stroke={colours.outline} strokeWidth={0.8} />
+        <Path d={shape.outline} fill={colours.line} stroke={colours.outline} strokeWidth={0.8} />
         {showsModel ? (
           <ModelReplay model={question.model} onEnd={endReplay} />
         ) : (

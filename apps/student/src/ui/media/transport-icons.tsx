@@ -6,8 +6,8 @@ import type { Glyph } from '../icon';
 
 // Children know these three as solid shapes. An outlined square reads as a tick box.
 const solid = (Shape: Glyph): Glyph =>
-  forwardRef(function Solid(props, ref) {
-    return <Shape {...props} ref={ref} fill={props.color} />;
+  forwardRef(function Solid(props, _ref) {
+    return <Shape {...props} fill={props.color} />;
   });
 
 export const PlayIcon = solid(Play);
