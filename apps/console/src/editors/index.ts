@@ -1,0 +1,12 @@
+export * from './edit';
+export * from './exercise-editor';
+export * from './gist';
+export * from './keyboard/arabic-keyboard';
+export * from './kind-picker';
+export * from './parts/buttons';
+export * from './parts/count-input';
+export * from './parts/inputs';
+export * from './quran/passage-field';
+export * from './quran/use-citation';
+export { editors } from './table';
+export { useWriting, WritingContext } from './writing';

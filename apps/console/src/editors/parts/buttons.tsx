@@ -1,0 +1,45 @@
+import { ActionIcon, Button, Tooltip } from '@mantine/core';
+import { Plus, X, type LucideIcon } from 'lucide-react';
+import type { MouseEventHandler } from 'react';
+import { useTranslation } from 'react-i18next';
+
+interface ActionProps {
+  label: string;
+  disabled?: boolean;
+  onClick: () => void;
+}
+
+interface IconButtonProps extends ActionProps {
+  icon: LucideIcon;
+  isPressed?: boolean;
+  onMouseDown?: MouseEventHandler;
+}
+
+export function IconButton({ icon: Icon, label, isPressed, ...button }: IconButtonProps) {
+  return (
+    <Tooltip label={label}>
+      <ActionIcon
+        aria-label={label}
+        aria-pressed={isPressed}
+        {...(isPressed && { variant: 'light', color: 'primary' })}
+        bg={button.disabled ? 'transparent' : undefined}
+        {...button}
+      >
+        <Icon size={18} />
+      </ActionIcon>
+    </Tooltip>
+  );
+}
+
+export function RemoveButton({ name, ...button }: Omit<ActionProps, 'label'> & { name: string }) {
+  const { t } = useTranslation('editors');
+  return <IconButton icon={X} label={t('remove', { name })} {...button} />;
+}
+
+export function AddButton({ label, ...button }: ActionProps) {
+  return (
+    <Button variant="subtle" px="xs" w="fit-content" leftSection={<Plus size={16} />} {...button}>
+      {label}
+    </Button>
+  );
+}

@@ -1,0 +1,39 @@
+import { Textarea, type TextareaProps } from '@mantine/core';
+import type { ComponentProps } from 'react';
+import { LocalisedInput } from '../../ui';
+import { useContentFont, useWriting } from '../writing';
+import { useLimitNote } from './use-limit-note';
+
+interface ContentInputProps extends Omit<TextareaProps, 'value' | 'onChange'> {
+  value: string;
+  onChange: (value: string) => void;
+  maxLength: number;
+}
+
+/** Text that is the same for every reader, such as the sentence being studied. */
+export function ContentInput({ value, onChange, ...field }: ContentInputProps) {
+  return (
+    <Textarea
+      autosize
+      dir={value ? 'auto' : undefined}
+      spellCheck={false}
+      classNames={{ input: useContentFont()(value) }}
+      styles={{ input: { textAlign: 'start' } }}
+      error={useLimitNote(value, field.maxLength)}
+      value={value}
+      onChange={({ target }) => onChange(target.value)}
+      {...field}
+    />
+  );
+}
+
+type VersionInputProps = Omit<ComponentProps<typeof LocalisedInput>, 'language'> & {
+  maxLength: number;
+};
+
+/** Text with a version for each language, showing the one being written. */
+export function VersionInput(field: VersionInputProps) {
+  const writing = useWriting();
+  const note = useLimitNote(field.value[writing.language] ?? '', field.maxLength);
+  return <LocalisedInput error={note} {...writing} {...field} />;
+}

@@ -1,0 +1,66 @@
+import { bindSigns, textDirection } from '@icc/domain';
+import { Input, Text, UnstyledButton } from '@mantine/core';
+import type { ComponentProps, ReactNode } from 'react';
+import { useContentFont } from '../writing';
+import styles from './parts.module.css';
+
+interface TrayProps {
+  label: string;
+  description?: string;
+  /** The text whose direction the tiles follow. Without one they run as Arabic does. */
+  text?: string;
+  children: ReactNode;
+}
+
+export function Tray({ label, description, text = '', children }: TrayProps) {
+  return (
+    <Input.Wrapper label={label} description={description} labelElement="div">
+      <Text
+        component="div"
+        role="group"
+        aria-label={label}
+        dir={textDirection(text) ?? 'rtl'}
+        className={styles.words}
+        mt={4}
+      >
+        {children}
+      </Text>
+    </Input.Wrapper>
+  );
+}
+
+function TileText({ text }: { text: string }) {
+  return <span className={useContentFont()(text)}>{bindSigns(text)}</span>;
+}
+
+export function Tile({ text }: { text: string }) {
+  return (
+    <span className={styles.tile}>
+      <TileText text={text} />
+    </span>
+  );
+}
+
+interface TileButtonProps extends ComponentProps<'button'> {
+  text: string;
+  isChosen?: boolean;
+  note?: string;
+}
+
+export function TileButton({ text, isChosen, note, ...button }: TileButtonProps) {
+  return (
+    <UnstyledButton
+      aria-pressed={isChosen}
+      data-chosen={isChosen || undefined}
+      {...button}
+      className={styles.tile}
+    >
+      <TileText text={text} />
+      {note && (
+        <Text component="span" display="block" size="xs" pb={4}>
+          {note}
+        </Text>
+      )}
+    </UnstyledButton>
+  );
+}

@@ -1,0 +1,106 @@
+import { searchKey, toWesternDigits, type Passage } from '@icc/domain';
+import { Button, Group, Loader, Select, type OptionsFilter } from '@mantine/core';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { errorMessage, useQueries } from '../../platform';
+import { Notice, notifyError } from '../../ui';
+
+interface AyaRange {
+  sura: number;
+  from: number;
+  to: number;
+}
+
+/** A short sura is taken whole, and a long one from its opening. */
+const FIRST_AYAT = 11;
+
+const numbers = (from: number, to: number) =>
+  Array.from({ length: to - from + 1 }, (_, index) => from + index);
+
+const keyOf = (text: string) => searchKey(toWesternDigits(text));
+
+const inAnySpelling: OptionsFilter<number> = ({ options, search }) =>
+  options.filter((option) => 'label' in option && keyOf(option.label).includes(keyOf(search)));
+
+interface RangePickerProps {
+  range: AyaRange | undefined;
+  onPick: (passage: Passage) => void;
+}
+
+export function RangePicker({ range: stored, onPick }: RangePickerProps) {
+  const { t } = useTranslation(['editors', 'common']);
+  const { quran } = useQueries();
+  const list = useQuery(quran.suras.queryOptions({ staleTime: Infinity }));
+  // The scope runs picks one after another, so the last one made is the one that stays.
+  const {
+    mutate: pick,
+    isPending,
+    variables,
+  } = useMutation(
+    quran.passage.mutationOptions({
+      scope: { id: 'passage' },
+      onSuccess: ({ passage }) => onPick(passage),
+      onError: notifyError,
+    }),
+  );
+
+  const suras = list.data?.suras ?? [];
+  const range = isPending ? variables : stored;
+  const lengthOf = (sura?: number) => suras.find(({ number }) => number === sura)?.ayaCount ?? 0;
+  const searching = { searchable: true, selectFirstOptionOnChange: true, filter: inAnySpelling };
+
+  if (list.isLoadingError) {
+    return (
+      <Notice tone="wrong" message={errorMessage(list.error)}>
+        <Button variant="default" onClick={() => void list.refetch()}>
+          {t('common:retry')}
+        </Button>
+      </Notice>
+    );
+  }
+
+  return (
+    <Group
+      gap="sm"
+      align="end"
+      onFocus={({ target }) => target instanceof HTMLInputElement && target.select()}
+    >
+      <Select<number>
+        {...searching}
+        label={t('quran.sura')}
+        placeholder={t('quran.suraHelp')}
+        nothingFoundMessage={t('quran.noSura')}
+        flex="3 1 14rem"
+        rightSection={isPending || list.isPending ? <Loader size="xs" /> : undefined}
+        data={suras.map(({ number, name }) => ({
+          value: number,
+          label: `${number}. ${name.latin} · ${name.arabic}`,
+        }))}
+        value={range?.sura ?? null}
+        onChange={(sura) =>
+          sura && pick({ sura, from: 1, to: Math.min(lengthOf(sura), FIRST_AYAT) })
+        }
+      />
+      <Select<number>
+        {...searching}
+        label={t('quran.from')}
+        flex="1 1 6rem"
+        disabled={!range}
+        data={numbers(1, lengthOf(range?.sura))}
+        value={range?.from ?? null}
+        onChange={(from) =>
+          range && from && pick({ sura: range.sura, from, to: Math.max(from, range.to) })
+        }
+      />
+      <Select<number>
+        {...searching}
+        label={t('quran.to')}
+        flex="1 1 6rem"
+        disabled={!range}
+        data={numbers(range?.from ?? 1, lengthOf(range?.sura))}
+        value={range?.to ?? null}
+        onChange={(to) => range && to && pick({ sura: range.sura, from: range.from, to })}
+      />
+    </Group>
+  );
+}
