@@ -1,0 +1,108 @@
+import { useSortable } from '@dnd-kit/sortable';
+import { CSS } from '@dnd-kit/utilities';
+import type { ProblemCode } from '@icc/domain';
+import { UnstyledButton } from '@mantine/core';
+import { CircleAlert, GripVertical, type LucideIcon } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDraft } from '../draft/draft-provider';
+import { CardBody } from './card-body';
+import { CardMenu, type CardPlace } from './card-menu';
+import styles from './card.module.css';
+
+interface CardProps extends CardPlace {
+  icon: LucideIcon;
+  name: string;
+  notes: string[];
+  problems: ProblemCode[];
+  summary: ReactNode;
+  /** The editor, which is mounted only while this is the open card. */
+  children: ReactNode;
+}
+
+export function Card({
+  icon: Icon,
+  name,
+  notes,
+  problems,
+  summary,
+  children,
+  ...place
+}: CardProps) {
+  const { t } = useTranslation(['lesson', 'common']);
+  const { id } = place;
+  const isOpen = useDraft((state) => state.selectedId === id);
+  const select = useDraft((state) => state.select);
+  const {
+    attributes,
+    listeners,
+    setNodeRef,
+    setActivatorNodeRef,
+    transform,
+    transition,
+    isDragging,
+    index,
+    items,
+  } = useSortable({ id, attributes: { roleDescription: t('common:sort.role') } });
+  const title = `${index + 1}. ${name}`;
+
+  return (
+    <article
+      ref={setNodeRef}
+      aria-label={title}
+      className={styles.card}
+      style={{ transform: CSS.Translate.toString(transform), transition }}
+      data-open={isOpen || undefined}
+      data-dragging={isDragging || undefined}
+    >
+      <div className={styles.head}>
+        <UnstyledButton
+          ref={setActivatorNodeRef}
+          aria-label={t('common:sort.handle', { name: title })}
+          className={styles.handle}
+          {...attributes}
+          {...listeners}
+        >
+          <GripVertical size={18} />
+        </UnstyledButton>
+        <UnstyledButton
+          aria-expanded={isOpen}
+          className={styles.opener}
+          onClick={() => select(isOpen ? null : id)}
+        >
+          <span className={styles.icon}>
+            <Icon size={18} />
+          </span>
+          <span className={styles.words}>
+            <span className={styles.name}>
+              {title}
+              {!isOpen && <Notes notes={notes} isUnfinished={problems.length > 0} />}
+            </span>
+            {!isOpen && summary}
+          </span>
+        </UnstyledButton>
+        <CardMenu {...place} name={title} index={index} isLast={index === items.length - 1} />
+      </div>
+      {isOpen && <CardBody problems={problems}>{children}</CardBody>}
+    </article>
+  );
+}
+
+function Notes({ notes, isUnfinished }: { notes: string[]; isUnfinished: boolean }) {
+  const { t } = useTranslation('lesson');
+  return (
+    <>
+      {notes.map((note) => (
+        <span key={note} className={styles.note}>
+          {note}
+        </span>
+      ))}
+      {isUnfinished && (
+        <span className={styles.note} data-warning>
+          <CircleAlert size={14} />
+          {t('unfinished')}
+        </span>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import { expect, test } from 'vitest';
+import { historyKey } from './history-key';
+
+test.each([
+  ['Ctrl+Z', 'undo', { key: 'z', code: 'KeyZ', ctrlKey: true }],
+  ['Cmd+Shift+Z', 'redo', { key: 'Z', code: 'KeyZ', metaKey: true, shiftKey: true }],
+  ['Ctrl+Y', 'redo', { key: 'y', code: 'KeyY', ctrlKey: true }],
+  ['Ctrl+Z on an Arabic layout', 'undo', { key: 'ئ', code: 'KeyZ', ctrlKey: true }],
+  ['Ctrl+Z on a French layout', 'undo', { key: 'z', code: 'KeyW', ctrlKey: true }],
+  ['Ctrl+W on a French layout', null, { key: 'w', code: 'KeyZ', ctrlKey: true }],
+  ['Z alone', null, { key: 'z', code: 'KeyZ' }],
+])('%s means %s', (_keys, action, event) => {
+  expect(historyKey(new KeyboardEvent('keydown', event))).toBe(action);
+});

@@ -1,0 +1,65 @@
+.bar {
+  position: sticky;
+  top: var(--icc-top-bar);
+  z-index: 30;
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0 var(--mantine-spacing-sm);
+  min-height: 3.75rem;
+  padding: 0.25rem min(var(--icc-gutter), 2rem);
+  border-bottom: 1px solid var(--icc-line);
+  background: var(--icc-surface);
+}
+
+.back {
+  display: inline-flex;
+  align-items: center;
+  gap: 0.25rem;
+  min-height: 2rem;
+  margin-inline-start: -0.25rem;
+  color: var(--icc-muted-text);
+}
+
+.columns {
+  display: flex;
+  align-items: start;
+  justify-content: center;
+  gap: 2rem;
+  padding: var(--mantine-spacing-lg) min(var(--icc-gutter), 2rem) 2rem;
+}
+
+.writing {
+  display: flex;
+  flex: 0 1 48rem;
+  flex-direction: column;
+  gap: var(--mantine-spacing-xl);
+  min-width: 0;
+}
+
+.phone {
+  position: sticky;
+  top: 5.25rem;
+  flex: 0 0 376px;
+}
+
+.title {
+  margin-inline: -0.5rem;
+  padding: 0.125rem 0.5rem;
+  border-radius: var(--mantine-radius-sm);
+  font: 700 var(--mantine-h1-font-size) / var(--icc-title-leading) var(--icc-font-heading);
+  scroll-margin-top: 12rem;
+}
+
+.title:is(:hover, :focus) {
+  background: var(--icc-sunken);
+}
+
+.notice {
+  flex-basis: 100%;
+  padding-block: 0.25rem;
+}
+
+.notice:empty {
+  display: none;
+}

@@ -1,0 +1,59 @@
+import { lessonProblems } from '@icc/domain';
+import { Button, Modal } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWrite } from '../../../ui';
+import { useDraftStore } from './draft/draft-provider';
+import { TITLE_FIELD_ID } from './lesson-surface';
+import { ProblemList } from './problem-list';
+
+interface PublishButtonProps {
+  isPublished: boolean;
+  onPublish: () => Promise<void>;
+}
+
+export function PublishButton({ isPublished, onPublish }: PublishButtonProps) {
+  const { t } = useTranslation('lesson');
+  const store = useDraftStore();
+  const publish = useWrite(onPublish);
+  const [opened, dialog] = useDisclosure();
+  /** Where to go once the dialog has closed and let go of the focus. */
+  const [destination, setDestination] = useState<{ id: string | null }>();
+  const { select, showProblems } = store.getState();
+
+  function check() {
+    if (lessonProblems(store.getState().draft).length === 0) return publish.mutate();
+    setDestination(undefined);
+    showProblems();
+    dialog.open();
+  }
+
+  function leaveFor(id: string | null) {
+    select(null);
+    setDestination({ id });
+    dialog.close();
+  }
+
+  function arrive() {
+    if (destination?.id) select(destination.id);
+    else if (destination) document.getElementById(TITLE_FIELD_ID)?.focus();
+  }
+
+  return (
+    <>
+      <Button disabled={isPublished} loading={publish.isPending} onClick={check}>
+        {t('publish')}
+      </Button>
+      <Modal
+        opened={opened}
+        title={t('beforePublishing')}
+        size="lg"
+        onClose={dialog.close}
+        onExitTransitionEnd={arrive}
+      >
+        <ProblemList draft={store.getState().draft} onOpen={leaveFor} />
+      </Modal>
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { newExercise, type Kind } from '@icc/domain';
+import { UnstyledButton } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { Plus } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KindPicker, within } from '../../../../editors';
+import { newId } from '../../../../platform';
+import { useDraftStore } from '../draft/draft-provider';
+import styles from './adder.module.css';
+import { Section } from './section';
+
+export function ExerciseSection(section: { name: 'practice' | 'test'; settings?: ReactNode }) {
+  const { t } = useTranslation('lesson');
+  const [isPicking, picker] = useDisclosure();
+  const { edit, select } = useDraftStore().getState();
+
+  function add(kind: Kind) {
+    const exercise = newExercise(kind, newId(), section.name === 'test');
+    picker.close();
+    within(edit, 'exercises')((exercises) => [...exercises, exercise]);
+    select(exercise.id);
+  }
+
+  return (
+    <Section {...section}>
+      <div className={styles.adder}>
+        <UnstyledButton className={styles.option} onClick={picker.open}>
+          <Plus size={18} />
+          {t(`add.${section.name}`)}
+        </UnstyledButton>
+      </div>
+      <KindPicker opened={isPicking} onClose={picker.close} onPick={add} />
+    </Section>
+  );
+}
