@@ -1,5 +1,5 @@
 import { writtenForm, type LetterForm } from '../letters';
-import shapes from './letter-shapes.json';
+import shapes from './letter-shapes.json' with { type: 'json' };
 import type { Stroke } from './stroke';
 
 export interface LetterShape {
