@@ -3,7 +3,7 @@ import { SPACE } from '@icc/theme';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, makeStyles, Text } from '../ui';
+import { Icon, makeStyles, Text, ThemeProvider, useTheme } from '../ui';
 import { solutionOf, type MarkedAnswer } from './answers';
 import { AnswerView } from './exercise-view';
 
@@ -38,10 +38,19 @@ interface CorrectionProps {
 export function Correction({ exercise, solution }: CorrectionProps) {
   const { t } = useTranslation('players');
   const styles = useStyles();
+  const { colours, fonts } = useTheme();
+  // What is chosen here is right, and must not take the colour of a red brand.
+  const brand = {
+    primary: colours.right.fill,
+    secondary: colours.secondary.fill,
+    fontHeading: fonts.heading,
+    fontBody: fonts.body,
+  };
   const title = t(exercise.kind === 'writtenAnswer' ? 'modelAnswer' : 'rightAnswer');
 
+  // It takes the focus, since it holds no control by which a keyboard could scroll to it.
   return (
-    <View role="group" aria-label={title} style={styles.correction}>
+    <View tabIndex={0} role="group" aria-label={title} style={styles.correction}>
       <View style={styles.title}>
         <Icon icon={Lightbulb} size={18} tone="right" />
         <Text variant="label" tone="right">
@@ -49,7 +58,9 @@ export function Correction({ exercise, solution }: CorrectionProps) {
         </Text>
         <View style={styles.rule} />
       </View>
-      <AnswerView isSolution exercise={exercise} answer={solution} />
+      <ThemeProvider brand={brand}>
+        <AnswerView isSolution exercise={exercise} answer={solution} />
+      </ThemeProvider>
     </View>
   );
 }

@@ -1,11 +1,12 @@
 import { hasText } from '@icc/domain';
-import { RADIUS, SPACE } from '@icc/theme';
+import { RADIUS, SIZE, SPACE } from '@icc/theme';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Directed, makeStyles, Text, useLocalise } from '../ui';
 import { Blank } from './parts/blank';
 import { useContentDirection } from './parts/content-direction';
 import { ContentText } from './parts/content-text';
+import { Hint } from './parts/hint';
 import { fieldOf } from './parts/typed-fields';
 import type { PlayerProps } from './player';
 
@@ -19,50 +20,55 @@ export function TableCompletionPlayer({ question, ...typed }: PlayerProps<'table
   const { headers, rows } = question;
   const cells = rows.flatMap((row) => row.cells);
   const gaps = cells.filter(({ text }) => text === null);
-  const minWidth = headers.length * NARROWEST_COLUMN * useWindowDimensions().fontScale;
+  const { width, fontScale } = useWindowDimensions();
+  const minWidth = headers.length * NARROWEST_COLUMN * fontScale;
+  const overflows = minWidth > Math.min(width, SIZE.readingColumn) - SPACE.xl;
   const direction = useContentDirection([
     ...cells.map(({ text }) => text ?? ''),
     ...headers.map(({ text }) => localise(text)),
   ]);
 
   return (
-    <Directed direction={direction} style={styles.frame}>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.table, { minWidth }]}
-      >
-        <View role="table" style={styles.table}>
-          {headers.some(({ text }) => hasText(text)) && (
-            <View role="row" style={[styles.row, styles.head]}>
-              {headers.map(({ id, text }) => (
-                <View key={id} role="columnheader" style={styles.cell}>
-                  <Text variant="label" align="center">
-                    {localise(text)}
-                  </Text>
-                </View>
-              ))}
-            </View>
-          )}
-          {rows.map((row, index) => (
-            <View key={row.id} role="row" style={[styles.row, index > 0 && styles.ruled]}>
-              {row.cells.map((cell) => (
-                <View key={cell.id} role="cell" style={styles.cell}>
-                  {cell.text === null ? (
-                    <Blank
-                      label={t('gap', { number: gaps.indexOf(cell) + 1 })}
-                      {...fieldOf(typed, cell.id)}
-                    />
-                  ) : (
-                    <ContentText text={cell.text} align="center" />
-                  )}
-                </View>
-              ))}
-            </View>
-          ))}
-        </View>
-      </ScrollView>
-    </Directed>
+    <>
+      <Directed direction={direction} style={styles.frame}>
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.table, { minWidth }]}
+        >
+          <View role="table" style={styles.table}>
+            {headers.some(({ text }) => hasText(text)) && (
+              <View role="row" style={[styles.row, styles.head]}>
+                {headers.map(({ id, text }) => (
+                  <View key={id} role="columnheader" style={styles.cell}>
+                    <Text variant="label" align="center">
+                      {localise(text)}
+                    </Text>
+                  </View>
+                ))}
+              </View>
+            )}
+            {rows.map((row, index) => (
+              <View key={row.id} role="row" style={[styles.row, index > 0 && styles.ruled]}>
+                {row.cells.map((cell) => (
+                  <View key={cell.id} role="cell" style={styles.cell}>
+                    {cell.text === null ? (
+                      <Blank
+                        label={t('gap', { number: gaps.indexOf(cell) + 1 })}
+                        {...fieldOf(typed, cell.id)}
+                      />
+                    ) : (
+                      <ContentText text={cell.text} align="center" />
+                    )}
+                  </View>
+                ))}
+              </View>
+            ))}
+          </View>
+        </ScrollView>
+      </Directed>
+      {overflows && <Hint text={t('hint.wideTable')} />}
+    </>
   );
 }
 

@@ -26,11 +26,15 @@ function CorrectedAnswer({ item: { exercise, attempt }, forTeacher }: ItemProps)
   return (
     <>
       <Prompt isCompact kind={exercise.kind} prompt={exercise.prompt} />
-      <Text variant="caption" tone="muted">
-        {t(forTeacher ? 'studentsAnswer' : 'yourAnswer')}
-      </Text>
-      <AnswerView exercise={exercise} answer={attempt.answer} marks={attempt.parts} />
-      <Slips parts={attempt.parts} />
+      {(attempt.answer !== null || !solution) && (
+        <>
+          <Text variant="caption" tone="muted">
+            {t(forTeacher ? 'studentsAnswer' : 'yourAnswer')}
+          </Text>
+          <AnswerView exercise={exercise} answer={attempt.answer} marks={attempt.parts} />
+          <Slips parts={attempt.parts} />
+        </>
+      )}
       {solution && <Correction exercise={exercise} solution={solution} />}
     </>
   );
@@ -44,7 +48,7 @@ function MarkedQuestion({ number, ...props }: ItemProps & { number: number }) {
   const isSkipped = attempt.answer === null && attempt.outcome === 'wrong';
 
   return (
-    <Column role="group" aria-label={title}>
+    <Column tabIndex={0} role="group" aria-label={title}>
       <View style={[styles.question, number > 1 && styles.ruled]}>
         <View style={styles.heading}>
           <Text variant="caption" bold tone="muted" style={styles.title}>
