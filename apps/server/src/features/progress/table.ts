@@ -1,10 +1,17 @@
 import type { ProgressCell } from '@icc/api';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { prepare } from '../../platform/database/prepare';
 import { forTeacher } from '../../platform/routes';
 import { taughtClass } from '../classes/taught-class';
 
-type StoredCell = [column: number, isCompleted: boolean, score: number | null, isFinal: boolean];
+/** One list for each field, which PostgreSQL builds far faster than one for each cell. */
+interface StoredCells {
+  /** From 1. Null for a lesson that isn't in this table. */
+  places: (number | null)[];
+  areCompleted: boolean[];
+  scores: (number | null)[];
+  areFinal: boolean[];
+}
 
 const publishedLessons = prepare<{ courseId: string }>()((db, arg) =>
   db
@@ -16,22 +23,32 @@ const publishedLessons = prepare<{ courseId: string }>()((db, arg) =>
     .select(['lesson.id', 'title', 'hasTest']),
 );
 
+const gathered = (cells: Expression<unknown>) => sql`(
+  select json_build_object(
+    'places', json_agg(place),
+    'areCompleted', json_agg("isCompleted"),
+    'scores', json_agg(score),
+    'areFinal', json_agg("isFinal")
+  )
+  from (${cells}) as cell (place, "isCompleted", score, "isFinal")
+  having count(*) > 0
+)`;
+
 const membersWithCells = prepare<{ classId: string; lessonIds: string[] }>()((db, arg) => {
   const column = sql`array_position(${arg('lessonIds')}::uuid[], progress."lessonId")`;
-  const ofMember = sql`progress."userId" = membership."userId" and ${column} is not null`;
+  const ofMember = sql`progress."userId" = membership."userId"`;
 
   const currentCells = sql`
-    select json_agg(json_build_array(${column}, "completedAt" is not null, score, "isFinal"))
+    select ${column}, "completedAt" is not null, score, "isFinal"
     from progress where ${ofMember}`;
 
   // Progress follows a student to their next class, so a former teacher sees only what was done here.
   const formerCells = sql`
-    select json_agg(json_build_array(
+    select
       ${column},
       ("completedAt" <= greatest(membership."endedAt", sitting."receivedAt")) is true,
       sitting.score,
       sitting."isFinal" is not false
-    ))
     from progress
     left join lateral (
       select submission.* from submission
@@ -40,15 +57,17 @@ const membersWithCells = prepare<{ classId: string; lessonIds: string[] }>()((db
         and "lessonId" = progress."lessonId" and not "isSurplus"
       order by "receivedAt" desc limit 1
     ) as sitting on true
-    where ${ofMember} and ("startedAt" <= membership."endedAt" or exists (
+    where ${ofMember} and ${column} is not null and ("startedAt" <= membership."endedAt" or exists (
       select from attempt
       join "exerciseRevision" on "exerciseRevision".id = "exerciseRevisionId"
       where (attempt."userId", attempt."classId") = (membership."userId", membership."classId")
         and "exerciseRevision"."lessonId" = progress."lessonId"
     ))`;
 
-  const cells = sql<StoredCell[] | null>`
-    case when membership."endedAt" is null then (${currentCells}) else (${formerCells}) end`;
+  const cells = sql<StoredCells | null>`
+    case when membership."endedAt" is null
+      then ${gathered(currentCells)} else ${gathered(formerCells)}
+    end`;
 
   return db
     .selectFrom('membership')
@@ -58,11 +77,12 @@ const membersWithCells = prepare<{ classId: string; lessonIds: string[] }>()((db
     .select(['user.id', 'displayName', 'status', cells.as('stored')]);
 });
 
-function toCells(stored: StoredCell[], lessonCount: number): ProgressCell[] {
+function toCells(stored: StoredCells | null, lessonCount: number): ProgressCell[] {
   const cells = Array<ProgressCell>(lessonCount).fill(null);
-  for (const [column, isCompleted, score, isFinal] of stored) {
-    cells[column - 1] = [isCompleted ? 'completed' : 'inProgress', score, !isFinal];
-  }
+  stored?.places.forEach((place, at) => {
+    const status = stored.areCompleted[at] ? 'completed' : 'inProgress';
+    if (place) cells[place - 1] = [status, stored.scores[at] ?? null, !stored.areFinal[at]];
+  });
   return cells;
 }
 
@@ -73,7 +93,7 @@ export const progressTable = forTeacher.progress.progressTable.handler(
     const members = await membersWithCells(db, { classId, lessonIds: lessons.map(({ id }) => id) });
     const students = members.map(({ stored, ...member }) => ({
       ...member,
-      cells: toCells(stored ?? [], lessons.length),
+      cells: toCells(stored, lessons.length),
     }));
     return { class: taught, lessons, students };
   },

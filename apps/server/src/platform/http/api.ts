@@ -5,6 +5,7 @@ import { onError, ORPCError, ValidationError, type AnyRouter } from '@orpc/serve
 import type { FastifyInstance } from 'fastify';
 import type { RequestContext } from '../routes';
 import type { Services } from '../services';
+import { compressReads } from './compress';
 import { openApiDocument } from './open-api';
 
 function violationIn(error: unknown): Violation | undefined {
@@ -34,6 +35,7 @@ export function serveApi(app: FastifyInstance, services: Services, router: AnyRo
   app.route({
     method: ['GET', 'POST', 'PUT', 'DELETE'],
     url: `${API_PATH}/*`,
+    onSend: compressReads,
     async handler(request, reply) {
       reply.header('cache-control', 'no-store');
       const context = { ...services, request, reply };
