@@ -1,5 +1,8 @@
 import { HARAKAT, kinds, lookAlikes, recallWords, splitWords } from '@icc/domain';
 import type { AnswerOf, Exercise, FieldsKey, Kind } from '@icc/domain';
+import { readWords } from '../../packages/domain/src/arabic/read-words';
+import { withoutHarakat } from '../../packages/domain/src/arabic/signs';
+import { everydaySpelling } from '../../packages/domain/src/arabic/spelling/readings';
 
 // What a student might send. Each takes an exercise as it was published, with its key.
 
@@ -8,13 +11,18 @@ type Answers = { [K in Kind]?: (exercise: Exercise<K>) => AnswerOf<K> };
 const solutionOf = <K extends Kind>(exercise: Exercise<K>) =>
   kinds[exercise.kind].solution?.(exercise) ?? null;
 
-/** Few students type the harakat. */
+/** Few students type the harakat, and fewer the spelling of a mushaf. */
+const asTyped = (written: string) =>
+  readWords(written)
+    .map(({ text }) => withoutHarakat(everydaySpelling(text)))
+    .join(' ');
+
 const typed =
   (change: (text: string) => string) =>
   ({ key }: { key: FieldsKey }) => ({
     fields: key.fields.map(({ id, accepted: [right = ''] }) => ({
       id,
-      text: change(right.replace(/[\u064b-\u0652]/g, '')),
+      text: change(asTyped(right)),
     })),
   });
 
