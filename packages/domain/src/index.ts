@@ -20,4 +20,6 @@ export * from './random';
 export * from './score';
 export * from './tracing';
 export * from './validation/fields';
+export * from './validation/is-record';
+export * from './validation/keep-declared';
 export * from './validation/parse';

@@ -1,4 +1,4 @@
-import { isRecord } from '../validation/parse';
+import { isRecord } from '../validation/is-record';
 
 /** Every record inside a piece of content, so that no caller needs to know each kind's shape. */
 export function recordsIn(content: unknown): Record<string, unknown>[] {

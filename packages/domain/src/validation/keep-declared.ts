@@ -1,0 +1,52 @@
+import { ArraySchema, LazySchema, MixedSchema, ObjectSchema, type Schema } from 'yup';
+import { isRecord } from './is-record';
+import { oncePerSchema } from './once-per-schema';
+
+type Copier = (value: unknown) => unknown;
+
+/** PostgreSQL refuses NUL and half a surrogate pair, and neither is worth a child's answer. */
+const storable = (value: string) =>
+  /[\0\ud800-\udfff]/.test(value) ? value.replace(/[\0\p{Cs}]/gu, '') : value;
+
+function copyScalar(value: unknown) {
+  if (typeof value === 'string') return storable(value);
+  // yup prints a value of the wrong type into its message, however large or deep it is.
+  return typeof value === 'object' && value !== null ? NaN : value;
+}
+
+function listCopier({ tests }: Schema, copyItem: Copier): Copier {
+  const max = tests.find((test) => test.OPTIONS?.name === 'max')?.OPTIONS?.params?.max;
+  const end = typeof max === 'number' ? max + 1 : Infinity;
+  return (value) => (Array.isArray(value) ? value.slice(0, end).map(copyItem) : copyScalar(value));
+}
+
+function recordCopier(shape: Record<string, object>): Copier {
+  const fields = Object.entries(shape).map(([name, field]) => ({ name, copy: copierOf(field) }));
+  return (value) => {
+    if (!isRecord(value)) return copyScalar(value);
+    const kept: Record<string, unknown> = {};
+    for (const { name, copy } of fields) {
+      const field = value[name];
+      if (field !== undefined) kept[name] = copy(field);
+    }
+    return kept;
+  };
+}
+
+const copierOf = oncePerSchema((schema): Copier => {
+  if (schema instanceof LazySchema) return (value) => copierOf(schema.resolve({ value }))(value);
+  if (schema instanceof ArraySchema) return listCopier(schema, copierOf(schema.innerType ?? {}));
+  if (schema instanceof ObjectSchema) return recordCopier(schema.fields);
+  if (schema instanceof MixedSchema)
+    return (value) => (typeof value === 'string' ? storable(value) : value);
+  return copyScalar;
+});
+
+/**
+ * Copies what the schema declares and nothing else. A list is cut just past its limit, because
+ * yup would walk all of it before refusing it.
+ */
+export function keepDeclared<T>(schema: object, value: T): T;
+export function keepDeclared(schema: object, value: unknown): unknown {
+  return copierOf(schema)(value);
+}
