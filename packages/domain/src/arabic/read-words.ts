@@ -1,3 +1,4 @@
+import { remembering } from '../remembering';
 import { BRACKETED_NUMBER, isFromMushaf, ORNATE_AYA_NUMBER } from './aya-numbers';
 import { toCommonForm } from './common-form';
 import { hasArabic } from './direction';
@@ -22,9 +23,13 @@ export function isNumber(word: string): boolean {
   return /^-?\d/.test(word);
 }
 
+const commonFormOf = remembering((text) =>
+  toCommonForm(text.replace(ORNATE_AYA_NUMBER, ' ')).replace(DECIMAL_COMMA, '$1.'),
+);
+
 /** The words that are compared, with punctuation left out. */
 export function readWords(text: string): Word[] {
-  const common = toCommonForm(text.replace(ORNATE_AYA_NUMBER, ' ')).replace(DECIMAL_COMMA, '$1.');
+  const common = commonFormOf(text);
   const isArabic = hasArabic(common);
   const isMushaf = isArabic && isFromMushaf(text);
   return (common.match(TOKEN) ?? []).map((token) => {

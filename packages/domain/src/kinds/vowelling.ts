@@ -3,6 +3,7 @@ import { problemsWhere } from '../content/problems';
 import { harakatOf, toggleHaraka } from '../letters';
 import { letterText, settleTanwin } from '../letters/split-letters';
 import { LIMITS } from '../limits';
+import { remembering } from '../remembering';
 import { integer, itemId, list, oneOf, record, text } from '../validation/fields';
 import { defineKind, type Content, type PartMark } from './kind';
 import { partByPart, verdictOf } from './markers/tally';
@@ -41,6 +42,13 @@ export interface VowellingWord {
   letters: VowellingLetter[];
 }
 
+const wordsOf = remembering(numberedWords);
+
+const keysByScope = {
+  all: remembering((vowelled) => unvowel(vowelled, 'all')),
+  endings: remembering((vowelled) => unvowel(vowelled, 'endings')),
+};
+
 export function vowellingFrom(
   vowelled: string,
   scope: Question['scope'],
@@ -54,7 +62,7 @@ export function vowellingWords(question: Question, answer: Answer | null): Vowel
   const placedOn = new Map(answer?.letters.map(({ id, harakat }) => [id, harakatOf(harakat)]));
   const endings = new Set(question.endings.map(String));
 
-  return numberedWords(question.text).map(({ opening, letters: bare }) => {
+  return wordsOf(question.text).map(({ opening, letters: bare }) => {
     const letters = bare.map((letter) => {
       const isOpen = question.scope === 'all' ? takesHarakat(letter) : endings.has(letter.id);
       const placed = isOpen ? (placedOn.get(letter.id) ?? '').replace(letter.harakat, '') : '';
@@ -100,7 +108,7 @@ export const vowelling = defineKind(schemas, {
   },
 
   mark({ question, key }, answer) {
-    const { asked, implied } = unvowel(key.text, question.scope);
+    const { asked, implied } = keysByScope[question.scope](key.text);
     const rightOn = new Map(asked.map(({ id, harakat }) => [id, harakat]));
     return partByPart(
       openLetters(question, answer).flatMap(({ id, harakat: placed }): PartMark[] => {

@@ -23,9 +23,18 @@ function distanceToSegment(point: Point, from: Point, to: Point): number {
   return distance(point, between(from, to, share));
 }
 
+const spans = (value: number, a: number, b: number, reach: number) =>
+  value >= Math.min(a, b) - reach && value <= Math.max(a, b) + reach;
+
+/** Most segments are ruled out by their box, which is much cheaper than their distance. */
+const isNearSegment = (point: Point, from: Point, to: Point, reach: number) =>
+  spans(point.x, from.x, to.x, reach) &&
+  spans(point.y, from.y, to.y, reach) &&
+  distanceToSegment(point, from, to) <= reach;
+
 export const isNear = (point: Point, lines: readonly Point[][], reach: number): boolean =>
   lines.some((line) =>
-    line.some((to, index) => distanceToSegment(point, line[index - 1] ?? to, to) <= reach),
+    line.some((to, index) => isNearSegment(point, line[index - 1] ?? to, to, reach)),
   );
 
 /** Points at even steps along a line, so that a slow finger counts no more than a quick one. */

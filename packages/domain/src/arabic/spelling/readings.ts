@@ -1,3 +1,4 @@
+import { remembering } from '../../remembering';
 import { hasArabic } from '../direction';
 import { toArabicLetters } from '../urdu-letters';
 import { DOTLESS_YA } from './dotless-ya';
@@ -30,10 +31,6 @@ const STEPS = SPELLING_RULES.map(({ find, write, keepsBoth = false }) => ({
   keepsBoth,
 }));
 
-/** A class sends the same few words over and over. */
-const remembered = new Map<string, readonly string[]>();
-const MOST_REMEMBERED = 5000;
-
 function applyRules(written: string): string[] {
   const irregular = irregularSpelling(written);
   const readings = irregular === undefined ? [written] : [irregular, written];
@@ -48,15 +45,10 @@ function applyRules(written: string): string[] {
 }
 
 /** Every accepted spelling of a word in common form, the everyday one first. */
-export function readingsOf(word: string): readonly string[] {
+export const readingsOf = remembering((word): readonly string[] => {
   const written = toArabicLetters(word);
-  if (written.length > LONGEST_WORD || !hasArabic(written)) return [written];
-
-  const readings = remembered.get(written) ?? applyRules(written);
-  if (remembered.size >= MOST_REMEMBERED) remembered.clear();
-  remembered.set(written, readings);
-  return readings;
-}
+  return written.length > LONGEST_WORD || !hasArabic(written) ? [written] : applyRules(written);
+});
 
 export function everydaySpelling(word: string): string {
   return readingsOf(word)[0] ?? word;

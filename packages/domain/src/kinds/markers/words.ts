@@ -1,12 +1,15 @@
 import { splitWords } from '../../arabic';
 import { withoutSigns } from '../../letters';
 import { LIMITS } from '../../limits';
+import { remembering } from '../../remembering';
 import { integer } from '../../validation/fields';
 
 /** A word's index in `splitWords(text)`. As a string, it is also the id of that word's part. */
 export const wordPosition = integer(0, LIMITS.words - 1);
 
-export const bareWords = (text: string): string[] => splitWords(text).map(withoutSigns);
+const sharedWords = remembering((text) => splitWords(text).map(withoutSigns));
+
+export const bareWords = (text: string): string[] => [...sharedWords(text)];
 
 /** Where a word stands once its text has been edited; null if it has gone. */
 export function positionAfterEdit(before: string, after: string, position: number): number | null {
