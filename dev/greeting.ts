@@ -9,9 +9,10 @@ const classToJoin = (db: Database) =>
     .selectFrom('classCode')
     .innerJoin('class', 'class.id', 'classCode.classId')
     .where('revokedAt', 'is', null)
-    .orderBy(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('membership')
+    .orderBy((eb) =>
+      eb.exists(
+        eb
+          .selectFrom('membership')
           .innerJoin('user', 'user.id', 'membership.userId')
           .innerJoin('account', 'account.id', 'user.authSubject')
           .whereRef('membership.classId', '=', 'class.id')

@@ -10,12 +10,16 @@ import type {
   VideoRef,
 } from '@icc/domain';
 
+/** A line must not break between French punctuation and its word. */
+const FRENCH_SPACE = /(?<=«) | (?=[»:?])/g;
+
 function toParagraph(line: string): Paragraph {
   const plainStyle = line.startsWith('- ') ? 'bullet' : 'body';
   return {
     style: line.startsWith('# ') ? 'heading' : plainStyle,
     spans: line
       .replace(/^[#-] /, '')
+      .replace(FRENCH_SPACE, '\u00a0')
       .split('**')
       .map((text, index) => (index % 2 === 1 ? { text, bold: true } : { text }))
       .filter(({ text }) => text !== ''),

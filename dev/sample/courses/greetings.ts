@@ -51,8 +51,8 @@ const beingPolite = ({ sound }: Materials) =>
     blocks: [
       prose({
         fr: `# Trois formules pour la journée
-          - Le matin, on souhaite un « matin de bien » : **sabah al-khayr**.
-          - Pour remercier, un mot suffit : **choukran**.
+          - Le matin, on souhaite un « matin de bien » : **sabah al-khayr**.
+          - Pour remercier, un mot suffit : **choukran**.
           - À qui s’en va, on dit **ma‘a s-salama**.`,
       }),
       soundGrid(

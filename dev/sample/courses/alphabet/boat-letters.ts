@@ -35,8 +35,8 @@ export const boatLetters = ({ picture, sound, video }: Materials) =>
           - **Ta** has two dots above. It sounds like the start of “tea”.
           - **Tha** has three dots above. Touch your top teeth with the tip of your tongue, as in “three”.`,
         fr: `# Compte les points
-          - **Ba** a un point dessous. Ferme les lèvres, comme dans « barque ».
-          - **Ta** a deux points dessus. Il se dit comme dans « tapis ».
+          - **Ba** a un point dessous. Ferme les lèvres, comme dans « barque ».
+          - **Ta** a deux points dessus. Il se dit comme dans « tapis ».
           - **Tha** a trois points dessus. Souffle, le bout de la langue sous les dents du haut.`,
         ar: `# عُدّ النقاط
           - **الباء** تحتها نقطة، وتخرج بانطباق الشفتين.

@@ -36,7 +36,7 @@ export const firstWords = ({ picture, sound }: Materials) =>
           - An **alif after a fatha** stretches it into a long “aa”.`,
         fr: `Encore deux choses, et tu sauras lire.
           - Un petit rond, le **soukoun**, indique une lettre sans voyelle.
-          - Un **alif après une fatha** l’allonge en « aa ».`,
+          - Un **alif après une fatha** l’allonge en « aa ».`,
         ar: `بقي أمران وتبدأ القراءة.
           - **السكون** دائرة صغيرة فوق الحرف الذي لا حركة له.
           - **الألف بعد الفتحة** تمدّ صوتها.`,

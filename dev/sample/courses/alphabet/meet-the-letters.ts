@@ -31,7 +31,7 @@ export const meetTheLetters = ({ sound }: Materials) =>
         en: `Arabic has **28 letters**, and is read from **right to left**. There are no capitals.
           Many letters share a shape, and only their dots tell them apart.`,
         fr: `L’arabe compte **28 lettres** et se lit de **droite à gauche**. Il n’a pas de majuscules.
-          Plusieurs lettres ont la même forme : seuls leurs points les distinguent.`,
+          Plusieurs lettres ont la même forme : seuls leurs points les distinguent.`,
         ar: `في العربية **ثمانية وعشرون حرفًا**، ونقرؤها **من اليمين إلى اليسار**.
           تتشابه حروف كثيرة في شكلها، ونفرّق بينها بالنقاط.`,
         ur: `عربی میں **28 حروف** ہیں اور یہ **دائیں سے بائیں** پڑھی جاتی ہے۔

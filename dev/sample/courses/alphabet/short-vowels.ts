@@ -46,9 +46,9 @@ export const shortVowels = ({ sound }: Materials) =>
           - **Kasra** is a stroke below the letter, and says “i”.
           - **Damma** is a tiny waw above the letter, and says “u”.`,
         fr: `De petits signes, les **harakat**, donnent sa voyelle à la lettre. Ne les allonge pas.
-          - La **fatha**, un trait dessus, se dit « a ».
-          - La **kasra**, un trait dessous, se dit « i ».
-          - La **damma**, un petit waw dessus, se dit « ou ».`,
+          - La **fatha**, un trait dessus, se dit « a ».
+          - La **kasra**, un trait dessous, se dit « i ».
+          - La **damma**, un petit waw dessus, se dit « ou ».`,
         ar: `**الحركات** علامات صغيرة تبيّن صوت الحرف، وننطقها بلا مدّ.
           - **الفتحة** خط صغير فوق الحرف، نفتح معها الفم.
           - **الكسرة** خط صغير تحت الحرف، نخفض معها الفك.

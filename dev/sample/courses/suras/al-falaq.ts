@@ -42,10 +42,10 @@ export function alFalaq({ picture, sura }: Materials) {
           After a nun with no vowel, or a tanwin, look at the next letter. This sura has two of the four rules.
           - **Izhar:** before the six throat letters, say the nun clearly.
           - **Ikhfa:** before fifteen other letters, hide it in a hum through the nose, for two counts.`,
-        fr: `# Clair ou caché ?
+        fr: `# Clair ou caché ?
           Après un noun sans voyelle ou un tanwin, regarde la lettre suivante. Cette sourate contient deux des quatre règles.
-          - **Izhar :** devant les six lettres de la gorge, prononce nettement le noun.
-          - **Ikhfa :** devant quinze autres lettres, cache-le dans un son nasal de deux temps.`,
+          - **Izhar :** devant les six lettres de la gorge, prononce nettement le noun.
+          - **Ikhfa :** devant quinze autres lettres, cache-le dans un son nasal de deux temps.`,
         ar: `# إظهار أم إخفاء؟
           انظر إلى الحرف الذي بعد النون الساكنة أو التنوين. في هذه السورة حكمان من الأحكام الأربعة.
           - **الإظهار:** ننطق النون واضحة قبل حروف الحلق الستة.

@@ -37,7 +37,7 @@ export function anNas({ sura }: Materials) {
         en: `# Ghunna, the hum
           When a **nun or mim has a shadda**, hum it through your nose for two counts. Pinch your nose as you try: if the sound stops, you have it.`,
         fr: `# La ghounna, un son nasal
-          Quand un **noun ou un mim porte une chadda**, fais-le résonner dans le nez pendant deux temps. Pince-toi le nez : si le son s’arrête, c’est réussi.`,
+          Quand un **noun ou un mim porte une chadda**, fais-le résonner dans le nez pendant deux temps. Pince-toi le nez : si le son s’arrête, c’est réussi.`,
         ar: `# الغنّة
           نغنّ **النون والميم المشدّدتين** من الخيشوم بمقدار حركتين. أمسك أنفك وجرّب: إذا انقطع الصوت فقد أصبت.`,
         ur: `# غنہ
