@@ -1,6 +1,6 @@
 import { isAutoMarked, kinds, LIMITS, type Exercise, type Kind } from '@icc/domain';
 import { Checkbox, Divider, Group, Stack, Text } from '@mantine/core';
-import { useCallback, type ComponentType } from 'react';
+import { useCallback, useMemo, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setter, within, type Edit } from './edit';
 import type { ContentOf, EditorProps } from './editor';
@@ -20,6 +20,7 @@ export function ExerciseEditor({ exercise, edit }: ExerciseEditorProps) {
   const { kind, prompt, points, isQuran = false } = exercise;
   const asking = kind === 'trueFalse' ? 'statement' : 'question';
   const role = kinds[kind].needsPrompt ? asking : 'instruction';
+  const font = useMemo(() => ({ isQuran, setIsQuran: setter(edit, 'isQuran') }), [isQuran, edit]);
 
   return (
     <Stack>
@@ -27,9 +28,10 @@ export function ExerciseEditor({ exercise, edit }: ExerciseEditorProps) {
         cue={prompt}
         edit={within(edit, 'prompt')}
         name={t(`prompt.${role}`)}
+        isOptional={role === 'instruction'}
         placeholder={t(`prompt.${role}Help`)}
       />
-      <QuranFontContext value={isQuran}>
+      <QuranFontContext value={font}>
         <KindEditor exercise={exercise} edit={edit} />
       </QuranFontContext>
       <Divider />
@@ -38,7 +40,7 @@ export function ExerciseEditor({ exercise, edit }: ExerciseEditorProps) {
           <Checkbox
             label={t('isQuran')}
             checked={isQuran}
-            onChange={({ target }) => setter(edit, 'isQuran')(target.checked)}
+            onChange={({ target }) => font.setIsQuran(target.checked)}
           />
           <Text size="xs" c="dimmed">
             {t(isAutoMarked(kind) ? 'markedByApp' : 'markedByYou')}

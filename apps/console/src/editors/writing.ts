@@ -7,10 +7,13 @@ export const WritingContext = createContext<Reader>({ language: 'en', courseLang
 
 export const useWriting = () => use(WritingContext);
 
-export const QuranFontContext = createContext(false);
+export const QuranFontContext = createContext<{
+  isQuran: boolean;
+  setIsQuran: (isQuran: boolean) => void;
+} | null>(null);
 
 /** Gives the class that draws a text as the student will see it. */
 export function useContentFont() {
-  const font = use(QuranFontContext) ? fontClasses.quran : fontClasses.arabic;
+  const font = use(QuranFontContext)?.isQuran ? fontClasses.quran : fontClasses.arabic;
   return (text: string) => (hasArabic(text) ? font : undefined);
 }

@@ -1,4 +1,4 @@
-import { directionOf, localise, type Language, type Localised } from '@icc/domain';
+import { directionOf, localise, textDirection, type Language, type Localised } from '@icc/domain';
 import { Textarea, TextInput, type TextareaProps, type TextInputProps } from '@mantine/core';
 import type { ChangeEvent } from 'react';
 
@@ -26,7 +26,8 @@ export function LocalisedInput({
   const text = value[language] ?? '';
   const field = {
     lang: language,
-    dir: text ? 'auto' : directionOf(language),
+    // Mantine puts `dir` on a wrapper, where `auto` would not see the typed text.
+    dir: textDirection(text) ?? directionOf(language),
     value: text,
     placeholder: localise(value, { language, courseLanguage }) || placeholder,
     onChange: ({ target }: ChangeEvent<HTMLInputElement | HTMLTextAreaElement>) =>

@@ -12,6 +12,17 @@
   box-shadow: var(--mantine-shadow-lg);
 }
 
+/* Three rows of letters, then the harakat on a row of their own. */
+@media (width >= 36em) {
+  .keyboard {
+    grid-template-columns: repeat(13, 1fr);
+  }
+}
+
+:root:has(.keyboard) {
+  scroll-padding-bottom: 14rem;
+}
+
 .key {
   display: grid;
   place-items: center;

@@ -1,12 +1,11 @@
-import { LIMITS } from '@icc/domain';
 import { Button } from '@mantine/core';
 import { TextCursorInput } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { within } from '../edit';
 import type { EditorProps } from '../editor';
-import { ContentInput } from '../parts/inputs';
 import { TileButton, Tray } from '../parts/tiles';
+import { StudyInput } from '../quran/study-input';
 import { TypedAnswers } from '../parts/typed-answers';
 import { retyped, sentenceOf, stretchesOf, withGap, withoutGap, type Stretch } from './gapped-text';
 
@@ -24,10 +23,9 @@ export function FillBlanksEditor({ content, edit }: EditorProps<'fillBlanks'>) {
 
   return (
     <>
-      <ContentInput
+      <StudyInput
         label={t('sentence')}
         placeholder={t('blanks.sentenceHelp')}
-        maxLength={LIMITS.prompt}
         value={text}
         onChange={(typed) => edit((current) => retyped(current, typed))}
         onSelect={({ currentTarget: { selectionStart: start, selectionEnd: end } }) =>

@@ -1,18 +1,17 @@
-import { isFilled, LIMITS, retypeFindWord, splitWords } from '@icc/domain';
+import { isFilled, retypeFindWord, splitWords } from '@icc/domain';
 import { useTranslation } from 'react-i18next';
 import { toggled, within } from '../edit';
 import type { EditorProps } from '../editor';
-import { ContentInput } from '../parts/inputs';
 import { TileButton, Tray } from '../parts/tiles';
+import { StudyInput } from '../quran/study-input';
 
 export function FindWordEditor({ content: { question, key }, edit }: EditorProps<'findWord'>) {
   const { t } = useTranslation('editors');
   const editTargets = within(within(edit, 'key'), 'positions');
   return (
     <>
-      <ContentInput
+      <StudyInput
         label={t('text')}
-        maxLength={LIMITS.prompt}
         value={question.text}
         onChange={(typed) => edit((current) => retypeFindWord(current, typed))}
       />

@@ -1,16 +1,15 @@
-import { isFilled, LIMITS, memoryRecallFrom, splitWords } from '@icc/domain';
+import { isFilled, memoryRecallFrom, splitWords } from '@icc/domain';
 import { useTranslation } from 'react-i18next';
 import type { EditorProps } from '../editor';
-import { ContentInput } from '../parts/inputs';
 import { TileButton, Tray } from '../parts/tiles';
+import { StudyInput } from '../quran/study-input';
 
 export function MemoryRecallEditor({ content: { key }, edit }: EditorProps<'memoryRecall'>) {
   const { t } = useTranslation('editors');
   return (
     <>
-      <ContentInput
+      <StudyInput
         label={t('text')}
-        maxLength={LIMITS.prompt}
         value={key.text}
         onChange={(text) => edit(() => memoryRecallFrom({ ...key, text }))}
       />

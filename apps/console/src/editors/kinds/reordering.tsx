@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { without, type Edit } from '../edit';
 import type { ContentOf, EditorProps } from '../editor';
 import { IconButton } from '../parts/buttons';
-import { ContentInput } from '../parts/inputs';
 import { ItemList } from '../parts/item-list';
 import { OptionGroup } from '../parts/option-group';
 import { Tile, Tray } from '../parts/tiles';
+import { StudyInput } from '../quran/study-input';
 import { useWriting } from '../writing';
 
 const listOf = (tiles: Item[]): ContentOf<'reordering'> => ({
@@ -59,10 +59,9 @@ export function ReorderingEditor({ content, edit }: EditorProps<'reordering'>) {
           )}
         />
       ) : (
-        <ContentInput
+        <StudyInput
           label={t('sentence')}
           placeholder={t('reordering.help')}
-          maxLength={LIMITS.prompt}
           value={content.key.sentence}
           onChange={(typed) => edit(() => reorderingFrom(typed))}
         />

@@ -1,4 +1,4 @@
-import { LIMITS } from '@icc/domain';
+import { LIMITS, textDirection } from '@icc/domain';
 import { Group, Table, TextInput } from '@mantine/core';
 import { Eye, EyeOff } from 'lucide-react';
 import { memo } from 'react';
@@ -31,7 +31,7 @@ export const TableCell = memo(function TableCell({
       <Group gap={2} wrap="nowrap">
         <TextInput
           aria-label={t('table.cell', place)}
-          dir="auto"
+          dir={textDirection(text) ?? undefined}
           flex={1}
           maxLength={LIMITS.title}
           classNames={{ input: useContentFont()(text) }}

@@ -1,5 +1,4 @@
 import {
-  LIMITS,
   retypeTajweed,
   ruleAt,
   splitWords,
@@ -13,8 +12,8 @@ import { Fragment, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setter, within } from '../edit';
 import type { EditorProps } from '../editor';
-import { ContentInput } from '../parts/inputs';
 import { TileButton, Tray } from '../parts/tiles';
+import { StudyInput } from '../quran/study-input';
 
 type Props = EditorProps<'tajweedSpotting'>;
 
@@ -23,9 +22,8 @@ export function TajweedSpottingEditor({ content: { question, key }, edit }: Prop
   const words = splitWords(question.text);
   return (
     <>
-      <ContentInput
+      <StudyInput
         label={t('text')}
-        maxLength={LIMITS.prompt}
         value={question.text}
         onChange={(typed) => edit((current) => retypeTajweed(current, typed))}
       />

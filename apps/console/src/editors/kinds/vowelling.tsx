@@ -1,17 +1,16 @@
-import { isFilled, LIMITS, splitWords, vowellingFrom } from '@icc/domain';
+import { isFilled, splitWords, vowellingFrom } from '@icc/domain';
 import { useTranslation } from 'react-i18next';
 import type { EditorProps } from '../editor';
-import { ContentInput } from '../parts/inputs';
 import { OptionGroup } from '../parts/option-group';
 import { Tile, Tray } from '../parts/tiles';
+import { StudyInput } from '../quran/study-input';
 
 export function VowellingEditor({ content: { question, key }, edit }: EditorProps<'vowelling'>) {
   const { t } = useTranslation('editors');
   return (
     <>
-      <ContentInput
+      <StudyInput
         label={t('vowelling.text')}
-        maxLength={LIMITS.prompt}
         value={key.text}
         onChange={(typed) => edit(() => vowellingFrom(typed, question.scope))}
       />

@@ -22,7 +22,7 @@ export function IconButton({ icon: Icon, label, isPressed, ...button }: IconButt
         aria-label={label}
         aria-pressed={isPressed}
         {...(isPressed && { variant: 'light', color: 'primary' })}
-        bg={button.disabled ? 'transparent' : undefined}
+        {...(button.disabled && { bg: 'transparent', opacity: 0.5 })}
         {...button}
       >
         <Icon size={18} />

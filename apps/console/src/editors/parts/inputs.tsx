@@ -1,3 +1,4 @@
+import { textDirection } from '@icc/domain';
 import { Textarea, type TextareaProps } from '@mantine/core';
 import type { ComponentProps } from 'react';
 import { LocalisedInput } from '../../ui';
@@ -15,7 +16,7 @@ export function ContentInput({ value, onChange, ...field }: ContentInputProps) {
   return (
     <Textarea
       autosize
-      dir={value ? 'auto' : undefined}
+      dir={textDirection(value) ?? undefined}
       spellCheck={false}
       classNames={{ input: useContentFont()(value) }}
       styles={{ input: { textAlign: 'start' } }}

@@ -12,7 +12,7 @@ interface LetterPickerProps {
 
 export function LetterPicker({ label, letters, chosen, isFull, onPick }: LetterPickerProps) {
   return (
-    <Tray label={label}>
+    <Tray label={label} isGrid>
       {letters.map((letter) => (
         <TileButton
           key={letter}

@@ -21,6 +21,16 @@
   overflow-wrap: anywhere;
 }
 
+.words[data-grid] {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(2.75rem, 1fr));
+  gap: 0.25rem;
+}
+
+.words[data-grid] .tile {
+  padding-inline: 0;
+}
+
 button.tile:enabled:hover {
   border-color: var(--icc-outline);
 }

@@ -9,10 +9,12 @@ interface TrayProps {
   description?: string;
   /** The text whose direction the tiles follow. Without one they run as Arabic does. */
   text?: string;
+  /** Lines single letters up in columns. */
+  isGrid?: boolean;
   children: ReactNode;
 }
 
-export function Tray({ label, description, text = '', children }: TrayProps) {
+export function Tray({ label, description, text = '', isGrid, children }: TrayProps) {
   return (
     <Input.Wrapper label={label} description={description} labelElement="div">
       <Text
@@ -21,6 +23,7 @@ export function Tray({ label, description, text = '', children }: TrayProps) {
         aria-label={label}
         dir={textDirection(text) ?? 'rtl'}
         className={styles.words}
+        data-grid={isGrid}
         mt={4}
       >
         {children}

@@ -12,6 +12,10 @@
   background: var(--icc-surface);
 }
 
+:root:has(.bar) {
+  scroll-padding-top: calc(var(--icc-top-bar) + 5.5rem);
+}
+
 .back {
   display: inline-flex;
   align-items: center;
@@ -48,7 +52,6 @@
   padding: 0.125rem 0.5rem;
   border-radius: var(--mantine-radius-sm);
   font: 700 var(--mantine-h1-font-size) / var(--icc-title-leading) var(--icc-font-heading);
-  scroll-margin-top: 12rem;
 }
 
 .title:is(:hover, :focus) {

@@ -1,23 +1,18 @@
-import {
-  blockProblems,
-  exerciseProblems,
-  lessonProblems,
-  type LessonDraft,
-  type ProblemCode,
-} from '@icc/domain';
+import { blockProblems, exerciseProblems, lessonProblems, type ProblemCode } from '@icc/domain';
 import { NavLink } from '@mantine/core';
 import { ChevronRight, CircleAlert } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { itemsIn } from './draft/changes';
+import { useDraft } from './draft/draft-provider';
 
 interface ProblemListProps {
-  draft: LessonDraft;
   /** Null stands for the lesson as a whole. */
   onOpen: (id: string | null) => void;
 }
 
 /** Each thing that stops publishing, in the order of the page, and leading to its place. */
-export function ProblemList({ draft, onOpen }: ProblemListProps) {
+export function ProblemList({ onOpen }: ProblemListProps) {
+  const draft = useDraft((state) => state.draft);
   const { t } = useTranslation(['lesson', 'editors']);
 
   const row = (id: string | null, place: string, codes: ProblemCode[]) =>

@@ -52,7 +52,7 @@ export function PublishButton({ isPublished, onPublish }: PublishButtonProps) {
         onClose={dialog.close}
         onExitTransitionEnd={arrive}
       >
-        <ProblemList draft={store.getState().draft} onOpen={leaveFor} />
+        <ProblemList onOpen={leaveFor} />
       </Modal>
     </>
   );

@@ -1,6 +1,7 @@
 import { localise, localiseRichText, passageText, toPlainText, type Block } from '@icc/domain';
 import { useCitation, useWriting } from '../../../../editors';
 import { MediaImage } from '../../../../ui/media';
+import { clockText } from '../../../../ui/media/clock';
 import { Excerpt } from '../cards/excerpt';
 
 export function BlockSummary({ block }: { block: Block }) {
@@ -23,6 +24,12 @@ export function BlockSummary({ block }: { block: Block }) {
       )}
       {block.kind === 'image' && block.image && (
         <MediaImage image={block.image} alt="" h={56} w={84} my={4} radius="sm" />
+      )}
+      {block.kind === 'audio' && block.audio && (
+        <Excerpt text={clockText(block.audio.durationMs)} />
+      )}
+      {block.kind === 'video' && block.video && (
+        <Excerpt text={clockText(block.video.durationMs)} />
       )}
       <Excerpt text={localise(block.caption, writing)} />
     </>

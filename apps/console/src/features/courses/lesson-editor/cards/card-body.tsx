@@ -12,7 +12,9 @@ const ARRIVAL_MS = 30;
 function arrive(body: HTMLDivElement) {
   const timer = setTimeout(() => {
     if (body.contains(document.activeElement)) return;
-    const first = body.querySelector<HTMLElement>('textarea, [contenteditable], input');
+    const first = body.querySelector<HTMLElement>(
+      'textarea:not([data-optional]), [contenteditable], input',
+    );
     if (first?.matches('textarea, [contenteditable]')) first.focus({ preventScroll: true });
     const isTall = body.offsetHeight > window.innerHeight / 2;
     body.parentElement?.scrollIntoView({ block: isTall ? 'start' : 'nearest' });

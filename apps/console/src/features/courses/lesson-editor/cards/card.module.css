@@ -2,7 +2,7 @@
   border: 1px solid var(--icc-line);
   border-radius: var(--mantine-radius-md);
   background: var(--icc-surface);
-  scroll-margin-block: calc(var(--icc-top-bar) + 5rem) 1rem;
+  scroll-margin-bottom: 1rem;
   transition: border-color 150ms;
 }
 
@@ -104,4 +104,8 @@
   grid-template-columns: minmax(0, 1fr);
   gap: var(--mantine-spacing-md);
   padding: 0.25rem min(3vw, 2.25rem) var(--mantine-spacing-lg);
+}
+
+.body textarea {
+  align-content: center;
 }

@@ -4,20 +4,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContentInput, type Edit } from '../../../../../editors';
 import { fontClasses } from '../../../../../ui';
-import { cellTexts, retypeCells, typedCells } from './cells';
+import { cellTexts, retypeCells, typedCells, withRecordingsOf, type Recordings } from './cells';
 
 const SHORT_VOWELS = HARAKAT.slice(0, 3);
 
 export function CellsInput({ cells, edit }: { cells: GridCell[]; edit: Edit<GridCell[]> }) {
   const { t } = useTranslation(['lesson', 'editors']);
   const [typed, setTyped] = useState('');
+  const [earlier, setEarlier] = useState<Recordings>(new Map());
   // The teacher's own spacing stays, until undo gives the grid other cells.
   const isCurrent = cellTexts(typed).join() === cells.map((cell) => cell.text).join();
   const text = isCurrent ? typed : typedCells(cells);
 
   function retype(next: string) {
     setTyped(next);
-    edit((current) => retypeCells(current, next));
+    setEarlier(withRecordingsOf(earlier, cells));
+    edit((current) => retypeCells(current, next, earlier));
   }
 
   const fillWith = (sign: string) => () =>

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { cellTexts, retypeCells, typedCells } from './cells';
+import { cellTexts, retypeCells, typedCells, withRecordingsOf } from './cells';
 
 const cells = ['ba', 'ta', 'tha'].map((text) => ({ id: text, text, audio: `${text}.m4a` }));
-const sounds = (typed) => retypeCells(cells, typed).map(({ audio }) => audio);
+const sounds = (typed) => retypeCells(cells, typed, new Map()).map(({ audio }) => audio);
 
 test('recordings follow their cells when cells are added, removed or moved', () => {
   expect(sounds('alif ba ta tha')).toEqual([undefined, 'ba.m4a', 'ta.m4a', 'tha.m4a']);
@@ -11,6 +11,11 @@ test('recordings follow their cells when cells are added, removed or moved', () 
 
 test('a cell keeps its recording when its spelling is mended', () => {
   expect(sounds('ba taa tha')).toEqual(['ba.m4a', 'ta.m4a', 'tha.m4a']);
+});
+
+test('a cell that is cut and pasted back has its recording again', () => {
+  const [cell] = retypeCells([], 'ta', withRecordingsOf(new Map(), cells));
+  expect(cell.audio).toBe('ta.m4a');
 });
 
 test('commas and pasted tables let a cell hold several words', () => {

@@ -1,4 +1,4 @@
-import { newItemId, type GridCell } from '@icc/domain';
+import { newItemId, type AudioRef, type GridCell } from '@icc/domain';
 
 const COMMA = /[,،\t\n]/;
 
@@ -14,8 +14,19 @@ export function typedCells(cells: GridCell[]): string {
   return texts.some((text) => /\s/.test(text)) ? `${texts.join('، ')}،` : texts.join(' ');
 }
 
-/** A cell keeps its recording when it moves, or when its spelling is mended where it stands. */
-export function retypeCells(cells: GridCell[], typed: string): GridCell[] {
+export type Recordings = Map<string, AudioRef>;
+
+export const withRecordingsOf = (earlier: Recordings, cells: GridCell[]): Recordings =>
+  new Map([
+    ...earlier,
+    ...cells.flatMap(({ text, audio }) => (audio ? [[text, audio] as const] : [])),
+  ]);
+
+/**
+ * A cell keeps its recording when it moves, or when its spelling is mended where it stands.
+ * One that is cut and pasted back gets its `earlier` recording again.
+ */
+export function retypeCells(cells: GridCell[], typed: string, earlier: Recordings): GridCell[] {
   const texts = cellTexts(typed);
   const isInPlace = texts.length === cells.length;
   const spare = new Set(cells);
@@ -29,6 +40,11 @@ export function retypeCells(cells: GridCell[], typed: string): GridCell[] {
   );
   return texts.map(
     (text, index) =>
-      found[index] ?? { id: newItemId(), ...(isInPlace && claim(cells[index])), text },
+      found[index] ?? {
+        id: newItemId(),
+        audio: earlier.get(text),
+        ...(isInPlace && claim(cells[index])),
+        text,
+      },
   );
 }

@@ -35,7 +35,9 @@ export function RecordingBar({ grid, total }: { grid: GridRecorder; total: numbe
             {current?.text ?? ''}
           </ArabicText>
         </div>
-        <LevelMeter recording={recorder.recording} />
+        <Group w="min(20rem, 100%)">
+          <LevelMeter recording={recorder.recording} />
+        </Group>
         <Text size="sm" c="dimmed" ta="center">
           {t('grid.say')}
         </Text>
