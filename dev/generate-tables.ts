@@ -17,6 +17,11 @@ const COLUMNS = {
   'exerciseRevision.kind': 'Kind',
   'exerciseRevision.prompt': 'Cue',
   'exerciseRevision.question': 'object',
+  'homeworkDraft.draft': 'HomeworkContent',
+  'homeworkDraft.title': 'Generated<Localised>',
+  'homeworkRevision.instructions': 'Localised',
+  'homeworkRevision.title': 'Localised',
+  'homeworkRevision.voice': 'AudioRef | null',
   'institute.brand': 'Brand',
   'institute.logo': 'ImageRef | null',
   'lessonDraft.draft': 'DraftContent',
@@ -37,8 +42,10 @@ try {
     typeMapping: { int8: 'number', numeric: 'number' },
     customImports: {
       ...Object.fromEntries(DOMAIN_TYPES.map((name) => [name, '@icc/domain'])),
+      AudioRef: '@icc/domain',
       Brand: '@icc/theme',
       DraftContent: '@icc/domain#LessonDraft',
+      HomeworkContent: '@icc/domain#HomeworkDraft',
     },
   });
 } finally {

@@ -51,7 +51,7 @@ alter table lesson add foreign key ("revisionId") references "lessonRevision";
 -- An exercise that didn't change keeps its revision, and so the answers given to it.
 create table "exerciseRevision" (
   id uuid primary key default gen_random_uuid(),
-  "lessonId" uuid not null references lesson,
+  "lessonId" uuid references lesson,
   "exerciseId" uuid not null,
   "sourceHash" text not null,
   kind text not null,

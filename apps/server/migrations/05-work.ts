@@ -5,7 +5,7 @@ create table submission (
   id uuid primary key,
   "userId" uuid not null,
   "classId" uuid not null,
-  "lessonRevisionId" uuid not null references "lessonRevision",
+  "lessonRevisionId" uuid references "lessonRevision",
   score smallint check (score between 0 and 100),
   "isFinal" boolean not null,
   "isSurplus" boolean not null,

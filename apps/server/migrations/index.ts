@@ -3,6 +3,7 @@ import { media } from './02-media';
 import { courses } from './03-courses';
 import { classes } from './04-classes';
 import { work } from './05-work';
+import { homework } from './06-homework';
 
 /** SQL scripts, run once each in the order of their names. */
 export const migrations: Record<string, string> = {
@@ -11,4 +12,5 @@ export const migrations: Record<string, string> = {
   '03-courses': courses,
   '04-classes': classes,
   '05-work': work,
+  '06-homework': homework,
 };

@@ -2,6 +2,7 @@ export * from './arabic';
 export * from './content/blocks';
 export * from './content/cue';
 export * from './content/exercise';
+export * from './content/homework';
 export * from './content/lesson';
 export * from './content/localised';
 export * from './content/media';

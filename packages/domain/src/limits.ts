@@ -6,6 +6,7 @@ export const LIMITS = {
   name: 100,
   title: 200,
   description: 2_000,
+  instructions: 10_000,
   prompt: 2_000,
   blockText: 20_000,
   shortAnswer: 2_000,

@@ -108,7 +108,15 @@ export const markedItemSchema = record({
 });
 export type MarkedItem = InferType<typeof markedItemSchema>;
 
-/** One sitting of a test. */
+/** What an attempt was done for. `id` is the lesson's, or the homework's. */
+export const workSourceSchema = record({
+  type: oneOf(['practice', 'test', 'homework']),
+  id: uuid(),
+  title: titleSchema,
+});
+export type WorkSource = InferType<typeof workSourceSchema>;
+
+/** One sitting of a test, or one hand-in of a homework. */
 export const submissionSchema = record({
   id: uuid(),
   score: testScoreSchema,

@@ -16,11 +16,16 @@ export const testSettingsSchema = record({
 const hasDistinctIds = (items: ({ id: string } | null)[]) =>
   new Set(items.map((item) => item?.id)).size === items.length;
 
+export const exercisesSchema = list(exerciseSchema, LIMITS.exercisesPerLesson).test(
+  'distinct',
+  hasDistinctIds,
+);
+
 export const lessonDraftSchema = record({
   title: localisedText(LIMITS.title),
   blocks: list(blockSchema, LIMITS.blocksPerLesson).test('distinct', hasDistinctIds),
   /** Practice and test exercises together, told apart by `isTest`. */
-  exercises: list(exerciseSchema, LIMITS.exercisesPerLesson).test('distinct', hasDistinctIds),
+  exercises: exercisesSchema,
   test: testSettingsSchema,
 });
 

@@ -22,13 +22,25 @@ export const submissionColumns = [
 export const triesLeft = sql<number>`
   greatest("lessonRevision".tries + coalesce(progress."extraTries" - progress.sittings, 0), 0)`;
 
+/** Where an attempt's question came in its `submission`. */
+export const askedPosition = sql<number>`coalesce(
+  (
+    select position from "lessonExercise" as asked
+    where asked."lessonRevisionId" = submission."lessonRevisionId"
+      and asked."exerciseRevisionId" = attempt."exerciseRevisionId"
+  ),
+  (
+    select array_position("exerciseRevisionIds", attempt."exerciseRevisionId")
+    from "homeworkRevision" as asked
+    where asked.id = submission."homeworkRevisionId"
+  )
+)`;
+
 /** Their answers in the order in which they were asked, with the keys. */
 export const itemsOfSubmissions = (db: Database, submissionIds: string[]) =>
   attemptsWithExercises(db)
     .innerJoin('submission', 'submission.id', 'attempt.submissionId')
-    .innerJoin('lessonExercise', 'lessonExercise.lessonRevisionId', 'submission.lessonRevisionId')
-    .whereRef('lessonExercise.exerciseRevisionId', '=', 'attempt.exerciseRevisionId')
     .where('submission.id', '=', anyOf(submissionIds))
-    .orderBy('lessonExercise.position')
+    .orderBy(askedPosition)
     .select([...ATTEMPT_COLUMNS, 'attempt.submissionId', exerciseRevisionJson.as('exercise')])
     .execute();
