@@ -1,10 +1,14 @@
 export const media = /* sql */ `
-create type media_purpose as enum ('logo', 'lessonImage', 'lessonAudio', 'lessonVideo', 'recording');
+create type media_purpose as enum (
+  'logo', 'lessonImage', 'lessonAudio', 'lessonVideo', 'recording', 'voiceNote'
+);
 
 create table media (
   id uuid primary key,
   "instituteId" uuid references institute,
   "studentId" uuid references "user" on delete cascade,
+  -- The teacher who recorded a voice note.
+  "authorId" uuid references "user" on delete set null,
   purpose media_purpose not null,
   -- These four describe the stored file, which a conversion replaces.
   "fileKey" uuid not null unique,
@@ -21,6 +25,7 @@ create table media (
   check (num_nonnulls("instituteId", "studentId") = 1)
 );
 create index on media ("studentId") where "studentId" is not null;
+create index on media ("authorId") where "authorId" is not null;
 
 alter table institute
   add "logoId" uuid generated always as ((logo ->> 'mediaId')::uuid) stored references media;

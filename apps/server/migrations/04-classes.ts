@@ -34,4 +34,14 @@ create table membership (
   check ((status = 'active') = ("endedAt" is null))
 );
 create index on membership ("classId");
+
+-- Who was sent a teacher's voice note: one member, or with no student, the whole class.
+create table "voiceNoteRecipient" (
+  "mediaId" uuid not null references media on delete cascade,
+  "classId" uuid not null references class,
+  "studentId" uuid,
+  foreign key ("studentId", "classId") references membership on delete cascade
+);
+create unique index on "voiceNoteRecipient" ("mediaId", "classId", coalesce("studentId", "classId"));
+create index on "voiceNoteRecipient" ("studentId");
 `;

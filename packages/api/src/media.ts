@@ -25,6 +25,8 @@ export const MEDIA_PURPOSES = {
   lessonAudio: { kind: 'audio', maxBytes: LIMITS.audioBytes, maxMs: LIMITS.lessonMediaMs },
   lessonVideo: { kind: 'video', maxBytes: LIMITS.videoBytes, maxMs: LIMITS.lessonMediaMs },
   recording: { kind: 'audio', maxBytes: LIMITS.recordingBytes, maxMs: LIMITS.recordingMs },
+  /** A teacher's voice for a student, which the institute's other teachers may not hear. */
+  voiceNote: { kind: 'audio', maxBytes: LIMITS.recordingBytes, maxMs: LIMITS.voiceNoteMs },
 } as const satisfies Record<string, PurposeRules>;
 
 export type MediaPurpose = keyof typeof MEDIA_PURPOSES;

@@ -39,6 +39,7 @@ export const LIMITS = {
   tries: 20,
   testMinutes: 240,
   recordingMs: 180_000,
+  voiceNoteMs: 600_000,
 
   lessonMediaMs: 3 * 60 * 60_000,
   recordingBytes: 40 * 1024 * 1024,

@@ -8,6 +8,7 @@ export async function ensureInstituteMedia(db: Database, instituteId: string, me
   const owned = await db
     .selectFrom('media')
     .where('instituteId', '=', instituteId)
+    .where('purpose', '!=', 'voiceNote')
     .where('id', '=', anyOf(mediaIds))
     .select('id')
     .execute();

@@ -34,11 +34,25 @@ const publishedLessonsWithIt = (db: Database, studentId: Operand) =>
     .where('lessonMedia.isPublished', 'is', true)
     .where((eb) => eb('lesson.archivedAt', 'is', null).or('progress.userId', 'is not', null));
 
+const taughtClassesSentIt = (db: Database, teacherId: Operand) =>
+  taughtClasses(db, teacherId)
+    .innerJoin('voiceNoteRecipient as recipient', 'recipient.classId', 'class.id')
+    .where('recipient.mediaId', '=', THIS_FILE);
+
+const joinedClassesSentIt = (db: Database, studentId: Operand) =>
+  joinedClasses(db, studentId)
+    .innerJoin('voiceNoteRecipient as recipient', 'recipient.classId', 'class.id')
+    .where('recipient.mediaId', '=', THIS_FILE)
+    .where((eb) => eb('recipient.studentId', '=', studentId).or('recipient.studentId', 'is', null));
+
 const readByTeacher = prepare<{ ids: string[]; id: string; instituteId: string }>()((db, arg) =>
   mediaAmong(db, arg('ids')).where((eb) =>
-    eb('media.instituteId', '=', arg('instituteId')).or(
+    eb.or([
+      eb('media.instituteId', '=', arg('instituteId')).and('media.purpose', '!=', 'voiceNote'),
+      eb('media.authorId', '=', arg('id')),
       exists(taughtAttemptsWithIt(db, arg('id'))),
-    ),
+      exists(taughtClassesSentIt(db, arg('id'))),
+    ]),
   ),
 );
 
@@ -47,6 +61,7 @@ const readByStudent = prepare<{ ids: string[]; id: string }>()((db, arg) =>
     eb.or([
       eb('media.studentId', '=', arg('id')),
       exists(publishedLessonsWithIt(db, arg('id'))),
+      exists(joinedClassesSentIt(db, arg('id'))),
       exists(joinedClasses(db, arg('id')).where('institute.logoId', '=', THIS_FILE)),
     ]),
   ),

@@ -17,16 +17,18 @@ import { contentOf, storeFile } from './stored-files';
 
 const RECORDINGS = { name: 'recordings', times: 500, minutes: 60 };
 
-type Claim = Pick<Media, 'id' | 'purpose' | 'instituteId' | 'studentId'>;
+type Claim = Pick<Media, 'id' | 'purpose' | 'instituteId' | 'studentId' | 'authorId'>;
 
 /** Whose file this is to be. A student sends only a recording that an attempt of theirs names. */
 async function claimOf(db: Database, caller: Caller, upload: DeclaredUpload): Promise<Claim> {
   const { id, purpose } = upload;
   if (purpose !== 'recording') {
-    return { id, purpose, instituteId: found(caller.teacher).instituteId, studentId: null };
+    const teacher = found(caller.teacher);
+    const authorId = purpose === 'voiceNote' ? teacher.id : null;
+    return { id, purpose, instituteId: teacher.instituteId, studentId: null, authorId };
   }
   const attempt = await awaitedRecording(db, [ownStudent(caller, upload.studentId)], id);
-  return { id, purpose, instituteId: null, studentId: found(attempt).studentId };
+  return { id, purpose, instituteId: null, studentId: found(attempt).studentId, authorId: null };
 }
 
 async function storedRef(db: Database, claim: Claim) {
@@ -37,8 +39,8 @@ async function storedRef(db: Database, claim: Claim) {
     .executeTakeFirst();
   if (!row) return undefined;
 
-  const isSameOwner = row.instituteId === claim.instituteId && row.studentId === claim.studentId;
-  if (!isSameOwner || row.purpose !== claim.purpose) throw refusal('NOT_FOUND');
+  const claimed = ['purpose', 'instituteId', 'studentId', 'authorId'] as const;
+  if (claimed.some((column) => row[column] !== claim[column])) throw refusal('NOT_FOUND');
   const { id: mediaId, width, height, durationMs } = row;
   return { mediaId, ...(width && { width, height }), ...(durationMs && { durationMs }) };
 }
