@@ -24,7 +24,7 @@ export function alFalaq({ picture, sura }: Materials) {
 
   return lesson({
     title: {
-      en: 'Al-Falaq, and the still nun',
+      en: 'Al-Falaq, and nun sakina',
       fr: 'Al-Falaq et le noun sans voyelle',
       ar: 'سورة الفلق والنون الساكنة',
       ur: 'سورۂ فلق اور نون ساکن',
@@ -55,8 +55,8 @@ export function alFalaq({ picture, sura }: Materials) {
           - **اظہار:** چھ حروفِ حلقی سے پہلے نون صاف پڑھیں۔
           - **اخفا:** پندرہ حروف سے پہلے نون کو ناک میں چھپا کر دو حرکت کے برابر غنہ کریں۔`,
       }),
-      arabic('ء ه ع ح غ خ', IZHAR),
-      arabic('ت ث ج د ذ ز س ش ص ض ط ظ ف ق ك', IKHFA),
+      arabic('ء   ه   ع   ح   غ   خ', IZHAR),
+      arabic('ت   ث   ج   د   ذ\nز   س   ش   ص   ض\nط   ظ   ف   ق   ك', IKHFA),
     ],
     practice: [
       sortInto(
