@@ -26,7 +26,7 @@ async function openPractice(site, app, exercise) {
   });
   await signIn(app, room.student);
   await openNextLesson(app);
-  await app.getByRole('button', { name: 'Try this' }).click();
+  await shown(app, 'Try this').click();
   return room;
 }
 

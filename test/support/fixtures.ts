@@ -35,7 +35,11 @@ export const test = base.extend({
     const contexts = [];
     const faults = [];
     await provide(async (options = PHONE) => {
-      const context = await browser.newContext({ baseURL: site.url, ...options });
+      const context = await browser.newContext({
+        baseURL: site.url,
+        reducedMotion: 'reduce',
+        ...options,
+      });
       contexts.push(context);
       context.on('weberror', (fault) => faults.push(fault.error().stack));
       context.on(

@@ -21,7 +21,7 @@ export async function signUp(page, inbox, { email, displayName, password }) {
   const mail = await inbox.mailAfter(() => press(page, 'Send the code'), email);
   await field(page, 'Six-digit code').fill(codeIn(mail));
   await field(page, "Student's name").fill(displayName);
-  await field(page, 'New password').fill(password);
+  await field(page, 'Password').fill(password);
   await press(page, 'Create my account');
   await expect(shown(page, 'Assalamu alaikum')).toBeVisible();
 }
