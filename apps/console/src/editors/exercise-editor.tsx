@@ -1,10 +1,10 @@
-import { isAutoMarked, kinds, LIMITS, type Exercise, type Kind } from '@icc/domain';
-import { Checkbox, Divider, Group, Stack, Text } from '@mantine/core';
+import { kinds, type Exercise, type Kind } from '@icc/domain';
+import { Stack } from '@mantine/core';
 import { useCallback, useMemo, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setter, within, type Edit } from './edit';
 import type { ContentOf, EditorProps } from './editor';
-import { CountInput } from './parts/count-input';
+import { ExerciseSettings } from './exercise-settings';
 import { CueInput } from './parts/cue-input';
 import { editors } from './table';
 import { QuranFontContext } from './writing';
@@ -28,41 +28,27 @@ export function ExerciseEditor({ exercise, edit }: ExerciseEditorProps) {
         cue={prompt}
         edit={within(edit, 'prompt')}
         name={t(`prompt.${role}`)}
-        isOptional={role === 'instruction'}
         placeholder={t(`prompt.${role}Help`)}
+        isOptional={role === 'instruction'}
       />
       <QuranFontContext value={font}>
         <KindEditor exercise={exercise} edit={edit} />
       </QuranFontContext>
-      <Divider />
-      <Group align="end" justify="space-between">
-        <Stack gap={6}>
-          <Checkbox
-            label={t('isQuran')}
-            checked={isQuran}
-            onChange={({ target }) => font.setIsQuran(target.checked)}
-          />
-          <Text size="xs" c="dimmed">
-            {t(isAutoMarked(kind) ? 'markedByApp' : 'markedByYou')}
-          </Text>
-        </Stack>
-        <CountInput
-          label={t('points')}
-          min={0}
-          max={LIMITS.points}
-          value={points}
-          onChange={setter(edit, 'points')}
-        />
-      </Group>
+      <ExerciseSettings kind={kind} points={points} isQuran={isQuran} edit={edit} />
     </Stack>
   );
 }
 
 function KindEditor<K extends Kind>({ exercise, edit }: ExerciseEditorProps<K>) {
+  const { question, key }: ContentOf<K> = exercise;
   const Editor: ComponentType<EditorProps<K>> = editors[exercise.kind].Editor;
   const editContent = useCallback<Edit<ContentOf<K>>>(
     (update) => edit((current) => ({ ...current, ...update(current) })),
     [edit],
   );
-  return <Editor content={exercise} edit={editContent} />;
+  // Typing the prompt leaves the rest as it is.
+  return useMemo(
+    () => <Editor content={{ question, key }} edit={editContent} />,
+    [Editor, question, key, editContent],
+  );
 }

@@ -10,7 +10,7 @@ export function WrittenAnswerEditor({ content, edit }: EditorProps<'writtenAnswe
     <ContentInput
       label={t('written.model')}
       description={t('written.modelHelp')}
-      minRows={3}
+      data-tall
       maxLength={LIMITS.writtenAnswer}
       value={content.key.modelAnswer}
       onChange={setter(within(edit, 'key'), 'modelAnswer')}

@@ -1,6 +1,7 @@
 import { ActionIcon, Button, Tooltip } from '@mantine/core';
+import { useCallbackRef } from '@mantine/hooks';
 import { Plus, X, type LucideIcon } from 'lucide-react';
-import type { MouseEventHandler } from 'react';
+import { memo, type MouseEventHandler } from 'react';
 import { useTranslation } from 'react-i18next';
 
 interface ActionProps {
@@ -15,7 +16,13 @@ interface IconButtonProps extends ActionProps {
   onMouseDown?: MouseEventHandler;
 }
 
-export function IconButton({ icon: Icon, label, isPressed, ...button }: IconButtonProps) {
+/** A tooltip is costly to draw, so a new handler alone doesn't draw it again. */
+export function IconButton({ onClick, ...button }: IconButtonProps) {
+  return <TippedButton {...button} onClick={useCallbackRef(onClick)} />;
+}
+
+const TippedButton = memo(function TippedButton(props: IconButtonProps) {
+  const { icon: Icon, label, isPressed, ...button } = props;
   return (
     <Tooltip label={label}>
       <ActionIcon
@@ -29,7 +36,7 @@ export function IconButton({ icon: Icon, label, isPressed, ...button }: IconButt
       </ActionIcon>
     </Tooltip>
   );
-}
+});
 
 export function RemoveButton({ name, ...button }: Omit<ActionProps, 'label'> & { name: string }) {
   const { t } = useTranslation('editors');

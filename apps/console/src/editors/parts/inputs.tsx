@@ -3,7 +3,11 @@ import { Textarea, type TextareaProps } from '@mantine/core';
 import type { ComponentProps } from 'react';
 import { LocalisedInput } from '../../ui';
 import { useContentFont, useWriting } from '../writing';
+import styles from './parts.module.css';
 import { useLimitNote } from './use-limit-note';
+
+// The browser sizes these. Mantine's autosize would lay out the page twice for each field and key.
+const GROWING = { autosize: false, className: styles.growing };
 
 interface ContentInputProps extends Omit<TextareaProps, 'value' | 'onChange'> {
   value: string;
@@ -15,11 +19,10 @@ interface ContentInputProps extends Omit<TextareaProps, 'value' | 'onChange'> {
 export function ContentInput({ value, onChange, ...field }: ContentInputProps) {
   return (
     <Textarea
-      autosize
+      {...GROWING}
       dir={textDirection(value) ?? undefined}
       spellCheck={false}
       classNames={{ input: useContentFont()(value) }}
-      styles={{ input: { textAlign: 'start' } }}
       error={useLimitNote(value, field.maxLength)}
       value={value}
       onChange={({ target }) => onChange(target.value)}
@@ -36,5 +39,5 @@ type VersionInputProps = Omit<ComponentProps<typeof LocalisedInput>, 'language'>
 export function VersionInput(field: VersionInputProps) {
   const writing = useWriting();
   const note = useLimitNote(field.value[writing.language] ?? '', field.maxLength);
-  return <LocalisedInput error={note} {...writing} {...field} />;
+  return <LocalisedInput error={note} {...(field.multiline && GROWING)} {...writing} {...field} />;
 }

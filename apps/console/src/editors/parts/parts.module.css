@@ -1,3 +1,18 @@
+.growing {
+  min-width: 0;
+}
+
+.growing textarea {
+  field-sizing: content;
+  max-height: 60dvh;
+  align-content: safe center;
+}
+
+.growing textarea[data-tall] {
+  min-height: 6rem;
+  align-content: start;
+}
+
 .words {
   display: flex;
   flex-wrap: wrap;
@@ -12,7 +27,9 @@
   min-width: 2.75rem;
   min-height: 2.75rem;
   max-width: 100%;
-  padding-inline: 0.625rem;
+  padding: 0 0.625rem;
+  font: inherit;
+  color: inherit;
   border: 1px solid var(--icc-line);
   border-radius: var(--mantine-radius-sm);
   background: var(--icc-surface);
@@ -33,6 +50,7 @@
 
 button.tile:enabled:hover {
   border-color: var(--icc-outline);
+  cursor: pointer;
 }
 
 .tile:disabled {

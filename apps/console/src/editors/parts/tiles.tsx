@@ -1,5 +1,5 @@
 import { bindSigns, textDirection } from '@icc/domain';
-import { Input, Text, UnstyledButton } from '@mantine/core';
+import { Input, Text } from '@mantine/core';
 import type { ComponentProps, ReactNode } from 'react';
 import { useContentFont } from '../writing';
 import styles from './parts.module.css';
@@ -52,7 +52,8 @@ interface TileButtonProps extends ComponentProps<'button'> {
 
 export function TileButton({ text, isChosen, note, ...button }: TileButtonProps) {
   return (
-    <UnstyledButton
+    <button
+      type="button"
       aria-pressed={isChosen}
       data-chosen={isChosen || undefined}
       {...button}
@@ -64,6 +65,6 @@ export function TileButton({ text, isChosen, note, ...button }: TileButtonProps)
           {note}
         </Text>
       )}
-    </UnstyledButton>
+    </button>
   );
 }

@@ -1,5 +1,7 @@
 import { acceptedIn, isFilled, LIMITS, type FieldsKey } from '@icc/domain';
 import { Checkbox, Group, Paper, Stack, TagsInput, Text } from '@mantine/core';
+import { hashKey } from '@tanstack/react-query';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setter, within, withinItem, type Edit } from '../edit';
 import { Tile } from './tiles';
@@ -12,8 +14,7 @@ interface TypedAnswersProps {
   edit: Edit<FieldsKey>;
 }
 
-/** What else counts as right in each typed field, and how strictly answers are marked. */
-export function TypedAnswers({ ids, answerKey, edit }: TypedAnswersProps) {
+function Marking({ ids, answerKey, edit }: TypedAnswersProps) {
   const { t } = useTranslation('editors');
   const editRules = within(edit, 'rules');
   const answered = ids.filter((id) => isFilled(acceptedIn(answerKey, id)[0]));
@@ -64,3 +65,13 @@ export function TypedAnswers({ ids, answerKey, edit }: TypedAnswersProps) {
     </Paper>
   );
 }
+
+/**
+ * What else counts as right in each typed field, and how strictly answers are marked. Typing around
+ * the gaps rebuilds the key without changing it, so keys are compared by value.
+ */
+export const TypedAnswers = memo(
+  Marking,
+  (before, after) =>
+    hashKey([before.ids, before.answerKey]) === hashKey([after.ids, after.answerKey]),
+);

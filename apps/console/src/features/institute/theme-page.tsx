@@ -1,4 +1,5 @@
 import { nameSchema } from '@icc/api';
+import { textDirection } from '@icc/domain';
 import type { Brand } from '@icc/theme';
 import { SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
@@ -68,7 +69,7 @@ export function ThemePage() {
             <SimpleGrid {...PAIR}>
               <TextInput
                 label={t('theme.name')}
-                dir="auto"
+                dir={textDirection(name) ?? undefined}
                 value={name}
                 error={problemWith(nameSchema, name)}
                 onChange={({ target }) => set({ name: target.value })}

@@ -39,7 +39,6 @@ function Heading() {
         placeholder={t('title')}
         variant="unstyled"
         multiline
-        minRows={1}
         classNames={{ input: styles.title }}
         maxLength={LIMITS.title}
         value={title}

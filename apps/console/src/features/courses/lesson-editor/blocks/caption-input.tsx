@@ -15,7 +15,6 @@ export function CaptionInput<T extends { caption: Localised }>({
       label={t('caption')}
       placeholder={t('captionHelp')}
       multiline
-      minRows={1}
       maxLength={LIMITS.description}
       value={block.caption}
       onChange={setter(edit, 'caption')}

@@ -14,8 +14,7 @@ export function ArabicTextEditor({ block, edit }: BlockProps<'arabicText'>) {
         aria-label={t('blocks.arabicText')}
         lang="ar"
         dir="rtl"
-        minRows={2}
-        maxRows={10}
+        data-tall
         classNames={{ input: fontClasses.arabic }}
         maxLength={LIMITS.blockText}
         value={block.text}

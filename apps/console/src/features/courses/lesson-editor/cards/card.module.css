@@ -105,7 +105,3 @@
   gap: var(--mantine-spacing-md);
   padding: 0.25rem min(3vw, 2.25rem) var(--mantine-spacing-lg);
 }
-
-.body textarea {
-  align-content: center;
-}

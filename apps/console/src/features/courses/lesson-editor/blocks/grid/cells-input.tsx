@@ -31,7 +31,6 @@ export function CellsInput({ cells, edit }: { cells: GridCell[]; edit: Edit<Grid
         label={t('grid.cells')}
         description={t('grid.cellsHelp', { limit: LIMITS.gridCells })}
         dir="rtl"
-        maxRows={6}
         classNames={{ input: fontClasses.arabic }}
         maxLength={LIMITS.gridCells * LIMITS.tile}
         value={text}

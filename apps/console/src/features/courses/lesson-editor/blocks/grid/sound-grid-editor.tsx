@@ -1,4 +1,4 @@
-import { Modal, SimpleGrid, UnstyledButton } from '@mantine/core';
+import { Modal, SimpleGrid } from '@mantine/core';
 import { Volume2 } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +29,8 @@ export function SoundGridEditor({ block, edit }: BlockProps<'soundGrid'>) {
           {grid.recorder.problem && <MicrophoneProblem problem={grid.recorder.problem} />}
           <SimpleGrid dir="rtl" cols={columns} spacing={6}>
             {cells.map(({ id, text, audio }) => (
-              <UnstyledButton
+              <button
+                type="button"
                 key={id}
                 aria-label={t(audio ? 'grid.hasSound' : 'grid.hasNoSound', { text })}
                 aria-current={id === grid.current?.id}
@@ -39,7 +40,7 @@ export function SoundGridEditor({ block, edit }: BlockProps<'soundGrid'>) {
               >
                 <span className={fontClasses.arabic}>{text}</span>
                 {audio && <Volume2 size={14} />}
-              </UnstyledButton>
+              </button>
             ))}
           </SimpleGrid>
           <CountInput

@@ -4,7 +4,9 @@
   padding: 0.25rem;
   border: 1px dashed var(--icc-outline);
   border-radius: var(--mantine-radius-md);
-  text-align: center;
+  background: none;
+  color: inherit;
+  cursor: pointer;
   overflow-wrap: anywhere;
 }
 
