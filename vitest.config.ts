@@ -10,7 +10,7 @@ export default defineConfig({
       {
         test: {
           name: 'packages',
-          include: ['{adapters/*,packages/api,packages/media}/src/**/*.test.ts', 'test/*.test.ts'],
+          include: ['{adapters/*,packages/api,packages/live,packages/media}/src/**/*.test.ts', 'test/*.test.ts'],
         },
       },
     ],

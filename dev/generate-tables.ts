@@ -5,7 +5,7 @@ import { scratchDatabase } from './databases';
 
 // Writes the types of the tables from the migrations: `npm run tables`.
 
-const DOMAIN_TYPES = ['AnswerOf', 'Block', 'Cue', 'ImageRef', 'Kind', 'Localised', 'PartMark'];
+const DOMAIN_TYPES = ['AnswerOf', 'Block', 'Cue', 'ImageRef', 'Kind', 'Localised', 'PartMark', 'Feed', 'Pointer'];
 
 /** What each JSON column holds. pg would send a list as an SQL array, so lists are written as text. */
 const COLUMNS = {
@@ -28,6 +28,9 @@ const COLUMNS = {
   'lessonDraft.title': 'Generated<Localised>',
   'lessonRevision.blocks': 'JSONColumnType<Block[]>',
   'lessonRevision.title': 'Localised',
+  'liveSession.board': 'Block | null',
+  'liveSession.pointer': 'Pointer | null',
+  'participant.feeds': 'JSONColumnType<Feed[], string | undefined>',
 };
 
 const scratch = await scratchDatabase();

@@ -8,6 +8,7 @@ import { DATABASE_URL } from './databases';
 import { ensureSample } from './sample/load';
 import { createInbox } from './stand-ins/inbox';
 import { serveInbox } from './stand-ins/inbox-page';
+import { liveRoomHost } from './stand-ins/live-room-host';
 
 /** Made once for this checkout, so that a restart signs nobody out. */
 function localSecret(path = '.data/secret') {
@@ -27,7 +28,7 @@ const server = await startServer({
   consoleUrl,
   allowedOrigins: [places.console.url, places.student.url],
   logLevel: 'warn',
-  providers: { mailer: inbox.mailer, files: diskFiles('.data/files') },
+  providers: { liveRooms: liveRoomHost, mailer: inbox.mailer, files: diskFiles('.data/files') },
 }).catch(exitWithAdvice);
 
 await ensureSample(server.services, inbox);

@@ -4,6 +4,7 @@ import { courses } from './03-courses';
 import { classes } from './04-classes';
 import { work } from './05-work';
 import { homework } from './06-homework';
+import { live } from './10-live';
 
 /** SQL scripts, run once each in the order of their names. */
 export const migrations: Record<string, string> = {
@@ -13,4 +14,5 @@ export const migrations: Record<string, string> = {
   '04-classes': classes,
   '05-work': work,
   '06-homework': homework,
+  '10-live': live,
 };

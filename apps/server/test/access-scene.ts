@@ -10,6 +10,7 @@ import {
   textBlock,
   withLesson,
 } from './lessons';
+import { liveScene } from './live';
 
 /** What anyone in the class may do in their own name. */
 const STUDYING = ['submitAttempt', 'submitTest', 'viewBlocks', 'leaveClass'];
@@ -85,6 +86,7 @@ export async function newScene(world) {
     },
     progressForUser: { studentId },
     progressTable: { classId },
+    ...(await liveScene(world, room)),
     suras: undefined,
     passage: { sura: 1, from: 1, to: 1 },
     searchQuran: { words: 'الحمد' },

@@ -8,6 +8,7 @@ import { afterAll, inject } from 'vitest';
 import { scratchDatabase } from '../../../dev/databases';
 import { newDevice } from '../../../dev/people';
 import { createInbox } from '../../../dev/stand-ins/inbox';
+import { liveRoomHost } from '../../../dev/stand-ins/live-room-host';
 import { startServer } from '../src/start';
 import { createCast } from './cast';
 import { freePort } from './free-port';
@@ -41,11 +42,12 @@ export async function startWorld(providers = {}) {
       port,
       publicUrl: url,
       logLevel: 'error',
-      providers: { mailer: inbox.mailer, files: diskFiles(filesDir), ...providers },
+      providers: { mailer: inbox.mailer, files: diskFiles(filesDir), liveRooms: liveRoomHost, ...providers },
       ...options,
     });
     servers.push(server);
-    return { url, services: server.services };
+    const close = () => servers.splice(servers.indexOf(server), 1)[0].close();
+    return { url, services: server.services, close };
   }
 
   afterAll(async () => {

@@ -2,6 +2,7 @@
 export type Change =
   | { topic: 'profile' }
   | { topic: 'institute' }
+  | { topic: 'live' }
   | { topic: 'classes' }
   | { topic: 'course'; courseId: string }
   | { topic: 'progress'; courseId: string };

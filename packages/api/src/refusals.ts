@@ -15,6 +15,10 @@ export const REFUSALS = {
   NOT_FOUND: { status: 404, message: 'Not found.' },
   CODE_NOT_RECOGNISED: { status: 404, message: 'Code not recognised.' },
   ALREADY_A_TEACHER: { status: 409, message: 'This account already teaches at an institute.' },
+  CLASS_NOT_OPEN: { status: 409, message: 'Class not open.' },
+  CLASS_ENDED: { status: 409, message: 'The live class has ended.' },
+  LIVE_NOT_SET_UP: { status: 409, message: 'This server is not set up for live classes.' },
+  TIME_PASSED: { status: 409, message: 'That time has passed.' },
   STALE_VERSION: { status: 409, message: 'Someone else has saved a newer version.' },
   /** Its data is `{ limit }`. */
   LIMIT_REACHED: { status: 409, message: 'A limit has been reached.' },

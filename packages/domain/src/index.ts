@@ -14,6 +14,7 @@ export * from './kinds';
 export * from './languages';
 export * from './letters';
 export * from './limits';
+export * from './live';
 export * from './numbers';
 export * from './progress';
 export * from './quran';

@@ -38,6 +38,9 @@ export const LIMITS = {
   points: 100,
   tries: 20,
   testMinutes: 240,
+  liveMinutes: 480,
+  liveWeeks: 52,
+  comingSessions: 400,
   recordingMs: 180_000,
   voiceNoteMs: 600_000,
 

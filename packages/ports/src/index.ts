@@ -1,2 +1,4 @@
 export type * from './file-store';
+export type * from './live-room-host';
+export type * from './live-room-provider';
 export type * from './mailer';

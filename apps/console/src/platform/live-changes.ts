@@ -12,6 +12,7 @@ const REST_MS = 1_000;
 
 const readsByTopic = (queries: Queries): Record<Topic, { key(): QueryKey }[]> => ({
   institute: [queries.institute],
+  live: [queries.live],
   classes: [queries.classes, queries.progress, queries.courses.courses, queries.institute],
   course: [queries.courses, queries.classes, queries.progress],
   progress: [queries.progress, queries.work],

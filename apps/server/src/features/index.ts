@@ -5,6 +5,8 @@ import { accounts } from './accounts/routes';
 import { classes } from './classes/routes';
 import { courses } from './courses/routes';
 import { institute } from './institute/routes';
+import { closeRoom, endIfForgotten } from './live/open-and-end';
+import { live } from './live/routes';
 import { convertSound } from './media/convert-sound';
 import { media } from './media/routes';
 import { discardUnusedFile } from './media/stored-files';
@@ -20,8 +22,9 @@ export const router = forAnyone.router({
   classes,
   work,
   progress,
+  live,
   quran,
   media,
 });
 
-export const jobs = [sendCode, sendInvitation, convertSound, discardUnusedFile];
+export const jobs = [sendCode, sendInvitation, convertSound, discardUnusedFile, endIfForgotten, closeRoom];

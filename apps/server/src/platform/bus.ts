@@ -6,6 +6,7 @@ import type { Log } from './log';
 export type Notice =
   | { type: 'changed'; userIds: string[]; change: Change }
   | { type: 'sessionEnded'; sessionId: string }
+  | { type: 'room'; liveSessionId: string }
   /** Raised locally after the bus was down, as notices sent meanwhile are gone. */
   | { type: 'interrupted' };
 

@@ -1,4 +1,4 @@
-import type { FileStore, Mailer } from '@icc/ports';
+import type { FileStore, LiveRoomHost, Mailer } from '@icc/ports';
 import type { Bus } from './bus';
 import type { Database } from './database/connect';
 import type { Log } from './log';
@@ -6,6 +6,8 @@ import type { RateLimits } from './rate-limits';
 import type { Secrets } from './secrets';
 
 export interface Providers {
+  /** Without it, no live class can be opened. */
+  liveRooms?: LiveRoomHost;
   mailer: Mailer;
   files: FileStore;
 }

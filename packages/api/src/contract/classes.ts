@@ -1,6 +1,7 @@
 import { classCodeSchema, flag, record, uuid } from '@icc/domain';
 import { string } from 'yup';
 import { count, nameSchema, rows, timestamp, titleSchema } from './fields';
+import { liveSessionSchema } from './live-fields';
 import { done, route } from './route';
 import { joinedClassSchema, memberSchema, taughtClassSchema } from './shapes';
 import { input, output } from './standard-schema';
@@ -56,6 +57,8 @@ const forStudents = {
           joinedClassSchema.shape({
             lessonCount: count(),
             completedCount: count(),
+            /** The open one, and then the next few. */
+            liveSessions: rows(liveSessionSchema),
             /** The first lesson that isn't completed. */
             nextLesson: record({ id: uuid(), title: titleSchema }).nullable(),
           }),

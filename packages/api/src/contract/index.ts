@@ -3,6 +3,7 @@ import { accounts } from './accounts';
 import { classes } from './classes';
 import { courses } from './courses';
 import { institute } from './institute';
+import { live } from './live';
 import { media } from './media';
 import { progress } from './progress';
 import { quran } from './quran';
@@ -15,6 +16,7 @@ export const contract = {
   classes,
   work,
   progress,
+  live,
   quran,
   media,
 };
@@ -23,6 +25,8 @@ export type Inputs = InferContractRouterInputs<typeof contract>;
 export type Outputs = InferContractRouterOutputs<typeof contract>;
 
 export * from './fields';
+export type { BoardSource } from './live';
+export * from './live-fields';
 export * from './shapes';
 export { yupSchemaOf } from './standard-schema';
 export type { ProgressCell } from './progress';

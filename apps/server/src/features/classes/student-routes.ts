@@ -6,6 +6,7 @@ import type { Database } from '../../platform/database/connect';
 import { prepare } from '../../platform/database/prepare';
 import type { RateLimit } from '../../platform/rate-limits';
 import { ensureRoom, forStudent } from '../../platform/routes';
+import { comingSessionsJson } from '../live/sessions';
 import { courseStanding } from '../progress/lesson-progress';
 import { joinedClassJson } from './columns';
 import { announceClass } from './taught-class';
@@ -17,11 +18,12 @@ const UNKNOWN_CODES: RateLimit = { name: 'class-code', times: 20, minutes: 15 };
 const classCards = prepare<{ studentId: string }>()((db, arg) =>
   joinedClasses(db, arg('studentId'))
     .orderBy('membership.joinedAt')
-    .select([joinedClassJson.as('class'), courseStanding.as('standing')]),
+    .select([joinedClassJson.as('class'), courseStanding.as('standing')])
+    .select(comingSessionsJson.as('liveSessions')),
 );
 
 export const home = routes.home.handler(async ({ context: { db }, input }) => ({
-  classes: (await classCards(db, input)).map((row) => ({ ...row.class, ...row.standing })),
+  classes: (await classCards(db, input)).map((row) => ({ ...row.class, ...row.standing, liveSessions: row.liveSessions })),
 }));
 
 const classBehind = (db: Database, code: string, studentId: string) =>

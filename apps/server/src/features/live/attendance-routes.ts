@@ -1,0 +1,131 @@
+import type { AttendanceMark } from '@icc/domain';
+import { sql } from 'kysely';
+import { anyOf, countOf, isoTime, now } from '../../platform/database/columns';
+import type { Database } from '../../platform/database/connect';
+import type { Operand } from '../../platform/database/prepare';
+import { forTeacher, found } from '../../platform/routes';
+import { taughtClass } from '../classes/taught-class';
+import { atInstituteTime } from './schedule';
+import { classColumns, sessionColumns, taughtSession, taughtSessions } from './sessions';
+
+const routes = forTeacher.live;
+
+const PAGE = 20;
+
+/** Whoever was a member while the class was held. Joining later makes nobody absent. */
+const register = (db: Database, sessionId: Operand) =>
+  db
+    .selectFrom('liveSession as held')
+    .innerJoin('membership', 'membership.classId', 'held.classId')
+    .leftJoin('participant', (join) =>
+      join.onRef('sessionId', '=', 'held.id').onRef('participant.userId', '=', 'membership.userId'),
+    )
+    .where('held.id', '=', sessionId)
+    .where('held.status', '<>', 'scheduled')
+    .where(sql<boolean>`membership."joinedAt" <= coalesce(held."endedAt", now())`)
+    .where(
+      sql<boolean>`coalesce(membership."endedAt" > coalesce(held."openedAt", held."startsAt"), true)`,
+    );
+
+/** Nobody is late because their teacher was early, or was late too. */
+const recordedMark = sql<AttendanceMark>`case
+  when participant."joinedAt" is null then 'absent'
+  when participant."joinedAt" > greatest(held."startsAt", held."openedAt") + interval '10 minutes'
+    then 'late'
+  else 'present'
+end::attendance_mark`;
+
+const mark = sql<AttendanceMark>`coalesce(participant.mark, ${recordedMark})`;
+
+const heldSessionsOf = (db: Database, teacherId: string) =>
+  taughtSessions(db, teacherId)
+    .select([...sessionColumns, ...classColumns])
+    .select(sql<boolean>`"liveSession"."openedAt" is not null`.as('isOnline'));
+
+export const heldSessions = routes.heldSessions.handler(
+  async ({ context: { db, teacher }, input: { after } }) => {
+    const students = register(db, sql.ref<string>('liveSession.id'));
+    const isOlder = sql<boolean>`("liveSession"."startsAt", "liveSession".id)
+      < (select "startsAt", id from "liveSession" where id = ${after})`;
+
+    const rows = await heldSessionsOf(db, teacher.id)
+      .where('liveSession.status', '=', 'ended')
+      .$if(after !== undefined, (query) => query.where(isOlder))
+      .orderBy('liveSession.startsAt', 'desc')
+      .orderBy('liveSession.id', 'desc')
+      .limit(PAGE + 1)
+      .select([
+        countOf(students).as('studentCount'),
+        countOf(students.where(mark, 'in', ['present', 'late'])).as('attendedCount'),
+      ])
+      .execute();
+    const sessions = rows.slice(0, PAGE);
+    return { sessions, next: rows.length > PAGE ? found(sessions.at(-1)).id : null };
+  },
+);
+
+export const createRegister = routes.createRegister.handler(
+  async ({ context: { db, teacher }, input: { classId, title, localStart } }) => {
+    await taughtClass(db, teacher, classId);
+    const startsAt = atInstituteTime(teacher, localStart);
+    return db
+      .insertInto('liveSession')
+      .values({ classId, title: title.trim(), startsAt, status: 'ended', endedAt: now })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+  },
+);
+
+export const deleteRegister = routes.deleteRegister.handler(
+  async ({ context: { db, teacher }, input: { sessionId } }) => {
+    await taughtSession(db, teacher.id, sessionId);
+    await db
+      .deleteFrom('liveSession')
+      .where('id', '=', sessionId)
+      .where('status', '=', 'ended')
+      .where('openedAt', 'is', null)
+      .execute();
+    return {};
+  },
+);
+
+export const attendance = routes.attendance.handler(
+  async ({ context: { db, teacher }, input: { sessionId } }) => ({
+    session: await heldSessionsOf(db, teacher.id)
+      .where('liveSession.id', '=', sessionId)
+      .executeTakeFirst()
+      .then(found),
+    students: await register(db, sessionId)
+      .innerJoin('user', 'user.id', 'membership.userId')
+      .orderBy('displayName')
+      .orderBy('user.id')
+      .select([
+        'user.id',
+        'displayName',
+        mark.as('mark'),
+        sql<boolean>`${mark} <> ${recordedMark}`.as('isCorrected'),
+        isoTime(sql.ref('participant.joinedAt')).$castTo<string | null>().as('joinedAt'),
+        sql<number>`ceil(coalesce(participant.seconds, 0) / 60)`.as('minutes'),
+      ])
+      .execute(),
+  }),
+);
+
+export const markAttendance = routes.markAttendance.handler(
+  async ({ context: { db, teacher }, input }) => {
+    await taughtSession(db, teacher.id, input.sessionId);
+    await db
+      .insertInto('participant')
+      .columns(['sessionId', 'userId', 'mark'])
+      .expression(
+        register(db, input.sessionId)
+          .where('membership.userId', '=', anyOf(input.studentIds))
+          .select(['held.id', 'membership.userId', sql`${input.mark}::attendance_mark`.as('mark')]),
+      )
+      .onConflict((conflict) =>
+        conflict.columns(['sessionId', 'userId']).doUpdateSet({ mark: input.mark }),
+      )
+      .execute();
+    return {};
+  },
+);

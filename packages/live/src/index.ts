@@ -1,0 +1,1 @@
+export { createRoom, type Phase, type Room, type RoomState } from './room';
