@@ -6,12 +6,12 @@ import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { RouterProvider } from 'react-router/dom';
 import { startI18n } from './i18n';
-import { createServices, ServicesContext, type Addresses } from './platform';
+import { createServices, ServicesContext, type Settings } from './platform';
 import { createRouter } from './routes/router';
 import { ThemeProvider } from './ui/theme/theme-provider';
 
-export async function startConsole(addresses: Addresses) {
-  const services = createServices(addresses);
+export async function startConsole(settings: Settings) {
+  const services = createServices(settings);
   const router = createRouter();
   await startI18n();
 

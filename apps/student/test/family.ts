@@ -41,6 +41,7 @@ export const homeCard = (joined) => ({
   ...joined,
   lessonCount: 2,
   completedCount: 0,
+  liveSessions: [],
   nextLesson: { id: 'alif', title: lessons[0].title },
 });
 

@@ -1,16 +1,19 @@
 import { createClient, refusalOf } from '@icc/api';
+import type { LiveRoomProvider } from '@icc/ports';
 import { createTanstackQueryUtils } from '@orpc/tanstack-query';
 import { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { useSession } from './account';
 
-export interface Addresses {
+export interface Settings {
   serverUrl: string;
   /** The student app's web build, which draws every preview. */
   studentUrl: string;
+  /** Fetches the provider's code when a room is first opened. */
+  loadLiveRooms?: () => Promise<LiveRoomProvider>;
 }
 
-export function createServices({ serverUrl, studentUrl }: Addresses) {
+export function createServices({ serverUrl, ...settings }: Settings) {
   const queryClient = new QueryClient({
     defaultOptions: {
       // Paused requests would leave a spinner where the teacher needs to hear "you are offline".
@@ -36,7 +39,7 @@ export function createServices({ serverUrl, studentUrl }: Addresses) {
     if (before.account && before.account.id !== account?.id) queryClient.clear();
   });
 
-  return { client, queries: createTanstackQueryUtils(client.api), queryClient, studentUrl };
+  return { client, queries: createTanstackQueryUtils(client.api), queryClient, ...settings };
 }
 
 type Services = ReturnType<typeof createServices>;
