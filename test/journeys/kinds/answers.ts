@@ -63,6 +63,14 @@ const trace = (letter) => async (app) => {
   }
 };
 
+/** Another try starts from the signs already placed. */
+const vowel = (signs) => async (app) => {
+  for (const [letter, sign] of Object.entries(signs)) {
+    await part(app, 'Letters').getByRole('radio', { name: letter }).click();
+    await tap('checkbox', sign)(app);
+  }
+};
+
 const WORDS_TO_RECALL = ['هُوَ', 'اللَّهُ', 'أَحَدٌ'];
 
 const recall = (rightSteps) => async (app) => {
@@ -135,9 +143,9 @@ export const answers = {
   listenRepeat: [[null, record]],
   recitation: [[null, record]],
   vowelling: [
-    [0, tap('checkbox', 'Kasra', 'Kasra', 'Kasra')],
-    [2 / 3, tap('checkbox', 'Fatha', 'Kasra', 'Fatha')],
-    [1, tap('checkbox', 'Fatha', 'Fatha', 'Fatha')],
+    [0, vowel({ ك: 'Kasra', ت: 'Kasra', ب: 'Kasra' })],
+    [2 / 3, vowel({ ك: 'Fatha', ب: 'Fatha' })],
+    [1, vowel({ ت: 'Fatha' })],
   ],
   tajweedSpotting: [
     [0, tap('checkbox', 'لَمْ')],
