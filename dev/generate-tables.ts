@@ -5,7 +5,17 @@ import { scratchDatabase } from './databases';
 
 // Writes the types of the tables from the migrations: `npm run tables`.
 
-const DOMAIN_TYPES = ['AnswerOf', 'Block', 'Cue', 'ImageRef', 'Kind', 'Localised', 'PartMark', 'Feed', 'Pointer'];
+const DOMAIN_TYPES = [
+  'AnswerOf',
+  'Block',
+  'Cue',
+  'ImageRef',
+  'Kind',
+  'Localised',
+  'PartMark',
+  'Feed',
+  'Pointer',
+];
 
 /** What each JSON column holds. pg would send a list as an SQL array, so lists are written as text. */
 const COLUMNS = {
@@ -28,6 +38,7 @@ const COLUMNS = {
   'lessonDraft.title': 'Generated<Localised>',
   'lessonRevision.blocks': 'JSONColumnType<Block[]>',
   'lessonRevision.title': 'Localised',
+  'notification.kind': 'NotificationKind',
   'liveSession.board': 'Block | null',
   'liveSession.pointer': 'Pointer | null',
   'participant.feeds': 'JSONColumnType<Feed[], string | undefined>',
@@ -47,6 +58,7 @@ try {
       ...Object.fromEntries(DOMAIN_TYPES.map((name) => [name, '@icc/domain'])),
       AudioRef: '@icc/domain',
       Brand: '@icc/theme',
+      NotificationKind: '@icc/api',
       DraftContent: '@icc/domain#LessonDraft',
       HomeworkContent: '@icc/domain#HomeworkDraft',
     },

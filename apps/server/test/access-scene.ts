@@ -87,6 +87,7 @@ export async function newScene(world) {
     progressForUser: { studentId },
     progressTable: { classId },
     ...(await liveScene(world, room)),
+    setPushToken: { token: 'a-phone', platform: 'ios', isOn: false },
     suras: undefined,
     passage: { sura: 1, from: 1, to: 1 },
     searchQuran: { words: 'الحمد' },

@@ -2,3 +2,5 @@ export type * from './file-store';
 export type * from './live-room-host';
 export type * from './live-room-provider';
 export type * from './mailer';
+export type * from './notifications';
+export type * from './push-sender';

@@ -10,6 +10,8 @@ import { live } from './live/routes';
 import { convertSound } from './media/convert-sound';
 import { media } from './media/routes';
 import { discardUnusedFile } from './media/stored-files';
+import { readReceipts, sendPushes } from './notifications/deliver';
+import { notifications } from './notifications/routes';
 import { progress } from './progress/routes';
 import { quran } from './quran/routes';
 import { work } from './work/routes';
@@ -25,6 +27,16 @@ export const router = forAnyone.router({
   live,
   quran,
   media,
+  notifications,
 });
 
-export const jobs = [sendCode, sendInvitation, convertSound, discardUnusedFile, endIfForgotten, closeRoom];
+export const jobs = [
+  sendCode,
+  sendInvitation,
+  convertSound,
+  sendPushes,
+  readReceipts,
+  discardUnusedFile,
+  endIfForgotten,
+  closeRoom,
+];

@@ -1,4 +1,4 @@
-import type { FileStore, LiveRoomHost, Mailer } from '@icc/ports';
+import type { FileStore, LiveRoomHost, Mailer, PushSender } from '@icc/ports';
 import type { Bus } from './bus';
 import type { Database } from './database/connect';
 import type { Log } from './log';
@@ -10,6 +10,7 @@ export interface Providers {
   liveRooms?: LiveRoomHost;
   mailer: Mailer;
   files: FileStore;
+  pushSender?: PushSender;
 }
 
 /** What routes and jobs work with. */

@@ -5,6 +5,7 @@ import { courses } from './courses';
 import { institute } from './institute';
 import { live } from './live';
 import { media } from './media';
+import { notifications } from './notifications';
 import { progress } from './progress';
 import { quran } from './quran';
 import { work } from './work';
@@ -19,6 +20,7 @@ export const contract = {
   live,
   quran,
   media,
+  notifications,
 };
 
 export type Inputs = InferContractRouterInputs<typeof contract>;
@@ -30,3 +32,4 @@ export * from './live-fields';
 export * from './shapes';
 export { yupSchemaOf } from './standard-schema';
 export type { ProgressCell } from './progress';
+export { notificationSchema, type Notification, type NotificationKind } from './notifications';
