@@ -39,6 +39,7 @@ create table assignment (
   "classId" uuid not null references class,
   -- Null for the whole class, including those who join later.
   "studentId" uuid,
+  "assignedAt" timestamptz not null default now(),
   "remindedAt" timestamptz,
   "withdrawnAt" timestamptz,
   foreign key ("studentId", "classId") references membership on delete cascade,

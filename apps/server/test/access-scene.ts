@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { homeworkScene } from './homework';
 import {
   attemptOf,
   openLesson,
@@ -13,7 +14,7 @@ import {
 import { liveScene } from './live';
 
 /** What anyone in the class may do in their own name. */
-const STUDYING = ['submitAttempt', 'submitTest', 'viewBlocks', 'leaveClass'];
+const STUDYING = ['submitAttempt', 'submitTest', 'submitHomework', 'viewBlocks', 'leaveClass'];
 
 /** What any teacher of the institute may do. */
 const AUTHORING = [
@@ -27,6 +28,7 @@ const AUTHORING = [
   'publishLesson',
   'duplicateLesson',
   'archiveLesson',
+  'createHomework',
 ];
 
 /** One student's work in one class, an input for each route that aims at it, and those kept out. */
@@ -40,6 +42,7 @@ export async function newScene(world) {
   const lesson = await openLesson(room);
   const { id: submissionId } = await sitTest(room, [RIGHT]);
 
+  const homework = await homeworkScene(room);
   const institute = await teacher.api.institute.institute();
   const { course, version: courseVersion } = await teacher.api.courses.course({ courseId });
   const { version: lessonVersion } = await teacher.api.courses.lessonDraft({ lessonId });
@@ -84,6 +87,7 @@ export async function newScene(world) {
       lessonRevisionId: lesson.revisionId,
       blockIds: [draft.blocks[0].id],
     },
+    ...homework.inputs,
     progressForUser: { studentId },
     progressTable: { classId },
     ...(await liveScene(world, room)),
@@ -131,7 +135,7 @@ export async function newScene(world) {
     inputs,
     outsiders,
     /** Ids that only the student and their teacher may learn, and those that the course's people may. */
-    privateIds: [studentId, submissionId, code],
+    privateIds: [studentId, submissionId, ...homework.ids, code],
     courseIds: [institute.id, courseId, lessonId, draft.blocks[0].id],
     /** A digest of every table. */
     snapshot: () => world.db.selectNoFrom(digests).executeTakeFirst(),

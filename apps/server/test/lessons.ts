@@ -44,7 +44,7 @@ export async function withLesson(classroom, content) {
 export const openLesson = ({ student, classId, lessonId }) =>
   student.api.courses.lesson({ studentId: student.id, classId, lessonId });
 
-const queued = ({ student, classId }) => ({
+export const queued = ({ student, classId }) => ({
   id: randomUUID(),
   studentId: student.id,
   classId,

@@ -4,6 +4,7 @@ export type Change =
   | { topic: 'institute' }
   | { topic: 'live' }
   | { topic: 'classes' }
+  | { topic: 'homework' }
   | { topic: 'course'; courseId: string }
   | { topic: 'progress'; courseId: string };
 

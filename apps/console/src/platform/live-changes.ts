@@ -13,9 +13,16 @@ const REST_MS = 1_000;
 const readsByTopic = (queries: Queries): Record<Topic, { key(): QueryKey }[]> => ({
   institute: [queries.institute],
   live: [queries.live],
-  classes: [queries.classes, queries.progress, queries.courses.courses, queries.institute],
+  classes: [
+    queries.classes,
+    queries.homework,
+    queries.progress,
+    queries.courses.courses,
+    queries.institute,
+  ],
   course: [queries.courses, queries.classes, queries.progress],
-  progress: [queries.progress, queries.work],
+  homework: [queries.homework],
+  progress: [queries.progress, queries.homework, queries.work],
 });
 
 /** Fetches again whatever the server's socket says has changed. */

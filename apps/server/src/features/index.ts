@@ -4,6 +4,7 @@ import { sendInvitation } from './accounts/invitations';
 import { accounts } from './accounts/routes';
 import { classes } from './classes/routes';
 import { courses } from './courses/routes';
+import { homework } from './homework/routes';
 import { institute } from './institute/routes';
 import { closeRoom, endIfForgotten } from './live/open-and-end';
 import { live } from './live/routes';
@@ -23,6 +24,7 @@ export const router = forAnyone.router({
   courses,
   classes,
   work,
+  homework,
   progress,
   live,
   quran,

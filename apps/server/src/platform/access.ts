@@ -1,4 +1,4 @@
-import type { QueryCreator } from 'kysely';
+import { sql, type QueryCreator } from 'kysely';
 import type { Teacher } from './caller';
 import type { Operand } from './database/prepare';
 import type { DB } from './database/tables';
@@ -57,3 +57,29 @@ export const openLessons = (db: From, studentId: Operand) =>
     .innerJoin('lesson', 'lesson.courseId', 'course.id')
     .innerJoin('lessonRevision', 'lessonRevision.id', 'lesson.revisionId')
     .where('lesson.archivedAt', 'is', null);
+
+/** A homework is its author's, and that of whoever teaches a class to which it was set. */
+export const taughtHomework = (db: From, teacher: Teacher) =>
+  editableCourses(db, teacher).innerJoin('homework', 'homework.courseId', 'course.id')
+    .where(sql<boolean>`(homework."authorId" = ${teacher.id} or homework.id in (
+      select "homeworkId" from assignment join "classTeacher" using ("classId")
+      where "teacherId" = ${teacher.id}
+    ))`);
+
+/** Whether `assignment` sets `homework` to `membership`. A newcomer is spared what was due already. */
+export const isSetToMember = sql<boolean>`(
+  assignment."homeworkId" = homework.id and assignment."classId" = membership."classId"
+  and assignment."withdrawnAt" is null and homework."archivedAt" is null and membership."endedAt" is null
+  and coalesce(
+    assignment."studentId" = membership."userId",
+    membership."joinedAt" <= greatest(homework."dueAt", assignment."assignedAt")
+  )
+)`;
+
+/** What a student is set, and what they handed in, which stays theirs to read if it is deleted. */
+export const openHomework = (db: From, studentId: Operand) =>
+  joinedClasses(db, studentId).innerJoin('homework', 'homework.courseId', 'course.id')
+    .where(sql<boolean>`(
+      exists (select from assignment where ${isSetToMember})
+      or exists (select from submission where "homeworkId" = homework.id and "userId" = membership."userId")
+    )`);

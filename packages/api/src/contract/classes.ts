@@ -2,6 +2,7 @@ import { classCodeSchema, flag, record, uuid } from '@icc/domain';
 import { string } from 'yup';
 import { count, nameSchema, rows, timestamp, titleSchema } from './fields';
 import { liveSessionSchema } from './live-fields';
+import { dueHomeworkSchema } from './homework';
 import { done, route } from './route';
 import { joinedClassSchema, memberSchema, taughtClassSchema } from './shapes';
 import { input, output } from './standard-schema';
@@ -57,6 +58,8 @@ const forStudents = {
           joinedClassSchema.shape({
             lessonCount: count(),
             completedCount: count(),
+            /** The next few to hand in. */
+            dueHomework: rows(dueHomeworkSchema),
             /** The open one, and then the next few. */
             liveSessions: rows(liveSessionSchema),
             /** The first lesson that isn't completed. */

@@ -4,7 +4,6 @@ import {
   lessonDraftSchema,
   LIMITS,
   list,
-  oneOf,
   publishedExerciseSchema,
   record,
   testSettingsSchema,
@@ -24,6 +23,7 @@ import { done, route } from './route';
 import {
   attemptSchema,
   courseSchema,
+  draftStateSchema,
   joinedClassSchema,
   lessonProgressSchema,
   submissionSchema,
@@ -38,9 +38,6 @@ const details = {
   description: descriptionSchema,
   language: languageSchema,
 };
-
-/** `changed` is published, with newer edits that students don't see yet. */
-const lessonState = oneOf(['draft', 'published', 'changed']);
 
 const forTeachers = {
   courses: route('GET', '/courses', "The institute's courses, in order").output(
@@ -63,7 +60,7 @@ const forTeachers = {
           record({
             id: uuid(),
             title: titleSchema,
-            state: lessonState,
+            state: draftStateSchema,
             blockCount: count(),
             exerciseCount: count(),
             updatedAt: timestamp(),
@@ -94,7 +91,7 @@ const forTeachers = {
       output({
         course: courseSchema,
         version: uuid(),
-        state: lessonState,
+        state: draftStateSchema,
         draft: lessonDraftSchema,
       }),
     ),

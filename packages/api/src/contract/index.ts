@@ -2,6 +2,7 @@ import type { InferContractRouterInputs, InferContractRouterOutputs } from '@orp
 import { accounts } from './accounts';
 import { classes } from './classes';
 import { courses } from './courses';
+import { homework } from './homework';
 import { institute } from './institute';
 import { live } from './live';
 import { media } from './media';
@@ -16,6 +17,7 @@ export const contract = {
   courses,
   classes,
   work,
+  homework,
   progress,
   live,
   quran,
@@ -29,6 +31,7 @@ export type Outputs = InferContractRouterOutputs<typeof contract>;
 export * from './fields';
 export type { BoardSource } from './live';
 export * from './live-fields';
+export type { DueHomework, HandIn, Recipient, TaughtHomework } from './homework';
 export * from './shapes';
 export { yupSchemaOf } from './standard-schema';
 export type { ProgressCell } from './progress';

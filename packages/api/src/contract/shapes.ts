@@ -125,3 +125,16 @@ export const submissionSchema = record({
   finishedAt: timestamp(),
 });
 export type Submission = InferType<typeof submissionSchema>;
+
+/** The same for a teacher, with its answers. */
+export const receivedSubmissionSchema = submissionSchema.shape({
+  receivedAt: timestamp(),
+  /** It arrived after the student had left, or what it answers was deleted. */
+  afterClosing: flag(),
+  items: rows(markedItemSchema),
+});
+export type ReceivedSubmission = InferType<typeof receivedSubmissionSchema>;
+
+/** `changed` is published, with newer edits that students don't see yet. */
+export const draftStateSchema = oneOf(['draft', 'published', 'changed']);
+export type DraftState = InferType<typeof draftStateSchema>;

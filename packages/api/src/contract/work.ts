@@ -1,5 +1,5 @@
 import { flag, integer, LIMITS, list, record, uuid } from '@icc/domain';
-import { count, nameSchema, rows, timestamp, titleSchema } from './fields';
+import { count, nameSchema, rows, titleSchema } from './fields';
 import { done, route } from './route';
 import {
   answerSchema,
@@ -7,12 +7,13 @@ import {
   courseSchema,
   joinedClassSchema,
   markedItemSchema,
+  receivedSubmissionSchema,
   submissionSchema,
 } from './shapes';
 import { input, output } from './standard-schema';
 
 /** What every piece of work from the outbox carries. Sending it again returns the first result. */
-const queued = {
+export const queued = {
   id: uuid(),
   studentId: uuid(),
   classId: uuid(),
@@ -22,6 +23,8 @@ const queued = {
 };
 
 const given = { exerciseRevisionId: uuid(), answer: answerSchema };
+
+export const answersSchema = list(record(given), LIMITS.exercisesPerLesson);
 
 const forStudents = {
   /** A student who is no longer in the class gets a receipt, in which `attempt` is null. */
@@ -42,7 +45,7 @@ const forStudents = {
       input({
         ...queued,
         lessonRevisionId: uuid(),
-        answers: list(record(given), LIMITS.exercisesPerLesson),
+        answers: answersSchema,
       }),
     )
     .output(output({ submission: submissionSchema.nullable() })),
@@ -78,14 +81,7 @@ const forTeachers = {
         title: titleSchema,
         triesLeft: count(),
         /** Newest first. */
-        sittings: rows(
-          submissionSchema.shape({
-            receivedAt: timestamp(),
-            /** It arrived after the student had left, or the lesson was deleted. */
-            afterClosing: flag(),
-            items: rows(markedItemSchema),
-          }),
-        ),
+        sittings: rows(receivedSubmissionSchema),
         /** The latest attempt at each practice exercise. */
         practice: rows(markedItemSchema.shape({ afterClosing: flag() })),
       }),

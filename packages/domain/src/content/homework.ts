@@ -1,9 +1,11 @@
 import { string, type InferType } from 'yup';
 import { LIMITS } from '../limits';
 import { record } from '../validation/fields';
-import { exercisesSchema } from './lesson';
-import { localisedText } from './localised';
+import { exerciseProblems } from './exercise';
+import { exercisesSchema, problemsAt, type Problem } from './lesson';
+import { hasText, localisedText } from './localised';
 import { audioSchema } from './media';
+import { problemsWhere } from './problems';
 
 // yup runs a list's own tests before it has checked the items.
 const hasNoTest = (exercises: ({ isTest: boolean } | null)[]) =>
@@ -12,14 +14,16 @@ const hasNoTest = (exercises: ({ isTest: boolean } | null)[]) =>
 const isInstant = (text?: string | null) =>
   typeof text !== 'string' || (text.startsWith('2') && new Date(text).toJSON() === text);
 
+/** As `toISOString` writes it. */
+export const instantSchema = string().required().test('instant', isInstant);
+
 export const homeworkDraftSchema = record({
   title: localisedText(LIMITS.title),
   instructions: localisedText(LIMITS.instructions),
   voice: audioSchema.nullable(),
   /** Each is published with its key, so a test's exercise would give its answer away. */
   exercises: exercisesSchema.test('notTest', hasNoTest),
-  /** As `toISOString` writes it. */
-  dueAt: string().defined().nullable().test('instant', isInstant),
+  dueAt: instantSchema.nullable(),
 });
 
 export type HomeworkDraft = InferType<typeof homeworkDraftSchema>;
@@ -31,3 +35,16 @@ export const newHomeworkDraft = (title: HomeworkDraft['title']): HomeworkDraft =
   exercises: [],
   dueAt: null,
 });
+
+export function homeworkProblems(draft: HomeworkDraft): Problem[] {
+  const { title, instructions, voice, exercises, dueAt } = draft;
+  const own = problemsWhere({
+    noHomeworkTitle: !hasText(title),
+    emptyHomework: !hasText(instructions) && !voice && exercises.length === 0,
+    noDueTime: !dueAt,
+  });
+  return [
+    ...problemsAt(null, own),
+    ...exercises.flatMap((exercise) => problemsAt(exercise.id, exerciseProblems(exercise))),
+  ];
+}

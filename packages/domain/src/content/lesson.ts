@@ -45,13 +45,14 @@ export interface Problem {
   targetId: string | null;
 }
 
+export const problemsAt = (targetId: string | null, codes: ProblemCode[]): Problem[] =>
+  codes.map((code) => ({ code, targetId }));
+
 export function lessonProblems({ title, blocks, exercises }: LessonDraft): Problem[] {
-  const at = (targetId: string | null, codes: ProblemCode[]) =>
-    codes.map((code) => ({ code, targetId }));
   const emptyLesson = blocks.length + exercises.length === 0;
   return [
-    ...at(null, problemsWhere({ noTitle: !hasText(title), emptyLesson })),
-    ...blocks.flatMap((block) => at(block.id, blockProblems(block))),
-    ...exercises.flatMap((exercise) => at(exercise.id, exerciseProblems(exercise))),
+    ...problemsAt(null, problemsWhere({ noTitle: !hasText(title), emptyLesson })),
+    ...blocks.flatMap((block) => problemsAt(block.id, blockProblems(block))),
+    ...exercises.flatMap((exercise) => problemsAt(exercise.id, exerciseProblems(exercise))),
   ];
 }

@@ -1,7 +1,11 @@
-/** What stops a lesson from being published. The console puts each into plain words. */
+/** What stops a lesson or homework from being published. The console puts each into plain words. */
 export type ProblemCode =
   | 'noTitle'
   | 'emptyLesson'
+  | 'noHomeworkTitle'
+  | 'emptyHomework'
+  | 'noDueTime'
+  | 'inTest'
   | 'noText'
   | 'noImage'
   | 'noAudio'

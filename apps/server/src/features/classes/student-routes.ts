@@ -7,6 +7,7 @@ import { prepare } from '../../platform/database/prepare';
 import type { RateLimit } from '../../platform/rate-limits';
 import { ensureRoom, forStudent } from '../../platform/routes';
 import { comingSessionsJson } from '../live/sessions';
+import { dueHomework } from '../homework/columns';
 import { courseStanding } from '../progress/lesson-progress';
 import { joinedClassJson } from './columns';
 import { announceClass } from './taught-class';
@@ -18,12 +19,18 @@ const UNKNOWN_CODES: RateLimit = { name: 'class-code', times: 20, minutes: 15 };
 const classCards = prepare<{ studentId: string }>()((db, arg) =>
   joinedClasses(db, arg('studentId'))
     .orderBy('membership.joinedAt')
+    .select(dueHomework.as('dueHomework'))
     .select([joinedClassJson.as('class'), courseStanding.as('standing')])
     .select(comingSessionsJson.as('liveSessions')),
 );
 
 export const home = routes.home.handler(async ({ context: { db }, input }) => ({
-  classes: (await classCards(db, input)).map((row) => ({ ...row.class, ...row.standing, liveSessions: row.liveSessions })),
+  classes: (await classCards(db, input)).map((row) => ({
+    ...row.class,
+    dueHomework: row.dueHomework,
+    ...row.standing,
+    liveSessions: row.liveSessions,
+  })),
 }));
 
 const classBehind = (db: Database, code: string, studentId: string) =>

@@ -1,4 +1,4 @@
-import type { Course, Outputs } from '@icc/api';
+import type { Course, DraftState } from '@icc/api';
 import { expressionBuilder, sql } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { DB } from '../../platform/database/tables';
@@ -12,7 +12,7 @@ export const courseJson = jsonBuildObject({
   language: eb.ref('course.language'),
 }).$castTo<Course>();
 
-export const lessonState = sql<Outputs['courses']['lessonDraft']['state']>`
+export const draftState = sql<DraftState>`
   case
     when "publishedHash" is null then 'draft'
     when "publishedHash" = hash then 'published'

@@ -5,7 +5,7 @@ import { countOf, isoTime, now } from '../../platform/database/columns';
 import { ensureRoom, forTeacher, found } from '../../platform/routes';
 import { ensureCurrent } from '../../platform/versions';
 import { announceCourse, announceDraft } from './announce';
-import { courseJson, lessonState, positionIn } from './columns';
+import { courseJson, draftState, positionIn } from './columns';
 
 const routes = forTeacher.courses;
 
@@ -57,7 +57,7 @@ export const course = routes.course.handler(async ({ context: { db, teacher }, i
       'lessonDraft.title',
       'blockCount',
       'exerciseCount',
-      lessonState.as('state'),
+      draftState.as('state'),
     ])
     .select((eb) => isoTime(eb.ref('updatedAt')).as('updatedAt'));
 

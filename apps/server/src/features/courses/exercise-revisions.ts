@@ -19,12 +19,14 @@ export const exerciseRevisionJson = sql<ExerciseRevision>`json_build_object(
   'key', "exerciseRevision".key
 )`;
 
+type Owner = { lessonId: string } | { homeworkId: string };
+
 /** Stores each exercise unless it is stored already, and returns the revisions' ids in order. */
-export async function reviseExercises(db: Database, lessonId: string, exercises: Exercise[]) {
+export async function reviseExercises(db: Database, owner: Owner, exercises: Exercise[]) {
   const rows = exercises.map((exercise) => {
     const { id: exerciseId, ...published } = disguiseExercise(exercise, secureRandom);
     const sourceHash = createHash('sha256').update(JSON.stringify(exercise)).digest('base64url');
-    return { ...published, lessonId, exerciseId, sourceHash };
+    return { ...published, ...owner, exerciseId, sourceHash };
   });
   await db
     .insertInto('exerciseRevision')
@@ -35,7 +37,7 @@ export async function reviseExercises(db: Database, lessonId: string, exercises:
   const hashes = rows.map(({ sourceHash }) => sourceHash);
   return db
     .selectFrom('exerciseRevision')
-    .where('lessonId', '=', lessonId)
+    .where((eb) => eb.and(owner))
     .where('sourceHash', 'in', hashes)
     .orderBy(sql`array_position(${hashes}::text[], "sourceHash")`)
     .select('id')

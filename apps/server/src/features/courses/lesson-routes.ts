@@ -5,7 +5,7 @@ import { now } from '../../platform/database/columns';
 import { forTeacher, found } from '../../platform/routes';
 import { ensureCurrent } from '../../platform/versions';
 import { announceCourse, announceDraft } from './announce';
-import { courseJson, lessonState, positionIn } from './columns';
+import { courseJson, draftState, positionIn } from './columns';
 import { addLesson, attachDraftMedia, editableLesson, ensureEditableCourse } from './drafts';
 
 const routes = forTeacher.courses;
@@ -47,7 +47,7 @@ export const reorderLessons = routes.reorderLessons.handler(async ({ context, in
 export const lessonDraft = routes.lessonDraft.handler(async ({ context: { db, teacher }, input }) =>
   found(
     await editableLesson(db, teacher, input.lessonId)
-      .select([courseJson.as('course'), 'lessonDraft.version', lessonState.as('state'), 'draft'])
+      .select([courseJson.as('course'), 'lessonDraft.version', draftState.as('state'), 'draft'])
       .executeTakeFirst(),
   ),
 );

@@ -1,5 +1,13 @@
 import { refusal } from '@icc/api';
-import { lessonProblems, mediaIdsIn, passagesIn, type LessonDraft } from '@icc/domain';
+import {
+  lessonProblems,
+  mediaIdsIn,
+  passagesIn,
+  type Block,
+  type Exercise,
+  type LessonDraft,
+  type Problem,
+} from '@icc/domain';
 import { anyOf } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import { forTeacher } from '../../platform/routes';
@@ -7,16 +15,23 @@ import { ensureCurrent } from '../../platform/versions';
 import { completeUnder } from '../progress/completion';
 import { isVerified } from '../quran/text';
 import { announceCourse } from './announce';
-import { lessonState } from './columns';
+import { draftState } from './columns';
 import { editableLesson } from './drafts';
 import { reviseExercises } from './exercise-revisions';
 
-async function ensurePublishable(draft: LessonDraft) {
-  const problems = lessonProblems(draft);
-  for (const item of [...draft.blocks, ...draft.exercises]) {
+/** Quran text must be the verified text of the ayat that it cites. */
+export async function passageProblems(items: (Block | Exercise)[]) {
+  const problems: Problem[] = [];
+  for (const item of items) {
     const verified = await Promise.all(passagesIn(item).map(isVerified));
     if (verified.includes(false)) problems.push({ code: 'noPassage', targetId: item.id });
   }
+  return problems;
+}
+
+async function ensurePublishable(draft: LessonDraft) {
+  const items = [...draft.blocks, ...draft.exercises];
+  const problems = [...lessonProblems(draft), ...(await passageProblems(items))];
   if (problems.length > 0) throw refusal('NOT_PUBLISHABLE', { problems });
 }
 
@@ -36,7 +51,7 @@ async function storeRevision(db: Database, lessonId: string, draft: LessonDraft)
     .executeTakeFirstOrThrow();
 
   if (exercises.length > 0) {
-    const revisions = await reviseExercises(db, lessonId, exercises);
+    const revisions = await reviseExercises(db, { lessonId }, exercises);
     await db
       .insertInto('lessonExercise')
       .values(
@@ -63,7 +78,7 @@ export const publishLesson = forTeacher.courses.publishLesson.handler(
     const { lessonId } = input;
     const published = await context.db.transaction().execute(async (tx) => {
       const stored = await editableLesson(tx, context.teacher, lessonId)
-        .select(['courseId', 'revisionId', 'draft', 'lessonDraft.version', lessonState.as('state')])
+        .select(['courseId', 'revisionId', 'draft', 'lessonDraft.version', draftState.as('state')])
         .forNoKeyUpdate(['lesson', 'lessonDraft'])
         .executeTakeFirst();
       const { courseId, draft, state, revisionId: current } = ensureCurrent(stored, input);

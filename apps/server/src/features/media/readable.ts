@@ -1,6 +1,6 @@
 import { refusal } from '@icc/api';
 import { sql } from 'kysely';
-import { joinedClasses, taughtClasses } from '../../platform/access';
+import { joinedClasses, openHomework, taughtClasses } from '../../platform/access';
 import type { Caller } from '../../platform/caller';
 import { anyOf, exists } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
@@ -34,6 +34,12 @@ const publishedLessonsWithIt = (db: Database, studentId: Operand) =>
     .where('lessonMedia.isPublished', 'is', true)
     .where((eb) => eb('lesson.archivedAt', 'is', null).or('progress.userId', 'is not', null));
 
+const publishedHomeworkWithIt = (db: Database, studentId: Operand) =>
+  openHomework(db, studentId)
+    .innerJoin('homeworkMedia', 'homeworkMedia.homeworkId', 'homework.id')
+    .where('homeworkMedia.mediaId', '=', THIS_FILE)
+    .where('homeworkMedia.isPublished', 'is', true);
+
 const taughtClassesSentIt = (db: Database, teacherId: Operand) =>
   taughtClasses(db, teacherId)
     .innerJoin('voiceNoteRecipient as recipient', 'recipient.classId', 'class.id')
@@ -61,6 +67,7 @@ const readByStudent = prepare<{ ids: string[]; id: string }>()((db, arg) =>
     eb.or([
       eb('media.studentId', '=', arg('id')),
       exists(publishedLessonsWithIt(db, arg('id'))),
+      exists(publishedHomeworkWithIt(db, arg('id'))),
       exists(joinedClassesSentIt(db, arg('id'))),
       exists(joinedClasses(db, arg('id')).where('institute.logoId', '=', THIS_FILE)),
     ]),

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { everJoinedClasses } from '../../platform/access';
 import type { Database } from '../../platform/database/connect';
 import { prepare, type Operand } from '../../platform/database/prepare';
@@ -10,30 +10,45 @@ interface Sender {
   classId: string;
 }
 
-const closedAt = sql`least(membership."endedAt", lesson."archivedAt", course."archivedAt")`;
+/** Where a piece of work goes, whatever it answers. */
+export interface Delivery extends Sender {
+  courseId: string;
+  teacherIds: string[];
+  afterClosing: boolean;
+}
 
-/**
- * The revisions on which a student may hand in work. A phone can be offline for weeks, so that
- * includes, for 60 days after they left or the lesson was deleted, those published before then.
- */
+/** When the student left or the course was deleted, or the first of these columns; else null. */
+export const closingTime = (...columns: string[]) =>
+  sql`least(membership."endedAt", course."archivedAt", ${sql.join(columns.map((name) => sql.ref(name)))})`;
+
+/** A phone can be offline for weeks, so what was published before closing takes work for 60 days. */
+export const takesWork = (closedAt: Expression<unknown>, publishedAt: string) =>
+  sql<boolean>`(${closedAt} >= greatest(${sql.ref(publishedAt)}, now() - interval '60 days')) is not false`;
+
+export const deliveryColumns = (closedAt: Expression<unknown>) =>
+  [
+    'membership.userId as studentId',
+    'class.id as classId',
+    'course.id as courseId',
+    sql<boolean>`${closedAt} is not null`.as('afterClosing'),
+    sql<string[]>`array(select "teacherId" from "classTeacher" where "classId" = class.id)`.as(
+      'teacherIds',
+    ),
+  ] as const;
+
+const lessonClosedAt = closingTime('lesson.archivedAt');
+
+/** The lesson revisions on which a student may hand in work. */
 const revisionsTakingWork = (db: Database, studentId: Operand, classId: Operand) =>
   everJoinedClasses(db, studentId)
     .innerJoin('lesson', 'lesson.courseId', 'course.id')
     .innerJoin('lessonRevision', 'lessonRevision.lessonId', 'lesson.id')
     .where('class.id', '=', classId)
-    .where(
-      sql<boolean>`(${closedAt} >= greatest("lessonRevision"."publishedAt", now() - interval '60 days')) is not false`,
-    )
+    .where(takesWork(lessonClosedAt, 'lessonRevision.publishedAt'))
+    .select(deliveryColumns(lessonClosedAt))
     .select([
-      'membership.userId as studentId',
-      'class.id as classId',
-      'course.id as courseId',
       'lesson.id as lessonId',
       sql<string[]>`array["lessonRevision".id, lesson."revisionId"]`.as('revisionIds'),
-      sql<boolean>`${closedAt} is not null`.as('afterClosing'),
-      sql<string[]>`array(select "teacherId" from "classTeacher" where "classId" = class.id)`.as(
-        'teacherIds',
-      ),
     ]);
 
 const byLesson = prepare<Sender & { lessonRevisionId: string }>()((db, arg) =>
@@ -65,7 +80,7 @@ export type Intake = NonNullable<Awaited<ReturnType<typeof intakeForLesson>>>;
 
 export function announceWork(
   { bus }: Services,
-  intake: Pick<Intake, 'studentId' | 'teacherIds' | 'courseId'>,
+  intake: Pick<Delivery, 'studentId' | 'teacherIds' | 'courseId'>,
 ) {
   bus.announce([intake.studentId, ...intake.teacherIds], {
     topic: 'progress',

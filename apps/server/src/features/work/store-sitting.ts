@@ -1,23 +1,15 @@
 import type { Submission } from '@icc/api';
-import type { TestScore } from '@icc/domain';
 import { sql } from 'kysely';
 import { prepare } from '../../platform/database/prepare';
 import { completionTime, storedStudy } from '../progress/completion';
 import type { Intake } from './intake';
-import { submissionColumns } from './submissions';
+import { withAttempts, type MarkedSubmission } from './receive-submission';
 
-interface Sitting extends Intake, TestScore {
-  id: string;
+interface Sitting extends Intake, MarkedSubmission {
   lessonRevisionId: string;
-  finishedAt: Date;
-  /** JSON rows from `markedColumns`. */
-  attempts: string;
 }
 
-/**
- * One statement, so a sitting is stored whole or not at all. It locks the student's progress row to
- * take a try, so of two sittings that race for the last try only one counts.
- */
+/** It locks the progress row to take a try, so of two sittings that race for the last, one counts. */
 export const storeSitting = prepare<Sitting>()<Submission>((db, arg) => {
   const completedWith = (viewed: typeof storedStudy.viewed) =>
     completionTime(arg('revisionIds'), { viewed, testSubmitted: sql`true` });
@@ -52,19 +44,6 @@ export const storeSitting = prepare<Sitting>()<Submission>((db, arg) => {
     returning *
   )`;
 
-  const insertAttempts = sql`(
-    insert into attempt (
-      "submissionId", "userId", "classId", "afterClosing", "finishedAt",
-      "exerciseRevisionId", answer, "recordingId", status, earned, "outOf", parts
-    )
-    select
-      stored.id, stored."userId", stored."classId", stored."afterClosing", stored."finishedAt",
-      "exerciseRevisionId", answer, "recordingId", status, earned, "outOf", parts
-    from stored, jsonb_populate_recordset(null::attempt, ${arg('attempts')})
-  )`;
-
-  const statement = sql<Submission>`
-    with "takenTry" as ${takeTry}, stored as ${insertSubmission}, attempts as ${insertAttempts}
-    select ${sql.join(submissionColumns)} from stored as submission`;
-  return { compile: () => statement.compile(db) };
+  const steps = sql`"takenTry" as ${takeTry}, stored as ${insertSubmission}`;
+  return withAttempts(db, arg('attempts'), steps);
 });

@@ -4,14 +4,13 @@ import { sql } from 'kysely';
 import { taughtStudents } from '../../platform/access';
 import { teachersOfClass } from '../../platform/audiences';
 import type { Teacher } from '../../platform/caller';
-import { isoTime } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import { forTeacher, found } from '../../platform/routes';
 import { courseJson } from '../courses/columns';
 import { exerciseRevisionJson } from '../courses/exercise-revisions';
 import { ATTEMPT_COLUMNS, latestPractice, toMarkedItem } from './attempts';
 import { announceWork } from './intake';
-import { itemsOfSubmissions, submissionColumns, triesLeft } from './submissions';
+import { receivedColumns, triesLeft, withItems } from './submissions';
 
 type Cell = Inputs['work']['studentWork'];
 
@@ -33,19 +32,9 @@ async function sittingsIn(db: Database, cell: Cell, isMember: boolean) {
     .$if(!isMember, (query) => query.where('classId', '=', cell.classId))
     .orderBy('submission.receivedAt', 'desc')
     .limit(LIMITS.tries * 2)
-    .select(submissionColumns)
-    .select((eb) => ['classId', 'afterClosing', isoTime(eb.ref('receivedAt')).as('receivedAt')])
+    .select([...receivedColumns, 'classId'])
     .execute();
-
-  const satHere = sittings.filter(({ classId }) => classId === cell.classId);
-  const items = await itemsOfSubmissions(
-    db,
-    satHere.map(({ id }) => id),
-  );
-  return sittings.map((sitting) => ({
-    ...sitting,
-    items: items.filter(({ submissionId }) => submissionId === sitting.id).map(toMarkedItem),
-  }));
+  return withItems(db, sittings, ({ classId }) => classId === cell.classId);
 }
 
 async function practiceIn(db: Database, { classId, studentId, lessonId }: Cell) {

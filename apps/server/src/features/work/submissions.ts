@@ -4,7 +4,7 @@ import { anyOf, isoTime } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import type { DB } from '../../platform/database/tables';
 import { exerciseRevisionJson } from '../courses/exercise-revisions';
-import { ATTEMPT_COLUMNS, attemptsWithExercises } from './attempts';
+import { ATTEMPT_COLUMNS, attemptsWithExercises, toMarkedItem } from './attempts';
 
 const eb = expressionBuilder<DB, 'submission'>();
 
@@ -16,6 +16,13 @@ export const submissionColumns = [
     percent: eb.ref('submission.score'),
     isFinal: eb.ref('submission.isFinal'),
   }).as('score'),
+] as const;
+
+/** What a teacher sees besides. */
+export const receivedColumns = [
+  ...submissionColumns,
+  eb.ref('submission.afterClosing').as('afterClosing'),
+  isoTime(eb.ref('submission.receivedAt')).as('receivedAt'),
 ] as const;
 
 /** Needs the lesson's current `lessonRevision`, and the student's `progress` if they have any. */
@@ -44,3 +51,17 @@ export const itemsOfSubmissions = (db: Database, submissionIds: string[]) =>
     .orderBy(askedPosition)
     .select([...ATTEMPT_COLUMNS, 'attempt.submissionId', exerciseRevisionJson.as('exercise')])
     .execute();
+
+/** Adds their marked answers to those submissions whose answers may be shown. */
+export async function withItems<Row extends { id: string }>(
+  db: Database,
+  submissions: Row[],
+  showsAnswers: (submission: Row) => boolean,
+) {
+  const shownIds = submissions.filter(showsAnswers).map(({ id }) => id);
+  const items = await itemsOfSubmissions(db, shownIds);
+  return submissions.map((submission) => ({
+    ...submission,
+    items: items.filter(({ submissionId }) => submissionId === submission.id).map(toMarkedItem),
+  }));
+}
