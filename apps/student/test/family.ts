@@ -42,6 +42,7 @@ export const homeCard = (joined) => ({
   lessonCount: 2,
   completedCount: 0,
   liveSessions: [],
+  dueHomework: [],
   nextLesson: { id: 'alif', title: lessons[0].title },
 });
 

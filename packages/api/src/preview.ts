@@ -1,4 +1,4 @@
-import type { Language, LessonDraft } from '@icc/domain';
+import type { HomeworkDraft, Language, LessonDraft } from '@icc/domain';
 import type { Scheme } from '@icc/theme';
 import type { InstituteLook, LessonProgress, MarkedItem } from './contract';
 
@@ -9,6 +9,7 @@ export const PREVIEW_PATH = '/preview';
 export type PreviewScene =
   /** `focusId` names the block to scroll to, or the exercise to play. */
   | { type: 'lesson'; draft: LessonDraft; focusId: string | null }
+  | { type: 'homework'; draft: HomeworkDraft; focusId: string | null }
   /** The Course screen, for the theme editor. */
   | { type: 'course'; title: string; className: string; lessons: LessonProgress[] }
   /** A student's marked answers, as their teacher sees them. */

@@ -3,6 +3,7 @@ import { createTanstackQueryUtils } from '@orpc/tanstack-query';
 
 export type Home = Outputs['classes']['home'];
 export type HomeClass = Home['classes'][number];
+export type Homework = Outputs['homework']['homework'];
 export type Lesson = Outputs['courses']['lesson'];
 
 /** The query behind each of one student's screens. */
@@ -16,6 +17,9 @@ export function readsFor(api: Api, studentId: string) {
       courses.lessonsByCourse.queryOptions({ input: { studentId, classId } }),
     lesson: (classId: string, lessonId: string) =>
       courses.lesson.queryOptions({ input: { studentId, classId, lessonId } }),
+    homeworkList: () => routes.homework.homeworkForUser.queryOptions({ input: { studentId } }),
+    homework: (classId: string, homeworkId: string) =>
+      routes.homework.homework.queryOptions({ input: { studentId, classId, homeworkId } }),
     correctedTest: (classId: string, submissionId: string) =>
       work.correctedTest.queryOptions({ input: { studentId, classId, submissionId } }),
 

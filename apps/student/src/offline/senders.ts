@@ -1,5 +1,6 @@
 import { queueTakes, uploadTake } from './media/takes';
 import { settle } from './settle';
+import { settleHandIn } from './settle-hand-in';
 import type { Student } from './student';
 import type { QueuedWrite, WriteType } from './writes';
 
@@ -31,6 +32,16 @@ export const SENDERS: { [T in WriteType]: Sender<T> } = {
     async send(entry, student) {
       const input = { ...entry.payload, ...envelope(entry, student) };
       await settle(student, entry, await student.client.api.work.submitTest(input));
+      await queueTakes(entry, student);
+    },
+  },
+
+  submitHomework: {
+    lane: 'answers',
+    async send(entry, student) {
+      const input = { ...entry.payload, ...envelope(entry, student) };
+      const { submission } = await student.client.api.homework.submitHomework(input);
+      await settleHandIn(student, entry, submission);
       await queueTakes(entry, student);
     },
   },

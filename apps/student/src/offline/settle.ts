@@ -31,7 +31,11 @@ function withAccepted(lesson: Lesson, { blockIds = [], attempt, submission }: Ac
  * Writes accepted work into every copy that shows it, before it leaves the outbox. Otherwise it
  * would vanish from the screen until the next fetch, which may be days away.
  */
-export async function settle({ cache, reads }: Student, write: Write, accepted: Accepted) {
+export async function settle(
+  { cache, reads }: Student,
+  write: Write<'submitAttempt' | 'submitTest' | 'viewBlocks'>,
+  accepted: Accepted,
+) {
   const { classId, lessonId } = write.payload;
   const score = accepted.submission?.isSurplus ? undefined : accepted.submission?.score;
 

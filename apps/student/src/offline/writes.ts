@@ -6,14 +6,20 @@ type LessonWork<Input> = Omit<Input, 'id' | 'studentId' | 'finishedAt' | 'sentAt
   lessonId: string;
 };
 
+type HomeworkWork<Input> = Omit<LessonWork<Input>, 'lessonId'> & {
+  homeworkId: string;
+  lessonId?: never;
+};
+
 /** Everything that goes through the outbox. Stored entries outlive app updates, so only add. */
 interface Payloads {
   submitAttempt: LessonWork<Inputs['work']['submitAttempt']>;
   submitTest: LessonWork<Inputs['work']['submitTest']>;
+  submitHomework: HomeworkWork<Inputs['homework']['submitHomework']>;
   /** `blockIds` holds every block of the lesson viewed so far, and so gives its progress. */
   viewBlocks: LessonWork<Inputs['progress']['viewBlocks']>;
   /** The file of a recorded answer. `workId` is the attempt or sitting that named it. */
-  uploadTake: LessonWork<{ classId: string; workId: string; mediaId: string }>;
+  uploadTake: { classId: string; lessonId?: string; workId: string; mediaId: string };
 }
 
 export type WriteType = keyof Payloads;

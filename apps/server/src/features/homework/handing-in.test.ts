@@ -136,11 +136,17 @@ describe('lateness', () => {
 test('the teacher sees who has handed in, and reminds the rest once', async () => {
   const room = await newHomework();
   const { teacher, homeworkId, code } = room;
-  await world.newStudent({ code, displayName: 'Bilal' });
+  const bilal = await world.newStudent({ code, displayName: 'Bilal' });
   await handIn(room, [RIGHT]);
   const remind = () => teacher.api.homework.remind({ homeworkId });
 
   expect([await remind(), await remind()]).toEqual([{ reminded: 1 }, { reminded: 0 }]);
+  await editHomework(room, { title: { en: 'Mended' } });
+  const notified = world.db.selectFrom('notification').where('subjectId', '=', homeworkId);
+  expect(await notified.select(['kind', 'userId']).orderBy('raisedAt').execute()).toEqual([
+    { kind: 'homework', userId: room.studentId },
+    { kind: 'reminder', userId: bilal.id },
+  ]);
   expect(await teacher.api.homework.handIns({ homeworkId })).toMatchObject({
     homework: { classNames: ['Saturday'], studentCount: 2, handedInCount: 1 },
     remindedAt: expect.any(String),

@@ -8,6 +8,7 @@ import { ensureCurrent } from '../../platform/versions';
 import { draftState } from '../courses/columns';
 import { reviseExercises } from '../courses/exercise-revisions';
 import { passageProblems } from '../courses/publish';
+import { notify } from '../notifications/notify';
 import { assign, assigneeIds } from './assignments';
 import { oneHomework } from './drafts';
 
@@ -92,5 +93,8 @@ export async function setHomework(
   await assign(tx, teacher, homework, recipients);
 
   const added = (await assigneeIds(tx, homeworkId)).filter((id) => !before.has(id));
+  for (const { classId } of recipients) {
+    await notify(tx, { kind: 'homework', classId, subjectId: homeworkId, studentIds: added });
+  }
   return [...before, ...added];
 }

@@ -1,5 +1,6 @@
 import { anyOf, fromNow, now } from '../../platform/database/columns';
 import { forTeacher, found } from '../../platform/routes';
+import { notify } from '../notifications/notify';
 import { assignees, taughtClassIds } from './assignments';
 import { isToDo } from './columns';
 import { oneHomework } from './drafts';
@@ -18,10 +19,15 @@ export const remind = forTeacher.homework.remind.handler(
         .returning('classId')
         .execute();
 
+      const classIds = [...new Set(classes.map(({ classId }) => classId))];
       const students = await assignees(tx, homeworkId)
-        .where('assignment.classId', '=', anyOf(classes.map(({ classId }) => classId)))
+        .where('assignment.classId', '=', anyOf(classIds))
         .where(isToDo)
         .execute();
+      const studentIds = students.map(({ userId }) => userId);
+      for (const classId of classIds) {
+        await notify(tx, { kind: 'reminder', classId, subjectId: homeworkId, studentIds });
+      }
       return { reminded: students.length };
     }),
 );

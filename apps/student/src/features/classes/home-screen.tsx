@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useCachedQuery, useStudent, type HomeClass } from '../../offline';
 import { Button, Column, List, PageTitle, PendingState, Screen, SyncTag } from '../../ui';
 import { useUser } from '../accounts/account-provider';
+import { DueHomework } from '../homework/due-homework';
 import { UnsentWork } from '../progress/unsent-work';
 import { ClassCard } from './class-card';
 import { ClassLook } from './class-look';
@@ -48,6 +49,7 @@ export function HomeScreen() {
           <>
             <Column style={styles.title}>{title}</Column>
             <UnsentWork />
+            <DueHomework classes={home.data.classes} />
           </>
         }
         ListFooterComponent={

@@ -13,6 +13,10 @@ const without =
 async function forgetClass({ id, cache, reads }: Student, classId: string) {
   await cache.forget(reads.keyOfClass(classId));
   await cache.amend(reads.progress().queryKey, without(classId));
+  await cache.amend(reads.homeworkList().queryKey, (list) => ({
+    ...without(classId)(list),
+    homework: list.homework.filter((homework) => homework.classId !== classId),
+  }));
   await dropClassMedia(id, classId);
 }
 

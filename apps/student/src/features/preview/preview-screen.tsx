@@ -8,6 +8,7 @@ import { CourseLanguage, Screen, ThemeProvider } from '../../ui';
 import { LinkedMedia } from '../../ui/media';
 import { CourseView } from '../courses/course-view';
 import { MarkedAnswers } from '../work/result/marked-answers';
+import { HomeworkPreview } from './homework-preview';
 import { LessonPreview } from './lesson-preview';
 
 function Scene({
@@ -20,6 +21,8 @@ function Scene({
   switch (scene.type) {
     case 'lesson':
       return <LessonPreview draft={scene.draft} focusId={scene.focusId} />;
+    case 'homework':
+      return <HomeworkPreview draft={scene.draft} focusId={scene.focusId} />;
     case 'course':
       return <CourseView {...scene} institute={institute} />;
     case 'answers':

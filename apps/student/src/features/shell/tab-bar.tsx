@@ -2,6 +2,7 @@ import { RADIUS, SPACE } from '@icc/theme';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import House from 'lucide-react-native/icons/house';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +10,7 @@ import { Icon, makeStyles, Tappable, Text, useDirection, useIsTablet } from '../
 
 export const TABS = [
   { name: 'index', label: 'tabs.home', icon: House },
+  { name: 'homework', label: 'tabs.homework', icon: NotebookPen },
   { name: 'progress', label: 'tabs.progress', icon: ChartNoAxesColumn },
   { name: 'profile', label: 'tabs.profile', icon: UserRound },
 ] as const;

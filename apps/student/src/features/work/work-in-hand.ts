@@ -30,5 +30,5 @@ export function useLoadWork(): boolean {
   return useStore(sittings.state, ({ isLoaded }) => isLoaded) && hasDrafts;
 }
 
-export const useSitting = (lessonId: string): Sitting | undefined =>
-  useStore(useWorkInHand().sittings.state, ({ values }) => values[lessonId]);
+export const useSitting = (ownerId: string): Sitting | undefined =>
+  useStore(useWorkInHand().sittings.state, ({ values }) => values[ownerId]);

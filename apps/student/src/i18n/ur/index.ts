@@ -1,6 +1,7 @@
 import accounts from './accounts.json';
 import classes from './classes.json';
 import common from './common.json';
+import homework from './homework.json';
 import lesson from './lesson.json';
 import media from './media.json';
 import players from './players.json';
@@ -12,6 +13,7 @@ export const strings = {
   accounts,
   classes,
   common,
+  homework,
   lesson,
   media,
   players,

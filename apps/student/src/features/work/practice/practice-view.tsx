@@ -27,6 +27,8 @@ interface PracticeViewProps {
   feedback: ReactNode;
   /** For a draft that can't be marked yet. */
   isUnfinished?: boolean;
+  /** As in homework: a marked answer stands, and what a teacher marks is sent later. */
+  countsFirstAnswer?: boolean;
   /** Also begins another try. */
   onChange: (answer: AnswerOf | null) => void;
   onCheck: () => void;
@@ -36,7 +38,7 @@ interface PracticeViewProps {
 
 /** One exercise on a screen of its own. It saves nothing, so the console's preview shows it too. */
 export function PracticeView(props: PracticeViewProps) {
-  const { exercise, number, total, answer, marked, onChange } = props;
+  const { exercise, number, total, answer, marked, countsFirstAnswer, onChange } = props;
   const { t } = useTranslation(['work', 'common']);
   const isRecording = useIsRecording();
   const solution = marked && correctionFor(exercise, marked);
@@ -50,15 +52,26 @@ export function PracticeView(props: PracticeViewProps) {
     />
   );
 
+  const isOpen = isPlayable && !marked;
+  const isMissing = isOpen && !isAnswered(exercise, answer);
+  const skip = isMissing && (
+    <Button variant="outlined" label={t('skip')} onPress={props.onContinue} />
+  );
+
   const action =
-    marked || !isPlayable ? (
-      <Button label={t('continue')} endIcon={ArrowRight} onPress={props.onContinue} />
+    !isOpen || (countsFirstAnswer && !isAutoMarked(exercise.kind)) ? (
+      <Button
+        label={t('continue')}
+        endIcon={ArrowRight}
+        disabled={isMissing}
+        onPress={props.onContinue}
+      />
     ) : (
       <Button
         {...(isAutoMarked(exercise.kind)
           ? { label: t('check') }
           : { label: t('send'), endIcon: SendHorizontal })}
-        disabled={isRecording || !isAnswered(exercise, answer)}
+        disabled={isRecording || isMissing}
         onPress={props.onCheck}
       />
     );
@@ -67,7 +80,7 @@ export function PracticeView(props: PracticeViewProps) {
     <ExercisePage
       header={<StepHeader number={number} total={total} onClose={props.onClose} />}
       notice={props.feedback}
-      lesserAction={tryAgain}
+      lesserAction={countsFirstAnswer ? skip : tryAgain}
       action={action}
     >
       <ExerciseView

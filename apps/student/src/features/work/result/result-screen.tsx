@@ -1,19 +1,11 @@
 import { SPACE } from '@icc/theme';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import {
-  useCachedQuery,
-  usePendingWork,
-  useStudent,
-  type Lesson,
-  type PendingWrite,
-} from '../../../offline';
+import { StyleSheet } from 'react-native';
+import { useCachedQuery, usePendingWork, useStudent, type Lesson } from '../../../offline';
 import {
   Button,
   Column,
-  EmptyState,
   goBack,
   Header,
   Notice,
@@ -23,32 +15,15 @@ import {
 } from '../../../ui';
 import { ActionBar } from '../../../players';
 import { useKeepMedia } from '../../media';
-import { DeliveryAction, isHeldUp } from '../delivery';
 import { LessonGate, pathOf } from '../lesson-gate';
-import { testStanding, uploadsOf } from '../standing';
+import { testStanding } from '../standing';
 import { MarkedAnswers } from './marked-answers';
+import { Queued, UploadsNotice } from './on-its-way';
 import { ScoreSummary } from './score-summary';
-
-function Queued({ unsent }: { unsent: PendingWrite[] }) {
-  const { t } = useTranslation('work', { keyPrefix: 'result' });
-  const held = unsent.some(({ status }) => status === 'refused') ? 'refused' : 'queued';
-  return (
-    <EmptyState
-      icon={CloudUpload}
-      title={t('saved')}
-      message={t(isHeldUp(unsent) ? held : 'sending')}
-    >
-      <View style={styles.centred}>
-        <DeliveryAction unsent={unsent} />
-      </View>
-    </EmptyState>
-  );
-}
 
 function Corrected({ lesson, submissionId }: { lesson: Lesson; submissionId: string }) {
   const { t } = useTranslation('work', { keyPrefix: 'result' });
   const read = useCachedQuery(useStudent().reads.correctedTest(lesson.class.id, submissionId));
-  const uploads = uploadsOf(submissionId, usePendingWork());
   useKeepMedia(lesson.class.id, read.data);
 
   const submission = [read.data?.submission, lesson.submission].find(
@@ -62,14 +37,10 @@ function Corrected({ lesson, submissionId }: { lesson: Lesson; submissionId: str
 
   const header = (
     <Column style={styles.header}>
-      {submission && <ScoreSummary score={submission.score} />}
+      {submission && <ScoreSummary score={submission.score} unscored={t('submitted')} />}
       {submission?.isSurplus && <Notice message={t('surplus')} />}
       {isKeyHidden && <Notice message={t('keyHidden')} />}
-      {uploads.length > 0 && (
-        <Notice icon={CloudUpload} message={t('uploading')}>
-          <DeliveryAction unsent={uploads} />
-        </Notice>
-      )}
+      <UploadsNotice workId={submissionId} />
     </Column>
   );
 
@@ -108,7 +79,7 @@ function Result({ lesson }: { lesson: Lesson }) {
       }
     >
       {unsent.length > 0 ? (
-        <Queued unsent={unsent} />
+        <Queued title={t('result.saved')} unsent={unsent} />
       ) : (
         <Corrected lesson={lesson} submissionId={sittingId} />
       )}
@@ -122,5 +93,4 @@ export function ResultScreen() {
 
 const styles = StyleSheet.create({
   header: { gap: SPACE.md, paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
-  centred: { alignItems: 'center' },
 });

@@ -7,7 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import { OutcomeBadge } from '../../../players';
 import { Khatam, Text } from '../../../ui';
 
-export function ScoreSummary({ score: { percent, isFinal } }: Pick<Submission, 'score'>) {
+interface ScoreSummaryProps extends Pick<Submission, 'score'> {
+  /** The heading while there is no score. */
+  unscored: string;
+}
+
+export function ScoreSummary({ score: { percent, isFinal }, unscored }: ScoreSummaryProps) {
   const { t } = useTranslation(['work', 'common']);
   const scored = isFinal ? 'result.score' : 'result.scoreSoFar';
 
@@ -25,7 +30,7 @@ export function ScoreSummary({ score: { percent, isFinal } }: Pick<Submission, '
         )}
       </Khatam>
       <Text role="heading" variant="title" align="center">
-        {t(percent === null ? 'result.submitted' : scored)}
+        {percent === null ? unscored : t(scored)}
       </Text>
       {!isFinal && <OutcomeBadge outcome="awaiting" />}
       <Text tone="muted" align="center">

@@ -1,16 +1,13 @@
 import type { AnswerOf, PublishedExercise } from '@icc/domain';
-import type { Lesson, Student } from '../../../offline';
+import type { Lesson, Student, Write } from '../../../offline';
 import type { Kept } from '../kept';
 
 const MINUTE_MS = 60_000;
 
-/** One try at a test. It holds its own questions, so that a republished lesson can't change them. */
-export interface Sitting {
+interface Paper {
   /** Also its id in the outbox and on the server, which is why it can't arrive twice. */
   id: string;
   classId: string;
-  lessonId: string;
-  lessonRevisionId: string;
   exercises: PublishedExercise[];
   startedAt: number;
   /** Null for an untimed test. */
@@ -19,11 +16,24 @@ export interface Sitting {
   isClosed: boolean;
 }
 
+/** One try at a test or a homework. It holds its own questions, so republishing can't change them. */
+export type Sitting = Paper &
+  (
+    | { lessonId: string; lessonRevisionId: string }
+    | { homeworkId: string; homeworkRevisionId: string }
+  );
+
+export interface Draft {
+  answer: AnswerOf | null;
+  /** In homework, its mark has been shown, and so it can no longer be changed. */
+  isChecked?: boolean;
+}
+
 /** What a student has begun and not yet handed to the outbox. */
 export interface WorkInHand {
-  /** By exercise revision in practice, and by `draftKey` in a test. */
-  drafts: Kept<{ answer: AnswerOf | null }>;
-  /** By lesson. */
+  /** By exercise revision in practice, and by `draftKey` in a sitting. */
+  drafts: Kept<Draft>;
+  /** By lesson or homework. */
   sittings: Kept<Sitting>;
   outbox: Student['outbox'];
 }
@@ -53,29 +63,39 @@ export async function startSitting({ sittings }: WorkInHand, lesson: Lesson, id:
   });
 }
 
+function writeOf(sitting: Sitting, answers: Write<'submitTest'>['payload']['answers']): Write {
+  if ('homeworkId' in sitting) {
+    const { classId, homeworkId, homeworkRevisionId } = sitting;
+    return {
+      type: 'submitHomework',
+      payload: { classId, homeworkId, homeworkRevisionId, answers },
+    };
+  }
+  const { classId, lessonId, lessonRevisionId } = sitting;
+  return { type: 'submitTest', payload: { classId, lessonId, lessonRevisionId, answers } };
+}
+
 /**
  * Moves a sitting to the outbox. Each step can be repeated, so after a crash or a full disk it is
  * simply called again.
  */
 export async function handIn({ sittings, drafts, outbox }: WorkInHand, sitting: Sitting) {
-  const { id, classId, lessonId, lessonRevisionId, exercises } = sitting;
+  const { id, exercises } = sitting;
+  const ownerId = 'homeworkId' in sitting ? sitting.homeworkId : sitting.lessonId;
   await sittings.load();
-  if (sittings.get(lessonId)?.id !== id) return;
+  if (sittings.get(ownerId)?.id !== id) return;
 
-  await sittings.set(lessonId, { ...sitting, isClosed: true });
+  await sittings.set(ownerId, { ...sitting, isClosed: true });
   if (!(await drafts.load())) throw new Error('The answers could not be read.');
 
   const answers = exercises.map((exercise) => ({
     exerciseRevisionId: exercise.revisionId,
     answer: drafts.get(draftKey(sitting, exercise))?.answer ?? null,
   }));
-  await outbox.add(
-    { type: 'submitTest', payload: { classId, lessonId, lessonRevisionId, answers } },
-    { id },
-  );
+  await outbox.add(writeOf(sitting, answers), { id });
 
   // The answers outlive the sitting, or a repeat could send it empty.
-  if (!(await sittings.set(lessonId, undefined))) return;
+  if (!(await sittings.set(ownerId, undefined))) return;
   await Promise.all(
     exercises.map((exercise) => drafts.set(draftKey(sitting, exercise), undefined)),
   );

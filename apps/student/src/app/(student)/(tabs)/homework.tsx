@@ -1,0 +1,1 @@
+export { HomeworkListScreen as default } from '../../../features/homework/list-screen';

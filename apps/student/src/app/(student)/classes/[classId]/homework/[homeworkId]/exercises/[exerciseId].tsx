@@ -1,0 +1,1 @@
+export { HomeworkExerciseScreen as default } from '../../../../../../../features/homework/exercise-screen';

@@ -1,0 +1,42 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useLanguage } from '../../i18n';
+import { Icon, Text } from '../../ui';
+import { useNow } from '../work/sitting/use-now';
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
+
+const midnightOf = (time: number) => new Date(time).setHours(0, 0, 0, 0);
+
+/** By the phone's own clock, which is the one that the student plans by. */
+export function DueLine({ dueAt, isMet }: { dueAt: string; isMet?: boolean }) {
+  const { t } = useTranslation('homework', { keyPrefix: 'due' });
+  const language = useLanguage();
+  const [due, now] = [Date.parse(dueAt), useNow(MINUTE_MS)];
+  const locale = language === 'en' ? 'en-GB' : `${language}-u-nu-latn`;
+  const format = (parts: Intl.DateTimeFormatOptions) => new Date(due).toLocaleString(locale, parts);
+
+  const day = NEAR_DAYS[Math.round((midnightOf(due) - midnightOf(now)) / DAY_MS) + 1];
+  const when = t(day ?? 'day', {
+    date: format({ weekday: 'long', day: 'numeric', month: 'short' }),
+    time: format({ hour: 'numeric', minute: '2-digit' }),
+  });
+  const tone = !isMet && (due < now || day === 'today') ? 'awaiting' : 'muted';
+
+  return (
+    <View style={styles.line}>
+      <Icon icon={CalendarClock} size={16} tone={tone} />
+      <Text variant="caption" tone={tone} bold={tone !== 'muted'} style={styles.words}>
+        {t(due < now ? 'past' : 'coming', { when })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  words: { flexShrink: 1 },
+});

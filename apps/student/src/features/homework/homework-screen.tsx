@@ -1,0 +1,44 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useCachedQuery, usePendingWork, useStudent } from '../../offline';
+import { goBack, Header, PendingState, Screen, SyncTag } from '../../ui';
+import { useKeepMedia } from '../media';
+import { Queued } from '../work/result/on-its-way';
+import { useLoadWork } from '../work/work-in-hand';
+import { CorrectedHomework } from './corrected-homework';
+import { OpenHomework } from './open-homework';
+import { queuedHandIns } from './pending';
+
+export function HomeworkScreen() {
+  const { t } = useTranslation('homework');
+  const { classId, homeworkId } = useLocalSearchParams<{ classId: string; homeworkId: string }>();
+  const read = useCachedQuery(useStudent().reads.homework(classId, homeworkId));
+  const { data: homework } = read;
+  const queued = queuedHandIns(homeworkId, usePendingWork());
+  const isWorkLoaded = useLoadWork();
+  useKeepMedia(classId, homework);
+
+  const header = (
+    <Header title={t('one')} end={<SyncTag read={read} />} onBack={() => goBack('/homework')} />
+  );
+
+  if (homework?.handIn) {
+    return (
+      <Screen ground="surface" header={header} scroll={false}>
+        <CorrectedHomework homework={homework} handIn={homework.handIn} />
+      </Screen>
+    );
+  }
+  if (homework && isWorkLoaded && queued.length === 0) {
+    return <OpenHomework homework={homework} header={header} />;
+  }
+  return (
+    <Screen ground="surface" header={header}>
+      {queued.length > 0 ? (
+        <Queued title={t('saved')} unsent={queued} />
+      ) : (
+        <PendingState read={read} />
+      )}
+    </Screen>
+  );
+}

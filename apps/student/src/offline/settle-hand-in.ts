@@ -1,0 +1,29 @@
+import type { Submission } from '@icc/api';
+import type { Student } from './student';
+import type { Write } from './writes';
+
+/** As `settle` does for a lesson. Null is the receipt for homework that is no longer set. */
+export async function settleHandIn(
+  { cache, reads }: Student,
+  { payload: { classId, homeworkId } }: Write<'submitHomework'>,
+  submission: Submission | null,
+) {
+  const withHandIn = <T extends { dueAt: string; handIn: Submission | null }>(held: T): T => {
+    if (held.handIn || !submission) return held;
+    return { ...held, handIn: { ...submission, isLate: submission.finishedAt > held.dueAt } };
+  };
+
+  await cache.amend(reads.homework(classId, homeworkId).queryKey, withHandIn);
+  await cache.amend(reads.homeworkList().queryKey, (list) => ({
+    ...list,
+    homework: list.homework.map((row) => (row.id === homeworkId ? withHandIn(row) : row)),
+  }));
+  await cache.amend(reads.home().queryKey, (home) => ({
+    ...home,
+    classes: home.classes.map((card) => ({
+      ...card,
+      dueHomework: card.dueHomework.filter(({ id }) => id !== homeworkId),
+    })),
+  }));
+  void cache.fetchAhead(reads.homework(classId, homeworkId));
+}
