@@ -26,6 +26,19 @@ const teacherPages = [
     async () =>
       (await import('../features/courses/lesson-editor/lesson-editor-page')).LessonEditorPage,
   ),
+  page(
+    'homework',
+    async () => (await import('../features/homework/homework-list-page')).HomeworkListPage,
+  ),
+  page(
+    'homework/:homeworkId',
+    async () => (await import('../features/homework/hand-ins/hand-ins-page')).HandInsPage,
+  ),
+  page(
+    'homework/:homeworkId/edit',
+    async () =>
+      (await import('../features/homework/editor/homework-editor-page')).HomeworkEditorPage,
+  ),
   page('classes', async () => (await import('../features/classes/classes-page')).ClassesPage),
   page('classes/:classId', async () => (await import('../features/classes/class-page')).ClassPage),
   { path: '*', Component: NotFoundState },

@@ -28,3 +28,4 @@ export * from './student-search';
 export * from './use-undoable';
 export * from './use-write';
 export * from './with-aside';
+export * from './show-more';

@@ -30,7 +30,7 @@ export function Row({ title, to, facts, leading, badge, children, ...item }: Row
       <div className={styles.body}>
         <div className={styles.text}>
           {to ? (
-            <Link to={to} className={styles.link}>
+            <Link to={to} preventScrollReset={to.startsWith('?')} className={styles.link}>
               {name}
             </Link>
           ) : (

@@ -1,20 +1,23 @@
-import type { Outputs } from '@icc/api';
+import type { ReceivedSubmission } from '@icc/api';
 import { Badge, Group, Text, VisuallyHidden } from '@mantine/core';
 import { Check, Hourglass } from 'lucide-react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../platform';
 import { Khatam } from '../../ui';
 
-type Sitting = Outputs['work']['studentWork']['sittings'][number];
-
 /** A longer wait between finishing and arriving means that the test was sat offline. */
 const PROMPT_MS = 5 * 60_000;
 
-export function SittingSummary({
-  sitting: { score, finishedAt, receivedAt, items },
-}: {
-  sitting: Sitting;
-}) {
+interface SittingSummaryProps {
+  sitting: ReceivedSubmission;
+  /** Where there is a due time, even a minute between them may matter. */
+  showsBothTimes?: boolean;
+  badge?: ReactNode;
+}
+
+export function SittingSummary({ sitting, showsBothTimes = false, badge }: SittingSummaryProps) {
+  const { score, finishedAt, receivedAt, items } = sitting;
   const { t } = useTranslation('progress');
   const formats = useFormats();
   const percent = score.percent === null ? null : formats.percent(score.percent);
@@ -35,7 +38,10 @@ export function SittingSummary({
       <div>
         <VisuallyHidden>{percent}</VisuallyHidden>
         <Group gap="xs">
-          <Text fw={700}>{t('work.tally', { right, total: items.length })}</Text>
+          {items.length > 0 && (
+            <Text fw={700}>{t('work.tally', { right, total: items.length })}</Text>
+          )}
+          {badge}
           {!score.isFinal && (
             <Badge color="awaiting" leftSection={<Hourglass size={12} />}>
               {t('standing.awaiting')}
@@ -45,7 +51,7 @@ export function SittingSummary({
         <Text size="sm" c="dimmed">
           {t('work.finished', { time: formats.dateTime(finishedAt) })}
         </Text>
-        {Date.parse(receivedAt) - Date.parse(finishedAt) > PROMPT_MS && (
+        {(showsBothTimes || Date.parse(receivedAt) - Date.parse(finishedAt) > PROMPT_MS) && (
           <Text size="sm" c="dimmed">
             {t('work.received', { time: formats.dateTime(receivedAt) })}
           </Text>

@@ -6,6 +6,7 @@ import courses from './courses.json';
 import institute from './institute.json';
 import accounts from './accounts.json';
 import common from './common.json';
+import homework from './homework.json';
 import media from './media.json';
 
 export const strings = {
@@ -15,6 +16,7 @@ export const strings = {
   institute,
   accounts,
   common,
+  homework,
   media,
   lesson,
   editors,

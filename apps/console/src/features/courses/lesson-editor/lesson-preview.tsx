@@ -6,14 +6,16 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, useWriting } from '../../../editors';
 import { StudentPreview } from '../../../ui';
+import { isLesson } from './draft/draft';
 import { useSettledDraft } from './draft/use-settled-draft';
 import styles from './lesson-editor.module.css';
 
 function LessonPreview({ frame }: { frame: 'phone' | 'plain' }) {
-  const { draft, selectedId } = useSettledDraft();
+  const { draft, selectedId: focusId } = useSettledDraft();
   const scene = useMemo(
-    (): PreviewScene => ({ type: 'lesson', draft, focusId: selectedId }),
-    [draft, selectedId],
+    (): PreviewScene =>
+      isLesson(draft) ? { type: 'lesson', draft, focusId } : { type: 'homework', draft, focusId },
+    [draft, focusId],
   );
   return <StudentPreview scene={scene} frame={frame} {...useWriting()} />;
 }

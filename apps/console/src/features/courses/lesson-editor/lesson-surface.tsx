@@ -1,60 +1,19 @@
-import { isFilled, LIMITS } from '@icc/domain';
-import { Group, Stack, Text } from '@mantine/core';
-import { memo, type KeyboardEvent } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { setter, VersionInput } from '../../../editors';
-import { LanguageTabs } from '../../../ui';
-import { useDraft } from './draft/draft-provider';
-import styles from './lesson-editor.module.css';
+import { Heading } from './heading';
 import { ContentSection } from './sections/content-section';
 import { ExerciseSection } from './sections/exercise-section';
 import { TestSettings } from './sections/test-settings';
 
-export const TITLE_FIELD_ID = 'lesson-title';
-
 /** Everything that a teacher writes in a lesson. */
 export const LessonSurface = memo(function LessonSurface() {
+  const { t } = useTranslation('lesson');
   return (
     <>
-      <Heading />
+      <Heading label={t('title')} />
       <ContentSection />
       <ExerciseSection name="practice" />
       <ExerciseSection name="test" settings={<TestSettings />} />
     </>
   );
 });
-
-function Heading() {
-  const { t } = useTranslation('lesson');
-  const title = useDraft(({ draft }) => draft.title);
-  const language = useDraft((state) => state.language);
-  const edit = useDraft((state) => state.edit);
-  const writeIn = useDraft((state) => state.writeIn);
-
-  return (
-    <Stack gap="xs">
-      <VersionInput
-        id={TITLE_FIELD_ID}
-        aria-label={t('title')}
-        placeholder={t('title')}
-        variant="unstyled"
-        multiline
-        classNames={{ input: styles.title }}
-        maxLength={LIMITS.title}
-        value={title}
-        onChange={setter(edit, 'title')}
-        onKeyDown={(event: KeyboardEvent) => event.key === 'Enter' && event.preventDefault()}
-      />
-      <Group gap="xs">
-        <Text size="sm" c="dimmed" aria-hidden>
-          {t('writingIn')}
-        </Text>
-        <LanguageTabs
-          value={language}
-          onChange={writeIn}
-          isWritten={(code) => isFilled(title[code])}
-        />
-      </Group>
-    </Stack>
-  );
-}

@@ -1,12 +1,13 @@
-import { blockProblems, exerciseProblems, lessonProblems, type ProblemCode } from '@icc/domain';
+import { blockProblems, exerciseProblems, type ProblemCode } from '@icc/domain';
 import { NavLink } from '@mantine/core';
 import { ChevronRight, CircleAlert } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { itemsIn } from './draft/changes';
+import { itemsIn, type SectionName } from './draft/changes';
+import { isLesson, problemsOf } from './draft/draft';
 import { useDraft } from './draft/draft-provider';
 
 interface ProblemListProps {
-  /** Null stands for the lesson as a whole. */
+  /** Null stands for the draft as a whole. */
   onOpen: (id: string | null) => void;
 }
 
@@ -29,8 +30,9 @@ export function ProblemList({ onOpen }: ProblemListProps) {
       />
     );
 
-  const ownCodes = lessonProblems(draft).flatMap(({ code, targetId }) => (targetId ? [] : code));
-  const itemRows = (['content', 'practice', 'test'] as const).flatMap((section) =>
+  const ownCodes = problemsOf(draft).flatMap(({ code, targetId }) => (targetId ? [] : code));
+  const sections: SectionName[] = isLesson(draft) ? ['content', 'practice', 'test'] : ['homework'];
+  const itemRows = sections.flatMap((section) =>
     itemsIn(draft, section).map((item, index) => {
       const place = (name: string) => `${t(`sections.${section}`)} · ${index + 1}. ${name}`;
       return 'prompt' in item
@@ -41,7 +43,7 @@ export function ProblemList({ onOpen }: ProblemListProps) {
 
   return (
     <>
-      {row(null, t('wholeLesson'), ownCodes)}
+      {row(null, t(isLesson(draft) ? 'wholeLesson' : 'wholeHomework'), ownCodes)}
       {itemRows}
     </>
   );

@@ -1,29 +1,31 @@
-import { lessonProblems } from '@icc/domain';
 import { Button, Modal } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '../../../ui';
+import { problemsOf } from './draft/draft';
 import { useDraftStore } from './draft/draft-provider';
-import { TITLE_FIELD_ID } from './lesson-surface';
+import { TITLE_FIELD_ID } from './heading';
 import { ProblemList } from './problem-list';
 
 interface PublishButtonProps {
-  isPublished: boolean;
-  onPublish: () => Promise<void>;
+  isPublished?: boolean;
+  /** Called once the draft has no problems. */
+  onPublish: () => Promise<void> | void;
 }
 
-export function PublishButton({ isPublished, onPublish }: PublishButtonProps) {
+export const PublishButton = memo(function PublishButton(props: PublishButtonProps) {
+  const { isPublished, onPublish } = props;
   const { t } = useTranslation('lesson');
   const store = useDraftStore();
-  const publish = useWrite(onPublish);
+  const publish = useWrite(async () => onPublish());
   const [opened, dialog] = useDisclosure();
   /** Where to go once the dialog has closed and let go of the focus. */
   const [destination, setDestination] = useState<{ id: string | null }>();
   const { select, showProblems } = store.getState();
 
   function check() {
-    if (lessonProblems(store.getState().draft).length === 0) return publish.mutate();
+    if (problemsOf(store.getState().draft).length === 0) return publish.mutate();
     setDestination(undefined);
     showProblems();
     dialog.open();
@@ -56,4 +58,4 @@ export function PublishButton({ isPublished, onPublish }: PublishButtonProps) {
       </Modal>
     </>
   );
-}
+});

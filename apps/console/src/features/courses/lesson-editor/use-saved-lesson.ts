@@ -3,30 +3,23 @@ import type { LessonDraft } from '@icc/domain';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../platform';
-import { notify, useAutosave } from '../../../ui';
+import { notify } from '../../../ui';
+import { useSavedDraft } from './use-saved-draft';
 
 export type StoredLesson = Outputs['courses']['lessonDraft'];
-
-const versioned = ({ version, draft }: StoredLesson) => ({ version, value: draft });
 
 /** Saves a lesson as it changes, and publishes the version that was saved. */
 export function useSavedLesson(lessonId: string, stored: StoredLesson) {
   const { t } = useTranslation('lesson');
-  const { client, queries, queryClient } = useServices();
+  const { client, queries } = useServices();
 
-  const autosave = useAutosave<LessonDraft>({
+  const { autosave, state } = useSavedDraft<LessonDraft>({
     key: `lesson:${lessonId}`,
-    stored: versioned(stored),
+    stored,
+    queryKey: queries.courses.lessonDraft.queryKey({ input: { lessonId } }),
+    listKey: queries.courses.course.key(),
     save: (draft, versions) => client.api.courses.saveLessonDraft({ lessonId, draft, ...versions }),
-    load: async () => versioned(await client.api.courses.lessonDraft({ lessonId })),
-    onSaved({ version, value: draft }) {
-      queryClient.setQueryData(
-        queries.courses.lessonDraft.queryKey({ input: { lessonId } }),
-        (read): StoredLesson | undefined =>
-          read && { ...read, version, draft, state: read.state === 'draft' ? 'draft' : 'changed' },
-      );
-      void queryClient.invalidateQueries({ queryKey: queries.courses.course.key() });
-    },
+    load: () => client.api.courses.lessonDraft({ lessonId }),
   });
 
   const { flush } = autosave;
@@ -36,6 +29,5 @@ export function useSavedLesson(lessonId: string, stored: StoredLesson) {
     notify(t(version ? 'published' : 'notPublished'));
   }, [client, flush, lessonId, t]);
 
-  const hasUnsavedEdits = stored.state === 'published' && autosave.status !== 'saved';
-  return { autosave, publish, state: hasUnsavedEdits ? 'changed' : stored.state };
+  return { autosave, publish, state };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWriting, within, withinItem } from '../../../../editors';
 import { BlockSummary } from '../blocks/block-summary';
 import { BLOCK_ICONS, BlockEditor } from '../blocks/block-editor';
+import { blocksOf, isLesson, narrowed } from '../draft/draft';
 import { useDraft } from '../draft/draft-provider';
 import { Card } from './card';
 import type { CardPlace } from './card-menu';
@@ -12,10 +13,10 @@ import { versionNotes } from './versions';
 export const BlockCard = memo(function BlockCard(place: CardPlace) {
   const { t } = useTranslation('lesson');
   const { language } = useWriting();
-  const block = useDraft(({ draft }) => draft.blocks.find(({ id }) => id === place.id));
+  const block = useDraft(({ draft }) => blocksOf(draft).find(({ id }) => id === place.id));
   const editDraft = useDraft((state) => state.edit);
   const edit = useMemo(
-    () => withinItem<Block>(within(editDraft, 'blocks'), place.id),
+    () => withinItem<Block>(within(narrowed(editDraft, isLesson), 'blocks'), place.id),
     [editDraft, place.id],
   );
   if (!block) return null;

@@ -66,7 +66,7 @@ function Actions({ id, section, name, index, isLast }: CardMenuProps) {
       >
         {t('common:moveDown')}
       </Menu.Item>
-      {section !== 'content' && (
+      {(section === 'practice' || section === 'test') && (
         <Menu.Item
           leftSection={<ArrowRightLeft size={16} />}
           onClick={() => edit(switchSection(id))}

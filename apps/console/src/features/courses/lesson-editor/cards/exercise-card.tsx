@@ -33,14 +33,19 @@ export const ExerciseCard = memo(function ExerciseCard(place: CardPlace) {
       name={t(`editors:kinds.${exercise.kind}`)}
       notes={[t('points', { count: exercise.points }), ...versionNotes(exercise, writing.language)]}
       problems={exerciseProblems(exercise)}
-      summary={
-        <>
-          <Excerpt text={localise(exercise.prompt.text, writing)} />
-          <Excerpt text={gistOf(exercise, writing)} font={exercise.isQuran ? 'quran' : 'arabic'} />
-        </>
-      }
+      summary={<ExerciseSummary exercise={exercise} />}
     >
       <ExerciseEditor exercise={exercise} edit={edit} />
     </Card>
   );
 });
+
+export function ExerciseSummary({ exercise }: { exercise: Exercise }) {
+  const writing = useWriting();
+  return (
+    <>
+      <Excerpt text={localise(exercise.prompt.text, writing)} />
+      <Excerpt text={gistOf(exercise, writing)} font={exercise.isQuran ? 'quran' : 'arabic'} />
+    </>
+  );
+}

@@ -1,11 +1,12 @@
-import type { Block, Exercise, LessonDraft } from '@icc/domain';
+import type { Block, Exercise } from '@icc/domain';
+import { blocksOf, withLists, type Draft } from './draft';
 
-export type SectionName = 'content' | 'practice' | 'test';
+export type SectionName = 'content' | 'practice' | 'test' | 'homework';
 export type DraftItem = Block | Exercise;
 
-export const itemsIn = (draft: LessonDraft, section: SectionName): DraftItem[] =>
+export const itemsIn = (draft: Draft, section: SectionName): DraftItem[] =>
   section === 'content'
-    ? draft.blocks
+    ? blocksOf(draft)
     : draft.exercises.filter(({ isTest }) => isTest === (section === 'test'));
 
 type ListChange = <T extends { id: string }>(items: T[]) => T[];
@@ -13,11 +14,11 @@ type ListChange = <T extends { id: string }>(items: T[]) => T[];
 /** Ids are unique across a lesson, so a change that names one may be offered to both lists. */
 const inLists =
   (change: ListChange) =>
-  (draft: LessonDraft): LessonDraft => ({
-    ...draft,
-    blocks: change(draft.blocks),
-    exercises: change(draft.exercises),
-  });
+  (draft: Draft): Draft =>
+    withLists(draft, {
+      blocks: change(blocksOf(draft)),
+      exercises: change(draft.exercises),
+    });
 
 export const removeItem = (id: string) =>
   inLists((items) => items.filter((item) => item.id !== id));
@@ -37,7 +38,7 @@ export const reorderItems = (ids: string[]) =>
 /** From practice to the end of the test, or back. */
 export const switchSection =
   (id: string) =>
-  (draft: LessonDraft): LessonDraft => {
+  (draft: Draft): Draft => {
     const moving = draft.exercises.find((exercise) => exercise.id === id);
     const others = draft.exercises.filter((exercise) => exercise !== moving);
     return moving
@@ -53,9 +54,9 @@ function putBack<T extends { id: string }>(items: T[], before: T[], id: string):
 
 /** Brings one deleted item back, and keeps whatever has been written since. */
 export const restoreItem =
-  (id: string, before: LessonDraft) =>
-  (draft: LessonDraft): LessonDraft => ({
-    ...draft,
-    blocks: putBack(draft.blocks, before.blocks, id),
-    exercises: putBack(draft.exercises, before.exercises, id),
-  });
+  (id: string, before: Draft) =>
+  (draft: Draft): Draft =>
+    withLists(draft, {
+      blocks: putBack(blocksOf(draft), blocksOf(before), id),
+      exercises: putBack(draft.exercises, before.exercises, id),
+    });

@@ -1,6 +1,7 @@
-import type { Language, LessonDraft } from '@icc/domain';
+import type { Language } from '@icc/domain';
 import { createStore } from 'zustand';
 import type { Edit } from '../../../../editors';
+import type { Draft } from './draft';
 import { isWithinLimits } from './within-limits';
 
 const UNDO_STEPS = 200;
@@ -8,7 +9,7 @@ const UNDO_STEPS = 200;
 const PAUSE_MS = 1_500;
 
 interface Step {
-  draft: LessonDraft;
+  draft: Draft;
   /** The open card. Undo opens it again, so that the teacher sees what changed. */
   selectedId: string | null;
 }
@@ -19,21 +20,21 @@ export interface DraftState extends Step {
   showsProblems: boolean;
   past: Step[];
   future: Step[];
-  edit: Edit<LessonDraft>;
+  edit: Edit<Draft>;
   undo: () => void;
   redo: () => void;
   /** Follows a draft that was changed elsewhere. */
-  receive: (draft: LessonDraft) => void;
+  receive: (draft: Draft) => void;
   select: (id: string | null) => void;
   writeIn: (language: Language) => void;
   showProblems: () => void;
 }
 
 interface DraftOptions {
-  draft: LessonDraft;
+  draft: Draft;
   language: Language;
   /** Applies a change, at once, to its owner's copy of the draft. */
-  onEdit: Edit<LessonDraft>;
+  onEdit: Edit<Draft>;
   /** A change was left out, because the server would not have saved it. */
   onRefuse: () => void;
 }

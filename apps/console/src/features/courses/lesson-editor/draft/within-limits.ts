@@ -1,4 +1,5 @@
-import { lessonDraftSchema, LIMITS, type LessonDraft } from '@icc/domain';
+import { homeworkDraftSchema, lessonDraftSchema, LIMITS } from '@icc/domain';
+import { blocksOf, isLesson, withLists, type Draft } from './draft';
 
 function changed<T>(items: T[], before: T[]): T[] {
   const known = new Set(before);
@@ -6,12 +7,13 @@ function changed<T>(items: T[], before: T[]): T[] {
 }
 
 /** Whether the server would take the draft. Only what an edit changed is checked, so it is quick. */
-export function isWithinLimits(draft: LessonDraft, before: LessonDraft): boolean {
-  const blocks = changed(draft.blocks, before.blocks);
+export function isWithinLimits(draft: Draft, before: Draft): boolean {
+  const blocks = changed(blocksOf(draft), blocksOf(before));
   const exercises = changed(draft.exercises, before.exercises);
+  const schema = isLesson(draft) ? lessonDraftSchema : homeworkDraftSchema;
   return (
-    draft.blocks.length <= LIMITS.blocksPerLesson &&
+    blocksOf(draft).length <= LIMITS.blocksPerLesson &&
     draft.exercises.length <= LIMITS.exercisesPerLesson &&
-    lessonDraftSchema.isValidSync({ ...draft, blocks, exercises }, { strict: true })
+    schema.isValidSync(withLists(draft, { blocks, exercises }), { strict: true })
   );
 }

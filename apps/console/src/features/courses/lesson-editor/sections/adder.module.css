@@ -21,7 +21,7 @@
   text-align: center;
 }
 
-.option:not(:only-child) {
+.adder:has(> :nth-child(3)) > .option {
   flex-direction: column;
   justify-content: start;
   font-size: var(--mantine-font-size-xs);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { within } from '../../../../editors';
 import { newId } from '../../../../platform';
 import { BLOCK_ICONS } from '../blocks/block-editor';
+import { isLesson, narrowed } from '../draft/draft';
 import { useDraftStore } from '../draft/draft-provider';
 import styles from './adder.module.css';
 import { Section } from './section';
@@ -14,7 +15,7 @@ export function ContentSection() {
 
   function add(kind: BlockKind) {
     const block = newBlock(kind, newId());
-    within(edit, 'blocks')((blocks) => [...blocks, block]);
+    within(narrowed(edit, isLesson), 'blocks')((blocks) => [...blocks, block]);
     select(block.id);
   }
 

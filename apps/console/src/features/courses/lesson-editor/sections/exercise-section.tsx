@@ -10,7 +10,14 @@ import { useDraftStore } from '../draft/draft-provider';
 import styles from './adder.module.css';
 import { Section } from './section';
 
-export function ExerciseSection(section: { name: 'practice' | 'test'; settings?: ReactNode }) {
+interface ExerciseSectionProps {
+  name: 'practice' | 'test' | 'homework';
+  settings?: ReactNode;
+  /** Other ways to add to it. */
+  children?: ReactNode;
+}
+
+export function ExerciseSection({ children, ...section }: ExerciseSectionProps) {
   const { t } = useTranslation('lesson');
   const [isPicking, picker] = useDisclosure();
   const { edit, select } = useDraftStore().getState();
@@ -25,6 +32,7 @@ export function ExerciseSection(section: { name: 'practice' | 'test'; settings?:
   return (
     <Section {...section}>
       <div className={styles.adder}>
+        {children}
         <UnstyledButton className={styles.option} onClick={picker.open}>
           <Plus size={18} />
           {t(`add.${section.name}`)}

@@ -2,6 +2,7 @@ import { LIMITS } from '@icc/domain';
 import { Group, NativeSelect, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { CountInput, setter, within } from '../../../../editors';
+import { isLesson, narrowed } from '../draft/draft';
 import { useDraft } from '../draft/draft-provider';
 
 const USUAL_MINUTES = [
@@ -25,15 +26,16 @@ const USUAL_MINUTES = [
 
 export function TestSettings() {
   const { t } = useTranslation('lesson');
-  const { tries, minutes } = useDraft(({ draft }) => draft.test);
+  const test = useDraft(({ draft }) => isLesson(draft) && draft.test);
   const hasQuestions = useDraft(({ draft }) => draft.exercises.some(({ isTest }) => isTest));
   const total = useDraft(({ draft }) =>
     draft.exercises.reduce((sum, { isTest, points }) => sum + (isTest ? points : 0), 0),
   );
   const editDraft = useDraft((state) => state.edit);
-  if (!hasQuestions) return null;
+  if (!test || !hasQuestions) return null;
 
-  const edit = within(editDraft, 'test');
+  const { tries, minutes } = test;
+  const edit = within(narrowed(editDraft, isLesson), 'test');
   const lengths = [...new Set(USUAL_MINUTES.concat(minutes ?? []))].sort((a, b) => a - b);
 
   return (

@@ -1,0 +1,60 @@
+import type { HandIn, Outputs } from '@icc/api';
+import { Badge, Group } from '@mantine/core';
+import { Check, ClockAlert, Hourglass } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../../platform';
+import { initialOf, Khatam, Row } from '../../../ui';
+
+export function LateBadge() {
+  const { t } = useTranslation('homework');
+  return (
+    <Badge color="wrong" leftSection={<ClockAlert size={12} />}>
+      {t('late')}
+    </Badge>
+  );
+}
+
+function Standing({ handIn: { score, isLate } }: { handIn: HandIn }) {
+  const { t } = useTranslation(['homework', 'progress']);
+  const formats = useFormats();
+  return (
+    <Group gap="xs">
+      {isLate && <LateBadge />}
+      {score.isFinal ? (
+        <Badge leftSection={<Check size={12} />}>
+          {score.percent === null ? t('handedIn') : formats.percent(score.percent)}
+        </Badge>
+      ) : (
+        <Badge color="awaiting" leftSection={<Hourglass size={12} />}>
+          {t('progress:standing.awaiting')}
+        </Badge>
+      )}
+    </Group>
+  );
+}
+
+interface StudentRowProps {
+  student: Outputs['homework']['handIns']['students'][number];
+  showsClass: boolean;
+}
+
+export function StudentRow({
+  student: { id, displayName, className, handIn },
+  showsClass,
+}: StudentRowProps) {
+  const { t } = useTranslation(['homework', 'progress']);
+  const formats = useFormats();
+  const status = handIn
+    ? t('progress:work.finished', { time: formats.dateTime(handIn.finishedAt) })
+    : t('notHandedIn');
+
+  return (
+    <Row
+      title={displayName}
+      to={handIn ? `?student=${id}` : undefined}
+      facts={showsClass ? [status, className] : [status]}
+      leading={<Khatam variant={handIn ? 'filled' : 'outlined'}>{initialOf(displayName)}</Khatam>}
+      badge={handIn && <Standing handIn={handIn} />}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import type { Course } from '@icc/api';
+import { filledText, LIMITS, newHomeworkDraft } from '@icc/domain';
+import { Button, NativeSelect, TextInput } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
+import { Plus, Users } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { Link, useNavigate } from 'react-router';
+import { useClient, useCourseTitle, useInstitute, useQueries } from '../../platform';
+import { daysAfter, instantOf, wallTimeOf } from '../../platform/wall-time';
+import { DialogButton, EmptyState, Form, Loaded, useServerForm } from '../../ui';
+
+function eveningInAWeek(timeZone: string) {
+  const today = wallTimeOf(new Date().toISOString(), timeZone).slice(0, 10);
+  return instantOf(daysAfter(`${today}T18:00`, 7), timeZone);
+}
+
+export function NewHomeworkButton() {
+  const { t } = useTranslation(['homework', 'common']);
+  const query = useQuery(useQueries().classes.classes.queryOptions());
+  const courses = [
+    ...new Map(query.data?.classes.map(({ course }) => [course.id, course])).values(),
+  ];
+
+  return (
+    <DialogButton icon={Plus} label={t('new')}>
+      {(close) => (
+        <Loaded query={query}>
+          {() =>
+            courses[0] ? (
+              <NewHomeworkForm courses={courses} first={courses[0]} onCancel={close} />
+            ) : (
+              <EmptyState icon={Users} title={t('needsClass')} message={t('needsClassHelp')}>
+                <Button component={Link} to="/classes">
+                  {t('common:nav.classes')}
+                </Button>
+              </EmptyState>
+            )
+          }
+        </Loaded>
+      )}
+    </DialogButton>
+  );
+}
+
+interface NewHomeworkFormProps {
+  courses: Course[];
+  first: Course;
+  onCancel: () => void;
+}
+
+function NewHomeworkForm({ courses, first, onCancel }: NewHomeworkFormProps) {
+  const { t } = useTranslation(['homework', 'classes']);
+  const { api } = useClient();
+  const { timeZone } = useInstitute();
+  const navigate = useNavigate();
+  const titleOf = useCourseTitle();
+  const form = useServerForm({
+    initialValues: { title: '', courseId: first.id },
+    schemas: { title: filledText(LIMITS.title) },
+    refusals: { NOT_FOUND: 'courseId' },
+    async submit({ title, courseId }) {
+      const { language } = courses.find(({ id }) => id === courseId) ?? first;
+      const draft = { ...newHomeworkDraft({ [language]: title }), dueAt: eveningInAWeek(timeZone) };
+      const { id } = await api.homework.createHomework({ courseId, draft });
+      await navigate(`/homework/${id}/edit`);
+    },
+  });
+  const options = courses.map((course) => ({ value: course.id, label: titleOf(course) }));
+
+  return (
+    <Form form={form} action={t('create')} onCancel={onCancel}>
+      <TextInput label={t('editor.title')} data-autofocus {...form.field('title')} />
+      <NativeSelect label={t('classes:course')} data={options} {...form.field('courseId')} />
+    </Form>
+  );
+}

@@ -1,0 +1,24 @@
+import { Button } from '@mantine/core';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+
+interface ShowMoreProps {
+  query: Pick<
+    UseInfiniteQueryResult<unknown, unknown>,
+    'hasNextPage' | 'isFetchingNextPage' | 'fetchNextPage'
+  >;
+  label: string;
+}
+
+export function ShowMore({ query, label }: ShowMoreProps) {
+  if (!query.hasNextPage) return null;
+  return (
+    <Button
+      variant="default"
+      mx="auto"
+      loading={query.isFetchingNextPage}
+      onClick={() => void query.fetchNextPage()}
+    >
+      {label}
+    </Button>
+  );
+}
