@@ -36,6 +36,12 @@ export async function signUpStudent(serverUrl: string, inbox: Inbox, person: Per
   return signedIn(client, person, await client.auth.signUp({ ...person, code, delivery: 'body' }));
 }
 
+export async function addChild(parent: SignedIn, displayName: string): Promise<SignedIn> {
+  const id = randomUUID();
+  await parent.api.family.addChild({ userId: id, displayName, language: parent.language });
+  return { ...parent, id, displayName };
+}
+
 export async function acceptInvitation(serverUrl: string, link: string, person: Person) {
   const client = newDevice(serverUrl, 'console');
   const token = new URL(link).hash.slice(1);

@@ -29,6 +29,8 @@ create table "user" (
   language language not null,
   "instituteId" uuid references institute,
   "isOwner" boolean not null default false,
+  -- Sent to the family's devices, which check it offline. It keeps out siblings and nobody else.
+  "pinHash" text,
   "createdAt" timestamptz not null default now(),
   check ((role = 'teacher') = ("instituteId" is not null)),
   check (role = 'teacher' or not "isOwner")

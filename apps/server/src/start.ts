@@ -1,5 +1,6 @@
 import { CONSOLE_PATH } from '@icc/api';
 import { jobs, router } from './features';
+import { serveDataDownload } from './features/family/download';
 import { serveRooms } from './features/live/room/socket';
 import { serveMedia } from './features/media/routes';
 import { openBus } from './platform/bus';
@@ -50,6 +51,7 @@ export async function startServer(options: ServerOptions) {
   serveApi(app, services, router);
   serveSocket(app, services);
   serveRooms(app, services);
+  serveDataDownload(app, services);
   await serveMedia(app, services);
   if (webApps) await serveWebApps(app, webApps, publicUrl);
   await app.listen({ host, port });

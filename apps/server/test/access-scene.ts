@@ -50,6 +50,11 @@ export async function newScene(world) {
 
   const inputs = {
     me: undefined,
+    addChild: { userId: studentId, displayName: 'Changed', language: 'fr' },
+    removeChild: { userId: studentId, password: teacher.password },
+    setPin: { userId: studentId, pinHash: '0'.repeat(64) },
+    resetPin: { userId: studentId, password: teacher.password },
+    dataLink: { password: teacher.password },
     updateProfile: { userId: studentId, displayName: 'Changed', language: 'fr' },
     institute: undefined,
     courses: undefined,

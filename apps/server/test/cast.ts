@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { acceptInvitation, signUpStudent } from '../../../dev/people';
+import { acceptInvitation, addChild, signUpStudent } from '../../../dev/people';
 import { invite } from '../src/features/accounts/invitations';
 import { createInstitute } from '../src/features/institute/create-institute';
 import { checked } from './checked-client';
@@ -41,6 +41,13 @@ export function createCast(url, inbox, inviter) {
     return student;
   }
 
+  /** Another child of the same account. */
+  async function newSibling(student, { code, displayName = 'Yusuf' } = {}) {
+    const sibling = await addChild(student, displayName);
+    if (code) await sibling.api.classes.joinClass({ studentId: sibling.id, code });
+    return sibling;
+  }
+
   /** A new institute with a course, a class and one student in it. */
   async function newClassroom() {
     const teacher = await newTeacher();
@@ -54,5 +61,5 @@ export function createCast(url, inbox, inviter) {
     return { teacher, student, studentId: student.id, courseId, classId, code };
   }
 
-  return { newTeacher, newColleague, newStudent, newClassroom };
+  return { newTeacher, newColleague, newStudent, newSibling, newClassroom };
 }

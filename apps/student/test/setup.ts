@@ -2,7 +2,14 @@ import { entries } from './memory-storage';
 
 // What needs a phone's native side, which Jest doesn't have.
 jest.mock('../src/device/storage', () => jest.requireActual('./memory-storage'));
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => {
+  const { randomUUID, createHash } = jest.requireActual('node:crypto');
+  return {
+    randomUUID,
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
+  };
+});
 jest.mock('expo-secure-store', () => {
   const values = new Map();
   return {

@@ -2,6 +2,7 @@
 export type Change =
   | { topic: 'profile' }
   | { topic: 'institute' }
+  | { topic: 'staff' }
   | { topic: 'live' }
   | { topic: 'classes' }
   | { topic: 'homework' }

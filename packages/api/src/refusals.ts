@@ -3,11 +3,12 @@ export const REFUSALS = {
   /** Its data is the `Violation`. */
   INVALID_INPUT: { status: 400, message: 'The input breaks a rule.' },
   WRONG_CREDENTIALS: { status: 400, message: 'The email address or password is wrong.' },
+  WRONG_PASSWORD: { status: 400, message: 'The password is wrong.' },
   WRONG_CODE: { status: 400, message: 'The code is wrong or has expired.' },
   COMMON_PASSWORD: { status: 400, message: 'That password is too common.' },
   /** The access token is missing or stale: refresh it. */
   UNAUTHORIZED: { status: 401, message: 'A valid access token is needed.' },
-  /** The one answer that signs a device out. */
+  /** The one answer that signs a device out. Its data is `{ isDeleted }`, of the account. */
   SESSION_ENDED: { status: 401, message: 'The session has ended. Sign in again.' },
   NOT_A_TEACHER: { status: 403, message: 'This account does not teach at an institute.' },
   REMOVED_FROM_CLASS: { status: 403, message: 'A teacher removed this student from the class.' },
@@ -19,6 +20,7 @@ export const REFUSALS = {
   CLASS_ENDED: { status: 409, message: 'The live class has ended.' },
   LIVE_NOT_SET_UP: { status: 409, message: 'This server is not set up for live classes.' },
   TIME_PASSED: { status: 409, message: 'That time has passed.' },
+  HAND_OVER_FIRST: { status: 409, message: 'The institute or a class would be left with nobody.' },
   STALE_VERSION: { status: 409, message: 'Someone else has saved a newer version.' },
   /** Its data is `{ limit }`. */
   LIMIT_REACHED: { status: 409, message: 'A limit has been reached.' },

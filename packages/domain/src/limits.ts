@@ -17,6 +17,7 @@ export const LIMITS = {
   lessonsPerCourse: 300,
   classesPerTeacher: 200,
   studentsPerClass: 1_000,
+  studentsPerAccount: 12,
   classesPerStudent: 50,
   blocksPerLesson: 200,
   exercisesPerLesson: 200,

@@ -12,6 +12,8 @@ const REST_MS = 1_000;
 
 const readsByTopic = (queries: Queries): Record<Topic, { key(): QueryKey }[]> => ({
   institute: [queries.institute],
+  // It can bring a class with all its work, or take one away.
+  staff: [queries],
   live: [queries.live],
   classes: [
     queries.classes,

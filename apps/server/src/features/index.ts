@@ -4,6 +4,7 @@ import { sendInvitation } from './accounts/invitations';
 import { accounts } from './accounts/routes';
 import { classes } from './classes/routes';
 import { courses } from './courses/routes';
+import { family } from './family/routes';
 import { homework } from './homework/routes';
 import { institute } from './institute/routes';
 import { closeRoom, endIfForgotten } from './live/open-and-end';
@@ -20,6 +21,7 @@ import { work } from './work/routes';
 /** The compiler checks that this fills the whole contract. */
 export const router = forAnyone.router({
   accounts,
+  family,
   institute,
   courses,
   classes,

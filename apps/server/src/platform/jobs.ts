@@ -1,5 +1,5 @@
 import { Logger, run, type Task } from 'graphile-worker';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Pool } from 'pg';
 import { now } from './database/columns';
 import type { Database } from './database/connect';
@@ -14,15 +14,22 @@ export function defineJob(
     name,
     perform,
     /** Pass the transaction of the job's cause, so that both happen or neither does. */
-    async enqueue(db: Database, id: string, { runAt = now, priority = 0 } = {}) {
+    async enqueue(db: Database, ids: string | string[], { runAt = now, priority = 0 } = {}) {
+      // The queue shows a job's key and not its payload, so the key starts with the id.
       await sql`select graphile_worker.add_job(
-        ${name}, to_json(${id}::text), run_at => ${runAt}, priority => ${priority}
-      )`.execute(db);
+        ${name}, to_json(id), run_at => ${runAt}, priority => ${priority},
+        job_key => id || ' ' || gen_random_uuid()
+      ) from unnest(${[ids].flat()}::text[]) as id`.execute(db);
     },
   };
 }
 
 export type Job = ReturnType<typeof defineJob>;
+
+/** Takes a subquery of ids. */
+export const cancelJobsAbout = (db: Database, ids: Expression<unknown>) =>
+  sql`select graphile_worker.remove_job(key) from graphile_worker.jobs
+    where split_part(key, ' ', 1) in (select id::text from ${ids} as about(id))`.execute(db);
 
 export function runJobs(pgPool: Pool, services: Services, jobs: Job[]) {
   const taskOf =

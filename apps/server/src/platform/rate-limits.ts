@@ -9,6 +9,9 @@ export interface RateLimit {
   minutes: number;
 }
 
+/** Hashed, so that the table holds nobody's address. */
+const keyOf = (subject: string) => createHash('sha256').update(subject).digest('base64url');
+
 export function createRateLimits(pool: Pool) {
   function counter({ name, times, minutes }: RateLimit, subject: string) {
     const limiter = new RateLimiterPostgres({
@@ -21,8 +24,7 @@ export function createRateLimits(pool: Pool) {
       points: times,
       duration: minutes * 60,
     });
-    // Hashed, so that the table holds nobody's address.
-    return { limiter, key: createHash('sha256').update(subject).digest('base64url') };
+    return { limiter, key: keyOf(subject) };
   }
 
   async function count(limit: RateLimit, subject: string): Promise<void> {
@@ -48,6 +50,13 @@ export function createRateLimits(pool: Pool) {
     async forgive(limit: RateLimit, subject: string): Promise<void> {
       const { limiter, key } = counter(limit, subject);
       await limiter.delete(key);
+    },
+
+    /** Drops every count kept of these subjects, under any limit. */
+    async forget(subjects: string[]): Promise<void> {
+      await pool.query(`delete from "rateLimit" where split_part(key, ':', 2) = any($1)`, [
+        subjects.map(keyOf),
+      ]);
     },
   };
 }

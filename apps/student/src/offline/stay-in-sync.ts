@@ -1,4 +1,4 @@
-import { API_PATH } from '@icc/api';
+import { API_PATH, type Client } from '@icc/api';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import type { Student } from './student';
@@ -20,10 +20,13 @@ function onNetworkReturn(serverUrl: string, listener: () => void) {
 }
 
 /** Sends and refetches whenever there is reason to, until the returned function is called. */
-export function stayInSync({ client, cache, outbox }: Student, refreshAccount: () => void) {
+export function stayInSync(client: Client, students: Student[], refreshAccount: () => void) {
+  const refetch = () => students.forEach(({ cache }) => void cache.refresh());
+
   function catchUp() {
-    void outbox.wake();
-    void cache.refresh();
+    students.forEach(({ outbox }) => void outbox.wake());
+    refetch();
+    refreshAccount();
   }
 
   const foreground = AppState.addEventListener('change', (state) => {
@@ -33,9 +36,9 @@ export function stayInSync({ client, cache, outbox }: Student, refreshAccount: (
   const stopListening = client.listen({
     onConnect(isReconnection) {
       // On a first connection the screen has only just fetched, unless the app started offline.
-      if (isReconnection || cache.hasFailures()) catchUp();
+      if (isReconnection || students.some(({ cache }) => cache.hasFailures())) catchUp();
     },
-    onChange: ({ topic }) => (topic === 'profile' ? refreshAccount() : void cache.refresh()),
+    onChange: ({ topic }) => (topic === 'profile' ? refreshAccount() : refetch()),
   });
 
   return () => {

@@ -2,7 +2,9 @@ import { ORPCError } from '@orpc/client';
 import { isRecord, type Problem, type Violation } from '@icc/domain';
 import { isRefusalCode, REFUSALS, type RefusalCode } from '../refusals';
 
-export type RefusalData = Partial<Violation & { retryAfterSeconds: number; problems: Problem[] }>;
+export type RefusalData = Partial<
+  Violation & { retryAfterSeconds: number; isDeleted: boolean; problems: Problem[] }
+>;
 
 export interface Refusal {
   code: RefusalCode;

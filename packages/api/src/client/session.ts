@@ -1,6 +1,6 @@
 import type { Outputs } from '../contract';
 import type { App } from '../protocol';
-import { isRefusal, refusal } from './failures';
+import { refusal, refusalOf } from './failures';
 import type { Api } from './link';
 
 export type Tokens = Outputs['accounts']['signIn'];
@@ -17,7 +17,7 @@ export interface SessionOptions {
   /** Browsers pass none, as their refresh token is an httpOnly cookie. */
   tokenStore?: RefreshTokenStore;
   /** Gets the account at each sign-in and refresh, and null when the session has ended. */
-  onAccount?: (account: Account | null) => void;
+  onAccount?: (account: Account | null, isDeleted: boolean) => void;
 }
 
 const RENEW_EARLY_MS = 60_000;
@@ -33,20 +33,23 @@ export function createSession(auth: Api['accounts'], options: SessionOptions) {
 
   const held = async () => ({ ...device, refreshToken: (await tokenStore?.read()) ?? undefined });
 
-  async function keep(tokens: Tokens | null) {
+  async function keep(tokens: Tokens | null, isDeleted = false) {
     await tokenStore?.write(tokens?.refreshToken ?? null);
     const lifetime = (tokens?.expiresInSeconds ?? 0) * 1000 - RENEW_EARLY_MS;
     access = tokens ? { token: tokens.accessToken, renewAt: Date.now() + lifetime } : undefined;
-    onAccount?.(tokens?.account ?? null);
+    onAccount?.(tokens?.account ?? null, isDeleted);
   }
 
   async function refresh() {
     const startedIn = epoch;
-    const tokens = await auth.refresh(await held()).catch((error: unknown) => {
-      if (isRefusal(error, 'SESSION_ENDED')) return null;
-      throw error;
-    });
-    if (startedIn === epoch) await keep(tokens);
+    try {
+      const tokens = await auth.refresh(await held());
+      if (startedIn === epoch) await keep(tokens);
+    } catch (error) {
+      const refused = refusalOf(error);
+      if (refused?.code !== 'SESSION_ENDED') throw error;
+      if (startedIn === epoch) await keep(null, refused.data.isDeleted);
+    }
     if (!access) throw refusal('SESSION_ENDED');
     return access.token;
   }

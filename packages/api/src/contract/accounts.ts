@@ -1,4 +1,5 @@
-import { filledText, flag, LIMITS, oneOf, record, text, uuid } from '@icc/domain';
+import { filledText, flag, oneOf, record, text, uuid } from '@icc/domain';
+import { string } from 'yup';
 import { APPS } from '../protocol';
 import {
   count,
@@ -8,15 +9,27 @@ import {
   nameSchema,
   passwordSchema,
   rows,
+  typedPasswordSchema,
 } from './fields';
 import { done, route } from './route';
 import { input, output } from './standard-schema';
 
 const token = filledText(1_000);
-const user = record({ id: uuid(), displayName: nameSchema, language: languageSchema });
+
+export const profile = { displayName: nameSchema, language: languageSchema };
+
+/** SHA-256 of the student's id and PIN. Null where there is no PIN. */
+export const pinHashSchema = string()
+  .defined()
+  .nullable()
+  .matches(/^[\da-f]{64}$/);
+
+const user = record({ id: uuid(), ...profile, pinHash: pinHashSchema });
 
 /** A student session lists the account's students, and a console session its one teacher. */
 const account = record({ id: uuid(), email: emailSchema, users: rows(user) });
+
+export const accountReply = output({ account });
 
 const device = {
   app: oneOf(APPS),
@@ -32,7 +45,6 @@ const session = output({
 });
 
 const proof = { email: emailSchema, code: emailCodeSchema };
-const profile = { displayName: nameSchema, language: languageSchema };
 const heldSession = input({ ...device, refreshToken: text(1_000).optional() });
 
 export const accounts = {
@@ -51,7 +63,7 @@ export const accounts = {
     .output(session),
 
   signIn: route('POST', '/auth/sign-in', 'Sign in with a password')
-    .input(input({ email: emailSchema, password: text(LIMITS.passwordMax), ...device }))
+    .input(input({ email: emailSchema, password: typedPasswordSchema, ...device }))
     .output(session),
 
   signInWithCode: route('POST', '/auth/sign-in-with-code', 'Sign in with an emailed code')
@@ -77,9 +89,16 @@ export const accounts = {
     .input(input({ token, ...profile, password: passwordSchema, delivery: device.delivery }))
     .output(session),
 
-  me: route('GET', '/account', 'The signed-in account').output(output({ account })),
+  /** A teacher names a successor for their ownership, and for classes that they teach alone. */
+  deleteAccount: route('POST', '/auth/delete-account', 'Delete an account and all that it holds')
+    .input(
+      input({ email: emailSchema, password: typedPasswordSchema, successorId: uuid().optional() }),
+    )
+    .output(output({ userIds: rows(uuid()) })),
+
+  me: route('GET', '/account', 'The signed-in account').output(accountReply),
 
   updateProfile: route('PUT', '/users/{userId}', 'Change a name and language')
     .input(input({ userId: uuid(), ...profile }))
-    .output(output({ account })),
+    .output(accountReply),
 };

@@ -18,6 +18,9 @@ export const emailSchema = string().required().max(LIMITS.email).email();
 
 export const passwordSchema = string().required().min(LIMITS.passwordMin).max(LIMITS.passwordMax);
 
+/** One that is being checked, and so may be wrong in any way. */
+export const typedPasswordSchema = string().defined().max(LIMITS.passwordMax);
+
 export const normaliseEmailCode = (typed: string) => toWesternDigits(typed).replace(/\D/g, '');
 
 export const emailCodeSchema = string()

@@ -2,6 +2,7 @@ import type { InferContractRouterInputs, InferContractRouterOutputs } from '@orp
 import { accounts } from './accounts';
 import { classes } from './classes';
 import { courses } from './courses';
+import { family } from './family';
 import { homework } from './homework';
 import { institute } from './institute';
 import { live } from './live';
@@ -13,6 +14,7 @@ import { work } from './work';
 
 export const contract = {
   accounts,
+  family,
   institute,
   courses,
   classes,

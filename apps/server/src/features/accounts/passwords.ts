@@ -1,6 +1,7 @@
-import { refusal } from '@icc/api';
+import { isRefusal, refusal } from '@icc/api';
 import { hash, verify } from '@node-rs/argon2';
 import { dictionary } from '@zxcvbn-ts/language-common';
+import type { Caller } from '../../platform/caller';
 import type { RateLimit } from '../../platform/rate-limits';
 import type { Services } from '../../platform/services';
 
@@ -34,3 +35,15 @@ export const checkPassword = ({ db, rateLimits }: Services, email: string, passw
     if (!account) await hashPassword(password);
     throw refusal('WRONG_CREDENTIALS');
   });
+
+/** For what a session alone may not do, since a child or a passer-by may be holding the device. */
+export async function confirmPassword(services: Services, { accountId }: Caller, password: string) {
+  const { email } = await services.db
+    .selectFrom('account')
+    .where('id', '=', accountId)
+    .select('email')
+    .executeTakeFirstOrThrow(() => refusal('UNAUTHORIZED'));
+  await checkPassword(services, email, password).catch((error: unknown) => {
+    throw isRefusal(error, 'WRONG_CREDENTIALS') ? refusal('WRONG_PASSWORD') : error;
+  });
+}

@@ -20,7 +20,7 @@ export const describeAccount = (
           .where('authSubject', '=', accountId)
           .where('role', '=', role)
           .orderBy('user.createdAt')
-          .select(['user.id', 'displayName', 'language']),
+          .select(['user.id', 'displayName', 'language', 'pinHash']),
       ).as('users'),
     ])
     .executeTakeFirstOrThrow();

@@ -19,7 +19,9 @@ export const refresh = forAnyone.accounts.refresh.handler(async ({ context, inpu
 
   // It has expired, or its successor has been used, which means that two parties hold it.
   await endSessions(context, 'id', held.id);
-  throw refusal('SESSION_ENDED');
+  // The family's other devices learn here that they should keep nothing of a deleted account.
+  const account = context.db.selectFrom('account').where('id', '=', held.accountId).select('id');
+  throw refusal('SESSION_ENDED', { isDeleted: !(await account.executeTakeFirst()) });
 });
 
 export const signOut = forAnyone.accounts.signOut.handler(async ({ context, input }) => {

@@ -28,8 +28,9 @@ const cookieOptions = ({ publicUrl }: Services) =>
 export function heldToken({ secrets, request }: RequestContext, held: Held) {
   const token =
     held.delivery === 'cookie' ? request.cookies[cookieName(held.app)] : held.refreshToken;
-  const [id, generation] = secrets.unseal(`refresh ${held.app}`, token ?? '')?.split(' ') ?? [];
-  return id ? { id, generation: Number(generation) } : null;
+  const [id, generation, accountId] =
+    secrets.unseal(`refresh ${held.app}`, token ?? '')?.split(' ') ?? [];
+  return id && accountId ? { id, accountId, generation: Number(generation) } : null;
 }
 
 export function forgetToken(context: RequestContext, { app }: Device): void {
@@ -43,7 +44,8 @@ export async function issueTokens(
 ): Promise<Tokens> {
   const { db, secrets, reply } = context;
   // The same token always has the same successor, so a refresh whose reply was lost can be repeated.
-  const refreshToken = secrets.seal(`refresh ${app}`, `${session.id} ${session.generation + 1}`);
+  const claims = [session.id, session.generation + 1, session.accountId].join(' ');
+  const refreshToken = secrets.seal(`refresh ${app}`, claims);
   if (delivery === 'cookie') {
     const maxAge = IDLE_DAYS[app] * 24 * 60 * 60;
     reply.setCookie(cookieName(app), refreshToken, { ...cookieOptions(context), maxAge });

@@ -6,26 +6,29 @@ import { restorePreferences, setPreferences } from '../../device/preferences';
 import { refreshTokenStore } from '../../device/refresh-token';
 import { openStore } from '../../device/store';
 import { showLanguage } from '../../i18n';
-import { openStudent, type Student } from '../../offline';
-import { dropCachedMedia } from '../media';
+import { createStudents } from './students';
 
 export type User = Account['users'][number];
 
 interface Remembered {
   account: Account | null;
+  /** The child who is studying. Null until a family says who. */
+  activeId: string | null;
   /** `unconfirmed` is a sign-out that the server has yet to hear of. */
-  ending: 'refused' | 'unconfirmed' | null;
+  ending: 'refused' | 'deleted' | 'unconfirmed' | null;
 }
 
-const SIGNED_OUT: Remembered = { account: null, ending: null };
+const SIGNED_OUT: Remembered = { account: null, activeId: null, ending: null };
 
 const ignore = () => undefined;
+
+export const activeUser = ({ account, activeId }: Omit<Remembered, 'ending'>) =>
+  account?.users.find(({ id }) => id === activeId || account.users.length === 1);
 
 /** Who is signed in on this device. It is remembered, so the app opens with no network. */
 export function createAccountKeeper(serverUrl: string) {
   const saved = openStore<Remembered>('device');
   const state = createStore(() => ({ ...SIGNED_OUT, isRestored: false }));
-  const students = new Map<string, Student>();
   let restoring: Promise<void> | undefined;
   let chosenAtWelcome: Language | undefined;
 
@@ -33,40 +36,34 @@ export function createAccountKeeper(serverUrl: string) {
     serverUrl,
     app: 'student',
     tokenStore: refreshTokenStore,
-    onAccount(account) {
+    onAccount(account, isDeleted) {
+      const ending = isDeleted ? 'deleted' : 'refused';
       // A browser's cookie outlives a sign-out made offline, and must not sign anyone back in.
-      if (state.getState().account) void remember({ account, ending: account ? null : 'refused' });
+      if (state.getState().account) void remember({ account, ending: account ? null : ending });
     },
   });
-
-  function studentOf(id: string): Student {
-    const student = students.get(id) ?? openStudent(client, id);
-    students.set(id, student);
-    return student;
-  }
-
-  /** Unsent work stays, and goes when this account next signs in. */
-  async function clearCopies({ id }: User) {
-    studentOf(id).outbox.stop();
-    await Promise.all([studentOf(id).cache.forget(), dropCachedMedia(id)]);
-  }
+  const students = createStudents(client);
 
   async function speak(language: Language) {
     await showLanguage(language);
     setPreferences({ language });
   }
 
-  async function remember(next: Remembered) {
-    const users = next.account?.users ?? [];
-    const gone = state
-      .getState()
-      .account?.users.filter((was) => !users.some(({ id }) => id === was.id));
+  async function remember(change: Partial<Remembered>) {
+    const before = state.getState();
+    const { account, activeId, ending } = { ...before, ...change };
+    const user = activeUser({ account, activeId });
+    const next = { account, ending, activeId: user?.id ?? null };
+    const gone = before.account?.users.filter(
+      (was) => !account?.users.some(({ id }) => id === was.id),
+    );
+    const isForGood = ending === 'deleted' || account?.id === before.account?.id;
     state.setState(next);
     // Neither a full disk nor a language that fails to load may stop a sign-in or a sign-out.
     await Promise.allSettled([
       saved.set('account', next),
-      users[0] && speak(users[0].language),
-      ...(gone ?? []).map(clearCopies),
+      user && speak(user.language),
+      ...(gone ?? []).map(({ id }) => (isForGood ? students.erase(id) : students.putAway(id))),
     ]);
   }
 
@@ -85,20 +82,19 @@ export function createAccountKeeper(serverUrl: string) {
     await showLanguage(language ?? preferredLanguage(getLocales().map((l) => l.languageTag)));
   }
 
-  async function updateProfile({ id, ...profile }: User) {
-    const { account } = await client.api.accounts.updateProfile({ userId: id, ...profile });
-    await refreshWith(account);
+  /** A reply can arrive after its account has signed out. */
+  async function accept({ account }: { account: Account }) {
+    if (account.id === state.getState().account?.id) await remember({ account });
   }
 
-  /** A reply can arrive after its account has signed out. */
-  async function refreshWith(account: Account) {
-    if (account.id === state.getState().account?.id) await remember({ account, ending: null });
-  }
+  const updateProfile = ({ id, displayName, language }: User) =>
+    client.api.accounts.updateProfile({ userId: id, displayName, language }).then(accept);
 
   return {
     client,
     state,
-    studentOf,
+    studentOf: students.get,
+    accept,
     updateProfile,
 
     restore: () =>
@@ -106,24 +102,25 @@ export function createAccountKeeper(serverUrl: string) {
         .catch(ignore)
         .then(() => state.setState({ isRestored: true }))),
 
-    refresh: () => {
-      client.api.accounts.me().then(({ account }) => refreshWith(account), ignore);
-    },
+    refresh: () => void client.api.accounts.me().then(accept, ignore),
 
-    /** Before signing in. The choice then outranks the one stored with the account. */
+    /** Null asks a family who is studying. */
+    switchTo: (activeId: string | null) => void remember({ activeId }),
+
+    /** Before signing in. The choice then outranks the one stored for someone studying alone. */
     async chooseLanguage(language: Language) {
       await speak(language);
       chosenAtWelcome = language;
     },
 
     async signIn(tokens: Tokens) {
-      const [user, ...siblings] = tokens.account.users;
+      const user = activeUser({ account: tokens.account, activeId: null });
       const language = chosenAtWelcome;
       const changed = user && language && language !== user.language && { ...user, language };
       chosenAtWelcome = undefined;
 
       await client.session.begin(tokens);
-      const users = changed ? [changed, ...siblings] : tokens.account.users;
+      const users = changed ? [changed] : tokens.account.users;
       await remember({ account: { ...tokens.account, users }, ending: null });
       if (changed) await updateProfile(changed).catch(ignore);
     },
@@ -131,6 +128,13 @@ export function createAccountKeeper(serverUrl: string) {
     async signOut() {
       const cleared = remember({ account: null, ending: 'unconfirmed' });
       await Promise.all([cleared, confirmSignOut().catch(ignore)]);
+    },
+
+    /** It needs no session, and also clears the work that an earlier sign-out left here. */
+    async deleteAccount(credentials: { email: string; password: string }) {
+      const { userIds } = await client.auth.deleteAccount(credentials);
+      await remember({ account: null, ending: 'deleted' });
+      await Promise.allSettled([client.session.end(), ...userIds.map(students.erase)]);
     },
   };
 }

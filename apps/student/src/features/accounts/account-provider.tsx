@@ -23,3 +23,8 @@ export function useAccount() {
   useEffect(() => void keeper.restore(), [keeper]);
   return useStore(keeper.state);
 }
+
+const NOBODY: User[] = [];
+
+/** The students of the signed-in account. */
+export const useUsers = () => useAccount().account?.users ?? NOBODY;

@@ -2,10 +2,11 @@ import { SPACE } from '@icc/theme';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCachedQuery, useStudent, type HomeClass } from '../../offline';
 import { Button, Column, List, PageTitle, PendingState, Screen, SyncTag } from '../../ui';
 import { useUser } from '../accounts/account-provider';
+import { Siblings } from '../family/siblings';
 import { DueHomework } from '../homework/due-homework';
 import { UnsentWork } from '../progress/unsent-work';
 import { ClassCard } from './class-card';
@@ -26,7 +27,10 @@ export function HomeScreen() {
   const { displayName } = useUser();
   const home = useCachedQuery(homeRead(useStudent()));
   const title = (
-    <PageTitle overline={t('home.greeting')} title={displayName} tag={<SyncTag read={home} />} />
+    <View>
+      <PageTitle overline={t('home.greeting')} title={displayName} tag={<SyncTag read={home} />} />
+      <Siblings />
+    </View>
   );
 
   if (!home.data?.classes.length) {

@@ -1,30 +1,18 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Redirect } from 'expo-router';
-import { useEffect, useState } from 'react';
-import { stayInSync, StudentContext } from '../../offline';
+import { StudentContext } from '../../offline';
 import { Screen, ScreenStack } from '../../ui';
-import { useAccount, useAccountKeeper, UserContext } from '../accounts/account-provider';
+import { useAccount, useAccountKeeper, useUser } from '../accounts/account-provider';
+import { Arrival } from '../family/destination';
+import { FamilyGate } from '../family/family-gate';
+import { useOutboxes } from '../family/use-outboxes';
 import { StudentMedia } from '../media';
 import { Invigilator } from '../work/sitting/invigilator';
 
-function StudentScreens({ studentId }: { studentId: string }) {
-  const keeper = useAccountKeeper();
-  const student = keeper.studentOf(studentId);
-  const [outbox, setOutbox] = useState<'opening' | 'open' | Error>('opening');
-
-  useEffect(() => {
-    student.outbox.start().then(
-      () => setOutbox('open'),
-      (cause: unknown) => setOutbox(new Error('The outbox could not be read.', { cause })),
-    );
-    return student.outbox.stop;
-  }, [student]);
-
-  useEffect(() => stayInSync(student, keeper.refresh), [student, keeper]);
-
-  if (outbox instanceof Error) throw outbox;
+function StudentScreens({ openIds }: { openIds: string[] }) {
+  const student = useAccountKeeper().studentOf(useUser().id);
   // Until unsent work is known, a screen could offer a test that has already been sat.
-  if (outbox === 'opening') return <Screen />;
+  if (!openIds.includes(student.id)) return <Screen />;
 
   return (
     <StudentContext value={student}>
@@ -32,22 +20,25 @@ function StudentScreens({ studentId }: { studentId: string }) {
         <StudentMedia>
           <ScreenStack />
           <Invigilator />
+          <Arrival />
         </StudentMedia>
       </QueryClientProvider>
     </StudentContext>
   );
 }
 
+function FamilyScreens() {
+  const openIds = useOutboxes();
+  return (
+    <FamilyGate>
+      <StudentScreens openIds={openIds} />
+    </FamilyGate>
+  );
+}
+
 /** Everything behind signing in. */
 export function StudentLayout() {
   const { isRestored, account } = useAccount();
-  const user = account?.users[0];
   if (!isRestored) return <Screen />;
-  if (!user) return <Redirect href="/welcome" />;
-
-  return (
-    <UserContext value={user}>
-      <StudentScreens key={user.id} studentId={user.id} />
-    </UserContext>
-  );
+  return account ? <FamilyScreens /> : <Redirect href="/welcome" />;
 }

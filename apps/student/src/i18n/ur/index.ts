@@ -1,6 +1,7 @@
 import accounts from './accounts.json';
 import classes from './classes.json';
 import common from './common.json';
+import family from './family.json';
 import homework from './homework.json';
 import lesson from './lesson.json';
 import media from './media.json';
@@ -13,6 +14,7 @@ export const strings = {
   accounts,
   classes,
   common,
+  family,
   homework,
   lesson,
   media,

@@ -13,6 +13,7 @@ interface FormScreenProps {
   title: string;
   message?: string;
   submitLabel: string;
+  destructive?: boolean;
   submission: Submission;
   onBack: () => void;
   children: ReactNode;
@@ -20,13 +21,18 @@ interface FormScreenProps {
 
 /** A short form. Its button rides above a phone's keyboard, and follows the fields on a tablet. */
 export function FormScreen(props: FormScreenProps) {
-  const { title, message, submitLabel, submission, onBack, children } = props;
+  const { title, message, submitLabel, destructive, submission, onBack, children } = props;
   const isTablet = useIsTablet();
 
   const action = (
     <>
       {submission.failure !== undefined && <Notice tone="wrong" message={submission.failure} />}
-      <Button label={submitLabel} isBusy={submission.isBusy} onPress={submission.submit} />
+      <Button
+        label={submitLabel}
+        tone={destructive ? 'wrong' : 'primary'}
+        isBusy={submission.isBusy}
+        onPress={submission.submit}
+      />
     </>
   );
 

@@ -16,6 +16,8 @@ export function useFailureMessage() {
     const refusal = refusalOf(error);
     switch (refusal?.code) {
       case 'WRONG_CREDENTIALS':
+      case 'WRONG_PASSWORD':
+      case 'HAND_OVER_FIRST':
       case 'WRONG_CODE':
       case 'COMMON_PASSWORD':
       case 'CODE_NOT_RECOGNISED':

@@ -7,8 +7,9 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton, initialOf, Khatam, Notice, Sheet, Text } from '../../../ui';
+import { Button, IconButton, Notice, Sheet, Text } from '../../../ui';
 import { FormField, useSubmission } from '../../../ui/form';
+import { Avatar } from '../../family/avatar';
 import { useAccount, useAccountKeeper, useUser } from '../account-provider';
 import { useAccountFields } from '../use-account-fields';
 
@@ -40,16 +41,16 @@ function NameForm({ onSaved }: { onSaved: () => void }) {
 
 export function Identity() {
   const { t } = useTranslation('accounts');
-  const { displayName } = useUser();
+  const user = useUser();
   const { account } = useAccount();
   const [isEditing, setEditing] = useState(false);
   const close = () => setEditing(false);
 
   return (
     <View style={styles.identity}>
-      <Khatam size={64} look="filled" label={initialOf(displayName)} />
+      <Avatar user={user} size={64} />
       <View style={styles.names}>
-        <Text variant="heading">{displayName}</Text>
+        <Text variant="heading">{user.displayName}</Text>
         <Text variant="caption" tone="muted">
           {account?.email}
         </Text>

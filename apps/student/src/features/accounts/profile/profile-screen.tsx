@@ -5,12 +5,14 @@ import { View } from 'react-native';
 import { makeStyles, PageTitle, Screen, showToast, Text } from '../../../ui';
 import { useFailureMessage } from '../../../ui/form';
 import { JoinedClasses } from '../../classes/joined-classes';
+import { FamilySettings } from '../../family/family-settings';
 import { useAccountKeeper, useUser } from '../account-provider';
 import { LanguageChoice } from '../language-choice';
 import { Identity } from './identity';
 import { QuranCredit } from './quran-credit';
 import { QuranSize } from './quran-size';
 import { SignOut } from './sign-out';
+import { YourData } from './your-data';
 
 function Section({ title, children }: { title: string; children: ReactNode }) {
   const styles = useStyles();
@@ -45,6 +47,12 @@ export function ProfileScreen() {
       </Section>
       <Section title={t('classes')}>
         <JoinedClasses />
+      </Section>
+      <Section title={t('family')}>
+        <FamilySettings />
+      </Section>
+      <Section title={t('data')}>
+        <YourData />
       </Section>
       <Section title={t('about')}>
         <Text variant="caption" tone="muted">

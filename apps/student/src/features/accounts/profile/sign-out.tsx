@@ -1,14 +1,24 @@
 import LogOut from 'lucide-react-native/icons/log-out';
-import { useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePendingWork } from '../../../offline';
 import { Button, ConfirmSheet, Notice } from '../../../ui';
-import { useAccountKeeper } from '../account-provider';
+import type { User } from '../account-keeper';
+import { useAccountKeeper, useUsers } from '../account-provider';
+
+function UnsentWarning({ user }: { user: User }) {
+  const { t } = useTranslation('accounts', { keyPrefix: 'signOut' });
+  const { outbox } = useAccountKeeper().studentOf(user.id);
+  const isAlone = useUsers().length === 1;
+  if (useSyncExternalStore(outbox.subscribe, outbox.items).length === 0) return null;
+
+  const message = isAlone ? t('unsent') : t('unsentOf', { name: user.displayName });
+  return <Notice tone="awaiting" message={message} />;
+}
 
 export function SignOut() {
   const { t } = useTranslation('accounts', { keyPrefix: 'signOut' });
   const keeper = useAccountKeeper();
-  const hasUnsentWork = usePendingWork().length > 0;
+  const users = useUsers();
   const [isAsking, setAsking] = useState(false);
 
   return (
@@ -27,7 +37,9 @@ export function SignOut() {
         onConfirm={() => void keeper.signOut()}
         onClose={() => setAsking(false)}
       >
-        {hasUnsentWork && <Notice tone="awaiting" message={t('unsent')} />}
+        {users.map((user) => (
+          <UnsentWarning key={user.id} user={user} />
+        ))}
       </ConfirmSheet>
     </>
   );

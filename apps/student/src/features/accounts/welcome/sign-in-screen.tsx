@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { emailSchema } from '@icc/api';
-import { LIMITS, record, text } from '@icc/domain';
+import { emailSchema, typedPasswordSchema } from '@icc/api';
+import { record } from '@icc/domain';
 import { SPACE } from '@icc/theme';
 import { router, type Href } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -14,7 +14,7 @@ import { useAccountFields } from '../use-account-fields';
 import { typedEmail, useSignIn } from './use-sign-in';
 
 const resolver = yupResolver(
-  record({ email: emailSchema.trim(), password: text(LIMITS.passwordMax).required() }),
+  record({ email: emailSchema.trim(), password: typedPasswordSchema.required() }),
 );
 
 export function SignInScreen() {

@@ -58,6 +58,7 @@ export function WelcomeScreen() {
       <View style={[styles.panel, { paddingBottom: bottom + (isTablet ? SPACE.xxl : SPACE.md) }]}>
         <Column style={styles.actions}>
           {ending === 'refused' && <Notice message={t('welcome.sessionEnded')} />}
+          {ending === 'deleted' && <Notice message={t('deletion.done')} />}
           <LanguageChoice
             onChoose={(language) => {
               keeper.chooseLanguage(language).catch(() => showToast(t('common:needsConnection')));

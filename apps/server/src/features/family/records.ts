@@ -1,0 +1,43 @@
+import { sql } from 'kysely';
+import type { Database } from '../../platform/database/connect';
+import { parentsOf, unionOf, type Row, type Rows } from '../../platform/database/foreign-keys';
+import type { DB } from '../../platform/database/tables';
+import type { Belongings } from '../accounts/belongings';
+
+/** Credentials, and `parts`, whose verdicts give away the key of a test that can be sat again. */
+const WITHHELD = ['passwordHash', 'pinHash', 'generation', 'token', 'fileKey', 'parts', 'key'];
+
+/** What makes a record readable: the class, lesson or question that it names. */
+const REFERRED: { [Table in keyof DB]?: (keyof DB[Table] & string)[] } = {
+  class: ['id', 'name'],
+  lessonRevision: ['id', 'lessonId', 'title'],
+  homeworkRevision: ['id', 'homeworkId', 'title'],
+  exerciseRevision: ['id', 'kind', 'prompt', 'question', 'points'],
+};
+
+/** Every table of the account's own rows. A column that names someone else is left out. */
+export async function* ownRecords(db: Database, { keys, tables }: Belongings) {
+  for (const [table, own] of tables) {
+    const otherPeople = keys
+      .filter((key) => key.table === table && key.parent === 'user' && !key.cascades)
+      .flatMap(({ columns }) => columns);
+    const { rows } = await sql<{ record: Row }>`
+      select to_jsonb(own) - ${[...WITHHELD, ...otherPeople]}::text[] as record from (${own}) as own
+    `.execute(db);
+    yield { table, rows: rows.map(({ record }) => record) };
+  }
+}
+
+export async function* referredRecords(db: Database, { keys, tables }: Belongings) {
+  for (const [table, columns] of Object.entries(REFERRED)) {
+    const referred = keys.flatMap((key): Rows[] => {
+      const own = tables.get(key.table);
+      return own && key.parent === table ? [parentsOf(own, key)] : [];
+    });
+    const shown = sql.join(columns.map((column) => sql.id(column)));
+    const { rows } = await sql<Row>`select ${shown} from (${unionOf(referred)}) as named`.execute(
+      db,
+    );
+    yield { table, rows };
+  }
+}
