@@ -31,11 +31,18 @@ export const cancelJobsAbout = (db: Database, ids: Expression<unknown>) =>
   sql`select graphile_worker.remove_job(key) from graphile_worker.jobs
     where split_part(key, ' ', 1) in (select id::text from ${ids} as about(id))`.execute(db);
 
+/** A running job can't be removed. It only loses its key, and would stay for ever if it failed. */
+async function wasCancelled(db: Database, jobId: string) {
+  const keyless = sql`select from graphile_worker.jobs where id = ${jobId} and key is null`;
+  return (await keyless.execute(db)).rows.length > 0;
+}
+
 export function runJobs(pgPool: Pool, services: Services, jobs: Job[]) {
   const taskOf =
     ({ name, perform }: Job): Task =>
-    (id) =>
-      perform(services, String(id)).catch((err: unknown) => {
+    (id, { job }) =>
+      perform(services, String(id)).catch(async (err: unknown) => {
+        if (await wasCancelled(services.db, job.id)) return;
         services.log.warn({ err, job: name }, 'A job failed, and will be tried again');
         throw err;
       });

@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { API_PATH, extensionOf, refusal } from '@icc/api';
 import { makeZip } from 'client-zip';
 import type { FastifyInstance } from 'fastify';
@@ -52,6 +51,6 @@ export function serveDataDownload(app: FastifyInstance, services: Services) {
       .type('application/zip')
       .header('cache-control', 'no-store')
       .header('content-disposition', 'attachment; filename="my-data.zip"')
-      .send(Readable.fromWeb(makeZip(entriesFor(services, caller))));
+      .send(makeZip(entriesFor(services, caller)));
   });
 }
