@@ -24,12 +24,13 @@ export function LocalisedInput({
   ...rest
 }: LocalisedInputProps) {
   const text = value[language] ?? '';
+  const shown = localise(value, { language, courseLanguage });
   const field = {
     lang: language,
     // Mantine puts `dir` on a wrapper, where `auto` would not see the typed text.
-    dir: textDirection(text) ?? directionOf(language),
+    dir: textDirection(shown) ?? directionOf(language),
     value: text,
-    placeholder: localise(value, { language, courseLanguage }) || placeholder,
+    placeholder: shown || placeholder,
     onChange: ({ target }: ChangeEvent<HTMLInputElement | HTMLTextAreaElement>) =>
       onChange({ ...value, [language]: target.value || undefined }),
     ...rest,

@@ -35,6 +35,7 @@ function Marking({ ids, answerKey, edit }: TypedAnswersProps) {
               aria-label={t('marking.othersFor', { answer })}
               placeholder={t('marking.others')}
               flex="1 1 14rem"
+              miw={0}
               splitChars={[]}
               maxTags={LIMITS.acceptedAnswers - 1}
               maxLength={LIMITS.shortAnswer}

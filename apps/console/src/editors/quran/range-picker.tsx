@@ -68,6 +68,7 @@ export function RangePicker({ range: stored, onPick }: RangePickerProps) {
       <Select<number>
         {...searching}
         label={t('quran.sura')}
+        data-autofocus
         placeholder={t('quran.suraHelp')}
         nothingFoundMessage={t('quran.noSura')}
         flex="3 1 14rem"
