@@ -1,3 +1,4 @@
+import { installApp } from './src/device/installation';
 import { startApp } from './src/start';
 
 // The web build is served by the server itself. A phone has to be told where that is.
@@ -6,3 +7,6 @@ if (!serverUrl)
   throw new Error("Set EXPO_PUBLIC_SERVER_URL to the server's address, and build again.");
 
 startApp({ serverUrl, consoleOrigin: serverUrl });
+
+// A browser that refuses this still runs the app while it has a network.
+installApp().catch(() => undefined);

@@ -61,3 +61,11 @@ export async function record(page, milliseconds = 2_000) {
   await press(page, 'Stop');
   await expect(page.getByRole('button', { name: 'Record again' })).toBeVisible();
 }
+
+/** Waits until the app is installed, so that the page can be reloaded with no network. */
+export async function goOffline(page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  await page.context().setOffline(true);
+}
+
+export const goOnline = (page) => page.context().setOffline(false);
