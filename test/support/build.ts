@@ -1,6 +1,10 @@
 import { execSync } from 'node:child_process';
 
-/** Browser tests run on the production build. Set SKIP_BUILD while changing only the tests. */
+/** Live classes are tested on the dev entries, which hand in the stand-in room. */
+const BUILDS = ['npm run build', 'npm run build:dev'];
+
+/** Browser tests run on the builds. Set SKIP_BUILD while changing only the tests. */
 export default function build() {
-  if (!process.env.SKIP_BUILD) execSync('npm run build', { stdio: 'inherit' });
+  if (process.env.SKIP_BUILD) return;
+  for (const command of BUILDS) execSync(command, { stdio: 'inherit' });
 }

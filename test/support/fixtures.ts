@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { connect } from '../../apps/server/src/platform/database/connect';
 import { createSecrets } from '../../apps/server/src/platform/secrets';
 import { createCast } from '../../apps/server/test/cast';
-import { startProduction } from './production';
+import { PRODUCTION, startProduction } from './production';
 
 export { expect };
 
@@ -13,10 +13,12 @@ export const test = base.extend({
   /** More settings for the server: `test.use({ settings: { … } })`. */
   settings: [{}, { option: true, scope: 'worker' }],
 
+  program: [PRODUCTION, { option: true, scope: 'worker' }],
+
   /** A production server, with ways to set people up through its API. */
   site: [
-    async ({ settings }, provide) => {
-      const site = await startProduction(settings);
+    async ({ settings, program }, provide) => {
+      const site = await startProduction(settings, program);
       const { db } = connect(site.env.DATABASE_URL, console.error);
       const inviter = {
         db,

@@ -10,9 +10,13 @@ import { freePort } from '../../apps/server/test/free-port';
 import { scratchDatabase } from '../../dev/databases';
 import { startSmtp } from './smtp';
 
-/** Runs what `npm start` runs, and resolves once it answers. */
-export async function startProcess(env) {
-  const child = spawn(process.execPath, ['apps/server/dist/main.js'], { env, stdio: 'inherit' });
+/** What `npm start` runs. */
+export const PRODUCTION = 'apps/server/dist/main.js';
+export const STAND_INS = '--import tsx test/support/stand-in-server.ts';
+
+/** Resolves once the server answers. */
+export async function startProcess(env, program = PRODUCTION) {
+  const child = spawn(process.execPath, program.split(' '), { env, stdio: 'inherit' });
   const exited = once(child, 'exit');
   while (!(await fetch(`http://127.0.0.1:${env.PORT}/api/health`).catch(() => null))) {
     if (child.exitCode !== null) throw new Error('The server stopped while starting.');
@@ -27,7 +31,7 @@ export async function startProcess(env) {
 }
 
 /** The production build on an empty database, with its own SMTP server and folder of files. */
-export async function startProduction(settings = {}) {
+export async function startProduction(settings = {}, program = PRODUCTION) {
   const [database, smtp, port] = await Promise.all([scratchDatabase(), startSmtp(), freePort()]);
   const url = `http://127.0.0.1:${port}`;
   const env = {
@@ -43,7 +47,7 @@ export async function startProduction(settings = {}) {
     LOG_LEVEL: 'warn',
     ...settings,
   };
-  const server = await startProcess(env);
+  const server = await startProcess(env, program);
 
   return {
     url,

@@ -1,1 +1,2 @@
-export { createRoom, type Phase, type Room, type RoomState } from './room';
+export { isInRoom, type Exit } from './phase';
+export { createRoom, type Room } from './room';

@@ -1,8 +1,9 @@
-import type { Dismissal, FromRoom, RoomSnapshot } from '@icc/api';
+import type { FromRoom, RoomSnapshot } from '@icc/api';
 import type { Block } from '@icc/domain';
 import type { Call, LiveRoomProvider, MediaPlan, Trouble } from '@icc/ports';
 import { createStore } from 'zustand/vanilla';
 import { connect, type Connection, type Door } from './connection';
+import type { Exit, Phase } from './phase';
 import { createTimer } from './timer';
 
 /** Silence for this long is a drop. */
@@ -13,12 +14,9 @@ const DEAD_MS = 8_000;
 const RETRY_MS = 800;
 const GIVE_UP_MS = 60_000;
 
-/** `lost` waits for a tap on "Rejoin". */
-export type Phase = 'joining' | 'live' | 'reconnecting' | 'lost' | Dismissal;
-
 type Choices = Omit<MediaPlan, 'feeds'>;
 
-export interface RoomState extends Choices {
+interface RoomState extends Choices {
   phase: Phase;
   /** These two are the last known, and stay on screen through a drop. */
   snapshot: RoomSnapshot | null;
@@ -75,7 +73,7 @@ export function createRoom(provider: LiveRoomProvider, door: Door) {
     hangUp();
   }
 
-  function stop(phase: 'lost' | Dismissal) {
+  function stop(phase: Exit) {
     leave();
     setState({ phase, isSpeaking: false });
   }

@@ -16,7 +16,12 @@ export function useFormats() {
       timeZone,
     });
     const percent = new Intl.NumberFormat(locale, { style: 'percent' });
+    const showing = (parts: Intl.DateTimeFormatOptions) => (timestamp: string) =>
+      new Date(timestamp).toLocaleString(locale, { ...parts, timeZone });
     return {
+      time: showing({ timeStyle: 'short' }),
+      dayOfMonth: showing({ day: 'numeric' }),
+      weekdayTime: showing({ dateStyle: 'full', timeStyle: 'short' }),
       date: (timestamp: string) => date.format(new Date(timestamp)),
       dateTime: (timestamp: string) => time.format(new Date(timestamp)),
       percent: (outOf100: number) => percent.format(outOf100 / 100),

@@ -1,4 +1,4 @@
-import { BookOpen, House, NotebookPen, Palette, Users } from 'lucide-react';
+import { BookOpen, House, NotebookPen, Palette, Users, Video } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link, useLocation } from 'react-router';
 import { AccountMenu } from '../features/accounts/account-menu';
@@ -10,6 +10,7 @@ import styles from './sidebar.module.css';
 const SECTIONS = [
   { name: 'overview', Icon: House, to: '/', holds: /^\/$/ },
   { name: 'homework', Icon: NotebookPen, to: '/homework', holds: /^\/homework/ },
+  { name: 'live', Icon: Video, to: '/live', holds: /^\/live/ },
   { name: 'courses', Icon: BookOpen, to: '/courses', holds: /^\/(courses|lessons)/ },
   { name: 'classes', Icon: Users, to: '/classes', holds: /^\/classes/ },
   { name: 'theme', Icon: Palette, to: '/theme', holds: /^\/theme/ },

@@ -5,6 +5,7 @@ import { useInstitute, useQueries, useTeacher } from '../../platform';
 import { Loaded, Page } from '../../ui';
 import { ClassCards } from '../classes/class-cards';
 import { CourseLinks } from '../courses/course-links';
+import { OpenNowButton } from '../live/open-now';
 import { Checklist } from './checklist';
 
 export function OverviewPage() {
@@ -23,6 +24,7 @@ export function OverviewPage() {
     <Page
       title={t('greeting', { name: displayName })}
       subtitle={t(isSetUp ? 'glance' : 'firstRun')}
+      actions={isSetUp && <OpenNowButton classes={classesQuery.data?.classes ?? []} />}
     >
       {!isSetUp && (
         <Checklist

@@ -7,6 +7,7 @@ import institute from './institute.json';
 import accounts from './accounts.json';
 import common from './common.json';
 import homework from './homework.json';
+import live from './live.json';
 import media from './media.json';
 
 export const strings = {
@@ -17,6 +18,7 @@ export const strings = {
   accounts,
   common,
   homework,
+  live,
   media,
   lesson,
   editors,

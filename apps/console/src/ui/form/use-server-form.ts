@@ -54,6 +54,7 @@ export function useServerForm<Values extends Record<string, unknown>>(
     values: form.values,
     field: form.getInputProps,
     setField: form.setFieldValue,
+    setValues: form.setValues,
     errors: form.errors,
     onSubmit: form.onSubmit((values) => mutate(values), focusFirst),
     isPending,

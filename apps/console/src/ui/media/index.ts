@@ -3,6 +3,7 @@ export * from './playback/audio-player';
 export * from './playback/media-image';
 export * from './playback/play-button';
 export * from './recording/level-meter';
+export { faultOf, meterOf, type DeviceFault } from './recording/microphone';
 export * from './recording/microphone-problem';
 export * from './recording/use-recorder';
 export * from './uploading/upload-status';

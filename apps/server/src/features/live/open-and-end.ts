@@ -8,6 +8,7 @@ import { defineJob, type Job } from '../../platform/jobs';
 import { found } from '../../platform/routes';
 import type { Services } from '../../platform/services';
 import { taughtClass } from '../classes/taught-class';
+import { notify } from '../notifications/notify';
 import { announceRoom, announceTimetable, isAwaited } from './sessions';
 
 const LOOK_IN_AGAIN = { runAt: fromNow('5 minutes') };
@@ -45,6 +46,7 @@ export async function open(tx: Database, teacher: Teacher, classId: string, sess
     .onConflict((conflict) => conflict.column('id').doUpdateSet(opened))
     .returning('id')
     .executeTakeFirstOrThrow();
+  await notify(tx, { kind: 'live', classId, subjectId: session.id, ttlMinutes: 10 });
   await endIfForgotten.enqueue(tx, session.id, LOOK_IN_AGAIN);
   return session;
 }

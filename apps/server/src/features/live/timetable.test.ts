@@ -68,6 +68,8 @@ test('opening now, even twice at once, opens the class that is about to start', 
   const opened = await Promise.all([live.openSession({ classId }), live.openSession({ classId })]);
   expect(opened).toEqual([{ id }, { id }]);
   expect(await onHome()).toMatchObject([{ id, status: 'open' }, { status: 'scheduled' }]);
+  const told = world.db.selectFrom('notification').where('subjectId', '=', id).select('kind');
+  expect(await told.execute()).toEqual([{ kind: 'live' }]);
 });
 
 describe('a room', () => {

@@ -8,6 +8,8 @@ import { Button, Column, List, PageTitle, PendingState, Screen, SyncTag } from '
 import { useUser } from '../accounts/account-provider';
 import { Siblings } from '../family/siblings';
 import { DueHomework } from '../homework/due-homework';
+import { ComingClasses } from '../live/coming-classes';
+import { LiveBanners } from '../live/live-banners';
 import { UnsentWork } from '../progress/unsent-work';
 import { ClassCard } from './class-card';
 import { ClassLook } from './class-look';
@@ -52,12 +54,14 @@ export function HomeScreen() {
         ListHeaderComponent={
           <>
             <Column style={styles.title}>{title}</Column>
+            {!home.isOffline && <LiveBanners classes={home.data.classes} />}
             <UnsentWork />
             <DueHomework classes={home.data.classes} />
           </>
         }
         ListFooterComponent={
           <Column style={styles.row}>
+            <ComingClasses classes={home.data.classes} />
             <Button
               variant="plain"
               icon={Plus}

@@ -4,6 +4,7 @@ import common from './common.json';
 import family from './family.json';
 import homework from './homework.json';
 import lesson from './lesson.json';
+import live from './live.json';
 import media from './media.json';
 import players from './players.json';
 import progress from './progress.json';
@@ -17,6 +18,7 @@ export const strings = {
   family,
   homework,
   lesson,
+  live,
   media,
   players,
   progress,

@@ -40,10 +40,12 @@ export function PassageHead({ passage, children }: { passage: Passage; children?
   );
 }
 
-export function AyaText({ aya }: { aya: Aya }) {
+/** Its children, if it has any, are its words with some of them styled. */
+export function AyaText({ aya, children }: { aya: Aya; children?: ReactNode }) {
   return (
     <Text variant="quran" align="center">
-      {`${bindSigns(aya.text)}\u00a0`}
+      {children ?? bindSigns(aya.text)}
+      {'\u00a0'}
       <Text tone="secondary">{END_OF_AYA + toArabicDigits(String(aya.number))}</Text>
     </Text>
   );

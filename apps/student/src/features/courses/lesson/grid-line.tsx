@@ -8,7 +8,7 @@ import { useSound } from '../../../ui/media';
 const LARGEST_TYPE = 48;
 const SMALLEST_TYPE = 18;
 
-function Cell({ cell, size }: { cell: GridCell; size: number }) {
+function Cell({ cell, size, isPointedAt }: { cell: GridCell; size: number; isPointedAt: boolean }) {
   const styles = useStyles();
   const { play, isPlaying } = useSound(cell.audio);
   const text = (
@@ -17,12 +17,12 @@ function Cell({ cell, size }: { cell: GridCell; size: number }) {
     </Text>
   );
 
-  if (!cell.audio) return <View style={styles.cell}>{text}</View>;
+  if (!cell.audio) return <View style={[styles.cell, isPointedAt && styles.lit]}>{text}</View>;
   return (
     <Tappable
       label={cell.text}
       onPress={play}
-      style={[styles.cell, styles.voiced, isPlaying && styles.playing]}
+      style={[styles.cell, styles.voiced, (isPlaying || isPointedAt) && styles.lit]}
     >
       {text}
       <View style={styles.speaker}>
@@ -37,20 +37,23 @@ interface GridLineProps {
   columns: number;
   /** In the grid's longest cell, which sets one size for all. */
   letters: number;
+  /** Where it has less than the window's. */
+  width?: number;
+  pointedAt?: number;
 }
 
 /** One line of a Qaida page, read from the right. */
-export function GridLine({ cells, columns, letters }: GridLineProps) {
+export function GridLine({ cells, columns, letters, width, pointedAt }: GridLineProps) {
   const styles = useStyles();
-  const line = Math.min(useWindowDimensions().width, SIZE.readingColumn) - SPACE.xl;
+  const line = Math.min(useWindowDimensions().width, width ?? Infinity, SIZE.readingColumn) - SPACE.xl;
   const fitting = line / columns / (1.4 + 0.45 * letters);
   const size = Math.max(Math.min(fitting, LARGEST_TYPE), SMALLEST_TYPE);
 
   return (
     <Directed direction="rtl" style={styles.line}>
-      {cells.map((cell) => (
+      {cells.map((cell, place) => (
         <View key={cell.id} style={[styles.place, { width: `${100 / columns}%` }]}>
-          <Cell cell={cell} size={size} />
+          <Cell cell={cell} size={size} isPointedAt={place === pointedAt} />
         </View>
       ))}
     </Directed>
@@ -70,6 +73,6 @@ const useStyles = makeStyles(({ colours }) => ({
     borderRadius: RADIUS.sm,
   },
   voiced: { backgroundColor: colours.background },
-  playing: { borderColor: colours.secondary.border, backgroundColor: colours.secondary.tint },
+  lit: { borderColor: colours.secondary.border, backgroundColor: colours.secondary.tint },
   speaker: { position: 'absolute', bottom: SPACE.xs, end: SPACE.xs },
 }));

@@ -38,7 +38,7 @@ function bodyOf(block: Block): BlockPart[] {
   }));
 }
 
-function partsOf(block: Block): BlockPart[] {
+export function partsOf(block: Block): BlockPart[] {
   if (!BLOCK_KINDS.includes(block.kind)) return [{ type: 'unknown' }];
   const caption: BlockPart[] =
     'caption' in block ? [{ type: 'caption', caption: block.caption }] : [];
