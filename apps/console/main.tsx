@@ -1,3 +1,7 @@
 import { startConsole } from './src/start';
 
-void startConsole({ serverUrl: location.origin, studentUrl: location.origin });
+void startConsole({
+  serverUrl: location.origin,
+  studentUrl: location.origin,
+  loadLiveRooms: async () => (await import('@icc/janus/provider')).janusProvider,
+});

@@ -6,7 +6,11 @@ const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? globalThis.location?.ori
 if (!serverUrl)
   throw new Error("Set EXPO_PUBLIC_SERVER_URL to the server's address, and build again.");
 
-startApp({ serverUrl, consoleOrigin: serverUrl });
+startApp({
+  serverUrl,
+  consoleOrigin: serverUrl,
+  loadLiveRooms: async () => (await import('@icc/janus/provider')).janusProvider,
+});
 
 // A browser that refuses this still runs the app while it has a network.
 installApp().catch(() => undefined);

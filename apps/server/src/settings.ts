@@ -43,6 +43,24 @@ export const serverSettings = adminSettings.shape({
   LOG_LEVEL: string().oneOf(LOG_LEVELS).default('info'),
 });
 
+const secretFor = (address: string, advice: string) =>
+  string()
+    .default('')
+    .when(address, {
+      is: Boolean,
+      then: (secret) => secret.required(`Set \${path} to ${advice}.`),
+    });
+
+export const janusSettings = object({
+  JANUS_URL: address(/^wss?:\/\//, 'an address like ws://127.0.0.1:8188').optional(),
+  JANUS_SECRET: secretFor('JANUS_URL', "the secret in Janus's configuration"),
+  TURN_URLS: string().matches(
+    /^turns?:[^\s,/]+(\s*,\s*turns?:[^\s,/]+)*$/,
+    'Set TURN_URLS to comma-separated addresses like turns:turn.example.org:443.',
+  ),
+  TURN_SECRET: secretFor('TURN_URLS', "the TURN server's shared secret"),
+});
+
 /** The environment, over `.env`. An empty value counts as unset. */
 export function environment(): Record<string, string | undefined> {
   if (existsSync('.env')) process.loadEnvFile();

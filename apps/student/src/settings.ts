@@ -6,7 +6,7 @@ export interface Settings {
   /** The only origin from which the preview takes messages. */
   consoleOrigin: string;
   /** Fetches the provider's code when a room is first opened. */
-  loadLiveRooms?: () => Promise<LiveRoomProvider>;
+  loadLiveRooms: () => Promise<LiveRoomProvider>;
 }
 
 export const [SettingsContext, useSettings] = requiredContext<Settings>('Settings');

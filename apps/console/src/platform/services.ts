@@ -10,7 +10,7 @@ export interface Settings {
   /** The student app's web build, which draws every preview. */
   studentUrl: string;
   /** Fetches the provider's code when a room is first opened. */
-  loadLiveRooms?: () => Promise<LiveRoomProvider>;
+  loadLiveRooms: () => Promise<LiveRoomProvider>;
 }
 
 export function createServices({ serverUrl, ...settings }: Settings) {

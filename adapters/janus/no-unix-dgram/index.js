@@ -1,0 +1,3 @@
+export function createSocket() {
+  throw new Error('Reach Janus by WebSocket: its Unix socket transport is not installed.');
+}
