@@ -23,6 +23,8 @@ function project(platform, { watchPlugins: _, ...preset }) {
   return {
     ...preset,
     rootDir: import.meta.dirname,
+    // Jest's default would also take the route named `test.tsx`.
+    testMatch: ['**/*.test.{ts,tsx}'],
     transform: {
       ...preset.transform,
       '\\.[jt]sx?$': ['babel-jest', babel],
