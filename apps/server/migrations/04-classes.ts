@@ -5,7 +5,9 @@ create table class (
   id uuid primary key default gen_random_uuid(),
   "courseId" uuid not null references course,
   name text not null,
-  "createdAt" timestamptz not null default now()
+  "createdAt" timestamptz not null default now(),
+  -- From then on its students can only read.
+  "archivedAt" timestamptz
 );
 create index on class ("courseId");
 

@@ -21,6 +21,7 @@ const AUTHORING = [
   'reorderCourses',
   'saveCourse',
   'archiveCourse',
+  'copyCourse',
   'createClass',
   'createLesson',
   'reorderLessons',
@@ -30,6 +31,9 @@ const AUTHORING = [
   'archiveLesson',
   'createHomework',
 ];
+
+/** What only its owner may do. */
+const OWNING = ['withdrawInvitation', 'removeTeacher', 'handOverOwnership'];
 
 /** One student's work in one class, an input for each route that aims at it, and those kept out. */
 export async function newScene(world) {
@@ -48,6 +52,12 @@ export async function newScene(world) {
   const { version: lessonVersion } = await teacher.api.courses.lessonDraft({ lessonId });
   const after = (version) => ({ version: randomUUID(), basedOn: [version] });
 
+  const owner = await world.newColleague(teacher);
+  await world.db.updateTable('user').set({ isOwner: true }).where('id', '=', owner.id).execute();
+  const ownersClass = await owner.api.classes.createClass({ courseId, name: 'Sunday' });
+  await teacher.api.staff.inviteTeacher({ email: 'invited@example.org', language: 'en' });
+  const [invitation] = (await teacher.api.staff.staff()).invitations;
+
   const inputs = {
     me: undefined,
     addChild: { userId: studentId, displayName: 'Changed', language: 'fr' },
@@ -57,6 +67,17 @@ export async function newScene(world) {
     dataLink: { password: teacher.password },
     updateProfile: { userId: studentId, displayName: 'Changed', language: 'fr' },
     institute: undefined,
+    staff: undefined,
+    withdrawInvitation: { invitationId: invitation.id },
+    removeTeacher: { teacherId: teacher.id, successorId: owner.id },
+    handOverOwnership: { teacherId: teacher.id, password: teacher.password },
+    classTeachers: { classId },
+    setClassTeacher: { classId, teacherId: owner.id, teaches: true },
+    instituteClasses: undefined,
+    moveStudent: { classId, studentId, toClassId: ownersClass.id },
+    archiveClass: { classId, archived: true },
+    startNextTerm: { classId, courseId, name: 'Mine', archive: true },
+    copyCourse: { courseId, title: { en: 'Mine' } },
     courses: undefined,
     reorderCourses: { courseIds: [courseId] },
     course: { courseId },
@@ -103,8 +124,6 @@ export async function newScene(world) {
     mediaLinks: { studentId, ids: [randomUUID()] },
   };
 
-  const owner = await world.newColleague(teacher);
-  await world.db.updateTable('user').set({ isOwner: true }).where('id', '=', owner.id).execute();
   const leaver = await world.newStudent({ code });
   await leaver.api.classes.leaveClass({ studentId: leaver.id, classId });
 
@@ -120,7 +139,7 @@ export async function newScene(world) {
     {
       name: "an owner who doesn't teach the class",
       person: owner,
-      mayCall: AUTHORING,
+      mayCall: [...AUTHORING, ...OWNING],
       knowsCourse: true,
     },
     { name: 'a teacher of another institute', person: await world.newTeacher() },

@@ -20,6 +20,8 @@ export const REFUSALS = {
   CLASS_ENDED: { status: 409, message: 'The live class has ended.' },
   LIVE_NOT_SET_UP: { status: 409, message: 'This server is not set up for live classes.' },
   TIME_PASSED: { status: 409, message: 'That time has passed.' },
+  ALREADY_A_COLLEAGUE: { status: 409, message: 'This address already teaches at the institute.' },
+  CLASS_ARCHIVED: { status: 409, message: 'The class is archived.' },
   HAND_OVER_FIRST: { status: 409, message: 'The institute or a class would be left with nobody.' },
   STALE_VERSION: { status: 409, message: 'Someone else has saved a newer version.' },
   /** Its data is `{ limit }`. */

@@ -13,6 +13,7 @@ export const LIMITS = {
   writtenAnswer: 10_000,
   tile: 100,
 
+  teachersPerInstitute: 300,
   coursesPerInstitute: 500,
   lessonsPerCourse: 300,
   classesPerTeacher: 200,

@@ -15,6 +15,7 @@ const page = (path: string, load: () => Promise<ComponentType>) => ({
 const teacherPages = [
   page('', async () => (await import('../features/institute/overview-page')).OverviewPage),
   page('theme', async () => (await import('../features/institute/theme-page')).ThemePage),
+  page('staff', async () => (await import('../features/staff/staff-page')).StaffPage),
   page('live', async () => (await import('../features/live/live-page')).LivePage),
   page('live/rooms/:classId', async () => (await import('../features/live/room/room-page')).RoomPage),
   page('live/attendance/:sessionId', async () => (await import('../features/live/attendance/attendance-page')).AttendancePage),
@@ -43,6 +44,10 @@ const teacherPages = [
       (await import('../features/homework/editor/homework-editor-page')).HomeworkEditorPage,
   ),
   page('classes', async () => (await import('../features/classes/classes-page')).ClassesPage),
+  page(
+    'classes/:classId/card',
+    async () => (await import('../features/classes/join-card/join-card-page')).JoinCardPage,
+  ),
   page('classes/:classId', async () => (await import('../features/classes/class-page')).ClassPage),
   { path: '*', Component: NotFoundState },
 ];

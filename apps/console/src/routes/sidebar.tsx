@@ -1,3 +1,4 @@
+import { BookOpen, House, IdCard, NotebookPen, Palette, Users } from 'lucide-react';
 import { BookOpen, House, NotebookPen, Palette, Users, Video } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link, useLocation } from 'react-router';
@@ -14,6 +15,7 @@ const SECTIONS = [
   { name: 'courses', Icon: BookOpen, to: '/courses', holds: /^\/(courses|lessons)/ },
   { name: 'classes', Icon: Users, to: '/classes', holds: /^\/classes/ },
   { name: 'theme', Icon: Palette, to: '/theme', holds: /^\/theme/ },
+  { name: 'staff', Icon: IdCard, to: '/staff', holds: /^\/staff/ },
 ] as const;
 
 /** The book's cover, with the open section as a tab cut from the page. */

@@ -16,6 +16,8 @@ import { readReceipts, sendPushes } from './notifications/deliver';
 import { notifications } from './notifications/routes';
 import { progress } from './progress/routes';
 import { quran } from './quran/routes';
+import { staff } from './staff/routes';
+import { terms } from './terms/routes';
 import { work } from './work/routes';
 
 /** The compiler checks that this fills the whole contract. */
@@ -23,8 +25,10 @@ export const router = forAnyone.router({
   accounts,
   family,
   institute,
+  staff,
   courses,
   classes,
+  terms,
   work,
   homework,
   progress,

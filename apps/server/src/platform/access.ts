@@ -7,6 +7,14 @@ import type { DB } from './database/tables';
 
 type From = QueryCreator<DB>;
 
+/** The teacher included. */
+export const colleagues = (db: From, { instituteId }: Teacher) =>
+  db
+    .selectFrom('user')
+    .innerJoin('account', 'account.id', 'user.authSubject')
+    .where('user.instituteId', '=', instituteId)
+    .orderBy('user.displayName');
+
 /** Every teacher of an institute may edit all of its courses, and restore deleted ones. */
 export const instituteCourses = (db: From, { instituteId }: Teacher) =>
   db.selectFrom('course').where('course.instituteId', '=', instituteId);
@@ -30,6 +38,10 @@ export const taughtClasses = (db: From, teacherId: Operand) =>
     .innerJoin('course', 'course.id', 'class.courseId')
     .where('classTeacher.teacherId', '=', teacherId)
     .where('course.archivedAt', 'is', null);
+
+/** Those that are not archived, to which new things can be set. */
+export const runningClasses = (db: From, teacherId: Operand) =>
+  taughtClasses(db, teacherId).where('class.archivedAt', 'is', null);
 
 /** Past and present, as the teacher keeps the work of a student who has left. */
 export const taughtStudents = (db: From, teacherId: Operand) =>

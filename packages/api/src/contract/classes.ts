@@ -12,7 +12,7 @@ const studentId = uuid();
 
 const forTeachers = {
   classes: route('GET', '/classes', "The teacher's classes").output(
-    output({ classes: rows(taughtClassSchema) }),
+    output({ classes: rows(taughtClassSchema), archived: rows(taughtClassSchema) }),
   ),
 
   createClass: route('POST', '/classes', 'Create a class with its first code')

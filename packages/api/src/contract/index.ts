@@ -10,14 +10,18 @@ import { media } from './media';
 import { notifications } from './notifications';
 import { progress } from './progress';
 import { quran } from './quran';
+import { staff } from './staff';
+import { terms } from './terms';
 import { work } from './work';
 
 export const contract = {
   accounts,
   family,
   institute,
+  staff,
   courses,
   classes,
+  terms,
   work,
   homework,
   progress,

@@ -47,6 +47,7 @@ export const joinedClassSchema = record({
   id: uuid(),
   name: nameSchema,
   course: courseSchema,
+  isArchived: flag(),
   institute: instituteLookSchema,
 });
 export type JoinedClass = InferType<typeof joinedClassSchema>;
@@ -56,6 +57,7 @@ export const taughtClassSchema = record({
   id: uuid(),
   name: nameSchema,
   course: courseSchema,
+  isArchived: flag(),
   /** Null once revoked. */
   code: string().defined().nullable(),
   studentCount: count(),

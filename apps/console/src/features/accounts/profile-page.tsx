@@ -1,9 +1,10 @@
 import { nameSchema } from '@icc/api';
-import { Paper, TextInput } from '@mantine/core';
+import { Box, Paper, TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { setLanguage } from '../../i18n';
 import { useClient, useSession, useTeacher } from '../../platform';
 import { Form, LanguageSelect, notify, Page, useServerForm } from '../../ui';
+import { YourData } from './your-data';
 
 export function ProfilePage() {
   const { t } = useTranslation(['accounts', 'common']);
@@ -36,6 +37,9 @@ export function ProfilePage() {
           />
         </Form>
       </Paper>
+      <Box maw="28rem">
+        <YourData />
+      </Box>
     </Page>
   );
 }

@@ -20,7 +20,7 @@
   font: 700 1.75rem / 1.6 var(--icc-font-heading);
 }
 
-.actions > button {
+.actions > :is(button, a) {
   flex: 1 1 auto;
   border-color: color-mix(in srgb, currentColor 45%, transparent);
 }

@@ -1,8 +1,9 @@
 import type { TaughtClass } from '@icc/api';
 import { formatClassCode } from '@icc/domain';
 import { Button, CopyButton, Group, Text } from '@mantine/core';
-import { Ban, Check, Copy, RefreshCw } from 'lucide-react';
+import { Ban, Check, Copy, QrCode, RefreshCw } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
 import { useClient } from '../../platform';
 import { confirmAction, Cover, useWrite } from '../../ui';
 import styles from './class-code.module.css';
@@ -49,6 +50,13 @@ export function ClassCode({ taught: { id: classId, name, code } }: { taught: Tau
                 </Button>
               )}
             </CopyButton>
+            <Button
+              component={Link}
+              to={`/classes/${classId}/card`}
+              leftSection={<QrCode size={16} />}
+            >
+              {t('card.title')}
+            </Button>
             <CodeBoardButton name={name} code={shown} />
           </>
         )}

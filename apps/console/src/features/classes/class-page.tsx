@@ -6,8 +6,9 @@ import { Link, useSearchParams } from 'react-router';
 import { useCourseTitle, useQueries, useRouteId } from '../../platform';
 import { EmptyState, Loaded, Page } from '../../ui';
 import { ClassProgress } from '../progress/class-progress';
+import { ArchivedNotice } from '../terms/archived';
+import { ClassActions } from './class-actions';
 import { ClassCode } from './class-code';
-import { RenameClassButton } from './rename-class';
 import { Roster } from './roster';
 
 export function ClassPage() {
@@ -34,9 +35,13 @@ export function ClassPage() {
               {` · ${t('common:count.students', { count: table.class.studentCount })}`}
             </>
           }
-          actions={<RenameClassButton taught={table.class} />}
+          actions={<ClassActions taught={table.class} />}
         >
-          <ClassCode taught={table.class} />
+          {table.class.isArchived ? (
+            <ArchivedNotice classId={classId} />
+          ) : (
+            <ClassCode taught={table.class} />
+          )}
           {table.students.length === 0 ? (
             <EmptyState icon={UserPlus} title={t('roster.none')} message={t('roster.noneHelp')} />
           ) : (

@@ -3,6 +3,7 @@ import { Users } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useQueries } from '../../platform';
 import { EmptyState, Loaded, Page } from '../../ui';
+import { ArchivedClasses } from '../terms/archived';
 import { ClassCards } from './class-cards';
 import { NewClassButton } from './new-class';
 
@@ -18,15 +19,18 @@ export function ClassesPage() {
       actions={hasClasses && <NewClassButton />}
     >
       <Loaded query={query}>
-        {({ classes }) =>
-          hasClasses ? (
-            <ClassCards classes={classes} />
-          ) : (
-            <EmptyState icon={Users} title={t('none')} message={t('noneHelp')}>
-              <NewClassButton />
-            </EmptyState>
-          )
-        }
+        {({ classes, archived }) => (
+          <>
+            {hasClasses ? (
+              <ClassCards classes={classes} />
+            ) : (
+              <EmptyState icon={Users} title={t('none')} message={t('noneHelp')}>
+                <NewClassButton />
+              </EmptyState>
+            )}
+            <ArchivedClasses classes={archived} />
+          </>
+        )}
       </Loaded>
     </Page>
   );

@@ -1,6 +1,7 @@
 import type { Outputs } from '@icc/api';
 import { Avatar, Badge, Button, Group, Stack } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
+import { lazy } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient, useFormats, useQueries } from '../../platform';
 import {
@@ -14,19 +15,16 @@ import {
   useUndoable,
   useWrite,
 } from '../../ui';
+import { useDialog } from '../../ui/form/use-dialog';
 
-type Member = Outputs['classes']['roster']['students'][number];
+const MoveForm = lazy(async () => ({ default: (await import('../terms/move-student')).MoveForm }));
 
 export function Roster({ classId }: { classId: string }) {
   const query = useQuery(useQueries().classes.roster.queryOptions({ input: { classId } }));
-  return (
-    <Loaded query={query}>
-      {({ students }) => <Members classId={classId} students={students} />}
-    </Loaded>
-  );
+  return <Loaded query={query}>{(roster) => <Members {...roster} />}</Loaded>;
 }
 
-function Members({ classId, students }: { classId: string; students: Member[] }) {
+function Members({ class: { id: classId, isArchived }, students }: Outputs['classes']['roster']) {
   const { t } = useTranslation('classes');
   const { api } = useClient();
   const formats = useFormats();
@@ -35,6 +33,12 @@ function Members({ classId, students }: { classId: string; students: Member[] })
     api.classes.removeStudent({ classId, studentId, removed });
   const remove = useUndoable(setRemoved);
   const readmit = useWrite((studentId: string) => setRemoved(studentId, false));
+  const dialog = useDialog();
+  const move = (studentId: string, name: string) =>
+    dialog.open(
+      t('roster.moveName', { name }),
+      <MoveForm {...{ classId, studentId, name }} onDone={dialog.close} />,
+    );
 
   const rows = search.found.map(({ id, displayName: name, status, joinedAt }) => {
     const verb = status === 'removed' ? 'readmit' : 'remove';
@@ -54,6 +58,17 @@ function Members({ classId, students }: { classId: string; students: Member[] })
         facts={[t('roster.joined', { date: formats.date(joinedAt) })]}
         badge={status !== 'active' && <Badge color="gray">{t(`roster.status.${status}`)}</Badge>}
       >
+        {status === 'active' && !isArchived && (
+          <Button
+            aria-label={t('roster.moveName', { name })}
+            variant="subtle"
+            color="gray"
+            px="sm"
+            onClick={() => move(id, name)}
+          >
+            {t('roster.move')}
+          </Button>
+        )}
         <Button
           aria-label={t(`roster.${verb}Name`, { name })}
           variant={verb === 'readmit' ? 'light' : 'subtle'}
@@ -77,6 +92,7 @@ function Members({ classId, students }: { classId: string; students: Member[] })
       ) : (
         <NoStudentFound search={search} />
       )}
+      {dialog.element}
     </Stack>
   );
 }

@@ -1,18 +1,24 @@
 import { Menu } from '@mantine/core';
-import { Trash2 } from 'lucide-react';
+import { Copy, Trash2 } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../platform';
 import { confirmAction, Rows, SortableList, SortableRow, useOrder, useUndoable } from '../../ui';
+import { useDialog } from '../../ui/form/use-dialog';
+import { CopyCourseForm } from '../terms/copy-course';
 import { useCourseRow, type ListedCourse } from './course-links';
 
 export function CourseList({ courses }: { courses: ListedCourse[] }) {
-  const { t } = useTranslation(['courses', 'common']);
+  const { t } = useTranslation(['courses', 'common', 'terms']);
   const { api } = useClient();
   const rowOf = useCourseRow();
   const order = useOrder(courses, (courseIds) => api.courses.reorderCourses({ courseIds }));
   const archive = useUndoable((courseId, archived) =>
     api.courses.archiveCourse({ courseId, archived }),
   );
+
+  const dialog = useDialog();
+  const copy = (course: ListedCourse) =>
+    dialog.open(t('terms:copy.action'), <CopyCourseForm course={course} onCancel={dialog.close} />);
 
   function remove(course: ListedCourse) {
     const { title } = rowOf(course);
@@ -31,6 +37,9 @@ export function CourseList({ courses }: { courses: ListedCourse[] }) {
       <Rows label={t('common:nav.courses')}>
         {order.items.map((course) => (
           <SortableRow key={course.id} {...rowOf(course)} id={course.id}>
+            <Menu.Item leftSection={<Copy size={16} />} onClick={() => copy(course)}>
+              {t('terms:copy.action')}
+            </Menu.Item>
             <Menu.Item
               color="wrong"
               leftSection={<Trash2 size={16} />}
@@ -41,6 +50,7 @@ export function CourseList({ courses }: { courses: ListedCourse[] }) {
           </SortableRow>
         ))}
       </Rows>
+      {dialog.element}
     </SortableList>
   );
 }

@@ -6,6 +6,8 @@ import courses from './courses.json';
 import institute from './institute.json';
 import accounts from './accounts.json';
 import common from './common.json';
+import terms from './terms.json';
+import staff from './staff.json';
 import homework from './homework.json';
 import live from './live.json';
 import media from './media.json';
@@ -17,6 +19,8 @@ export const strings = {
   institute,
   accounts,
   common,
+  terms,
+  staff,
   homework,
   live,
   media,

@@ -12,9 +12,17 @@ export interface UnsavedCopy<T> {
   clear(): void;
 }
 
+const prefixOf = (key: string) => `icc:console:unsaved:${key}:`;
+
+/** Each key begins with its teacher's id. */
+export function forgetUnsavedCopies(storage: Storage, teacherId: string) {
+  const names = Object.keys(storage).filter((name) => name.startsWith(prefixOf(teacherId)));
+  for (const name of names) storage.removeItem(name);
+}
+
 /** Each tab writes under a name of its own, so that two never overwrite each other's text. */
 export function unsavedCopy<T>(storage: Storage, key: string): UnsavedCopy<T> {
-  const prefix = `icc:console:unsaved:${key}:`;
+  const prefix = prefixOf(key);
   const own = `${prefix}${Date.now()}:${newId()}`;
 
   return {

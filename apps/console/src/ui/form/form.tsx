@@ -9,13 +9,14 @@ interface FormProps {
   form: { onSubmit: ComponentProps<'form'>['onSubmit']; isPending: boolean; failure: Error | null };
   /** The verb on the button. */
   action: string;
+  destructive?: boolean;
   /** Replaces the usual words for a server that can't be reached. */
   unreachable?: string;
   onCancel?: () => void;
   children: ReactNode;
 }
 
-export function Form({ form, action, unreachable, onCancel, children }: FormProps) {
+export function Form({ form, action, destructive, unreachable, onCancel, children }: FormProps) {
   const { t } = useTranslation();
   const { onSubmit, isPending, failure } = form;
   const ownWords = failure instanceof UnreachableError ? unreachable : undefined;
@@ -33,6 +34,7 @@ export function Form({ form, action, unreachable, onCancel, children }: FormProp
           )}
           <Button
             type="submit"
+            color={destructive ? 'wrong' : undefined}
             loading={isPending}
             fullWidth={!onCancel}
             size={onCancel ? 'sm' : 'lg'}

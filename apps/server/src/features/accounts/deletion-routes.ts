@@ -1,23 +1,33 @@
-import { teachersOfInstitute } from '../../platform/audiences';
+import type { Database } from '../../platform/database/connect';
+import { cancelJobsAbout } from '../../platform/jobs';
 import { forAnyone } from '../../platform/routes';
+import { announceStaff } from '../staff/announce';
 import { handOver } from '../staff/hand-over';
 import { eraseUsers } from './erase';
 import { checkPassword } from './passwords';
 
-export const deleteAccount = forAnyone.accounts.deleteAccount.handler(
-  async ({ context, input: { email, password, successorId } }) => {
-    const accountId = await checkPassword(context, email.toLowerCase(), password);
-    const colleagueIds: string[] = [];
+/** Codes and invitations name an address, and may be older than its account. */
+async function forgetAddress(tx: Database, email: string) {
+  for (const table of ['emailCode', 'invitation'] as const) {
+    await cancelJobsAbout(tx, tx.selectFrom(table).where('email', '=', email).select('id'));
+    await tx.deleteFrom(table).where('email', '=', email).execute();
+  }
+}
 
-    const userIds = await eraseUsers(context, accountId, async (users, tx) => {
+export const deleteAccount = forAnyone.accounts.deleteAccount.handler(
+  async ({ context, input }) => {
+    const email = input.email.toLowerCase();
+    const accountId = await checkPassword(context, email, input.password);
+    const erased = await eraseUsers(context, accountId, async (users, tx) => {
       for (const { id, instituteId } of users) {
-        if (instituteId === null) continue;
-        await handOver(tx, { id, instituteId }, successorId);
-        colleagueIds.push(...(await teachersOfInstitute(tx, instituteId)));
+        if (instituteId) await handOver(tx, { id, instituteId }, input.successorId);
       }
+      await forgetAddress(tx, email);
       return users;
     });
-    context.bus.announce(colleagueIds, { topic: 'staff' });
-    return { userIds };
+
+    for (const { instituteId } of erased)
+      if (instituteId) await announceStaff(context, instituteId);
+    return { userIds: erased.map(({ id }) => id) };
   },
 );

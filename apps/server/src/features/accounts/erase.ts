@@ -12,14 +12,6 @@ const usersOf = (tx: Database, accountId: string) =>
 
 type User = Awaited<ReturnType<typeof usersOf>>[number];
 
-/** Codes and invitations name an address, and may be older than its account. */
-async function forgetAddress(tx: Database, email: string) {
-  for (const table of ['emailCode', 'invitation'] as const) {
-    await cancelJobsAbout(tx, tx.selectFrom(table).where('email', '=', email).select('id'));
-    await tx.deleteFrom(table).where('email', '=', email).execute();
-  }
-}
-
 async function deleteRowsAndFiles(tx: Database, userIds: string[], accountId: string | null) {
   // The locks keep an upload or a conversion in flight from adding a file that is not counted here.
   await tx.selectFrom('user').where('id', '=', anyOf(userIds)).forUpdate().execute();
@@ -42,7 +34,6 @@ async function deleteRowsAndFiles(tx: Database, userIds: string[], accountId: st
     .execute();
   const recordings = files.filter(({ purpose }) => purpose === 'recording');
   const fileKeys = [...recordings, ...unheard].map(({ fileKey }) => fileKey);
-  await cancelJobsAbout(tx, sql`(select unnest(${fileKeys}::uuid[]))`);
   await discardUnusedFile.enqueue(tx, fileKeys, { priority: 1 });
 }
 
@@ -63,7 +54,7 @@ export async function eraseUsers(
   { db, bus, rateLimits }: Services,
   accountId: string,
   choose: (users: User[], tx: Database) => Promise<User[]>,
-): Promise<string[]> {
+): Promise<User[]> {
   const erased = await db.transaction().execute(async (tx) => {
     const account = await tx
       .selectFrom('account')
@@ -72,7 +63,8 @@ export async function eraseUsers(
       .forUpdate()
       .executeTakeFirst();
     const users = await usersOf(tx, accountId);
-    const userIds = (await choose(users, tx)).map(({ id }) => id);
+    const leaving = await choose(users, tx);
+    const userIds = leaving.map(({ id }) => id);
     const staying = users.filter(({ id }) => !userIds.includes(id));
     const closed = staying.length === 0 ? account : undefined;
     const witnesses = [...users, ...(await teachersOf(tx, userIds))];
@@ -84,8 +76,13 @@ export async function eraseUsers(
       .returning('id')
       .execute();
     await deleteRowsAndFiles(tx, userIds, closed ? accountId : null);
-    if (closed) await forgetAddress(tx, closed.email);
-    return { userIds, sessions, witnesses, names: closed ? [accountId, closed.email] : [] };
+    return {
+      leaving,
+      userIds,
+      sessions,
+      witnesses,
+      names: closed ? [accountId, closed.email] : [],
+    };
   });
 
   for (const { id } of erased.sessions) bus.send({ type: 'sessionEnded', sessionId: id });
@@ -93,5 +90,5 @@ export async function eraseUsers(
   bus.announce(witnessIds, { topic: 'profile' });
   bus.announce(witnessIds, { topic: 'classes' });
   await rateLimits.forget([...erased.userIds, ...erased.names]);
-  return erased.userIds;
+  return erased.leaving;
 }

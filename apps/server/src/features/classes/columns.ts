@@ -6,7 +6,12 @@ import { courseJson } from '../courses/columns';
 
 const eb = expressionBuilder<DB, 'class' | 'institute'>();
 
-const identity = { id: eb.ref('class.id'), name: eb.ref('class.name'), course: courseJson };
+const identity = {
+  id: eb.ref('class.id'),
+  name: eb.ref('class.name'),
+  course: courseJson,
+  isArchived: eb('class.archivedAt', 'is not', null).$castTo<boolean>(),
+};
 
 export const joinedClassJson = jsonBuildObject({
   ...identity,

@@ -1,15 +1,15 @@
 import { refusal } from '@icc/api';
-import { LIMITS, normaliseClassCode } from '@icc/domain';
+import { normaliseClassCode } from '@icc/domain';
 import { joinedClasses } from '../../platform/access';
-import { now } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import { prepare } from '../../platform/database/prepare';
 import type { RateLimit } from '../../platform/rate-limits';
-import { ensureRoom, forStudent } from '../../platform/routes';
+import { forStudent } from '../../platform/routes';
 import { comingSessionsJson } from '../live/sessions';
 import { dueHomework } from '../homework/columns';
 import { courseStanding } from '../progress/lesson-progress';
 import { joinedClassJson } from './columns';
+import { admit, leave } from './membership';
 import { announceClass } from './taught-class';
 
 const routes = forStudent.classes;
@@ -18,6 +18,7 @@ const UNKNOWN_CODES: RateLimit = { name: 'class-code', times: 20, minutes: 15 };
 
 const classCards = prepare<{ studentId: string }>()((db, arg) =>
   joinedClasses(db, arg('studentId'))
+    .orderBy('class.archivedAt', (order) => order.desc().nullsFirst())
     .orderBy('membership.joinedAt')
     .select(dueHomework.as('dueHomework'))
     .select([joinedClassJson.as('class'), courseStanding.as('standing')])
@@ -27,7 +28,7 @@ const classCards = prepare<{ studentId: string }>()((db, arg) =>
 export const home = routes.home.handler(async ({ context: { db }, input }) => ({
   classes: (await classCards(db, input)).map((row) => ({
     ...row.class,
-    dueHomework: row.dueHomework,
+    dueHomework: row.class.isArchived ? [] : row.dueHomework,
     ...row.standing,
     liveSessions: row.liveSessions,
   })),
@@ -43,28 +44,10 @@ const classBehind = (db: Database, code: string, studentId: string) =>
     )
     .where('code', '=', normaliseClassCode(code))
     .where('revokedAt', 'is', null)
+    .where('class.archivedAt', 'is', null)
     .where('course.archivedAt', 'is', null)
     .select(['class.id as classId', 'membership.status'])
     .executeTakeFirstOrThrow(() => refusal('CODE_NOT_RECOGNISED'));
-
-async function admit(db: Database, classId: string, userId: string) {
-  const members = db
-    .selectFrom('membership')
-    .where('classId', '=', classId)
-    .where('endedAt', 'is', null);
-  await ensureRoom(db, members, LIMITS.studentsPerClass);
-  await ensureRoom(db, joinedClasses(db, userId), LIMITS.classesPerStudent);
-  await db
-    .insertInto('membership')
-    .values({ classId, userId })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['userId', 'classId'])
-        .doUpdateSet({ status: 'active', endedAt: null })
-        .where('membership.status', '=', 'left'),
-    )
-    .execute();
-}
 
 export const joinClass = routes.joinClass.handler(
   async ({ context, input: { studentId, code } }) => {
@@ -88,14 +71,8 @@ export const joinClass = routes.joinClass.handler(
 
 export const leaveClass = routes.leaveClass.handler(
   async ({ context, input: { studentId, classId } }) => {
-    const { numUpdatedRows } = await context.db
-      .updateTable('membership')
-      .set({ status: 'left', endedAt: now })
-      .where('userId', '=', studentId)
-      .where('classId', '=', classId)
-      .where('status', '=', 'active')
-      .executeTakeFirst();
-    if (numUpdatedRows) await announceClass(context, classId, [studentId]);
+    const hasLeft = await leave(context.db, classId, studentId);
+    if (hasLeft) await announceClass(context, classId, [studentId]);
     return {};
   },
 );

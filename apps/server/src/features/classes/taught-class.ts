@@ -1,4 +1,4 @@
-import type { TaughtClass } from '@icc/api';
+import { refusal, type TaughtClass } from '@icc/api';
 import { taughtClasses } from '../../platform/access';
 import { teachersOfClass } from '../../platform/audiences';
 import type { Teacher } from '../../platform/caller';
@@ -22,6 +22,13 @@ export async function taughtClass(
 ): Promise<TaughtClass> {
   const [row] = await classOfTeacher(db, { teacherId: teacher.id, classId });
   return found(row).class;
+}
+
+/** Also refuses one that is archived. */
+export async function runningClass(db: Database, teacher: Teacher, classId: string) {
+  const taught = await taughtClass(db, teacher, classId);
+  if (taught.isArchived) throw refusal('CLASS_ARCHIVED');
+  return taught;
 }
 
 /** Tells the class's teachers, and only those students whom the change concerns. */

@@ -1,9 +1,8 @@
-import { LIMITS } from '@icc/domain';
 import { taughtClasses, taughtStudents } from '../../platform/access';
 import { studentsOfClass } from '../../platform/audiences';
 import { isoTime, now } from '../../platform/database/columns';
-import { ensureRoom, forTeacher } from '../../platform/routes';
-import { ensureEditableCourse } from '../courses/drafts';
+import { forTeacher } from '../../platform/routes';
+import { addClass } from './add-class';
 import { issueClassCode, revokeClassCode } from './codes';
 import { taughtClassJson } from './columns';
 import { announceClass, taughtClass } from './taught-class';
@@ -15,23 +14,18 @@ export const classes = routes.classes.handler(async ({ context: { db, teacher } 
     .orderBy('class.createdAt')
     .select(taughtClassJson.as('class'))
     .execute();
-  return { classes: rows.map((row) => row.class) };
+  const all = rows.map((row) => row.class);
+  return {
+    classes: all.filter(({ isArchived }) => !isArchived),
+    archived: all.filter(({ isArchived }) => isArchived).reverse(),
+  };
 });
 
 export const createClass = routes.createClass.handler(async ({ context, input }) => {
   const { db, teacher } = context;
-  await ensureEditableCourse(db, teacher, input.courseId);
-  await ensureRoom(db, taughtClasses(db, teacher.id), LIMITS.classesPerTeacher);
-
-  const created = await db.transaction().execute(async (tx) => {
-    const { id } = await tx
-      .insertInto('class')
-      .values(input)
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    await tx.insertInto('classTeacher').values({ classId: id, teacherId: teacher.id }).execute();
-    return { id, code: await issueClassCode(tx, id) };
-  });
+  const created = await db
+    .transaction()
+    .execute((tx) => addClass(tx, teacher, input.courseId, input.name));
   await announceClass(context, created.id);
   return created;
 });

@@ -1,6 +1,11 @@
 import { refusal, type Recipient } from '@icc/api';
 import { sql } from 'kysely';
-import { isSetToMember, taughtClasses, taughtStudents } from '../../platform/access';
+import {
+  isSetToMember,
+  runningClasses,
+  taughtClasses,
+  taughtStudents,
+} from '../../platform/access';
 import { teachersOfInstitute } from '../../platform/audiences';
 import type { Teacher } from '../../platform/caller';
 import { anyOf, now } from '../../platform/database/columns';
@@ -9,6 +14,10 @@ import type { Services } from '../../platform/services';
 
 export const taughtClassIds = (db: Database, teacher: Teacher) =>
   taughtClasses(db, teacher.id).select('class.id');
+
+/** What was set to an archived class stays as it was. */
+export const runningClassIds = (db: Database, teacher: Teacher) =>
+  runningClasses(db, teacher.id).select('class.id');
 
 /** The members who are set a homework now. */
 export const assignees = (db: Database, homeworkId: string) =>
@@ -26,7 +35,7 @@ export const recipientsOf = (db: Database, teacher: Teacher, homeworkId: string)
   db
     .selectFrom('assignment')
     .where('homeworkId', '=', homeworkId)
-    .where('classId', 'in', taughtClassIds(db, teacher))
+    .where('classId', 'in', runningClassIds(db, teacher))
     .where('withdrawnAt', 'is', null)
     .groupBy('classId')
     .select('classId')
@@ -44,7 +53,7 @@ async function ensureOwnRecipients(
   recipients: Recipient[],
 ) {
   const classIds = recipients.map(({ classId }) => classId);
-  const classes = await taughtClasses(tx, teacher.id)
+  const classes = await runningClasses(tx, teacher.id)
     .where('class.id', '=', anyOf(classIds))
     .select('class.courseId')
     .execute();
@@ -75,7 +84,7 @@ export async function assign(
     .updateTable('assignment')
     .set({ withdrawnAt: now })
     .where('homeworkId', '=', homework.id)
-    .where('classId', 'in', taughtClassIds(tx, teacher))
+    .where('classId', 'in', runningClassIds(tx, teacher))
     .where('withdrawnAt', 'is', null)
     .execute();
 

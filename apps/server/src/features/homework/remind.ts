@@ -1,7 +1,7 @@
 import { anyOf, fromNow, now } from '../../platform/database/columns';
 import { forTeacher, found } from '../../platform/routes';
 import { notify } from '../notifications/notify';
-import { assignees, taughtClassIds } from './assignments';
+import { assignees, runningClassIds } from './assignments';
 import { isToDo } from './columns';
 import { oneHomework } from './drafts';
 
@@ -13,7 +13,7 @@ export const remind = forTeacher.homework.remind.handler(
         .updateTable('assignment')
         .set({ remindedAt: now })
         .where('homeworkId', '=', homeworkId)
-        .where('classId', 'in', taughtClassIds(tx, teacher))
+        .where('classId', 'in', runningClassIds(tx, teacher))
         .where('withdrawnAt', 'is', null)
         .where((eb) => eb('remindedAt', 'is', null).or('remindedAt', '<', fromNow('-60 minutes')))
         .returning('classId')

@@ -21,6 +21,7 @@ const listOfStudent = prepare<{ studentId: string; after: string | null }>()((db
       .crossJoin('assignment')
       .crossJoin('homework')
       .where(isSetToMember)
+      .where((eb) => eb('class.archivedAt', 'is', null).or(eb.not(isToDo)))
       .distinctOn('homework.id')
       .select(['homework.id', 'homework.dueAt', 'membership.userId', 'membership.classId'])
       .select(['homework.revisionId', isToDo.as('isToDo')]),

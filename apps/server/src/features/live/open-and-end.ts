@@ -7,6 +7,7 @@ import type { Role } from '../../platform/database/tables';
 import { defineJob, type Job } from '../../platform/jobs';
 import { found } from '../../platform/routes';
 import type { Services } from '../../platform/services';
+import { runningClass } from '../classes/taught-class';
 import { taughtClass } from '../classes/taught-class';
 import { notify } from '../notifications/notify';
 import { announceRoom, announceTimetable, isAwaited } from './sessions';
@@ -29,7 +30,7 @@ async function scheduledToOpen(tx: Database, classId: string, sessionId?: string
 
 /** A class has one room at a time: if one is open, this is it. */
 export async function open(tx: Database, teacher: Teacher, classId: string, sessionId?: string) {
-  await taughtClass(tx, teacher, classId);
+  await runningClass(tx, teacher, classId);
   await tx.selectFrom('class').where('id', '=', classId).forNoKeyUpdate().execute();
   const already = await tx
     .selectFrom('liveSession')

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Teacher } from '../../platform/caller';
 import { countOf } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
-import { taughtClass } from '../classes/taught-class';
+import { runningClass } from '../classes/taught-class';
 import { isAwaited } from './sessions';
 
 /** Weeks are added before the zone is applied, so a class keeps its hour when the clocks change. */
@@ -21,12 +21,14 @@ export const atInstituteTime = (
 /** A class has one session at any moment, so scheduling the same thing twice adds nothing. */
 export async function schedule(tx: Database, teacher: Teacher, plan: SessionPlan) {
   const { classId, title, localStart, minutes, weeks } = plan;
-  await taughtClass(tx, teacher, classId);
+  await runningClass(tx, teacher, classId);
 
   const awaited = tx.selectFrom('liveSession').where('classId', '=', classId).where(isAwaited);
   const { hasPassed, used } = await tx
     .selectNoFrom([
-      sql<boolean>`${atInstituteTime(teacher, localStart)} < date_trunc('minute', now())`.as('hasPassed'),
+      sql<boolean>`${atInstituteTime(teacher, localStart)} < date_trunc('minute', now())`.as(
+        'hasPassed',
+      ),
       countOf(awaited).as('used'),
     ])
     .executeTakeFirstOrThrow();

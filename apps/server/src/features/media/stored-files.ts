@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { fromNow } from '../../platform/database/columns';
-import { defineJob } from '../../platform/jobs';
+import { cancelJobsAbout, defineJob } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
 
 export interface Content {
@@ -42,6 +43,9 @@ export async function storeFile(
     await services.files.put(fileKey, hashed(), bytes);
     await use({ fileKey, bytes, sha256: hash.digest('hex') });
   } finally {
-    await discardUnusedFile.perform(services, fileKey);
+    await services.db.transaction().execute(async (db) => {
+      await cancelJobsAbout(db, sql`(select ${fileKey}::text)`);
+      await discardUnusedFile.perform({ ...services, db }, fileKey);
+    });
   }
 }

@@ -11,6 +11,7 @@ import { DueHomework } from '../homework/due-homework';
 import { ComingClasses } from '../live/coming-classes';
 import { LiveBanners } from '../live/live-banners';
 import { UnsentWork } from '../progress/unsent-work';
+import { ArchivedCard } from './archived';
 import { ClassCard } from './class-card';
 import { ClassLook } from './class-look';
 import { FirstSteps } from './first-steps';
@@ -19,7 +20,7 @@ import { homeRead } from './membership';
 const renderCard = ({ item }: { item: HomeClass }) => (
   <Column style={styles.row}>
     <ClassLook of={item}>
-      <ClassCard joined={item} />
+      {item.isArchived ? <ArchivedCard joined={item} /> : <ClassCard joined={item} />}
     </ClassLook>
   </Column>
 );

@@ -1,8 +1,8 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { JoinedClass } from '@icc/api';
-import { classCodeSchema, record } from '@icc/domain';
+import { classCodeSchema, formatClassCode, normaliseClassCode, record } from '@icc/domain';
 import { useNetInfo } from '@react-native-community/netinfo';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,12 @@ export function JoinScreen() {
   const student = useStudent();
   const isOffline = useNetInfo().isConnected === false;
   const [alreadyIn, setAlreadyIn] = useState<JoinedClass>();
-  const form = useForm({ resolver, defaultValues: { code: '' }, reValidateMode: 'onSubmit' });
+  const linked = useLocalSearchParams<{ code?: string }>();
+  const form = useForm({
+    resolver,
+    values: { code: linked.code ? formatClassCode(normaliseClassCode(linked.code)) : '' },
+    reValidateMode: 'onSubmit',
+  });
 
   async function join({ code }: { code: string }) {
     const reply = await joinClass(student, code);

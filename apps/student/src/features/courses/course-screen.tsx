@@ -32,6 +32,7 @@ export function CourseScreen() {
         institute={joined.institute}
         title={localise(joined.course.title)}
         className={joined.name}
+        isArchived={joined.isArchived}
         description={localise(joined.course.description)}
         lessons={course.data?.lessons.map((lesson) => withPendingWork(lesson, pending)) ?? []}
         onOpen={(lessonId) => router.navigate(`/classes/${classId}/lessons/${lessonId}`)}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { countCompleted, type ShownLesson } from '../../offline';
 import { Button, Column, Cover, EmptyState, Header, List, Screen, Text } from '../../ui';
+import { ArchivedNotice } from '../classes/archived';
 import { InstituteName } from '../institute/institute-name';
 import { Completion } from '../progress/completion';
 import { LessonRow } from './lesson-row';
@@ -16,6 +17,7 @@ interface CourseViewProps {
   title: string;
   className: string;
   description?: string;
+  isArchived?: boolean;
   lessons: ShownLesson[];
   onOpen?: (lessonId: string) => void;
   onBack?: () => void;
@@ -57,13 +59,14 @@ export function CourseView(props: CourseViewProps) {
             {description}
           </Text>
         )}
+        {props.isArchived && <ArchivedNotice />}
         {lessons.length > 0 && <Completion completed={completed} total={lessons.length} />}
       </Column>
       {props.notice}
     </>
   );
 
-  const footer = next && (
+  const footer = next && !props.isArchived && (
     <Button
       label={t(next.status === 'notStarted' ? 'start' : 'continue', {
         number: lessons.indexOf(next) + 1,

@@ -47,3 +47,6 @@ export function Arrival() {
 
   return null;
 }
+
+/** A join link is the one destination that names no child. */
+export const useIsJoining = () => useDestination((destination) => destination?.studentId === null);

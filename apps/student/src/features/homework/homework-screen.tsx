@@ -2,9 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useCachedQuery, usePendingWork, useStudent } from '../../offline';
 import { goBack, Header, PendingState, Screen, SyncTag } from '../../ui';
+import { ArchivedNotice } from '../classes/archived';
 import { useKeepMedia } from '../media';
 import { Queued } from '../work/result/on-its-way';
-import { useLoadWork } from '../work/work-in-hand';
+import { useLoadWork, useSitting } from '../work/work-in-hand';
+import { Brief } from './brief';
 import { CorrectedHomework } from './corrected-homework';
 import { OpenHomework } from './open-homework';
 import { queuedHandIns } from './pending';
@@ -16,6 +18,7 @@ export function HomeworkScreen() {
   const { data: homework } = read;
   const queued = queuedHandIns(homeworkId, usePendingWork());
   const isWorkLoaded = useLoadWork();
+  const isBegun = useSitting(homeworkId) !== undefined;
   useKeepMedia(classId, homework);
 
   const header = (
@@ -26,6 +29,15 @@ export function HomeworkScreen() {
     return (
       <Screen ground="surface" header={header} scroll={false}>
         <CorrectedHomework homework={homework} handIn={homework.handIn} />
+      </Screen>
+    );
+  }
+  // What was begun before the class was archived can still be finished.
+  if (homework?.class.isArchived && isWorkLoaded && !isBegun && queued.length === 0) {
+    return (
+      <Screen ground="surface" header={header}>
+        <Brief homework={homework} />
+        <ArchivedNotice />
       </Screen>
     );
   }

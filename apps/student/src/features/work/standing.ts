@@ -35,7 +35,7 @@ export function savedAttempt(
 }
 
 export function testStanding(
-  lesson: Pick<Lesson, 'id' | 'triesLeft' | 'submission'>,
+  lesson: Pick<Lesson, 'id' | 'class' | 'triesLeft' | 'submission'>,
   pending: readonly PendingWrite[],
 ) {
   // A sitting whose reply was lost is in the outbox, but the server has counted it already.
@@ -45,7 +45,7 @@ export function testStanding(
   );
   return {
     queued,
-    triesLeft: Math.max(lesson.triesLeft - queued.length, 0),
+    triesLeft: lesson.class.isArchived ? 0 : Math.max(lesson.triesLeft - queued.length, 0),
     latestId: queued.at(-1)?.id ?? lesson.submission?.id,
   };
 }

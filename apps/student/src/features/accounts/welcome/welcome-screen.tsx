@@ -15,6 +15,7 @@ import {
   Text,
   useIsTablet,
 } from '../../../ui';
+import { useIsJoining } from '../../family/destination';
 import { useAccount, useAccountKeeper } from '../account-provider';
 import { LanguageChoice } from '../language-choice';
 
@@ -29,6 +30,7 @@ export function WelcomeScreen() {
   const { top, bottom } = useSafeAreaInsets();
   const keeper = useAccountKeeper();
   const { ending } = useAccount();
+  const isJoining = useIsJoining();
 
   return (
     <ScrollView bounces={false} style={styles.page} contentContainerStyle={styles.grow}>
@@ -50,7 +52,7 @@ export function WelcomeScreen() {
             {t('welcome.title')}
           </Text>
           <Text tone="onCover" align="center">
-            {t('welcome.message')}
+            {t(isJoining ? 'welcome.joining' : 'welcome.message')}
           </Text>
         </Column>
       </Cover>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePendingWork, type Lesson } from '../../../offline';
 import { OutcomeBadge } from '../../../players';
 import { Badge, Button } from '../../../ui';
+import { ArchivedNotice } from '../../classes/archived';
 import { DeliveryBadge } from '../../work/delivery';
 import { pathOf } from '../../work/lesson-gate';
 import { Countdown } from '../../work/sitting/countdown';
@@ -35,7 +36,11 @@ export function LessonTest({ lesson, questions }: { lesson: Lesson; questions: n
   if (!latestId) {
     return (
       <TestCard {...facts}>
-        <Button label={t('test.open')} disabled={triesLeft === 0} onPress={open('test')} />
+        {lesson.class.isArchived ? (
+          <ArchivedNotice />
+        ) : (
+          <Button label={t('test.open')} disabled={triesLeft === 0} onPress={open('test')} />
+        )}
       </TestCard>
     );
   }

@@ -18,6 +18,7 @@ export function useViewedBlocks(lesson: Lesson) {
   const hasNews = blockIds.some((id) => !recorded.has(id));
 
   const record = useEffectEvent(() => {
+    if (lesson.class.isArchived) return;
     const { id: lessonId, revisionId: lessonRevisionId } = lesson;
     const payload = { classId: lesson.class.id, lessonId, lessonRevisionId, blockIds };
     // If the device is full, these blocks stay news and go with the next batch.

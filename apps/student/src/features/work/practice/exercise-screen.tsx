@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { usePendingWork, type Lesson } from '../../../offline';
 import { goBack, Notice } from '../../../ui';
 import { stopMedia } from '../../../ui/media';
+import { ArchivedNotice } from '../../classes/archived';
 import { DeliveryAction } from '../delivery';
 import { LessonGate, pathOf } from '../lesson-gate';
 import { savedAttempt } from '../standing';
@@ -25,7 +26,8 @@ function Practice({ lesson, practice, exercise }: PracticeProps) {
   const { revisionId } = exercise;
   const draft = useStore(drafts.state, ({ values }) => values[revisionId]);
   const saved = savedAttempt(exercise, lesson, usePendingWork());
-  const shown = draft ? null : saved;
+  const { isArchived } = lesson.class;
+  const shown = draft && !isArchived ? null : saved;
 
   const submit = useMutation({
     async mutationFn() {
@@ -51,6 +53,7 @@ function Practice({ lesson, practice, exercise }: PracticeProps) {
       exercise={exercise}
       number={number}
       total={practice.length}
+      isReadOnly={isArchived}
       answer={draft?.answer ?? null}
       marked={shown?.marked ?? null}
       feedback={
@@ -58,6 +61,8 @@ function Practice({ lesson, practice, exercise }: PracticeProps) {
           <Feedback marked={shown.marked} isUnsent={shown.unsent.length > 0}>
             <DeliveryAction unsent={shown.unsent} />
           </Feedback>
+        ) : isArchived ? (
+          <ArchivedNotice />
         ) : (
           submit.isError && <Notice tone="wrong" message={t('notSaved')} />
         )

@@ -27,6 +27,7 @@ interface PracticeViewProps {
   feedback: ReactNode;
   /** For a draft that can't be marked yet. */
   isUnfinished?: boolean;
+  isReadOnly?: boolean;
   /** As in homework: a marked answer stands, and what a teacher marks is sent later. */
   countsFirstAnswer?: boolean;
   /** Also begins another try. */
@@ -42,7 +43,7 @@ export function PracticeView(props: PracticeViewProps) {
   const { t } = useTranslation(['work', 'common']);
   const isRecording = useIsRecording();
   const solution = marked && correctionFor(exercise, marked);
-  const isPlayable = isKind(exercise.kind) && !props.isUnfinished;
+  const isPlayable = isKind(exercise.kind) && !props.isUnfinished && !props.isReadOnly;
 
   const tryAgain = marked && isPlayable && (
     <Button
@@ -87,7 +88,7 @@ export function PracticeView(props: PracticeViewProps) {
         exercise={exercise}
         answer={marked ? marked.answer : answer}
         marks={marked?.parts}
-        onChange={marked ? undefined : onChange}
+        onChange={marked || props.isReadOnly ? undefined : onChange}
       />
       {solution && <Correction exercise={exercise} solution={solution} />}
     </ExercisePage>

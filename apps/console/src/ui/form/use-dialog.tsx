@@ -1,0 +1,22 @@
+import { Modal } from '@mantine/core';
+import { Suspense, useState, type ReactNode } from 'react';
+import { LoadingState } from '../loaded';
+
+/** For a form that opens from a menu, which is gone by the time it shows. The form may be lazy. */
+export function useDialog() {
+  const [shown, setShown] = useState<{ title: string; form: ReactNode }>();
+  const [isOpen, setOpen] = useState(false);
+  const close = () => setOpen(false);
+
+  function open(title: string, form: ReactNode) {
+    setShown({ title, form });
+    setOpen(true);
+  }
+
+  const element = (
+    <Modal title={shown?.title} opened={isOpen} onClose={close} closeOnClickOutside={false}>
+      <Suspense fallback={<LoadingState />}>{shown?.form}</Suspense>
+    </Modal>
+  );
+  return { open, close, element };
+}

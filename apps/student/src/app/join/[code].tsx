@@ -1,0 +1,1 @@
+export { JoinLink as default } from '../../features/classes/join-link';
