@@ -4,6 +4,7 @@ import type { Services } from '../../apps/server/src/platform/services';
 import { seededRandom } from '../../packages/domain/test/seeded-random';
 import { signUpStudent } from '../people';
 import type { Inbox } from '../stand-ins/inbox';
+import { giveHomework } from './homework';
 import { INSTITUTES } from './institutes';
 import { openInstitute } from './open-institute';
 import { CLASSMATES, EVERYONE, STUDENT } from './people';
@@ -14,7 +15,7 @@ async function load(services: Services, inbox: Inbox) {
     INSTITUTES.map((institute) => openInstitute(services, institute)),
   );
 
-  await Promise.all(
+  const students = await Promise.all(
     [STUDENT, ...CLASSMATES].map(async (person, seed) => {
       const student = { ...person, ...(await signUpStudent(services.publicUrl, inbox, person)) };
       const random = seededRandom(seed);
@@ -22,8 +23,10 @@ async function load(services: Services, inbox: Inbox) {
         await student.api.classes.joinClass({ studentId: student.id, code: joined.code });
         await study(services.db, student, joined, random);
       }
+      return student;
     }),
   );
+  for (const open of opened.flat()) await giveHomework(services.db, open, students);
 }
 
 /** No transaction can span many requests, so this empty table stands while a load is unfinished. */

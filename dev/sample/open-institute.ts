@@ -17,7 +17,8 @@ async function openClass(
   for (const write of lessons) {
     revisionIds.push((await publishLesson(teacher, courseId, write(materials))).revisionId);
   }
-  return { ...(await teacher.api.classes.createClass({ courseId, name })), revisionIds, students };
+  const created = await teacher.api.classes.createClass({ courseId, name });
+  return { ...created, teacher, courseId, revisionIds, students };
 }
 
 export type OpenClass = Awaited<ReturnType<typeof openClass>>;

@@ -9,7 +9,7 @@ export const PREVIEW_PATH = '/preview';
 export type PreviewScene =
   /** `focusId` names the block to scroll to, or the exercise to play. */
   | { type: 'lesson'; draft: LessonDraft; focusId: string | null }
-  | { type: 'homework'; draft: HomeworkDraft; focusId: string | null }
+  | { type: 'homework'; draft: HomeworkDraft; focusId: string | null; timeZone: string }
   /** The Course screen, for the theme editor. */
   | { type: 'course'; title: string; className: string; lessons: LessonProgress[] }
   /** A student's marked answers, as their teacher sees them. */

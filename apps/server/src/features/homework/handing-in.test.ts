@@ -156,3 +156,28 @@ test('the teacher sees who has handed in, and reminds the rest once', async () =
     ],
   });
 });
+
+test('a long roll is paged through once, namesakes included', async () => {
+  const { teacher, student, classId, homeworkId } = await newHomework();
+  const namesake = {
+    authSubject: student.tokens.account.id,
+    role: 'student',
+    displayName: 'Maryam',
+    language: 'en',
+  };
+  const added = await world.db
+    .insertInto('user')
+    .values(Array(60).fill(namesake))
+    .returning('id')
+    .execute();
+  await world.db
+    .insertInto('membership')
+    .values(added.map(({ id }) => ({ userId: id, classId })))
+    .execute();
+
+  const first = await teacher.api.homework.handIns({ homeworkId });
+  const second = await teacher.api.homework.handIns({ homeworkId, after: first.next });
+  const listed = [...first.students, ...second.students].map(({ id }) => id);
+  expect(listed).toEqual([student, ...added].map(({ id }) => id).toSorted());
+  expect(second.next).toBeNull();
+});

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { openAsBlob } from 'node:fs';
 import { newHomeworkDraft } from '@icc/domain';
 import { describe, expect, test } from 'vitest';
+import { uploadFile } from '../../../../../dev/upload';
 import {
   editHomework,
   handIn,
@@ -66,6 +68,45 @@ describe('a homework', () => {
     expect([(await listOf(student)).length, (await listOf(classmate)).length]).toEqual([0, 1]);
     const stranger = await world.newStudent();
     expect(await refusedWith(editHomework(room, {}, only(stranger)))).toBe('NOT_FOUND');
+  });
+
+  test('plays its voice instructions only to those who are set it', async () => {
+    const room = await world.newClassroom();
+    const { teacher, student, classId, code } = room;
+    const sound = await openAsBlob(
+      new URL('../../../../../test/fixtures/tones.mp3', import.meta.url),
+    );
+    const voice = await uploadFile(teacher, 'lessonAudio', sound);
+    const mayHear = async ({ api, id }) =>
+      JSON.stringify(await api.media.mediaLinks({ studentId: id, ids: [voice.mediaId] })).includes(
+        voice.mediaId,
+      );
+
+    expect(await mayHear(student)).toBe(false);
+    await withHomework(room, { voice }, [{ classId, studentIds: [student.id] }]);
+    expect([await mayHear(student), await mayHear(await world.newStudent({ code }))]).toEqual([
+      true,
+      false,
+    ]);
+  });
+
+  test("shared by two teachers shows each their own classes, and leaves the other's alone", async () => {
+    const classroom = await world.newClassroom();
+    const { teacher, student, courseId, classId } = classroom;
+    const { id: sharedId } = await teacher.api.classes.createClass({ courseId, name: 'Shared' });
+    const colleague = await world.newColleague(teacher);
+    await world.db
+      .insertInto('classTeacher')
+      .values({ classId: sharedId, teacherId: colleague.id })
+      .execute();
+    const { homeworkId } = await withHomework(classroom, {}, [classId, sharedId].map(wholeClass));
+    await editHomework({ teacher: colleague, homeworkId }, { title: { en: 'Mended' } });
+
+    expect(await colleague.api.homework.handIns({ homeworkId })).toMatchObject({
+      homework: { classNames: ['Shared'] },
+      students: [],
+    });
+    expect(await listOf(student)).toMatchObject([{ title: { en: 'Mended' } }]);
   });
 
   test('reaches a newcomer unless it was due before they joined', async () => {

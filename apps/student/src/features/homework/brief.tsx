@@ -10,10 +10,12 @@ import { DueLine } from './due-line';
 interface BriefProps {
   homework: Omit<HomeworkDraft, 'exercises'>;
   isHandedIn?: boolean;
+  timeZone?: string;
 }
 
 /** What the teacher asks for, and by when. */
-export function Brief({ homework: { title, dueAt, instructions, voice }, isHandedIn }: BriefProps) {
+export function Brief({ homework, isHandedIn, timeZone }: BriefProps) {
+  const { title, dueAt, instructions, voice } = homework;
   const { t } = useTranslation('homework');
   const localise = useLocalise();
   const paragraphs = localise(instructions).split('\n').filter(Boolean);
@@ -24,7 +26,7 @@ export function Brief({ homework: { title, dueAt, instructions, voice }, isHande
         <Text role="heading" variant="display">
           {localise(title)}
         </Text>
-        {dueAt && <DueLine dueAt={dueAt} isMet={isHandedIn} />}
+        {dueAt && <DueLine dueAt={dueAt} isMet={isHandedIn} timeZone={timeZone} />}
       </View>
       {paragraphs.map((paragraph, index) => (
         <Text key={index} direction="auto">

@@ -11,26 +11,31 @@ const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 
 const midnightOf = (time: number) => new Date(time).setHours(0, 0, 0, 0);
 
-/** By the phone's own clock, which is the one that the student plans by. */
-export function DueLine({ dueAt, isMet }: { dueAt: string; isMet?: boolean }) {
+interface DueLineProps {
+  dueAt: string;
+  isMet?: boolean;
+  /** For a teacher's preview. A student gets the phone's own clock, which they plan by. */
+  timeZone?: string;
+}
+
+export function DueLine({ dueAt, isMet, timeZone }: DueLineProps) {
   const { t } = useTranslation('homework', { keyPrefix: 'due' });
   const language = useLanguage();
   const [due, now] = [Date.parse(dueAt), useNow(MINUTE_MS)];
   const locale = language === 'en' ? 'en-GB' : `${language}-u-nu-latn`;
-  const format = (parts: Intl.DateTimeFormatOptions) => new Date(due).toLocaleString(locale, parts);
+  const format = (parts: Intl.DateTimeFormatOptions) =>
+    new Intl.DateTimeFormat(locale, { ...parts, timeZone }).format(due);
 
-  const day = NEAR_DAYS[Math.round((midnightOf(due) - midnightOf(now)) / DAY_MS) + 1];
-  const when = t(day ?? 'day', {
-    date: format({ weekday: 'long', day: 'numeric', month: 'short' }),
-    time: format({ hour: 'numeric', minute: '2-digit' }),
-  });
-  const tone = !isMet && (due < now || day === 'today') ? 'awaiting' : 'muted';
+  const near = !timeZone && NEAR_DAYS[Math.round((midnightOf(due) - midnightOf(now)) / DAY_MS) + 1];
+  const day = near ? t(near) : format({ weekday: 'short', day: 'numeric', month: 'short' });
+  const time = format({ hour: 'numeric', minute: '2-digit' });
+  const tone = !isMet && (due < now || near === 'today') ? 'awaiting' : 'muted';
 
   return (
     <View style={styles.line}>
       <Icon icon={CalendarClock} size={16} tone={tone} />
       <Text variant="caption" tone={tone} bold={tone !== 'muted'} style={styles.words}>
-        {t(due < now ? 'past' : 'coming', { when })}
+        {t(due < now ? 'past' : 'coming', { day, time })}
       </Text>
     </View>
   );

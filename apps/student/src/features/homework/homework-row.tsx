@@ -2,12 +2,11 @@ import type { DueHomework, HandIn } from '@icc/api';
 import { SPACE } from '@icc/theme';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePendingWork } from '../../offline';
-import { Icon, Khatam, makeStyles, Tappable, Text, useLocalise } from '../../ui';
+import { Khatam, makeStyles, Tappable, Text, useLocalise } from '../../ui';
 import { DeliveryBadge } from '../work/delivery';
 import { uploadsOf } from '../work/standing';
 import { useSitting } from '../work/work-in-hand';
@@ -30,10 +29,8 @@ export function HomeworkRow({ homework, className }: HomeworkRowProps) {
   const isBegun = useSitting(id) !== undefined;
   const queued = queuedHandIns(id, pending);
   const isDone = Boolean(handIn) || queued.length > 0;
-  const facts = [
-    className,
-    !isDone && exerciseCount > 0 && t('exercises', { count: exerciseCount }),
-  ];
+  const caption =
+    className ?? (!isDone && exerciseCount > 0 && t('exercises', { count: exerciseCount }));
 
   return (
     <Tappable
@@ -48,9 +45,9 @@ export function HomeworkRow({ homework, className }: HomeworkRowProps) {
       )}
       <View style={styles.words}>
         <Text variant="label">{localise(title)}</Text>
-        {facts.some(Boolean) && (
+        {caption !== false && (
           <Text variant="caption" tone="muted">
-            {facts.every(Boolean) ? t('pair', { first: facts[0], second: facts[1] }) : facts}
+            {caption}
           </Text>
         )}
         {isDone ? (
@@ -62,7 +59,6 @@ export function HomeworkRow({ homework, className }: HomeworkRowProps) {
           <DueLine dueAt={dueAt} />
         )}
       </View>
-      <Icon icon={ChevronRight} size={20} tone="muted" />
     </Tappable>
   );
 }

@@ -42,8 +42,13 @@ export function OpenHomework({ homework, header }: { homework: Homework; header:
   });
   const send = useMutation({
     mutationFn: async () => handIn(work, await openSitting(work, homework, randomUUID())),
-    onMutate: () => setAsking(false),
   });
+
+  function confirm() {
+    // The sheet still takes taps while it closes.
+    if (isAsking) send.mutate();
+    setAsking(false);
+  }
 
   const left = tasks.filter(({ isDone }) => !isDone);
   const [next] = left;
@@ -86,7 +91,7 @@ export function OpenHomework({ homework, header }: { homework: Homework; header:
         message={t(tasks.length > 0 ? 'work:overview.final' : 'confirmDone')}
         confirmLabel={t('handInNow')}
         cancelLabel={t('work:overview.keepWorking')}
-        onConfirm={send.mutate}
+        onConfirm={confirm}
         onClose={() => setAsking(false)}
       >
         {next && (

@@ -1,4 +1,4 @@
-import type { HomeworkDraft } from '@icc/domain';
+import type { PreviewScene } from '@icc/api';
 import { useTranslation } from 'react-i18next';
 import { Button, Header, Screen } from '../../ui';
 import { Brief } from '../homework/brief';
@@ -6,13 +6,9 @@ import { taskOf } from '../homework/sitting';
 import { TaskList } from '../homework/task-list';
 import { useTrial } from './use-trial';
 
-export function HomeworkPreview({
-  draft,
-  focusId,
-}: {
-  draft: HomeworkDraft;
-  focusId: string | null;
-}) {
+type HomeworkScene = Extract<PreviewScene, { type: 'homework' }>;
+
+export function HomeworkPreview({ draft, focusId, timeZone }: HomeworkScene) {
   const { t } = useTranslation('homework');
   const { exercises, open, trial } = useTrial(draft.exercises, focusId, {
     countsFirstAnswer: true,
@@ -26,7 +22,7 @@ export function HomeworkPreview({
       header={<Header title={t('one')} />}
       footer={first && <Button label={t('start')} onPress={() => open(first.id)} />}
     >
-      <Brief homework={draft} />
+      <Brief homework={draft} timeZone={timeZone} />
       <TaskList tasks={exercises.map((exercise) => taskOf(exercise))} onOpen={open} />
     </Screen>
   );

@@ -22,7 +22,7 @@ function Scene({
     case 'lesson':
       return <LessonPreview draft={scene.draft} focusId={scene.focusId} />;
     case 'homework':
-      return <HomeworkPreview draft={scene.draft} focusId={scene.focusId} />;
+      return <HomeworkPreview {...scene} />;
     case 'course':
       return <CourseView {...scene} institute={institute} />;
     case 'answers':

@@ -5,6 +5,7 @@ import { Smartphone } from 'lucide-react';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, useWriting } from '../../../editors';
+import { useInstitute } from '../../../platform';
 import { StudentPreview } from '../../../ui';
 import { isLesson } from './draft/draft';
 import { useSettledDraft } from './draft/use-settled-draft';
@@ -12,10 +13,13 @@ import styles from './lesson-editor.module.css';
 
 function LessonPreview({ frame }: { frame: 'phone' | 'plain' }) {
   const { draft, selectedId: focusId } = useSettledDraft();
+  const { timeZone } = useInstitute();
   const scene = useMemo(
     (): PreviewScene =>
-      isLesson(draft) ? { type: 'lesson', draft, focusId } : { type: 'homework', draft, focusId },
-    [draft, focusId],
+      isLesson(draft)
+        ? { type: 'lesson', draft, focusId }
+        : { type: 'homework', draft, focusId, timeZone },
+    [draft, focusId, timeZone],
   );
   return <StudentPreview scene={scene} frame={frame} {...useWriting()} />;
 }
