@@ -18,3 +18,7 @@ export function preferredLanguage(tags: readonly string[]): Language {
   const spoken = tags.flatMap((tag) => LANGUAGES.filter((code) => code === tag.split('-')[0]));
   return spoken[0] ?? 'en';
 }
+
+/** For dates and numbers: day before month, and Western digits in every language. */
+export const localeOf = (language: Language): string =>
+  language === 'en' ? 'en-GB' : `${language}-u-nu-latn`;

@@ -1,3 +1,4 @@
+import { localeOf } from '@icc/domain';
 import { useMemo } from 'react';
 import { useLanguage } from '../i18n';
 import { useInstitute } from './institute';
@@ -8,7 +9,7 @@ export function useFormats() {
   const { timeZone } = useInstitute();
 
   return useMemo(() => {
-    const locale = language === 'en' ? 'en-GB' : `${language}-u-nu-latn`;
+    const locale = localeOf(language);
     const date = new Intl.DateTimeFormat(locale, { dateStyle: 'long', timeZone });
     const time = new Intl.DateTimeFormat(locale, {
       dateStyle: 'long',

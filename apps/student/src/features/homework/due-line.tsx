@@ -1,3 +1,4 @@
+import { localeOf } from '@icc/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,7 +23,7 @@ export function DueLine({ dueAt, isMet, timeZone }: DueLineProps) {
   const { t } = useTranslation('homework', { keyPrefix: 'due' });
   const language = useLanguage();
   const [due, now] = [Date.parse(dueAt), useNow(MINUTE_MS)];
-  const locale = language === 'en' ? 'en-GB' : `${language}-u-nu-latn`;
+  const locale = localeOf(language);
   const format = (parts: Intl.DateTimeFormatOptions) =>
     new Intl.DateTimeFormat(locale, { ...parts, timeZone }).format(due);
 

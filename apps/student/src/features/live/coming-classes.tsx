@@ -1,3 +1,4 @@
+import { localeOf } from '@icc/domain';
 import type { LiveSession } from '@icc/api';
 import { SPACE } from '@icc/theme';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -21,8 +22,13 @@ function ComingClass({ joined, session }: { joined: HomeClass; session: LiveSess
   const title = session.title || localise(joined.course.title);
   const startDate = new Date(session.startsAt);
   const language = useLanguage();
-  const when = startDate.toLocaleString(language === 'en' ? 'en-GB' : `${language}-u-nu-latn`, {
-    weekday: 'long', day: 'numeric', month: 'long', hour: 'numeric', minute: '2-digit' });
+  const when = startDate.toLocaleString(localeOf(language), {
+    weekday: 'long',
+    day: 'numeric',
+    month: 'long',
+    hour: 'numeric',
+    minute: '2-digit',
+  });
 
   const add = () =>
     addToCalendar({
