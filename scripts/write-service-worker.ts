@@ -7,6 +7,8 @@ const [folder] = process.argv.slice(2);
 const { warnings } = await generateSW({
   globDirectory: folder,
   globPatterns: ['**/*.{html,js,css,png,ico}', 'manifest.json'],
+  // A crash can't be reported without a network anyway.
+  globIgnores: ['**/sentry-sdk-*'],
   dontCacheBustURLsMatching: /^(_expo|assets)\//,
   maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
   swDest: `${folder}/service-worker.js`,

@@ -1,6 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { diskFiles } from '@icc/disk-files';
 import { janusHost } from '@icc/janus/host';
+import { s3Files } from '@icc/s3-files';
+import { sentryReporter } from '@icc/sentry/server';
 import { smtpMailer } from '@icc/smtp';
 import { exitWithAdvice } from './src/platform/setup-error';
 import { janusSettings, readSettings, serverSettings } from './src/settings';
@@ -24,18 +26,35 @@ async function main() {
     host: settings.HOST,
     port: settings.PORT,
     logLevel: settings.LOG_LEVEL,
+    reportCrash: settings.SENTRY_DSN ? await sentryReporter(settings.SENTRY_DSN) : undefined,
+    crashReportsDsn: settings.SENTRY_DSN,
+    iosAppId: settings.IOS_APP_ID,
+    androidAppId: settings.ANDROID_APP_ID,
     trustedProxies: settings.TRUSTED_PROXIES?.split(/\s*,\s*/),
     webApps: { student: built('student/dist/web'), console: built('console/dist') },
     providers: {
       liveRooms: liveRooms(),
       mailer: smtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
-      files: diskFiles(settings.FILES_DIR),
+      files: settings.S3_URL
+        ? s3Files({
+            url: settings.S3_URL,
+            region: settings.S3_REGION,
+            accessKeyId: settings.S3_ACCESS_KEY_ID,
+            secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
+          })
+        : diskFiles(settings.FILES_DIR),
     },
   });
 
   let closing: Promise<void> | undefined;
   const close = () => void (closing ??= server.close());
   process.on('SIGINT', close).on('SIGTERM', close);
+
+  // Node would print the error whole, with whatever it quotes. The pause lets its report leave.
+  process.on('uncaughtException', (err) => {
+    server.services.log.fatal({ err }, 'The server crashed');
+    setTimeout(() => process.exit(1), 1_000);
+  });
 }
 
 main().catch(exitWithAdvice);

@@ -1,3 +1,4 @@
+import { sentryReporter } from '@icc/sentry/app';
 import { installApp } from './src/device/installation';
 import { startApp } from './src/start';
 
@@ -10,6 +11,7 @@ startApp({
   serverUrl,
   consoleOrigin: serverUrl,
   loadLiveRooms: async () => (await import('@icc/janus/provider')).janusProvider,
+  reportCrash: sentryReporter('student'),
 });
 
 // A browser that refuses this still runs the app while it has a network.

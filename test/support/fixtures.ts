@@ -1,7 +1,4 @@
 import { test as base, expect } from '@playwright/test';
-import { connect } from '../../apps/server/src/platform/database/connect';
-import { createSecrets } from '../../apps/server/src/platform/secrets';
-import { createCast } from '../../apps/server/test/cast';
 import { PRODUCTION, startProduction } from './production';
 
 export { expect };
@@ -15,18 +12,10 @@ export const test = base.extend({
 
   program: [PRODUCTION, { option: true, scope: 'worker' }],
 
-  /** A production server, with ways to set people up through its API. */
   site: [
     async ({ settings, program }, provide) => {
-      const site = await startProduction(settings, program);
-      const { db } = connect(site.env.DATABASE_URL, console.error);
-      const inviter = {
-        db,
-        secrets: createSecrets(site.env.SECRET),
-        consoleUrl: `${site.url}/console`,
-      };
-      await provide({ ...site, db, ...createCast(site.url, site.inbox, inviter) });
-      await db.destroy();
+      const site = await startProduction(settings, { program });
+      await provide(site);
       await site.close();
     },
     { scope: 'worker' },

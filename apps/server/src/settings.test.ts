@@ -18,6 +18,11 @@ test('the server listens on loopback unless told otherwise', () => {
   });
 });
 
+test('a bucket takes the place of the folder, and needs its keys', () => {
+  const bucket = { ...complete, FILES_DIR: undefined, S3_URL: 'https://files.example.org/media' };
+  expect(() => readSettings(serverSettings, bucket)).toThrow(/^Set S3_.*\nSet S3_[^\n]*$/);
+});
+
 test.each(Object.keys(complete))('%s has no default', (name) => {
   expect(() => readSettings(serverSettings, { ...complete, [name]: undefined })).toThrow(
     `Set ${name} to`,

@@ -16,6 +16,10 @@ const SECRET_ADVICE = 'Set SECRET to 32 or more random characters, as from "open
 const PORT_ADVICE = 'Set PORT to a number from 1 to 65535.';
 const FROM_ADVICE = 'Set MAIL_FROM to the address from which mail is sent.';
 
+const bucketKey = string()
+  .default('')
+  .when('S3_URL', ([url], key) => (url ? key.required("Set ${path} to the bucket's key.") : key));
+
 export const adminSettings = object({
   DATABASE_URL: address(
     /^postgres(ql)?:\/\//,
@@ -31,7 +35,22 @@ export const adminSettings = object({
 export const serverSettings = adminSettings.shape({
   SMTP_URL: address(/^smtps?:\/\//, 'an address like smtp://name:password@host:587'),
   MAIL_FROM: string().required(FROM_ADVICE).matches(/.@./, FROM_ADVICE),
-  FILES_DIR: string().required('Set FILES_DIR to the folder that will keep uploaded files.'),
+  FILES_DIR: string()
+    .default('')
+    .when('S3_URL', ([url], folder) =>
+      url
+        ? folder
+        : folder.required(
+            'Set FILES_DIR to the folder that will keep uploaded files, or set S3_URL.',
+          ),
+    ),
+  S3_URL: address(/^https?:\/\//, "the bucket's address").optional(),
+  S3_REGION: string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: bucketKey,
+  S3_SECRET_ACCESS_KEY: bucketKey,
+  SENTRY_DSN: address(/^https?:\/\/.+@/, "your Sentry project's DSN").optional(),
+  IOS_APP_ID: string(),
+  ANDROID_APP_ID: string(),
   HOST: string().default('127.0.0.1'),
   PORT: number()
     .typeError(PORT_ADVICE)

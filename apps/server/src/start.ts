@@ -8,6 +8,7 @@ import { connect } from './platform/database/connect';
 import { migrate } from './platform/database/migrate';
 import { serveApi } from './platform/http/api';
 import { createApp, type HttpOptions } from './platform/http/app';
+import { serveSite, type SiteOptions } from './platform/http/site';
 import { serveSocket } from './platform/http/socket';
 import { serveWebApps, type WebApps } from './platform/http/web-apps';
 import { runJobs } from './platform/jobs';
@@ -15,7 +16,7 @@ import { createRateLimits } from './platform/rate-limits';
 import { createSecrets } from './platform/secrets';
 import type { Providers, Services } from './platform/services';
 
-export interface ServerOptions extends HttpOptions {
+export interface ServerOptions extends HttpOptions, SiteOptions {
   databaseUrl: string;
   secret: string;
   host: string;
@@ -26,6 +27,9 @@ export interface ServerOptions extends HttpOptions {
   webApps?: WebApps;
   providers: Providers;
 }
+
+/** An upload that is cut off then is sent again by its device. */
+const LONGEST_DRAIN_MS = 20_000;
 
 export async function startServer(options: ServerOptions) {
   const { databaseUrl, host, port, publicUrl, webApps } = options;
@@ -48,19 +52,25 @@ export async function startServer(options: ServerOptions) {
   };
   const worker = await runJobs(pool, services, jobs);
 
+  serveSite(app, services, options);
   serveApi(app, services, router);
   serveSocket(app, services);
   serveRooms(app, services);
   serveDataDownload(app, services);
   await serveMedia(app, services);
-  if (webApps) await serveWebApps(app, webApps, publicUrl);
+  if (webApps) await serveWebApps(app, webApps, options);
   await app.listen({ host, port });
 
   return {
     services,
     /** Finishes the requests and jobs in hand first. */
     async close() {
+      // A connection that falls idle from now on would otherwise be kept alive for over a minute.
+      const closer = setInterval(() => app.server.closeIdleConnections(), 100);
+      const deadline = setTimeout(() => app.server.closeAllConnections(), LONGEST_DRAIN_MS);
       await app.close();
+      clearInterval(closer);
+      clearTimeout(deadline);
       await worker.stop();
       await services.bus.close();
       await db.destroy();

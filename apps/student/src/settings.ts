@@ -1,8 +1,9 @@
-import type { LiveRoomProvider } from '@icc/ports';
+import type { CrashReporter, LiveRoomProvider } from '@icc/ports';
 import { requiredContext } from './required-context';
 
 export interface Settings {
   serverUrl: string;
+  reportCrash?: CrashReporter;
   /** The only origin from which the preview takes messages. */
   consoleOrigin: string;
   /** Fetches the provider's code when a room is first opened. */

@@ -1,5 +1,6 @@
 export const API_PATH = '/api';
 export const SOCKET_PATH = '/api/socket';
+export const CRASH_REPORTS_PATH = '/api/crash-reports';
 export const CONSOLE_PATH = '/console';
 
 /** On every reply of ours, which tells it from a proxy's or a captive portal's. */

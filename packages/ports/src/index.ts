@@ -1,3 +1,4 @@
+export type * from './crash-reporter';
 export type * from './file-store';
 export type * from './live-room-host';
 export type * from './live-room-provider';

@@ -1,5 +1,5 @@
 import { createClient, refusalOf } from '@icc/api';
-import type { LiveRoomProvider } from '@icc/ports';
+import type { CrashReporter, LiveRoomProvider } from '@icc/ports';
 import { createTanstackQueryUtils } from '@orpc/tanstack-query';
 import { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
@@ -7,6 +7,7 @@ import { useSession } from './account';
 
 export interface Settings {
   serverUrl: string;
+  reportCrash?: CrashReporter;
   /** The student app's web build, which draws every preview. */
   studentUrl: string;
   /** Fetches the provider's code when a room is first opened. */

@@ -2,6 +2,7 @@ import { forAnyone } from '../platform/routes';
 import { sendCode } from './accounts/email-codes';
 import { sendInvitation } from './accounts/invitations';
 import { accounts } from './accounts/routes';
+import { sweepTokens } from './accounts/sweep';
 import { classes } from './classes/routes';
 import { courses } from './courses/routes';
 import { family } from './family/routes';
@@ -12,6 +13,7 @@ import { live } from './live/routes';
 import { convertSound } from './media/convert-sound';
 import { media } from './media/routes';
 import { discardUnusedFile } from './media/stored-files';
+import { sweepFiles } from './media/sweep';
 import { readReceipts, sendPushes } from './notifications/deliver';
 import { notifications } from './notifications/routes';
 import { progress } from './progress/routes';
@@ -45,6 +47,8 @@ export const jobs = [
   sendPushes,
   readReceipts,
   discardUnusedFile,
+  sweepFiles,
+  sweepTokens,
   endIfForgotten,
   closeRoom,
 ];

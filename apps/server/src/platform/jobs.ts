@@ -1,4 +1,4 @@
-import { Logger, run, type Task } from 'graphile-worker';
+import { Logger, parseCronItems, run, type Task } from 'graphile-worker';
 import { sql, type Expression } from 'kysely';
 import type { Pool } from 'pg';
 import { now } from './database/columns';
@@ -9,10 +9,13 @@ import type { Services } from './services';
 export function defineJob(
   name: string,
   perform: (services: Services, id: string) => Promise<void>,
+  { schedule }: { schedule?: string } = {},
 ) {
   return {
     name,
     perform,
+    /** A crontab pattern, in UTC, on which one of the processes also runs it unasked. */
+    schedule,
     /** Pass the transaction of the job's cause, so that both happen or neither does. */
     async enqueue(db: Database, ids: string | string[], { runAt = now, priority = 0 } = {}) {
       // The queue shows a job's key and not its payload, so the key starts with the id.
@@ -37,7 +40,19 @@ async function wasCancelled(db: Database, jobId: string) {
   return (await keyless.execute(db)).rows.length > 0;
 }
 
+/** The jobs of a process that was killed would otherwise stay locked for four hours. */
+const freeAbandonedJobs = defineJob(
+  'freeAbandonedJobs',
+  async ({ db }) => {
+    await sql`select graphile_worker.force_unlock_workers(array(
+      select locked_by from graphile_worker.jobs where locked_at < now() - interval '5 minutes'
+    ))`.execute(db);
+  },
+  { schedule: '* * * * *' },
+);
+
 export function runJobs(pgPool: Pool, services: Services, jobs: Job[]) {
+  const all = [...jobs, freeAbandonedJobs];
   const taskOf =
     ({ name, perform }: Job): Task =>
     (id, { job }) =>
@@ -51,8 +66,10 @@ export function runJobs(pgPool: Pool, services: Services, jobs: Job[]) {
     pgPool,
     concurrency: 4,
     noHandleSignals: true,
-    parsedCronItems: [],
+    parsedCronItems: parseCronItems(
+      all.flatMap(({ name, schedule }) => (schedule ? { task: name, match: schedule } : [])),
+    ),
     logger: new Logger(() => () => undefined),
-    taskList: Object.fromEntries(jobs.map((job) => [job.name, taskOf(job)])),
+    taskList: Object.fromEntries(all.map((job) => [job.name, taskOf(job)])),
   });
 }

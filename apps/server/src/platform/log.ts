@@ -1,3 +1,5 @@
+import { isRecord } from '@icc/domain';
+import type { CrashReporter } from '@icc/ports';
 import {
   LogController,
   type FastifyBaseLogger,
@@ -17,9 +19,22 @@ export const describeError = (error: Error & Partial<Pick<FastifyError, 'code'>>
   stack: (error.stack?.replace(error.message, '').match(/^ {4}at .*/gm) ?? []).join('\n'),
 });
 
-export const logOptions = (level: LogLevel) =>
+/** As pino numbers its levels. */
+const ERROR = 50;
+
+export const logOptions = (level: LogLevel, reportCrash?: CrashReporter) =>
   ({
-    logger: { level, serializers: { err: describeError } },
+    logger: {
+      level,
+      serializers: { err: describeError },
+      hooks: {
+        logMethod(args, method, severity) {
+          const [details] = args;
+          if (severity >= ERROR && isRecord(details) && details.err) reportCrash?.(details.err);
+          method.apply(this, args);
+        },
+      },
+    },
     // Addresses can hold media links.
     logController: new LogController({ disableRequestLogging: true }),
   }) satisfies FastifyServerOptions;

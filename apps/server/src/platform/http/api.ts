@@ -27,8 +27,6 @@ export function serveApi(app: FastifyInstance, services: Services, router: AnyRo
     ],
   });
 
-  app.get(`${API_PATH}/health`, () => ({ ok: true }));
-
   let document: ReturnType<typeof openApiDocument> | undefined;
   app.get(`${API_PATH}/openapi.json`, () => (document ??= openApiDocument(services.publicUrl)));
 

@@ -2,12 +2,15 @@ import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import websocket from '@fastify/websocket';
 import { MAX_REQUEST_BYTES, refusal, SERVER_HEADER } from '@icc/api';
+import type { CrashReporter } from '@icc/ports';
 import { ORPCError } from '@orpc/server';
 import Fastify, { type FastifyError } from 'fastify';
 import { logOptions, type LogLevel } from '../log';
 
 export interface HttpOptions {
   logLevel: LogLevel;
+  /** Gets whatever is logged as an error. */
+  reportCrash?: CrashReporter;
   /** Addresses of the reverse proxies whose X-Forwarded-For is believed. */
   trustedProxies?: string[];
   /** Where the web apps are served from, if not from this server. */
@@ -21,9 +24,14 @@ function asRefusal(error: FastifyError): ORPCError<string, unknown> | undefined 
   return statusCode < 500 ? refusal('INVALID_INPUT', { path: '', rule: 'malformed' }) : undefined;
 }
 
-export async function createApp({ logLevel, trustedProxies, allowedOrigins }: HttpOptions) {
+export async function createApp({
+  logLevel,
+  reportCrash,
+  trustedProxies,
+  allowedOrigins,
+}: HttpOptions) {
   const app = Fastify({
-    ...logOptions(logLevel),
+    ...logOptions(logLevel, reportCrash),
     bodyLimit: MAX_REQUEST_BYTES,
     trustProxy: trustedProxies ?? false,
   });

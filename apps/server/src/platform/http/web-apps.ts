@@ -3,6 +3,7 @@ import helmet from '@fastify/helmet';
 import serveStatic from '@fastify/static';
 import { CONSOLE_PATH, refusal } from '@icc/api';
 import type { FastifyInstance } from 'fastify';
+import type { SiteOptions } from './site';
 
 /** The folders of the two built web apps. */
 export interface WebApps {
@@ -33,10 +34,15 @@ const singlePageApp = (root: string) => async (scope: FastifyInstance) => {
   });
 };
 
-export async function serveWebApps(app: FastifyInstance, webApps: WebApps, publicUrl: string) {
+export async function serveWebApps(
+  app: FastifyInstance,
+  webApps: WebApps,
+  { publicUrl, crashReportsDsn }: SiteOptions & { publicUrl: string },
+) {
   const isSecure = publicUrl.startsWith('https:');
   // A fresh recording, and a file kept for offline use, are blobs.
   const ownFiles = ["'self'", 'blob:', 'data:'];
+  const crashReports = crashReportsDsn ? [new URL(crashReportsDsn).origin] : [];
 
   await app.register(async (pages) => {
     await pages.register(helmet, {
@@ -47,7 +53,7 @@ export async function serveWebApps(app: FastifyInstance, webApps: WebApps, publi
           scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
           workerSrc: ["'self'", 'blob:'],
           styleSrc: ["'self'", "'unsafe-inline'"],
-          connectSrc: [...ownFiles, publicUrl.replace(/^http/, 'ws')],
+          connectSrc: [...ownFiles, publicUrl.replace(/^http/, 'ws'), ...crashReports],
           fontSrc: ownFiles,
           imgSrc: ownFiles,
           mediaSrc: ownFiles,

@@ -7,6 +7,7 @@ import lesson from './lesson.json';
 import live from './live.json';
 import media from './media.json';
 import players from './players.json';
+import privacy from './privacy.json';
 import progress from './progress.json';
 import quran from './quran.json';
 import work from './work.json';
@@ -21,6 +22,7 @@ export const strings = {
   live,
   media,
   players,
+  privacy,
   progress,
   quran,
   work,

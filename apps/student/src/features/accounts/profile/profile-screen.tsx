@@ -8,6 +8,7 @@ import { JoinedClasses } from '../../classes/joined-classes';
 import { FamilySettings } from '../../family/family-settings';
 import { useAccountKeeper, useUser } from '../account-provider';
 import { LanguageChoice } from '../language-choice';
+import { PrivacyLink } from '../privacy-screen';
 import { Identity } from './identity';
 import { QuranCredit } from './quran-credit';
 import { QuranSize } from './quran-size';
@@ -59,6 +60,7 @@ export function ProfileScreen() {
           {t('privacy')}
         </Text>
         <QuranCredit />
+        <PrivacyLink />
       </Section>
       <SignOut />
     </Screen>

@@ -18,6 +18,7 @@ import {
 import { useIsJoining } from '../../family/destination';
 import { useAccount, useAccountKeeper } from '../account-provider';
 import { LanguageChoice } from '../language-choice';
+import { PrivacyLink } from '../privacy-screen';
 
 /** "Read", the first word revealed. It is the app's emblem in every language. */
 const IQRA = 'اقرأ';
@@ -76,6 +77,7 @@ export function WelcomeScreen() {
             variant="outlined"
             onPress={() => router.push('/welcome/sign-in')}
           />
+          <PrivacyLink />
         </Column>
       </View>
     </ScrollView>
