@@ -20,8 +20,11 @@ function place(setting: string, usualPort: number, host = hostname) {
   return { setting, port, url: `http://${host}:${port}` };
 }
 
+const server = place('PORT', 4000);
+
 export const places = {
-  server: place('PORT', 4000),
+  server,
+  pushFeed: place('PUSH_FEED_PORT', server.port + 5),
   console: place('CONSOLE_PORT', 5173),
   student: place('STUDENT_PORT', 8081),
   inbox: place('INBOX_PORT', 4001, 'localhost'),

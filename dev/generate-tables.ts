@@ -7,6 +7,7 @@ import { scratchDatabase } from './databases';
 
 const DOMAIN_TYPES = [
   'AnswerOf',
+  'AudioRef',
   'Block',
   'Cue',
   'ImageRef',
@@ -38,6 +39,8 @@ const COLUMNS = {
   'lessonDraft.title': 'Generated<Localised>',
   'lessonRevision.blocks': 'JSONColumnType<Block[]>',
   'lessonRevision.title': 'Localised',
+  'message.tag': 'MessageTag | null',
+  'message.voice': 'AudioRef | null',
   'notification.kind': 'NotificationKind',
   'liveSession.board': 'Block | null',
   'liveSession.pointer': 'Pointer | null',
@@ -58,6 +61,7 @@ try {
       ...Object.fromEntries(DOMAIN_TYPES.map((name) => [name, '@icc/domain'])),
       AudioRef: '@icc/domain',
       Brand: '@icc/theme',
+      MessageTag: '@icc/api',
       NotificationKind: '@icc/api',
       DraftContent: '@icc/domain#LessonDraft',
       HomeworkContent: '@icc/domain#HomeworkDraft',

@@ -41,6 +41,7 @@ const programs = [
     env: {
       EXPO_PUBLIC_SERVER_URL: places.server.url,
       EXPO_PUBLIC_CONSOLE_ORIGIN: places.console.url,
+      EXPO_PUBLIC_PUSH_FEED_URL: places.pushFeed.url,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_DEPENDENCY_VALIDATION: '1',

@@ -8,6 +8,7 @@ import { DATABASE_URL } from './databases';
 import { ensureSample } from './sample/load';
 import { createInbox } from './stand-ins/inbox';
 import { serveInbox } from './stand-ins/inbox-page';
+import { createPushFeed, servePushFeed } from './stand-ins/push-feed';
 import { liveRoomHost } from './stand-ins/live-room-host';
 
 /** Made once for this checkout, so that a restart signs nobody out. */
@@ -18,6 +19,7 @@ function localSecret(path = '.data/secret') {
 }
 
 const inbox = createInbox();
+const pushFeed = createPushFeed();
 
 const server = await startServer({
   databaseUrl: DATABASE_URL,
@@ -28,9 +30,15 @@ const server = await startServer({
   consoleUrl,
   allowedOrigins: [places.console.url, places.student.url],
   logLevel: 'warn',
-  providers: { liveRooms: liveRoomHost, mailer: inbox.mailer, files: diskFiles('.data/files') },
+  providers: {
+    liveRooms: liveRoomHost,
+    mailer: inbox.mailer,
+    pushSender: pushFeed.sender,
+    files: diskFiles('.data/files'),
+  },
 }).catch(exitWithAdvice);
 
+servePushFeed(pushFeed).listen(places.pushFeed.port, listenHost);
 await ensureSample(server.services, inbox);
 
 // Last, because `npm run dev` takes this port's opening to mean that the sample is loaded.

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { diskFiles } from '@icc/disk-files';
+import { expoPush } from '@icc/expo-push';
 import { janusHost } from '@icc/janus/host';
 import { s3Files } from '@icc/s3-files';
 import { sentryReporter } from '@icc/sentry/server';
@@ -34,6 +35,9 @@ async function main() {
     webApps: { student: built('student/dist/web'), console: built('console/dist') },
     providers: {
       liveRooms: liveRooms(),
+      pushSender: settings.PUSH_PROVIDER
+        ? expoPush({ accessToken: settings.EXPO_ACCESS_TOKEN })
+        : undefined,
       mailer: smtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
       files: settings.S3_URL
         ? s3Files({

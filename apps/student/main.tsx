@@ -1,4 +1,5 @@
 import { sentryReporter } from '@icc/sentry/app';
+import { expoNotifications } from '@icc/expo-notifications';
 import { installApp } from './src/device/installation';
 import { startApp } from './src/start';
 
@@ -10,6 +11,7 @@ if (!serverUrl)
 startApp({
   serverUrl,
   consoleOrigin: serverUrl,
+  notifications: expoNotifications(process.env.EXPO_PUBLIC_PROJECT_ID),
   loadLiveRooms: async () => (await import('@icc/janus/provider')).janusProvider,
   reportCrash: sentryReporter('student'),
 });

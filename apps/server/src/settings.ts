@@ -58,6 +58,8 @@ export const serverSettings = adminSettings.shape({
     .min(1, PORT_ADVICE)
     .max(65_535, PORT_ADVICE)
     .default(4000),
+  PUSH_PROVIDER: string().oneOf(['expo'], 'Set PUSH_PROVIDER to "expo", or leave it out.'),
+  EXPO_ACCESS_TOKEN: string(),
   TRUSTED_PROXIES: string(),
   LOG_LEVEL: string().oneOf(LOG_LEVELS).default('info'),
 });

@@ -11,10 +11,18 @@ import {
   textBlock,
   withLesson,
 } from './lessons';
+import { ask, questionOf } from './messages';
 import { liveScene } from './live';
 
 /** What anyone in the class may do in their own name. */
-const STUDYING = ['submitAttempt', 'submitTest', 'submitHomework', 'viewBlocks', 'leaveClass'];
+const STUDYING = [
+  'askQuestion',
+  'submitAttempt',
+  'submitTest',
+  'submitHomework',
+  'viewBlocks',
+  'leaveClass',
+];
 
 /** What any teacher of the institute may do. */
 const AUTHORING = [
@@ -47,6 +55,9 @@ export async function newScene(world) {
   const { id: submissionId } = await sitTest(room, [RIGHT]);
 
   const homework = await homeworkScene(room);
+  const messageId = await ask(room, 'Which letter is this?');
+  const message = { id: randomUUID(), classId, body: 'It is ba.', voice: null };
+
   const institute = await teacher.api.institute.institute();
   const { course, version: courseVersion } = await teacher.api.courses.course({ courseId });
   const { version: lessonVersion } = await teacher.api.courses.lessonDraft({ lessonId });
@@ -117,6 +128,16 @@ export async function newScene(world) {
     progressForUser: { studentId },
     progressTable: { classId },
     ...(await liveScene(world, room)),
+    threads: { studentId },
+    thread: { studentId, classId },
+    askQuestion: questionOf(room, 'And this one?'),
+    readThread: { studentId, classId, messageId },
+    inbox: { classId },
+    unreadThreads: undefined,
+    classThread: { classId, studentId },
+    readQuestions: { classId, studentId, messageId },
+    sendReply: { ...message, studentId },
+    sendAnnouncement: message,
     setPushToken: { token: 'a-phone', platform: 'ios', isOn: false },
     suras: undefined,
     passage: { sura: 1, from: 1, to: 1 },
@@ -159,7 +180,7 @@ export async function newScene(world) {
     inputs,
     outsiders,
     /** Ids that only the student and their teacher may learn, and those that the course's people may. */
-    privateIds: [studentId, submissionId, ...homework.ids, code],
+    privateIds: [studentId, messageId, submissionId, ...homework.ids, code],
     courseIds: [institute.id, courseId, lessonId, draft.blocks[0].id],
     /** A digest of every table. */
     snapshot: () => world.db.selectNoFrom(digests).executeTakeFirst(),

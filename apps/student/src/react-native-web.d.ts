@@ -7,6 +7,9 @@ declare module 'react-native' {
     dir?: 'ltr' | 'rtl';
     onKeyDown?: (event: KeyboardEvent) => void;
   }
+  interface SwitchProps {
+    activeThumbColor?: string;
+  }
   interface TextProps {
     dir?: 'ltr' | 'rtl';
   }

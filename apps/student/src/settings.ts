@@ -1,4 +1,4 @@
-import type { CrashReporter, LiveRoomProvider } from '@icc/ports';
+import type { CrashReporter, LiveRoomProvider, Notifications } from '@icc/ports';
 import { requiredContext } from './required-context';
 
 export interface Settings {
@@ -6,6 +6,8 @@ export interface Settings {
   reportCrash?: CrashReporter;
   /** The only origin from which the preview takes messages. */
   consoleOrigin: string;
+  /** Without it, Profile says that this device can't be notified. */
+  notifications?: Notifications;
   /** Fetches the provider's code when a room is first opened. */
   loadLiveRooms: () => Promise<LiveRoomProvider>;
 }

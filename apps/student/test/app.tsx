@@ -16,11 +16,12 @@ export const rememberAccount = (user = maryam) =>
   openStore('device').set('account', { account: tokensFor(user).account, ending: null });
 
 /** Starts the whole app cold, on whatever the device's storage holds. */
-export async function launchApp(initialUrl = '/') {
+export async function launchApp(initialUrl = '/', providers = {}) {
+  const value = { ...settings, ...providers };
   usePreferences.setState(usePreferences.getInitialState());
   const app = renderRouter(join(__dirname, '../src/app'), {
     initialUrl,
-    wrapper: ({ children }) => <SettingsContext value={settings}>{children}</SettingsContext>,
+    wrapper: ({ children }) => <SettingsContext value={value}>{children}</SettingsContext>,
   });
   await act(() => jest.advanceTimersByTimeAsync(0));
   return app;

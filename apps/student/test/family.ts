@@ -39,6 +39,7 @@ const lessons = [lessonProgress('alif'), lessonProgress('ba')];
 
 export const homeCard = (joined) => ({
   ...joined,
+  unreadMessages: 0,
   lessonCount: 2,
   completedCount: 0,
   liveSessions: [],

@@ -1,5 +1,6 @@
 /** Names what has changed and carries none of it: the device fetches it again. */
 export type Change =
+  | { topic: 'messages' }
   | { topic: 'profile' }
   | { topic: 'institute' }
   | { topic: 'staff' }

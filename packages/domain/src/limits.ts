@@ -11,6 +11,7 @@ export const LIMITS = {
   blockText: 20_000,
   shortAnswer: 2_000,
   writtenAnswer: 10_000,
+  message: 4_000,
   tile: 100,
 
   teachersPerInstitute: 300,

@@ -5,11 +5,11 @@ export type NotificationPermission = 'granted' | 'undecided' | 'blocked';
 export interface Notifications {
   permission(): Promise<NotificationPermission>;
   /** Shows the system's own question. */
-  askPermission(): Promise<NotificationPermission>;
+  askPermission(): Promise<void>;
   /** The address that a `PushSender` takes. It needs permission and a connection. */
   token(): Promise<string>;
-  /** Takes away the notifications that are showing. */
-  dismissAll(): Promise<void>;
+  /** For signing out: takes away what is showing, and gives up the token. */
+  release(): Promise<void>;
   /** Gives the data of each tap once, including the tap that started the app. */
   onTap(listener: (data: unknown) => void): () => void;
 }

@@ -16,6 +16,8 @@ export function useFormats() {
       timeStyle: 'short',
       timeZone,
     });
+    const clock = new Intl.DateTimeFormat(locale, { timeStyle: 'short', timeZone });
+    const day = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', timeZone });
     const percent = new Intl.NumberFormat(locale, { style: 'percent' });
     const showing = (parts: Intl.DateTimeFormatOptions) => (timestamp: string) =>
       new Date(timestamp).toLocaleString(locale, { ...parts, timeZone });
@@ -25,6 +27,12 @@ export function useFormats() {
       weekdayTime: showing({ dateStyle: 'full', timeStyle: 'short' }),
       date: (timestamp: string) => date.format(new Date(timestamp)),
       dateTime: (timestamp: string) => time.format(new Date(timestamp)),
+      clock: (timestamp: string) => clock.format(new Date(timestamp)),
+      /** The time if it is today, and otherwise the day. */
+      brief: (timestamp: string) => {
+        const moment = new Date(timestamp);
+        return (date.format(moment) === date.format() ? clock : day).format(moment);
+      },
       percent: (outOf100: number) => percent.format(outOf100 / 100),
     };
   }, [language, timeZone]);

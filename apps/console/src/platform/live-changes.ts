@@ -23,6 +23,7 @@ const readsByTopic = (queries: Queries): Record<Topic, { key(): QueryKey }[]> =>
     queries.institute,
   ],
   course: [queries.courses, queries.classes, queries.progress],
+  messages: [queries.messages],
   homework: [queries.homework],
   progress: [queries.progress, queries.homework, queries.work],
 });

@@ -49,6 +49,10 @@ const teacherPages = [
     async () => (await import('../features/classes/join-card/join-card-page')).JoinCardPage,
   ),
   page('classes/:classId', async () => (await import('../features/classes/class-page')).ClassPage),
+  page(
+    'messages/:classId?/:studentId?',
+    async () => (await import('../features/messages/messages-page')).MessagesPage,
+  ),
   { path: '*', Component: NotFoundState },
 ];
 

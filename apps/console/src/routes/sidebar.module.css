@@ -51,3 +51,16 @@
   outline: 2px solid currentColor;
   outline-offset: -5px;
 }
+
+.count {
+  min-width: 1.5rem;
+  margin-inline-start: auto;
+  padding-inline: 0.4rem;
+  border-radius: 1rem;
+  background: var(--icc-secondary-fill);
+  color: var(--icc-secondary-on-fill);
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 700;
+  line-height: 1.5rem;
+  text-align: center;
+}

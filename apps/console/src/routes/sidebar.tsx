@@ -1,9 +1,9 @@
-import { BookOpen, House, IdCard, NotebookPen, Palette, Users } from 'lucide-react';
-import { BookOpen, House, NotebookPen, Palette, Users, Video } from 'lucide-react';
+import { BookOpen, House, IdCard, MessageCircle, NotebookPen, Palette, Users, Video } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link, useLocation } from 'react-router';
 import { AccountMenu } from '../features/accounts/account-menu';
 import { InstituteLogo } from '../features/institute/institute-logo';
+import { useUnreadThreads } from '../features/messages/use-unread-threads';
 import { useInstitute } from '../platform';
 import { Cover } from '../ui';
 import styles from './sidebar.module.css';
@@ -11,6 +11,7 @@ import styles from './sidebar.module.css';
 const SECTIONS = [
   { name: 'overview', Icon: House, to: '/', holds: /^\/$/ },
   { name: 'homework', Icon: NotebookPen, to: '/homework', holds: /^\/homework/ },
+  { name: 'messages', Icon: MessageCircle, to: '/messages', holds: /^\/messages/ },
   { name: 'live', Icon: Video, to: '/live', holds: /^\/live/ },
   { name: 'courses', Icon: BookOpen, to: '/courses', holds: /^\/(courses|lessons)/ },
   { name: 'classes', Icon: Users, to: '/classes', holds: /^\/classes/ },
@@ -23,6 +24,7 @@ export function Sidebar({ onNavigate }: { onNavigate?: () => void }) {
   const { t } = useTranslation();
   const { pathname } = useLocation();
   const institute = useInstitute();
+  const waiting: Record<string, number | undefined> = { messages: useUnreadThreads() };
 
   return (
     <Cover lattice="bottom" className={styles.sidebar}>
@@ -43,6 +45,7 @@ export function Sidebar({ onNavigate }: { onNavigate?: () => void }) {
           >
             <Icon size={20} strokeWidth={1.75} />
             {t(`nav.${name}`)}
+            {Boolean(waiting[name]) && <span className={styles.count}>{waiting[name]}</span>}
           </Link>
         ))}
       </nav>

@@ -14,6 +14,7 @@ import { convertSound } from './media/convert-sound';
 import { media } from './media/routes';
 import { discardUnusedFile } from './media/stored-files';
 import { sweepFiles } from './media/sweep';
+import { messages } from './messages/routes';
 import { readReceipts, sendPushes } from './notifications/deliver';
 import { notifications } from './notifications/routes';
 import { progress } from './progress/routes';
@@ -37,6 +38,7 @@ export const router = forAnyone.router({
   live,
   quran,
   media,
+  messages,
   notifications,
 });
 

@@ -8,6 +8,8 @@ export interface Preferences {
   quranScale: number;
   /** By student id. The tabs take this class's theme. */
   lastClassIds: Record<string, string>;
+  /** By account id, once it has said yes or no to notifications. */
+  notifying: Record<string, boolean>;
 }
 
 const saved = openStore<Partial<Preferences>>('device');
@@ -16,6 +18,7 @@ export const usePreferences = create<Preferences>(() => ({
   language: null,
   quranScale: 1,
   lastClassIds: {},
+  notifying: {},
 }));
 
 export async function restorePreferences(): Promise<Preferences> {

@@ -22,6 +22,9 @@ export function readsFor(api: Api, studentId: string) {
       routes.homework.homework.queryOptions({ input: { studentId, classId, homeworkId } }),
     correctedTest: (classId: string, submissionId: string) =>
       work.correctedTest.queryOptions({ input: { studentId, classId, submissionId } }),
+    threads: () => routes.messages.threads.queryOptions({ input: { studentId } }),
+    thread: (classId: string) =>
+      routes.messages.thread.queryOptions({ input: { studentId, classId } }),
 
     /** A key that matches every read within one class. */
     keyOfClass: (classId: string) => routes.key({ input: { classId } }),

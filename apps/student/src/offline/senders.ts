@@ -2,6 +2,7 @@ import { queueTakes, uploadTake } from './media/takes';
 import { settle } from './settle';
 import { settleHandIn } from './settle-hand-in';
 import type { Student } from './student';
+import { settleQuestion } from './thread';
 import type { QueuedWrite, WriteType } from './writes';
 
 interface Sender<T extends WriteType> {
@@ -51,6 +52,16 @@ export const SENDERS: { [T in WriteType]: Sender<T> } = {
     async send(entry, student) {
       await student.client.api.progress.viewBlocks({ ...entry.payload, studentId: student.id });
       await settle(student, entry, { blockIds: entry.payload.blockIds });
+    },
+  },
+
+  askQuestion: {
+    lane: 'answers',
+    async send(entry, student) {
+      const { tag, ...question } = entry.payload;
+      const input = { ...question, exerciseId: tag?.exercise?.id, ...envelope(entry, student) };
+      const { history } = await student.client.api.messages.askQuestion(input);
+      if (history) await settleQuestion(student, question.classId, history);
     },
   },
 

@@ -1,4 +1,4 @@
-import type { Inputs } from '@icc/api';
+import type { Inputs, MessageTag } from '@icc/api';
 import type { Entry, Item } from '@icc/outbox';
 
 /** The outbox supplies the id and the times. `lessonId` lets screens find their pending work. */
@@ -18,6 +18,11 @@ interface Payloads {
   submitHomework: HomeworkWork<Inputs['homework']['submitHomework']>;
   /** `blockIds` holds every block of the lesson viewed so far, and so gives its progress. */
   viewBlocks: LessonWork<Inputs['progress']['viewBlocks']>;
+  /** `tag` is for showing the question while it waits. Asking is no work on the lesson. */
+  askQuestion: Pick<Inputs['messages']['askQuestion'], 'classId' | 'body' | 'lessonRevisionId'> & {
+    tag?: Omit<MessageTag, 'number'>;
+    lessonId?: never;
+  };
   /** The file of a recorded answer. `workId` is the attempt or sitting that named it. */
   uploadTake: { classId: string; lessonId?: string; workId: string; mediaId: string };
 }

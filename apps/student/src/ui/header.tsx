@@ -17,6 +17,8 @@ interface HeaderProps {
   overline?: string;
   /** In the primary colour, to sit above a `Cover`. */
   onCover?: boolean;
+  /** A line beneath it, which a title has unasked. */
+  isRuled?: boolean;
   onBack?: () => void;
   /** Draws a cross in place of the arrow. */
   onClose?: () => void;
@@ -33,7 +35,8 @@ export function Header(props: HeaderProps) {
   const { top } = useSafeAreaInsets();
   const ink = onCover ? primary.onFill : text;
   const leave = onClose ?? onBack;
-  const rule = title !== undefined && { borderBottomWidth: 1, borderColor: line };
+  const isRuled = props.isRuled ?? title !== undefined;
+  const rule = isRuled && { borderBottomWidth: 1, borderColor: line };
   const Ground = onCover ? Cover : View;
 
   return (

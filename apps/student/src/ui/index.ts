@@ -2,6 +2,7 @@ export { Badge } from './badge';
 export { Button, IconButton } from './button';
 export { Column } from './column';
 export { ConfirmSheet } from './confirm-sheet';
+export { CountBadge } from './count-badge';
 export { Cover } from './cover';
 export { CoverStatusBar } from './cover-status-bar';
 export { Directed, useDirection } from './direction';

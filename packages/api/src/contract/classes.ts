@@ -56,6 +56,7 @@ const forStudents = {
       output({
         classes: rows(
           joinedClassSchema.shape({
+            unreadMessages: count(),
             lessonCount: count(),
             completedCount: count(),
             /** The next few to hand in. */

@@ -7,6 +7,7 @@ import { homework } from './homework';
 import { institute } from './institute';
 import { live } from './live';
 import { media } from './media';
+import { messages } from './messages';
 import { notifications } from './notifications';
 import { progress } from './progress';
 import { quran } from './quran';
@@ -28,6 +29,7 @@ export const contract = {
   live,
   quran,
   media,
+  messages,
   notifications,
 };
 
@@ -41,4 +43,5 @@ export type { DueHomework, HandIn, Recipient, TaughtHomework } from './homework'
 export * from './shapes';
 export { yupSchemaOf } from './standard-schema';
 export type { ProgressCell } from './progress';
+export type { History, Message, MessageTag } from './messages';
 export { notificationSchema, type Notification, type NotificationKind } from './notifications';

@@ -50,6 +50,7 @@ function Members({ class: { id: classId, isArchived }, students }: Outputs['clas
       <Row
         key={id}
         title={name}
+        to={`/messages/${classId}/${id}`}
         leading={
           <Avatar aria-hidden color={status === 'active' ? 'primary' : 'gray'}>
             {initialOf(name)}

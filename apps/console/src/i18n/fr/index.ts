@@ -11,6 +11,7 @@ import staff from './staff.json';
 import homework from './homework.json';
 import live from './live.json';
 import media from './media.json';
+import messages from './messages.json';
 
 export const strings = {
   progress,
@@ -24,6 +25,7 @@ export const strings = {
   homework,
   live,
   media,
+  messages,
   lesson,
   editors,
 };

@@ -7,6 +7,7 @@ import type { RateLimit } from '../../platform/rate-limits';
 import { forStudent } from '../../platform/routes';
 import { comingSessionsJson } from '../live/sessions';
 import { dueHomework } from '../homework/columns';
+import { unreadByStudent } from '../messages/unread';
 import { courseStanding } from '../progress/lesson-progress';
 import { joinedClassJson } from './columns';
 import { admit, leave } from './membership';
@@ -20,6 +21,7 @@ const classCards = prepare<{ studentId: string }>()((db, arg) =>
   joinedClasses(db, arg('studentId'))
     .orderBy('class.archivedAt', (order) => order.desc().nullsFirst())
     .orderBy('membership.joinedAt')
+    .select(unreadByStudent.as('unreadMessages'))
     .select(dueHomework.as('dueHomework'))
     .select([joinedClassJson.as('class'), courseStanding.as('standing')])
     .select(comingSessionsJson.as('liveSessions')),
@@ -30,6 +32,7 @@ export const home = routes.home.handler(async ({ context: { db }, input }) => ({
     ...row.class,
     dueHomework: row.class.isArchived ? [] : row.dueHomework,
     ...row.standing,
+    unreadMessages: row.unreadMessages,
     liveSessions: row.liveSessions,
   })),
 }));

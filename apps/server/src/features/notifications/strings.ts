@@ -5,8 +5,8 @@ import type { Language } from '@icc/domain';
 export const PUSH_STRINGS: Record<NotificationKind, Record<Language, string>> = {
   graded: {
     en: 'Your teacher has corrected your work.',
-    fr: 'Votre professeur a corrigé votre travail.',
-    ar: 'صحّح معلّمك عملك.',
+    fr: 'Votre enseignant a corrigé votre travail.',
+    ar: 'صحّح معلمك عملك.',
     ur: 'آپ کے استاد نے آپ کا کام جانچ لیا ہے۔',
   },
   homework: {
@@ -17,21 +17,21 @@ export const PUSH_STRINGS: Record<NotificationKind, Record<Language, string>> = 
   },
   reminder: {
     en: 'Your teacher is waiting for your homework.',
-    fr: 'Votre professeur attend votre devoir.',
-    ar: 'معلّمك ينتظر واجبك.',
+    fr: 'Votre enseignant attend votre devoir.',
+    ar: 'معلمك ينتظر واجبك.',
     ur: 'آپ کے استاد آپ کے ہوم ورک کے منتظر ہیں۔',
   },
   reply: {
     en: 'Your teacher has sent you a message.',
-    fr: 'Votre professeur vous a envoyé un message.',
-    ar: 'أرسل إليك معلّمك رسالة.',
+    fr: 'Votre enseignant vous a envoyé un message.',
+    ar: 'أرسل إليك معلمك رسالة.',
     ur: 'آپ کے استاد نے آپ کو پیغام بھیجا ہے۔',
   },
   announcement: {
     en: 'Your teacher has an announcement for the class.',
-    fr: 'Votre professeur a une annonce pour la classe.',
-    ar: 'نشر معلّمك إعلانًا للصف.',
-    ur: 'آپ کے استاد نے کلاس کے لیے اعلان کیا ہے۔',
+    fr: 'Votre enseignant a une annonce pour la classe.',
+    ar: 'نشر معلمك إعلانًا للفصل.',
+    ur: 'آپ کے استاد نے جماعت کے لیے اعلان کیا ہے۔',
   },
   live: {
     en: 'Your live class has started.',

@@ -19,7 +19,7 @@ export interface Delivery extends Sender {
 
 /** The first of these columns, the student's leaving, and the class's or course's end; else null. */
 export const closingTime = (...columns: string[]) =>
-  sql`least(membership."endedAt", class."archivedAt", course."archivedAt", ${sql.join(columns.map((name) => sql.ref(name)))})`;
+  sql`least(${sql.join(['membership.endedAt', 'class.archivedAt', 'course.archivedAt', ...columns].map((name) => sql.ref(name)))})`;
 
 /** A phone can be offline for weeks, so what was published before closing takes work for 60 days. */
 export const takesWork = (closedAt: Expression<unknown>, publishedAt: string) =>

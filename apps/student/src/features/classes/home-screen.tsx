@@ -12,6 +12,7 @@ import { ComingClasses } from '../live/coming-classes';
 import { LiveBanners } from '../live/live-banners';
 import { UnsentWork } from '../progress/unsent-work';
 import { ArchivedCard } from './archived';
+import { NotificationOffer } from '../notifications/notification-offer';
 import { ClassCard } from './class-card';
 import { ClassLook } from './class-look';
 import { FirstSteps } from './first-steps';
@@ -62,6 +63,7 @@ export function HomeScreen() {
         }
         ListFooterComponent={
           <Column style={styles.row}>
+            <NotificationOffer />
             <ComingClasses classes={home.data.classes} />
             <Button
               variant="plain"

@@ -4,6 +4,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { InterfaceRoot, Toasts, useDirection, useTheme } from '../../ui';
 import { AccountProvider } from '../accounts/account-provider';
+import { NotificationLink } from '../notifications/notification-link';
 
 function Navigation() {
   const { scheme, colours } = useTheme();
@@ -25,6 +26,7 @@ export function RootLayout() {
       <StatusBar style="auto" />
       <AccountProvider>
         <Navigation />
+        <NotificationLink />
       </AccountProvider>
       <Toasts />
     </InterfaceRoot>

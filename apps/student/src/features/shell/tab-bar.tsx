@@ -2,22 +2,26 @@ import { RADIUS, SPACE } from '@icc/theme';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import House from 'lucide-react-native/icons/house';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, makeStyles, Tappable, Text, useDirection, useIsTablet } from '../../ui';
+import { CountBadge, Icon, makeStyles, Tappable, Text, useDirection, useIsTablet } from '../../ui';
+import { useUnreadMessages } from '../messages/unread';
 
 export const TABS = [
   { name: 'index', label: 'tabs.home', icon: House },
   { name: 'homework', label: 'tabs.homework', icon: NotebookPen },
+  { name: 'messages', label: 'tabs.messages', icon: MessageCircle },
   { name: 'progress', label: 'tabs.progress', icon: ChartNoAxesColumn },
   { name: 'profile', label: 'tabs.profile', icon: UserRound },
 ] as const;
 
 /** A bar at the foot of a phone, and a rail down the side of a tablet. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'messages']);
+  const unreadMessages = useUnreadMessages();
   const styles = useStyles();
   const isRail = useIsTablet();
   const startInset = useDirection() === 'rtl' ? insets.right : insets.left;
@@ -30,16 +34,19 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       {TABS.map(({ name, label, icon }) => {
         const isCurrent = state.routes[state.index]?.name === name;
         const tone = isCurrent ? 'primary' : 'muted';
+        const unread = name === 'messages' ? unreadMessages : 0;
         return (
           <Tappable
             key={name}
             role="tab"
+            label={unread > 0 ? `${t(label)}, ${t('messages:unread', { unread })}` : undefined}
             aria-selected={isCurrent}
             onPress={() => navigation.navigate(name)}
             style={[styles.tab, isRail ? styles.inRail : styles.inBar]}
           >
             <View style={[styles.pill, isCurrent && styles.current]}>
               <Icon icon={icon} tone={tone} />
+              <CountBadge count={unread} style={styles.count} />
             </View>
             <Text
               variant="caption"
@@ -72,5 +79,6 @@ const useStyles = makeStyles(({ colours }) => ({
     paddingVertical: 5,
     borderRadius: RADIUS.round,
   },
+  count: { position: 'absolute', top: -4, end: 4 },
   current: { backgroundColor: colours.primary.tint },
 }));

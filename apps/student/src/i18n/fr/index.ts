@@ -6,6 +6,8 @@ import homework from './homework.json';
 import lesson from './lesson.json';
 import live from './live.json';
 import media from './media.json';
+import messages from './messages.json';
+import notifications from './notifications.json';
 import players from './players.json';
 import privacy from './privacy.json';
 import progress from './progress.json';
@@ -21,6 +23,8 @@ export const strings = {
   lesson,
   live,
   media,
+  messages,
+  notifications,
   players,
   privacy,
   progress,

@@ -6,6 +6,7 @@ import { makeStyles, PageTitle, Screen, showToast, Text } from '../../../ui';
 import { useFailureMessage } from '../../../ui/form';
 import { JoinedClasses } from '../../classes/joined-classes';
 import { FamilySettings } from '../../family/family-settings';
+import { NotificationSwitch } from '../../notifications/notification-switch';
 import { useAccountKeeper, useUser } from '../account-provider';
 import { LanguageChoice } from '../language-choice';
 import { PrivacyLink } from '../privacy-screen';
@@ -42,6 +43,9 @@ export function ProfileScreen() {
         <LanguageChoice
           onChoose={(language) => void updateProfile({ ...user, language }).catch(report)}
         />
+      </Section>
+      <Section title={t('notifications')}>
+        <NotificationSwitch />
       </Section>
       <Section title={t('quranSize')}>
         <QuranSize />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePendingWork, type Lesson, type Read } from '../../../offline';
 import { OutcomeBadge } from '../../../players';
 import { Button, goBack, Notice, SyncTag } from '../../../ui';
+import { AskTeacher } from '../../messages/ask-teacher';
 import { DeliveryBadge } from '../../work/delivery';
 import { ExerciseRow } from '../../work/exercise-row';
 import { LessonGate, pathOf } from '../../work/lesson-gate';
@@ -58,6 +59,7 @@ function OpenLesson({ lesson, read }: { lesson: Lesson; read: Read<Lesson> }) {
       lesson={lesson}
       percentRead={percent}
       ending={ending}
+      floating={<AskTeacher lesson={lesson} />}
       tag={<SyncTag read={read} />}
       onBack={leave}
       onView={viewed.onView}

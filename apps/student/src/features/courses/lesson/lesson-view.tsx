@@ -20,6 +20,8 @@ interface LessonViewProps {
   onView?: (blockIds: string[]) => void;
   /** At the end of the header. */
   tag?: ReactNode;
+  /** Floats over the foot of the page, which leaves room for it. */
+  floating?: ReactNode;
   /** The block to scroll to. */
   focusId?: string | null;
 }
@@ -81,6 +83,7 @@ export function LessonView(props: LessonViewProps) {
         }
         ListFooterComponent={<Column style={styles.ending}>{props.ending}</Column>}
       />
+      {props.floating}
     </Screen>
   );
 }
@@ -88,5 +91,5 @@ export function LessonView(props: LessonViewProps) {
 const styles = StyleSheet.create({
   title: { paddingTop: SPACE.sm, marginBottom: -SPACE.md },
   practice: { paddingTop: SPACE.xl + SPACE.sm, paddingBottom: SPACE.xs },
-  ending: { gap: SPACE.lg, paddingVertical: SPACE.xl },
+  ending: { gap: SPACE.lg, paddingTop: SPACE.xl, paddingBottom: SPACE.xxl + SPACE.md },
 });

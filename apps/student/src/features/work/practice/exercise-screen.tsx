@@ -7,6 +7,7 @@ import { usePendingWork, type Lesson } from '../../../offline';
 import { goBack, Notice } from '../../../ui';
 import { stopMedia } from '../../../ui/media';
 import { ArchivedNotice } from '../../classes/archived';
+import { AskTeacher } from '../../messages/ask-teacher';
 import { DeliveryAction } from '../delivery';
 import { LessonGate, pathOf } from '../lesson-gate';
 import { savedAttempt } from '../standing';
@@ -56,6 +57,7 @@ function Practice({ lesson, practice, exercise }: PracticeProps) {
       isReadOnly={isArchived}
       answer={draft?.answer ?? null}
       marked={shown?.marked ?? null}
+      help={<AskTeacher lesson={lesson} exercise={{ id: exercise.id, number }} />}
       feedback={
         shown ? (
           <Feedback marked={shown.marked} isUnsent={shown.unsent.length > 0}>

@@ -23,6 +23,8 @@ interface PracticeViewProps {
   answer: AnswerOf | null;
   /** Null while the student is answering. */
   marked: MarkedAnswer | null;
+  /** At the end of the header. */
+  help?: ReactNode;
   /** Above the pinned action. */
   feedback: ReactNode;
   /** For a draft that can't be marked yet. */
@@ -79,7 +81,7 @@ export function PracticeView(props: PracticeViewProps) {
 
   return (
     <ExercisePage
-      header={<StepHeader number={number} total={total} onClose={props.onClose} />}
+      header={<StepHeader number={number} total={total} onClose={props.onClose} end={props.help} />}
       notice={props.feedback}
       lesserAction={countsFirstAnswer ? skip : tryAgain}
       action={action}

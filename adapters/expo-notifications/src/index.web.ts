@@ -1,0 +1,2 @@
+/** Expo's push service doesn't reach browsers. */
+export const expoNotifications = () => undefined;

@@ -1,0 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
+import { useQueries } from '../../platform';
+
+export const useUnreadThreads = () =>
+  useQuery(useQueries().messages.unreadThreads.queryOptions()).data?.unread;

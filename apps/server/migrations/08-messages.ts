@@ -1,0 +1,35 @@
+export const messages = /* sql */ `
+create type message_kind as enum ('question', 'reply', 'announcement');
+
+create table message (
+  id uuid primary key,
+  -- Drawn while the class is locked, so that within a class it follows the order of commits.
+  position bigint generated always as identity,
+  kind message_kind not null,
+  "classId" uuid not null references class,
+  -- Null for an announcement, which is stored once and read in every thread of its class.
+  "studentId" uuid,
+  "teacherId" uuid references "user" on delete set null,
+  body text not null,
+  voice jsonb,
+  tag jsonb,
+  "sentAt" timestamptz not null default clock_timestamp(),
+  foreign key ("studentId", "classId") references membership on delete cascade,
+  check ((kind = 'announcement') = ("studentId" is null))
+);
+create index on message ("studentId", "classId", position) where "studentId" is not null;
+create index on message ("classId", position) where "studentId" is null;
+
+-- Each number is a message's position. A class's teachers share one inbox.
+create table thread (
+  "studentId" uuid,
+  "classId" uuid,
+  "lastMessage" bigint not null default 0,
+  "lastQuestion" bigint not null default 0,
+  "readByStudent" bigint not null default 0,
+  "readByTeacher" bigint not null default 0,
+  primary key ("studentId", "classId"),
+  foreign key ("studentId", "classId") references membership on delete cascade
+);
+create index on thread ("classId");
+`;

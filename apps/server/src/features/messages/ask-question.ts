@@ -1,0 +1,74 @@
+import type { Inputs, MessageTag } from '@icc/api';
+import { sql } from 'kysely';
+import { everJoinedClasses } from '../../platform/access';
+import { countOf } from '../../platform/database/columns';
+import type { Database } from '../../platform/database/connect';
+import type { RateLimit } from '../../platform/rate-limits';
+import { forStudent, found } from '../../platform/routes';
+import { revisionContent } from '../courses/revisions';
+import { closingTime, finishTime } from '../work/intake';
+import { announceMessage, storeMessage } from './send';
+import { ownHistory } from './student-routes';
+
+type Question = Inputs['messages']['askQuestion'];
+
+/** The outbox holds on to any more, and sends them afterwards. */
+const QUESTIONS: RateLimit = { name: 'question', times: 60, minutes: 10 };
+
+const closedAt = closingTime();
+
+/** A question that was written before the student left is still taken, for 60 days. */
+const classTakingQuestion = (db: Database, question: Question) =>
+  everJoinedClasses(db, question.studentId)
+    .where('class.id', '=', question.classId)
+    .where(
+      sql<boolean>`(${closedAt} >= greatest(${finishTime(question)}, now() - interval '60 days')) is not false`,
+    )
+    .select('class.courseId')
+    .executeTakeFirst();
+
+async function tagOf(db: Database, courseId: string, question: Question) {
+  const { lessonRevisionId, exerciseId } = question;
+  if (!lessonRevisionId) return null;
+
+  const lesson = await db
+    .selectFrom('lessonRevision')
+    .innerJoin('lesson', 'lesson.id', 'lessonRevision.lessonId')
+    .where('lessonRevision.id', '=', lessonRevisionId)
+    .where('lesson.courseId', '=', courseId)
+    .select((eb) => [
+      'lesson.id',
+      'lessonRevision.title',
+      countOf(
+        eb
+          .selectFrom('lesson as earlier')
+          .where('earlier.courseId', '=', courseId)
+          .whereRef('earlier.position', '<', 'lesson.position')
+          .where('earlier.revisionId', 'is not', null)
+          .where('earlier.archivedAt', 'is', null),
+      ).as('earlier'),
+    ])
+    .executeTakeFirst();
+  const { id, title, earlier } = found(lesson);
+
+  const { exercises } = await revisionContent(db, lessonRevisionId);
+  const index = exercises
+    .filter(({ isTest }) => !isTest)
+    .findIndex((each) => each.id === exerciseId);
+  const exercise = exerciseId && index >= 0 ? { id: exerciseId, number: index + 1 } : null;
+  return { lessonId: id, number: earlier + 1, title, exercise } satisfies MessageTag;
+}
+
+export const askQuestion = forStudent.messages.askQuestion.handler(async ({ context, input }) => {
+  const { db, rateLimits } = context;
+  const { id, classId, studentId } = input;
+  const { courseId } = found(await classTakingQuestion(db, input));
+  await rateLimits.count(QUESTIONS, studentId);
+
+  const content = { body: input.body.trim(), tag: await tagOf(db, courseId, input) };
+  await db
+    .transaction()
+    .execute((tx) => storeMessage(tx, { id, kind: 'question', classId, studentId, ...content }));
+  await announceMessage(context, input);
+  return { history: await ownHistory(db, input) };
+});

@@ -1,0 +1,54 @@
+import type { Message } from '@icc/api';
+import { expressionBuilder, sql } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
+import { taughtStudents } from '../../platform/access';
+import type { Database } from '../../platform/database/connect';
+import type { DB } from '../../platform/database/tables';
+import { forTeacher } from '../../platform/routes';
+import { messageJson, PAGE, positionOf } from './history';
+
+const routes = forTeacher.messages;
+const { ref } = expressionBuilder<DB, 'user' | 'membership'>();
+
+export const memberJson = jsonBuildObject({
+  id: ref('user.id'),
+  displayName: ref('user.displayName'),
+  status: ref('membership.status'),
+});
+
+const taughtThreads = (db: Database, teacherId: string) =>
+  taughtStudents(db, teacherId).innerJoin('thread', (join) =>
+    join.onRef('thread.classId', '=', 'class.id').onRef('thread.studentId', '=', 'user.id'),
+  );
+
+const inThread = sql`message."studentId" = thread."studentId" and message."classId" = thread."classId"`;
+
+const latest = sql<Message>`(
+  select ${messageJson} from message where ${inThread} and message.position = thread."lastMessage"
+)`;
+
+const unread = sql<number>`(
+  select count(*) from message
+  where ${inThread} and message.position > thread."readByTeacher" and message.kind = 'question'
+)`;
+
+export const inbox = routes.inbox.handler(async ({ context: { db, teacher }, input }) => {
+  const { classId, before = null } = input;
+  const threads = await taughtThreads(db, teacher.id)
+    .$call((all) => (classId ? all.where('class.id', '=', classId) : all))
+    .where('thread.lastMessage', '>', 0)
+    .where('thread.lastMessage', '<', positionOf(before))
+    .orderBy('thread.lastMessage', 'desc')
+    .limit(PAGE + 1)
+    .select(['class.id as classId', 'class.name as className', memberJson.as('student')])
+    .select([latest.as('latest'), unread.as('unread')])
+    .execute();
+  return { threads: threads.slice(0, PAGE), hasOlder: threads.length > PAGE };
+});
+
+export const unreadThreads = routes.unreadThreads.handler(({ context: { db, teacher } }) =>
+  taughtThreads(db, teacher.id)
+    .whereRef('thread.lastQuestion', '>', 'thread.readByTeacher')
+    .select(({ fn }) => fn.countAll<number>().as('unread'))
+    .executeTakeFirstOrThrow(),
+);
