@@ -6,6 +6,7 @@ import { signUpStudent } from '../people';
 import type { Inbox } from '../stand-ins/inbox';
 import { giveHomework } from './homework';
 import { INSTITUTES } from './institutes';
+import { converse } from './messages';
 import { openInstitute } from './open-institute';
 import { CLASSMATES, EVERYONE, STUDENT } from './people';
 import { study } from './study';
@@ -22,6 +23,7 @@ async function load(services: Services, inbox: Inbox) {
       for (const joined of opened.flat().filter(({ students }) => students.includes(person))) {
         await student.api.classes.joinClass({ studentId: student.id, code: joined.code });
         await study(services.db, student, joined, random);
+        await converse(student, joined);
       }
       return student;
     }),

@@ -1,7 +1,7 @@
 import { refusal, type Message } from '@icc/api';
 import { mediaIdsIn } from '@icc/domain';
 import type { Insertable } from 'kysely';
-import { taughtClasses, taughtStudents } from '../../platform/access';
+import { runningClasses, taughtStudents } from '../../platform/access';
 import { studentsOfClass, teachersOfClass } from '../../platform/audiences';
 import type { Teacher } from '../../platform/caller';
 import type { Database } from '../../platform/database/connect';
@@ -50,7 +50,7 @@ export async function sendMessage(tx: Database, teacher: Teacher, message: Teach
         .where('user.id', '=', studentId)
         .where('membership.endedAt', 'is', null)
         .select('class.id')
-    : taughtClasses(tx, teacher.id).where('class.id', '=', classId).select('class.id');
+    : runningClasses(tx, teacher.id).where('class.id', '=', classId).select('class.id');
   found(await recipient.executeTakeFirst());
   if (!body && !voice) throw refusal('INVALID_INPUT', { path: 'body', rule: 'filled' });
 
