@@ -8,14 +8,18 @@ import { setTimeout } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { connect } from '../../apps/server/src/platform/database/connect';
 import { createSecrets } from '../../apps/server/src/platform/secrets';
-import { serverSettings } from '../../apps/server/src/settings';
+import * as allSettings from '../../apps/server/src/settings';
 import { createCast } from '../../apps/server/test/cast';
 import { freePort } from '../../apps/server/test/free-port';
 import { scratchDatabase } from '../../dev/databases';
 import { startSmtp } from './smtp';
 
 /** So that no test reaches a real service that a developer's .env names. */
-const UNSET = Object.fromEntries(Object.keys(serverSettings.fields).map((name) => [name, '']));
+const UNSET = Object.fromEntries(
+  Object.values(allSettings)
+    .flatMap(({ fields = {} }) => Object.keys(fields))
+    .map((name) => [name, '']),
+);
 
 /** What `npm start` runs. */
 export const PRODUCTION = 'apps/server/dist/main.js';
