@@ -32,9 +32,10 @@ export const countedHandIn = (studentId?: Expression<string>) =>
 
 export const isToDo = sql<boolean>`not ${exists(handInsBy())}`;
 
-/** Needs `homework` and its current `homeworkRevision`. */
+/** Needs `homework`, its current `homeworkRevision` and the student's `membership`. */
 export const dueColumns = [
   'homework.id',
+  'membership.classId',
   'homeworkRevision.title',
   dueAt.as('dueAt'),
   sql<number>`cardinality("exerciseRevisionIds")`.as('exerciseCount'),
@@ -50,7 +51,7 @@ export const dueHomework = jsonArrayFrom(
     .where(isToDo)
     .orderBy('homework.dueAt')
     .limit(sql.lit(MOST_ON_HOME))
-    .select([...dueColumns, 'membership.classId']),
+    .select(dueColumns),
 ).$castTo<DueHomework[]>();
 
 /** Those of a `homeworkRevision`, in order. */

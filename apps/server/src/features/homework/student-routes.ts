@@ -15,44 +15,43 @@ const routes = forStudent.homework;
 
 const PHONE_PAGE = 20;
 
-const listOfStudent = prepare<{ studentId: string; after: string | null }>()((db, arg) => {
-  const withOwn = db.with('own', (from) =>
-    joinedClasses(from, arg('studentId'))
+const PLACE = sql`"handIn" is null, "dueAt", id`;
+
+const listOfStudent = (isFirstPage: boolean) =>
+  prepare<Inputs['homework']['homeworkForUser']>()((db, arg) => {
+    const own = joinedClasses(db, arg('studentId'))
       .crossJoin('assignment')
       .crossJoin('homework')
+      .innerJoin('homeworkRevision', 'homeworkRevision.id', 'homework.revisionId')
       .where(isSetToMember)
       .where((eb) => eb('class.archivedAt', 'is', null).or(eb.not(isToDo)))
       .distinctOn('homework.id')
-      .select(['homework.id', 'homework.dueAt', 'membership.userId', 'membership.classId'])
-      .select(['homework.revisionId', isToDo.as('isToDo')]),
-  );
-  const place = sql`"isToDo", "dueAt", id`;
-
-  return withOwn.selectNoFrom((eb) => {
-    const page = eb
-      .selectFrom('own')
-      .where(
-        sql<boolean>`((${place}) < (select ${place} from own where id = ${arg('after')})) is not false`,
+      .select([...dueColumns, countedHandIn().as('handIn')]);
+    const isLater = sql<boolean>`(${PLACE}) < (select ${PLACE} from own where id = ${arg('after')})`;
+    const page = db
+      .with(
+        (name) => name('own').materialized(),
+        () => own,
       )
-      .orderBy('isToDo', 'desc')
-      .orderBy('dueAt', 'desc')
-      .orderBy('id', 'desc')
+      .selectFrom('own')
+      .$if(!isFirstPage, (all) => all.where(isLater))
+      .orderBy(sql`"handIn" is null desc, "dueAt" desc, id desc`)
       .limit(sql.lit(PHONE_PAGE + 1))
       .selectAll();
-    const rows = eb
-      .selectFrom(page.as('homework'))
-      .innerJoin('homeworkRevision', 'homeworkRevision.id', 'homework.revisionId')
-      .orderBy(sql`"isToDo" desc, homework."dueAt" desc, homework.id desc`)
-      .select([...dueColumns, sql<string>`homework."classId"`.as('classId')])
-      .select(countedHandIn(arg('studentId')).as('handIn'));
     const classes = joinedClasses(db, arg('studentId')).select(joinedClassJson.as('class'));
-    return [jsonArrayFrom(rows).as('homework'), jsonArrayFrom(classes).as('classes')];
+    return db.selectNoFrom([
+      jsonArrayFrom(page).as('homework'),
+      jsonArrayFrom(classes).as('classes'),
+    ]);
   });
-});
+
+// Two statements, because PostgreSQL would plan one with a null cursor afresh at every call.
+const [firstPage, laterPage] = [listOfStudent(true), listOfStudent(false)];
 
 export const homeworkForUser = routes.homeworkForUser.handler(
-  async ({ context: { db }, input: { studentId, after = null } }) => {
-    const { classes, homework } = found((await listOfStudent(db, { studentId, after }))[0]);
+  async ({ context: { db }, input }) => {
+    const [row] = await (input.after ? laterPage : firstPage)(db, input);
+    const { classes, homework } = found(row);
     const { rows, next } = pageOf(homework, PHONE_PAGE);
     return { classes: classes.map((row) => row.class), homework: rows, next };
   },
