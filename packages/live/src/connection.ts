@@ -1,5 +1,11 @@
 import { dismissalOf, ROOM_PATH, type Dismissal, type FromRoom, type ToRoom } from '@icc/api';
 
+/**
+ * A request sent into a cut network hangs for seconds after it is mended. The first to be answered
+ * is used, so a network that is merely slow loses nothing.
+ */
+const ASK_AGAIN_MS = 1_500;
+
 export interface Door {
   serverUrl: string;
   fetchTicket: (signal: AbortSignal) => Promise<{ ticket: string }>;
@@ -28,6 +34,7 @@ export function connect({ serverUrl, fetchTicket }: Door, listener: Listener) {
 
   function close() {
     closing.abort();
+    clearInterval(asking);
     socket?.close();
     askers.forEach(({ reject }) => reject(closedError()));
   }
@@ -50,15 +57,23 @@ export function connect({ serverUrl, fetchTicket }: Door, listener: Listener) {
     listener.onMessage(message);
   }
 
-  fetchTicket(closing.signal)
-    .then(({ ticket }) => {
-      if (closing.signal.aborted) return;
-      socket = new WebSocket(serverUrl.replace(/^http/, 'ws') + ROOM_PATH);
-      socket.onopen = () => send({ kind: 'enter', ticket });
-      socket.onmessage = ({ data }) => receive(JSON.parse(String(data)) as FromRoom);
-      socket.onclose = socket.onerror = () => finish(null);
-    })
-    .catch((error: unknown) => finish(dismissalOf(error)));
+  function open({ ticket }: { ticket: string }) {
+    if (socket || closing.signal.aborted) return;
+    clearInterval(asking);
+    socket = new WebSocket(serverUrl.replace(/^http/, 'ws') + ROOM_PATH);
+    socket.onopen = () => send({ kind: 'enter', ticket });
+    socket.onmessage = ({ data }) => receive(JSON.parse(String(data)) as FromRoom);
+    socket.onclose = socket.onerror = () => finish(null);
+  }
+
+  function askForTicket() {
+    fetchTicket(closing.signal).then(open, (error: unknown) => {
+      if (!socket) finish(dismissalOf(error));
+    });
+  }
+
+  const asking = setInterval(askForTicket, ASK_AGAIN_MS);
+  askForTicket();
 
   return {
     close,

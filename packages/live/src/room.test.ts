@@ -20,7 +20,7 @@ async function inRoom() {
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-test('a silent cut shows after 3 s, and the class resumes with a new ticket', async () => {
+test('a silent cut shows after 3 s, and the class resumes within 2 s of its end', async () => {
   const { network, phase, calls } = await inRoom();
   network.become('silent');
   await wait(2_900);
@@ -30,7 +30,7 @@ test('a silent cut shows after 3 s, and the class resumes with a new ticket', as
 
   await wait(17_000);
   network.become('up');
-  await wait(8_000);
+  await wait(2_000);
   expect(phase()).toBe('live');
   expect(network.ticketsUsed).toEqual(['ticket 1', 'ticket 2']);
   expect(calls.map(({ hasLeft }) => hasLeft)).toEqual([true, false]);

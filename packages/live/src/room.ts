@@ -135,8 +135,11 @@ export function createRoom(provider: LiveRoomProvider, door: Door) {
     join,
     leave,
     choose,
-    /** For when the network returns or changes: a try that began before that may hang. */
-    nudge: () => void (getState().phase === 'reconnecting' && tryAfresh()),
+    /** For when the network returns or changes, after which an older connection may hang. */
+    nudge: () => {
+      if (getState().phase === 'reconnecting') tryAfresh();
+      if (getState().phase === 'live') nextTry.restart(QUIET_MS);
+    },
   };
 }
 

@@ -1,5 +1,5 @@
 import type { Outputs } from '@icc/api';
-import { Button, Menu } from '@mantine/core';
+import { Badge, Button, Group, Menu } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { CheckCheck, UserPlus } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +39,7 @@ function Register({ session, students }: Outputs['live']['attendance']) {
     <Page
       title={session.title || session.className}
       back={{ to: LIST, label: t('attendance.label') }}
-      subtitle={`${formats.weekdayTime(session.startsAt)} · ${t('attendance.attended', { attended, total: students.length })}`}
+      subtitle={<Group gap="xs">{formats.weekdayTime(session.startsAt)}<Badge color="gray">{t('attendance.attended', { attended, total: students.length })}</Badge></Group>}
       actions={
         !session.isOnline && (
           <>

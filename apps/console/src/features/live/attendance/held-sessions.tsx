@@ -1,9 +1,9 @@
-import { Badge, Button, Stack } from '@mantine/core';
+import { Badge, Stack } from '@mantine/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { ClipboardCheck } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useQueries } from '../../../platform';
-import { EmptyState, Loaded, Rows } from '../../../ui';
+import { EmptyState, Loaded, Rows, ShowMore } from '../../../ui';
 import { SessionRow } from '../session-row';
 
 export function HeldSessions() {
@@ -35,11 +35,7 @@ export function HeldSessions() {
               />
             ))}
           </Rows>
-          {query.hasNextPage && (
-            <Button variant="default" mx="auto" loading={query.isFetchingNextPage} onClick={() => void query.fetchNextPage()}>
-              {t('earlier')}
-            </Button>
-          )}
+          <ShowMore query={query} label={t('earlier')} />
         </Stack>
       )}
     </Loaded>

@@ -10,9 +10,8 @@
 }
 
 .text[data-kind='soundGrid'] {
-  width: fit-content;
-  font: 2rem / 1.9 var(--icc-font-letter);
-  text-align: start;
+  display: grid;
+  font: clamp(1.25rem, 3vw, 2.25rem) / 2.2 var(--icc-font-letter);
 }
 
 .line {
@@ -29,9 +28,14 @@
   cursor: pointer;
 }
 
+[data-kind='soundGrid'] .line {
+  display: grid;
+  grid-template-columns: subgrid;
+  grid-column: 1 / -1;
+}
+
 [data-kind='soundGrid'] .word {
-  min-width: 2.75em;
-  margin-block: 0.25rem;
+  margin: 0.25rem;
   border: 1px solid var(--icc-line);
 }
 
@@ -41,8 +45,7 @@
 }
 
 .word[aria-pressed='true'] {
-  background: var(--icc-secondary-fill);
-  color: var(--icc-secondary-on-fill);
+  background: color-mix(in srgb, var(--icc-secondary-border) 35%, transparent);
 }
 
 .marker {

@@ -53,7 +53,8 @@ interface PointableTextProps extends Pick<LineProps, 'onPoint'> {
 export function PointableText({ block, lines, pointer, onPoint }: PointableTextProps) {
   const ayat = block.kind === 'quran' ? block.passage?.ayat : undefined;
   return (
-    <div lang="ar" dir="rtl" data-kind={block.kind} className={styles.text} onKeyDown={followArrows}>
+    <div lang="ar" dir="rtl" data-kind={block.kind} className={styles.text}
+      style={block.kind === 'soundGrid' ? { gridTemplateColumns: `repeat(${block.columns}, 1fr)` } : undefined} onKeyDown={followArrows}>
       {lines.map((words, line) => (
         <Line
           key={line}

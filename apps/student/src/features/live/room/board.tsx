@@ -6,7 +6,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Column, List, makeStyles, Text, useTheme } from '../../../ui';
+import { Column, List, makeStyles, Text } from '../../../ui';
 import { AyaText } from '../../../ui/quran/passage-view';
 import { BlockPartView } from '../../courses/lesson/block-part';
 import { GridLine } from '../../courses/lesson/grid-line';
@@ -31,7 +31,6 @@ const depthOf = (word: number, words: number) =>
 export function Board({ room, block, width }: { room: Room; block: Block; width: number }) {
   const { t } = useTranslation('live');
   const styles = useStyles();
-  const { secondary } = useTheme().colours;
   const list = useRef<FlashListRef<Row>>(null);
   const [isLaidOut, setIsLaidOut] = useState(false);
   const lines = useMemo(() => pointableLines(block), [block]);
@@ -48,7 +47,7 @@ export function Board({ room, block, width }: { room: Room; block: Block; width:
     return lines[index]?.map(bindSigns).flatMap((text, place) => [
       place > 0 && ' ',
       index === line && place === word ? (
-        <Text key={place} colour={secondary.onFill} style={styles.pointed}>
+        <Text key={place} style={styles.pointed}>
           {text}
         </Text>
       ) : (
@@ -92,5 +91,6 @@ export function Board({ room, block, width }: { room: Room; block: Block; width:
 const useStyles = makeStyles(({ colours }) => ({
   board: { flex: 1 },
   margin: { height: SPACE.lg },
-  pointed: { borderRadius: RADIUS.sm, backgroundColor: colours.secondary.fill },
+  // See-through, under unchanged ink, so that a sign which overhangs the word stays readable.
+  pointed: { borderRadius: RADIUS.sm, backgroundColor: `${colours.secondary.border}59` },
 }));

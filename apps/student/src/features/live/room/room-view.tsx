@@ -77,7 +77,7 @@ const useStyles = makeStyles(({ colours }) => ({
   room: { flex: 1, backgroundColor: colours.surface },
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
-  overlay: { ...StyleSheet.absoluteFill, justifyContent: 'space-between', padding: SPACE.sm },
+  overlay: { ...StyleSheet.absoluteFill, justifyContent: 'space-between', padding: SPACE.sm, pointerEvents: 'box-none' },
   floating: { width: '100%', maxWidth: 300 },
   footer: { paddingTop: 12, paddingBottom: 12, borderTopWidth: 1, borderColor: colours.line },
 }));
