@@ -7,6 +7,7 @@ import type { Inbox } from '../stand-ins/inbox';
 import { giveHomework } from './homework';
 import { INSTITUTES } from './institutes';
 import { converse } from './messages';
+import { planLiveClasses } from './live';
 import { openInstitute } from './open-institute';
 import { CLASSMATES, EVERYONE, STUDENT } from './people';
 import { study } from './study';
@@ -29,6 +30,7 @@ async function load(services: Services, inbox: Inbox) {
     }),
   );
   for (const open of opened.flat()) await giveHomework(services.db, open, students);
+  for (const [first] of opened) if (first) await planLiveClasses(first.teacher, first.id);
 }
 
 /** No transaction can span many requests, so this empty table stands while a load is unfinished. */

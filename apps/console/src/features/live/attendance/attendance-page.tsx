@@ -24,7 +24,9 @@ function Register({ session, students }: Outputs['live']['attendance']) {
   const sessionId = session.id;
   const absentIds = students.filter(({ mark }) => mark === 'absent').map(({ id }) => id);
   const attended = students.filter(({ mark }) => mark === 'present' || mark === 'late').length;
-  const markRest = useWrite(() => live.markAttendance({ sessionId, studentIds: absentIds, mark: 'present' }));
+  const markRest = useWrite(() =>
+    live.markAttendance({ sessionId, studentIds: absentIds, mark: 'present' }),
+  );
   const discard = useWrite(() => live.deleteRegister({ sessionId }).then(() => navigate(LIST)));
 
   const askToDelete = () =>
@@ -39,7 +41,14 @@ function Register({ session, students }: Outputs['live']['attendance']) {
     <Page
       title={session.title || session.className}
       back={{ to: LIST, label: t('attendance.label') }}
-      subtitle={<Group gap="xs">{formats.weekdayTime(session.startsAt)}<Badge color="gray">{t('attendance.attended', { attended, total: students.length })}</Badge></Group>}
+      subtitle={
+        <Group gap="xs">
+          {formats.weekdayTime(session.startsAt)}
+          <Badge color="gray">
+            {t('attendance.attended', { attended, total: students.length })}
+          </Badge>
+        </Group>
+      }
       actions={
         !session.isOnline && (
           <>
@@ -61,7 +70,11 @@ function Register({ session, students }: Outputs['live']['attendance']) {
       }
     >
       {students.length === 0 ? (
-        <EmptyState icon={UserPlus} title={t('attendance.nobody')} message={t('attendance.nobodyHelp')} />
+        <EmptyState
+          icon={UserPlus}
+          title={t('attendance.nobody')}
+          message={t('attendance.nobodyHelp')}
+        />
       ) : (
         <Rows label={t('attendance.label')}>
           {students.map((student) => (

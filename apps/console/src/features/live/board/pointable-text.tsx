@@ -39,7 +39,9 @@ const Line = memo(function Line({ line, words, ayaNumber, pointedAt, onPoint }: 
           </button>{' '}
         </Fragment>
       ))}
-      {ayaNumber && <span className={styles.marker}>{`\u06dd${toArabicDigits(String(ayaNumber))}`}</span>}
+      {ayaNumber && (
+        <span className={styles.marker}>{`\u06dd${toArabicDigits(String(ayaNumber))}`}</span>
+      )}
     </p>
   );
 });
@@ -53,8 +55,18 @@ interface PointableTextProps extends Pick<LineProps, 'onPoint'> {
 export function PointableText({ block, lines, pointer, onPoint }: PointableTextProps) {
   const ayat = block.kind === 'quran' ? block.passage?.ayat : undefined;
   return (
-    <div lang="ar" dir="rtl" data-kind={block.kind} className={styles.text}
-      style={block.kind === 'soundGrid' ? { gridTemplateColumns: `repeat(${block.columns}, 1fr)` } : undefined} onKeyDown={followArrows}>
+    <div
+      lang="ar"
+      dir="rtl"
+      data-kind={block.kind}
+      className={styles.text}
+      style={
+        block.kind === 'soundGrid'
+          ? { gridTemplateColumns: `repeat(${block.columns}, 1fr)` }
+          : undefined
+      }
+      onKeyDown={followArrows}
+    >
       {lines.map((words, line) => (
         <Line
           key={line}

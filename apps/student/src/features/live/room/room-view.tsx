@@ -58,7 +58,10 @@ export function RoomView({ room, joined, sessionId }: RoomViewProps) {
           </Stage>
         </ThemeProvider>
         {board && (
-          <SafeAreaView edges={['left', 'right']} style={isWide ? { width: boardWidth } : styles.fill}>
+          <SafeAreaView
+            edges={['left', 'right']}
+            style={isWide ? { width: boardWidth } : styles.fill}
+          >
             <Board key={board.id} room={room} block={board} width={boardWidth} />
           </SafeAreaView>
         )}
@@ -77,7 +80,12 @@ const useStyles = makeStyles(({ colours }) => ({
   room: { flex: 1, backgroundColor: colours.surface },
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
-  overlay: { ...StyleSheet.absoluteFill, justifyContent: 'space-between', padding: SPACE.sm, pointerEvents: 'box-none' },
+  overlay: {
+    ...StyleSheet.absoluteFill,
+    justifyContent: 'space-between',
+    padding: SPACE.sm,
+    pointerEvents: 'box-none',
+  },
   floating: { width: '100%', maxWidth: 300 },
   footer: { paddingTop: 12, paddingBottom: 12, borderTopWidth: 1, borderColor: colours.line },
 }));
