@@ -10,7 +10,10 @@ export default defineConfig({
       {
         test: {
           name: 'packages',
-          include: ['{adapters/*,packages/api,packages/live,packages/media}/src/**/*.test.ts', 'test/*.test.ts'],
+          include: [
+            '{adapters/*,packages/api,packages/live,packages/media}/src/**/*.test.ts',
+            'test/*.test.ts',
+          ],
         },
       },
     ],

@@ -16,7 +16,9 @@ const offerIn = ({ camera, screen, isSpeaking }: MediaPlan) =>
   ].filter(Boolean);
 
 /** Tells the host what it would send, and draws a placeholder for what it would receive. */
-export const liveRoomProvider = (Placeholder: ComponentType<PlaceholderProps>): LiveRoomProvider => ({
+export const liveRoomProvider = (
+  Placeholder: ComponentType<PlaceholderProps>,
+): LiveRoomProvider => ({
   join(_roomName, room): Call {
     let offered = '[]';
     let recovery: ReturnType<typeof setTimeout> | undefined;

@@ -42,7 +42,12 @@ export async function startWorld(providers = {}) {
       port,
       publicUrl: url,
       logLevel: 'error',
-      providers: { mailer: inbox.mailer, files: diskFiles(filesDir), liveRooms: liveRoomHost, ...providers },
+      providers: {
+        mailer: inbox.mailer,
+        files: diskFiles(filesDir),
+        liveRooms: liveRoomHost,
+        ...providers,
+      },
       ...options,
     });
     servers.push(server);

@@ -66,4 +66,3 @@ export function scriptProvider(View = () => null) {
   }
   return { calls, provider: { join } };
 }
-

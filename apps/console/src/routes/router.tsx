@@ -17,8 +17,14 @@ const teacherPages = [
   page('theme', async () => (await import('../features/institute/theme-page')).ThemePage),
   page('staff', async () => (await import('../features/staff/staff-page')).StaffPage),
   page('live', async () => (await import('../features/live/live-page')).LivePage),
-  page('live/rooms/:classId', async () => (await import('../features/live/room/room-page')).RoomPage),
-  page('live/attendance/:sessionId', async () => (await import('../features/live/attendance/attendance-page')).AttendancePage),
+  page(
+    'live/rooms/:classId',
+    async () => (await import('../features/live/room/room-page')).RoomPage,
+  ),
+  page(
+    'live/attendance/:sessionId',
+    async () => (await import('../features/live/attendance/attendance-page')).AttendancePage,
+  ),
   page('profile', async () => (await import('../features/accounts/profile-page')).ProfilePage),
   page('courses', async () => (await import('../features/courses/courses-page')).CoursesPage),
   page(

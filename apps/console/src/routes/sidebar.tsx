@@ -1,4 +1,13 @@
-import { BookOpen, House, IdCard, MessageCircle, NotebookPen, Palette, Users, Video } from 'lucide-react';
+import {
+  BookOpen,
+  House,
+  IdCard,
+  MessageCircle,
+  NotebookPen,
+  Palette,
+  Users,
+  Video,
+} from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link, useLocation } from 'react-router';
 import { AccountMenu } from '../features/accounts/account-menu';

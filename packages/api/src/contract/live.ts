@@ -29,7 +29,11 @@ const taughtSession = liveSessionSchema.shape({ classId, className: nameSchema }
 const heldSession = taughtSession.shape({ isOnline: flag() });
 
 const timetable = {
-  comingSessions: route('GET', '/live-sessions', 'Open classes, and the next of each series').output(
+  comingSessions: route(
+    'GET',
+    '/live-sessions',
+    'Open classes, and the next of each series',
+  ).output(
     output({
       /** False while the server has no provider of sound and picture. */
       isSetUp: flag(),
@@ -45,7 +49,11 @@ const timetable = {
     .input(input(sessionPlanFields))
     .output(done),
 
-  cancelSession: route('POST', `${SESSION}/cancellation`, 'Cancel a class, or its series from it on')
+  cancelSession: route(
+    'POST',
+    `${SESSION}/cancellation`,
+    'Cancel a class, or its series from it on',
+  )
     .input(input({ sessionId, andLater: flag() }))
     .output(done),
 
@@ -99,7 +107,11 @@ const teaching = {
 
   pointAt: route('PUT', `${SESSION}/pointer`, 'Point at a word on the board, or at none')
     .input(
-      input({ sessionId, boardId: uuid(), pointer: record({ line: place, word: place }).nullable() }),
+      input({
+        sessionId,
+        boardId: uuid(),
+        pointer: record({ line: place, word: place }).nullable(),
+      }),
     )
     .output(done),
 };

@@ -24,7 +24,11 @@ export function LivePage() {
 
   const actions = classes.length > 0 && (
     <>
-      {tab === 'coming' ? <ScheduleButton classes={classes} /> : <NewRegisterButton classes={classes} />}
+      {tab === 'coming' ? (
+        <ScheduleButton classes={classes} />
+      ) : (
+        <NewRegisterButton classes={classes} />
+      )}
       {coming.data?.isSetUp && <OpenNowButton classes={classes} />}
     </>
   );
@@ -41,7 +45,9 @@ export function LivePage() {
           ) : (
             <Tabs
               value={tab}
-              onChange={(next) => setParams(next === 'attendance' ? { tab: next } : {}, { replace: true })}
+              onChange={(next) =>
+                setParams(next === 'attendance' ? { tab: next } : {}, { replace: true })
+              }
               keepMounted={false}
             >
               <Tabs.List mb="md">

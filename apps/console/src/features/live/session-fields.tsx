@@ -27,7 +27,10 @@ export function SessionFields<Value extends Pick<SessionPlan, 'classId' | 'title
     <>
       <NativeSelect
         label={t('class')}
-        data={classes.map(({ id, name, course }) => ({ value: id, label: `${name} · ${titleOf(course)}` }))}
+        data={classes.map(({ id, name, course }) => ({
+          value: id,
+          label: `${name} · ${titleOf(course)}`,
+        }))}
         value={value.classId}
         error={errors?.classId}
         onChange={({ target }) => onChange({ ...value, classId: target.value })}
@@ -44,7 +47,9 @@ export function SessionFields<Value extends Pick<SessionPlan, 'classId' | 'title
         label={t('start')}
         value={value.localStart ? instantOf(value.localStart, timeZone) : null}
         error={errors?.localStart}
-        onChange={(start) => onChange({ ...value, localStart: start ? wallTimeOf(start, timeZone) : '' })}
+        onChange={(start) =>
+          onChange({ ...value, localStart: start ? wallTimeOf(start, timeZone) : '' })
+        }
       />
     </>
   );

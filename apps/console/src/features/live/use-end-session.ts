@@ -8,5 +8,10 @@ export function useEndSession(sessionId: string) {
   const { api } = useClient();
   const { mutate } = useWrite(() => api.live.endSession({ sessionId }));
   return () =>
-    confirmAction({ title: t('end'), message: t('endHelp'), action: t('endForAll'), onConfirm: mutate });
+    confirmAction({
+      title: t('end'),
+      message: t('endHelp'),
+      action: t('endForAll'),
+      onConfirm: mutate,
+    });
 }

@@ -36,7 +36,9 @@ test('attendance records itself, counts no time away, and can be corrected', asy
   expect(corrected).toMatchObject({ mark: 'excused', isCorrected: true });
 
   await live.deleteRegister({ sessionId });
-  expect((await live.heldSessions({})).sessions).toMatchObject([{ attendedCount: 2, studentCount: 3 }]);
+  expect((await live.heldSessions({})).sessions).toMatchObject([
+    { attendedCount: 2, studentCount: 3 },
+  ]);
 });
 
 test("a register taken by hand marks the class's own students only, and can be deleted", async () => {

@@ -21,7 +21,11 @@ const publishedLesson = (db: Database, courseId: string, lessonId: string) =>
     .executeTakeFirst()
     .then(found);
 
-async function boardFrom(db: Database, courseId: string, source: BoardSource): Promise<Block | null> {
+async function boardFrom(
+  db: Database,
+  courseId: string,
+  source: BoardSource,
+): Promise<Block | null> {
   // Each showing has an id of its own, by which a late pointer is told from a current one.
   const id = randomUUID();
   switch (source.kind) {

@@ -63,6 +63,9 @@ export const removeFromRoom = routes.removeFromRoom.handler(
       await participant(tx, sessionId, studentId)
         .set({ isRemoved: removed, handRaisedAt: null })
         .execute();
-      await session(tx, sessionId).set({ floorId: null }).where('floorId', '=', studentId).execute();
+      await session(tx, sessionId)
+        .set({ floorId: null })
+        .where('floorId', '=', studentId)
+        .execute();
     }),
 );

@@ -66,7 +66,9 @@ export const cancelSession = routes.cancelSession.handler(
     await db
       .deleteFrom('liveSession')
       .where('status', '=', 'scheduled')
-      .where((eb) => eb.or([eb('id', '=', sessionId), ...(andLater ? [eb('id', 'in', later)] : [])]))
+      .where((eb) =>
+        eb.or([eb('id', '=', sessionId), ...(andLater ? [eb('id', 'in', later)] : [])]),
+      )
       .execute();
     await announceTimetable(context, classId);
     return {};

@@ -63,7 +63,11 @@ test('opening now, even twice at once, opens the class that is about to start', 
   const { plan, series, live, classId, onHome } = await newTimetable();
   await plan({ weeks: 2 });
   const [{ id }] = await series();
-  await world.db.updateTable('liveSession').set({ startsAt: ago(-10) }).where('id', '=', id).execute();
+  await world.db
+    .updateTable('liveSession')
+    .set({ startsAt: ago(-10) })
+    .where('id', '=', id)
+    .execute();
 
   const opened = await Promise.all([live.openSession({ classId }), live.openSession({ classId })]);
   expect(opened).toEqual([{ id }, { id }]);
@@ -83,7 +87,11 @@ describe('a room', () => {
     const { live, classId, teacher, studentId } = await newTimetable();
     const { id: sessionId } = await live.openSession({ classId });
     const { db } = world;
-    await db.updateTable('liveSession').set({ openedAt: ago(minutes.opened) }).where('id', '=', sessionId).execute();
+    await db
+      .updateTable('liveSession')
+      .set({ openedAt: ago(minutes.opened) })
+      .where('id', '=', sessionId)
+      .execute();
     await db
       .insertInto('participant')
       .values([

@@ -28,5 +28,7 @@ export function LiveScreen() {
 
   const [{ RoomScreen }, provider] = code.data;
   // A screen stays mounted under the next one, where nobody would see that its microphone is open.
-  return isInView && provider && <RoomScreen key={sessionId} {...{ classId, sessionId, provider }} />;
+  return (
+    isInView && provider && <RoomScreen key={sessionId} {...{ classId, sessionId, provider }} />
+  );
 }

@@ -15,7 +15,10 @@ const LOOKS = {
   excused: { Icon: Minus, colour: 'gray' },
 };
 
-export function AttendanceRow(props: { session: Register['session']; student: Register['students'][number] }) {
+export function AttendanceRow(props: {
+  session: Register['session'];
+  student: Register['students'][number];
+}) {
   const { session, student } = props;
   const { t } = useTranslation('live');
   const { api } = useClient();
@@ -27,7 +30,10 @@ export function AttendanceRow(props: { session: Register['session']; student: Re
   const { Icon, colour } = LOOKS[shown];
 
   const recorded = student.joinedAt
-    ? [t('attendance.joinedAt', { time: formats.time(student.joinedAt) }), t('minutes', { count: student.minutes })]
+    ? [
+        t('attendance.joinedAt', { time: formats.time(student.joinedAt) }),
+        t('minutes', { count: student.minutes }),
+      ]
     : [t('attendance.didNotJoin')];
   const corrected = student.isCorrected ? [t('attendance.corrected')] : [];
 

@@ -32,7 +32,12 @@ function NewRegisterForm({ classes, onCancel }: { classes: TaughtClass[]; onCanc
 
   return (
     <Form form={form} action={t('attendance.start')} onCancel={onCancel}>
-      <SessionFields classes={classes} value={form.values} errors={form.errors} onChange={form.setValues} />
+      <SessionFields
+        classes={classes}
+        value={form.values}
+        errors={form.errors}
+        onChange={form.setValues}
+      />
     </Form>
   );
 }

@@ -22,18 +22,29 @@ export function BlockPicker({ sessionId, course, onPick }: BlockPickerProps) {
   const queries = useQueries();
   const reader = useReader(course.language);
   // A teacher works through one lesson, and comes back here for each of its blocks.
-  const [chosenId, choose] = useSessionStorage({ key: 'icc:console:board-lesson', getInitialValueInEffect: false });
+  const [chosenId, choose] = useSessionStorage({
+    key: 'icc:console:board-lesson',
+    getInitialValueInEffect: false,
+  });
   const outline = useQuery(queries.courses.course.queryOptions({ input: { courseId: course.id } }));
   const lessons = outline.data?.lessons.filter(({ state }) => state !== 'draft') ?? [];
   const lessonId = (lessons.find(({ id }) => id === chosenId) ?? lessons[0])?.id;
   const published = useQuery(
-    queries.live.blocksToShow.queryOptions({ input: lessonId ? { sessionId, lessonId } : skipToken }),
+    queries.live.blocksToShow.queryOptions({
+      input: lessonId ? { sessionId, lessonId } : skipToken,
+    }),
   );
 
   if (!lessonId) {
     return (
       <Loaded query={outline}>
-        {() => <EmptyState icon={BookOpen} title={t('board.noLesson')} message={t('board.noLessonHelp')} />}
+        {() => (
+          <EmptyState
+            icon={BookOpen}
+            title={t('board.noLesson')}
+            message={t('board.noLessonHelp')}
+          />
+        )}
       </Loaded>
     );
   }

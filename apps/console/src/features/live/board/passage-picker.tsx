@@ -16,7 +16,10 @@ export function PassagePicker({ shown, onPick }: PassagePickerProps) {
   return (
     <Stack>
       <PassageField value={passage} onChange={setPassage} />
-      <Button disabled={!passage} onClick={() => passage && onPick({ kind: 'passage', ...citationOf(passage) })}>
+      <Button
+        disabled={!passage}
+        onClick={() => passage && onPick({ kind: 'passage', ...citationOf(passage) })}
+      >
         {t('board.show')}
       </Button>
     </Stack>

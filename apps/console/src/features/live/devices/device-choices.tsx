@@ -22,7 +22,11 @@ function Level({ track }: { track: MediaStreamTrack }) {
 
   return (
     <>
-      <Progress aria-label={t('media:recorder.level')} color="right" value={Math.round(level * 100)} />
+      <Progress
+        aria-label={t('media:recorder.level')}
+        color="right"
+        value={Math.round(level * 100)}
+      />
       <Text size="sm" c="dimmed">
         {t('devices.levelHelp')}
       </Text>
@@ -56,7 +60,12 @@ export function DeviceFaults({ devices }: { devices: Devices }) {
     const { fault, choose } = devices[name];
     return (
       fault && (
-        <Notice key={name} tone="awaiting" title={t(`devices.${name}.failed`)} message={t(`devices.faults.${fault}`)}>
+        <Notice
+          key={name}
+          tone="awaiting"
+          title={t(`devices.${name}.failed`)}
+          message={t(`devices.faults.${fault}`)}
+        >
           <Button variant="default" onClick={() => choose()}>
             {t('common:retry')}
           </Button>

@@ -24,7 +24,14 @@ export function SelfView({ devices, children }: { devices: Devices; children?: R
   return (
     <div className={styles.picture}>
       {track ? (
-        <video ref={show} aria-label={t('self')} autoPlay muted playsInline className={styles.mirror} />
+        <video
+          ref={show}
+          aria-label={t('self')}
+          autoPlay
+          muted
+          playsInline
+          className={styles.mirror}
+        />
       ) : (
         <Khatam size={72}>{initialOf(displayName)}</Khatam>
       )}

@@ -25,7 +25,10 @@ async function open(kind: Kind, deviceId: string | undefined): Promise<Opened> {
     );
   // Devices have names only once one has been allowed.
   const devices = await navigator.mediaDevices.enumerateDevices();
-  return { ...opened, choices: devices.filter((each) => each.kind === `${kind}input` && each.label) };
+  return {
+    ...opened,
+    choices: devices.filter((each) => each.kind === `${kind}input` && each.label),
+  };
 }
 
 /** Holds a camera or a microphone open while `isOn`. */

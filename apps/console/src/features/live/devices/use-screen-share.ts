@@ -13,7 +13,11 @@ export function useScreenShare() {
 
   async function start() {
     try {
-      setStream(await navigator.mediaDevices.getDisplayMedia({ video: { frameRate: 10, height: { max: 1080 } } }));
+      setStream(
+        await navigator.mediaDevices.getDisplayMedia({
+          video: { frameRate: 10, height: { max: 1080 } },
+        }),
+      );
     } catch (error) {
       const wasDeclined = error instanceof DOMException && error.name === 'NotAllowedError';
       if (!wasDeclined) notifyError(error);

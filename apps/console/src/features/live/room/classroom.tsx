@@ -42,7 +42,12 @@ export function Classroom({ taught, sessionId, provider, devices, onExit }: Clas
 
   const actions = (
     <>
-      <Badge role="status" size="lg" color={phase === 'live' ? 'right' : 'awaiting'} leftSection={<Radio size={16} />}>
+      <Badge
+        role="status"
+        size="lg"
+        color={phase === 'live' ? 'right' : 'awaiting'}
+        leftSection={<Radio size={16} />}
+      >
         {t(`phase.${phase}`)}
       </Badge>
       <Button
@@ -58,7 +63,9 @@ export function Classroom({ taught, sessionId, provider, devices, onExit }: Clas
 
   return (
     <Page wide title={taught.name} actions={actions}>
-      {phase === 'reconnecting' && <Notice tone="awaiting" icon={WifiOff} message={t('reconnectingHelp')} />}
+      {phase === 'reconnecting' && (
+        <Notice tone="awaiting" icon={WifiOff} message={t('reconnectingHelp')} />
+      )}
       {trouble === 'soundBlocked' && (
         <Notice tone="awaiting" icon={VolumeX} message={t('soundBlocked')}>
           <Button onClick={call?.retry}>{t('turnSoundOn')}</Button>
@@ -87,7 +94,8 @@ export function Classroom({ taught, sessionId, provider, devices, onExit }: Clas
           </SelfView>
           {feeds.map(
             (feed) =>
-              call && feed.hasVideo && (
+              call &&
+              feed.hasVideo && (
                 <div key={feed.id} className={pictures.picture}>
                   <call.View feed={feed} fit="contain" />
                 </div>

@@ -20,7 +20,13 @@ export function Floor({ sessionId, student, children }: FloorProps) {
   const silence = student.isPresent ? 'muted' : 'away';
 
   return (
-    <Paper component="section" aria-label={t('label')} radius="lg" p="sm" bg="var(--icc-primary-tint)">
+    <Paper
+      component="section"
+      aria-label={t('label')}
+      radius="lg"
+      p="sm"
+      bg="var(--icc-primary-tint)"
+    >
       <Group gap="sm">
         <Khatam variant={student.isSpeaking ? 'filled' : 'outlined'}>
           {student.isSpeaking ? <Mic size={18} /> : <MicOff size={18} />}

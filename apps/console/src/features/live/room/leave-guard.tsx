@@ -16,7 +16,11 @@ export function LeaveGuard({ sessionId }: { sessionId: string }) {
       <Button color="wrong" onClick={end}>
         {t('end')}
       </Button>
-      <Modal title={t('leave')} opened={blocker.state === 'blocked'} onClose={() => blocker.reset?.()}>
+      <Modal
+        title={t('leave')}
+        opened={blocker.state === 'blocked'}
+        onClose={() => blocker.reset?.()}
+      >
         <Text>{t('leaveHelp')}</Text>
         <Group justify="end" gap="sm" mt="md">
           <Button variant="default" onClick={blocker.proceed}>

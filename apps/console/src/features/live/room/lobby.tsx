@@ -40,12 +40,7 @@ export function Lobby({ taught, sessions, devices, onOpened }: LobbyProps) {
         <SelfView devices={devices} />
         <Panel title={t('lobby.check')} help={t(running ? 'lobby.runningHelp' : 'lobby.checkHelp')}>
           <DeviceChoices devices={devices} />
-          <Button
-            size="lg"
-            fz="md"
-            loading={open.isPending}
-            onClick={() => open.mutate()}
-          >
+          <Button size="lg" fz="md" loading={open.isPending} onClick={() => open.mutate()}>
             {t(running ? 'lobby.enter' : 'lobby.open')}
           </Button>
         </Panel>

@@ -31,7 +31,13 @@ export function RoomPage() {
       {({ class: taught }) => (
         <Loaded query={code}>
           {(provider) => (
-            <Visit key={classId} taught={taught} sessions={sessions.filter((session) => session.classId === classId)} provider={provider} onExit={setExit} />
+            <Visit
+              key={classId}
+              taught={taught}
+              sessions={sessions.filter((session) => session.classId === classId)}
+              provider={provider}
+              onExit={setExit}
+            />
           )}
         </Loaded>
       )}
@@ -54,7 +60,15 @@ function Visit(props: VisitProps) {
   return <Classroom {...props} sessionId={sessionId} devices={devices} />;
 }
 
-function Outside({ why, sessionId, onRejoin }: { why: Exit; sessionId: string; onRejoin: () => void }) {
+function Outside({
+  why,
+  sessionId,
+  onRejoin,
+}: {
+  why: Exit;
+  sessionId: string;
+  onRejoin: () => void;
+}) {
   const { t } = useTranslation('live', { keyPrefix: 'room' });
   const reason = why === 'removed' ? 'notOpen' : why;
   return (

@@ -76,7 +76,10 @@ function Student({ sessionId, student }: { sessionId: string; student: RosterEnt
       {(isPresent || isRemoved) && (
         <ActionsMenu name={name}>
           {handPlace && <Menu.Item onClick={() => lowerHand(target)}>{t('lowerHand')}</Menu.Item>}
-          <Menu.Item color={isRemoved ? undefined : 'wrong'} onClick={() => remove({ ...target, removed: !isRemoved })}>
+          <Menu.Item
+            color={isRemoved ? undefined : 'wrong'}
+            onClick={() => remove({ ...target, removed: !isRemoved })}
+          >
             {t(isRemoved ? 'readmit' : 'remove')}
           </Menu.Item>
         </ActionsMenu>

@@ -57,7 +57,9 @@ function ComingSession(props: { session: Timetable['sessions'][number]; canOpen:
       badge={
         <>
           {isOpen && <Badge color="right">{t('room.phase.live')}</Badge>}
-          {isSeries && <Badge color="gray">{t('coming.later', { count: session.laterCount })}</Badge>}
+          {isSeries && (
+            <Badge color="gray">{t('coming.later', { count: session.laterCount })}</Badge>
+          )}
           {canOpen && (
             <Button
               component={Link}
@@ -81,7 +83,12 @@ function ComingSession(props: { session: Timetable['sessions'][number]; canOpen:
           </Menu.Item>
         )}
       </ActionsMenu>
-      <Modal title={t('coming.dates')} opened={isListingDates && isSeries} onClose={dates.close} zIndex={150}>
+      <Modal
+        title={t('coming.dates')}
+        opened={isListingDates && isSeries}
+        onClose={dates.close}
+        zIndex={150}
+      >
         <LaterDates sessionId={session.id} />
       </Modal>
     </SessionRow>
@@ -102,7 +109,9 @@ function LaterDates({ sessionId }: { sessionId: string }) {
             <Row key={session.id} title={weekdayTime(session.startsAt)}>
               <ActionsMenu name={weekdayTime(session.startsAt)}>
                 <Menu.Item onClick={() => cancel(session, 'cancelOne')}>{t('cancelOne')}</Menu.Item>
-                <Menu.Item onClick={() => cancel(session, 'cancelSeries')}>{t('cancelSeries')}</Menu.Item>
+                <Menu.Item onClick={() => cancel(session, 'cancelSeries')}>
+                  {t('cancelSeries')}
+                </Menu.Item>
               </ActionsMenu>
             </Row>
           ))}

@@ -29,7 +29,12 @@ function ScheduleForm({ classes, close }: { classes: TaughtClass[]; close: () =>
 
   return (
     <Form form={form} action={t('plan.action')} onCancel={close}>
-      <PlanEditor classes={classes} value={form.values} errors={form.errors} onChange={form.setValues} />
+      <PlanEditor
+        classes={classes}
+        value={form.values}
+        errors={form.errors}
+        onChange={form.setValues}
+      />
     </Form>
   );
 }

@@ -33,7 +33,12 @@ export async function issueTicket(
 ) {
   await roomFor(db, caller, userId, sessionId);
   if (!liveRooms) throw refusal('LIVE_NOT_SET_UP');
-  const ticket: Ticket = { sessionId, userId, signInId: caller.sessionId, issuedAt: await clock(db) };
+  const ticket: Ticket = {
+    sessionId,
+    userId,
+    signInId: caller.sessionId,
+    issuedAt: await clock(db),
+  };
   return { ticket: secrets.seal(PURPOSE, JSON.stringify(ticket)) };
 }
 

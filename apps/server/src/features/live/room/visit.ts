@@ -62,7 +62,8 @@ export function createVisit(services: Services, host: LiveRoomHost, rooms: Rooms
     if (seat) return;
     const { ticket, roomName } = await checkTicket(services, sealed);
     const announce = () => announceRoom(services, ticket.sessionId);
-    const onFeeds = (feeds: Feed[]) => inTurn(() => saveFeeds(db, connectionId, feeds).then(announce));
+    const onFeeds = (feeds: Feed[]) =>
+      inTurn(() => saveFeeds(db, connectionId, feeds).then(announce));
 
     seat = await host.admit({ roomName, id: connectionId, onFeeds, onLost: () => void end() });
     undoings.push(() => seat?.leave());

@@ -45,7 +45,8 @@ interface GridLineProps {
 /** One line of a Qaida page, read from the right. */
 export function GridLine({ cells, columns, letters, width, pointedAt }: GridLineProps) {
   const styles = useStyles();
-  const line = Math.min(useWindowDimensions().width, width ?? Infinity, SIZE.readingColumn) - SPACE.xl;
+  const line =
+    Math.min(useWindowDimensions().width, width ?? Infinity, SIZE.readingColumn) - SPACE.xl;
   const fitting = line / columns / (1.4 + 0.45 * letters);
   const size = Math.max(Math.min(fitting, LARGEST_TYPE), SMALLEST_TYPE);
 

@@ -40,6 +40,10 @@ export function RoomNotice({ room }: { room: Room }) {
   if (!snapshot?.handPlace) return null;
   const count = snapshot.handPlace - 1;
   return (
-    <Notice tone="secondary" icon={Hand} message={count ? t('handsAhead', { count }) : t('handFirst')} />
+    <Notice
+      tone="secondary"
+      icon={Hand}
+      message={count ? t('handsAhead', { count }) : t('handFirst')}
+    />
   );
 }

@@ -13,7 +13,11 @@ function Portrait({ name }: { name: string | undefined }) {
   return (
     <View role="status" style={styles.portrait}>
       <View aria-hidden>
-        {name ? <Khatam size={72} label={initialOf(name)} /> : <Khatam size={72} tone="muted" icon={Hourglass} />}
+        {name ? (
+          <Khatam size={72} label={initialOf(name)} />
+        ) : (
+          <Khatam size={72} tone="muted" icon={Hourglass} />
+        )}
       </View>
       <Text variant="label" align="center">
         {name ?? t('teacherAway')}
