@@ -105,6 +105,7 @@ const forTeachers = {
     .output(
       output({
         className: nameSchema,
+        isArchived: flag(),
         courseLanguage: languageSchema,
         student: memberSchema.nullable(),
         ...history,

@@ -1,6 +1,6 @@
 import type { Message } from '@icc/api';
 import type { Language } from '@icc/domain';
-import { Divider, Group, Text } from '@mantine/core';
+import { Divider, Group, Paper, Text } from '@mantine/core';
 import { Megaphone } from 'lucide-react';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +32,11 @@ export function Bubbles({ messages, courseLanguage }: BubblesProps) {
           </Group>
         )}
         {tag && <TagButton tag={tag} courseLanguage={courseLanguage} />}
-        {voice && <AudioPlayer audio={voice} />}
+        {voice && (
+          <Paper p={6} pe="xs" radius="sm">
+            <AudioPlayer audio={voice} />
+          </Paper>
+        )}
         {body && (
           <Text dir="auto" ta="start">
             {body}

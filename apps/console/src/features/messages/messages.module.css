@@ -35,7 +35,9 @@
 }
 
 .entry[aria-current] {
-  background: var(--icc-primary-tint);
+  padding-inline-start: calc(1.25rem - 3px);
+  border-inline-start: 3px solid var(--icc-primary-border);
+  background: var(--icc-surface);
 }
 
 .header,

@@ -71,7 +71,7 @@ export function ThreadPane(address: Address) {
                 <Bubbles messages={messages} courseLanguage={courseLanguage} />
               </Stack>
             </div>
-            {status === 'active' && (
+            {status === 'active' && !thread.isArchived && (
               <Composer address={address} onSent={() => scroller.current?.scrollTo(0, 0)} />
             )}
           </>

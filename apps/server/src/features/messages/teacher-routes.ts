@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { taughtClasses, taughtStudents } from '../../platform/access';
 import { teachersOfClass } from '../../platform/audiences';
 import type { Teacher } from '../../platform/caller';
@@ -27,6 +28,7 @@ export const classThread = routes.classThread.handler(async ({ context, input })
   const row = await taughtClasses(context.db, context.teacher.id)
     .where('class.id', '=', classId)
     .select(['class.name as className', 'course.language as courseLanguage'])
+    .select(sql<boolean>`class."archivedAt" is not null`.as('isArchived'))
     .select(messagePage(studentId, before).as('messages'))
     .executeTakeFirst();
   return { ...found(row), student, ...toHistory(found(row).messages) };

@@ -19,6 +19,8 @@ export function AskTeacher({ lesson, exercise = null }: AskTeacherProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [isOpen, setOpen] = useState(false);
+  if (lesson.class.isArchived) return null;
+
   const topic = {
     classId: lesson.class.id,
     lessonRevisionId: lesson.revisionId,

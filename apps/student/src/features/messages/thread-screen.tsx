@@ -20,6 +20,7 @@ import {
   SyncTag,
 } from '../../ui';
 import { useFailureMessage } from '../../ui/form';
+import { ArchivedNotice } from '../classes/archived';
 import { ClassName } from '../classes/class-name';
 import { useJoinedClass } from '../classes/use-joined-class';
 import { useKeepMedia } from '../media';
@@ -69,7 +70,11 @@ export function ThreadScreen() {
   const composer = <Composer classId={classId} onAsked={() => list.current?.scrollToEnd()} />;
 
   return (
-    <Screen scroll={lines.length === 0} header={header} footer={joined && composer}>
+    <Screen
+      scroll={lines.length === 0}
+      header={header}
+      footer={joined && (joined.isArchived ? <ArchivedNotice /> : composer)}
+    >
       {lines.length > 0 ? (
         <List
           ref={list}

@@ -44,8 +44,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             onPress={() => navigation.navigate(name)}
             style={[styles.tab, isRail ? styles.inRail : styles.inBar]}
           >
-            <View style={[styles.pill, isCurrent && styles.current]}>
-              <Icon icon={icon} tone={tone} />
+            <View>
+              <View style={[styles.pill, isCurrent && styles.current]}>
+                <Icon icon={icon} tone={tone} />
+              </View>
               <CountBadge count={unread} style={styles.count} />
             </View>
             <Text
