@@ -18,7 +18,7 @@ async function openClass(
     revisionIds.push((await publishLesson(teacher, courseId, write(materials))).revisionId);
   }
   const created = await teacher.api.classes.createClass({ courseId, name });
-  return { ...created, teacher, courseId, revisionIds, students };
+  return { ...created, name, teacher, courseId, revisionIds, students };
 }
 
 export type OpenClass = Awaited<ReturnType<typeof openClass>>;

@@ -8,12 +8,12 @@ import { forTeacher } from '../../platform/routes';
 import { messageJson, PAGE, positionOf } from './history';
 
 const routes = forTeacher.messages;
-const { ref } = expressionBuilder<DB, 'user' | 'membership'>();
+const eb = expressionBuilder<DB, 'user' | 'membership'>();
 
 export const memberJson = jsonBuildObject({
-  id: ref('user.id'),
-  displayName: ref('user.displayName'),
-  status: ref('membership.status'),
+  id: eb.ref('user.id'),
+  displayName: eb.ref('user.displayName'),
+  status: eb.ref('membership.status'),
 });
 
 const taughtThreads = (db: Database, teacherId: string) =>

@@ -67,6 +67,11 @@ export function ThreadScreen() {
       {joined && <ClassName joined={joined} />}
     </Header>
   );
+  const blank = messages ? (
+    <EmptyState icon={MessageCircle} title={t('start')} message={t('private')} />
+  ) : (
+    <PendingState read={read} />
+  );
   const composer = <Composer classId={classId} onAsked={() => list.current?.scrollToEnd()} />;
 
   return (
@@ -87,10 +92,8 @@ export function ThreadScreen() {
           contentContainerStyle={styles.lines}
           ListHeaderComponent={read.data?.hasOlder ? <Earlier classId={classId} /> : null}
         />
-      ) : messages ? (
-        <EmptyState icon={MessageCircle} title={t('start')} message={t('private')} />
       ) : (
-        <PendingState read={read} />
+        blank
       )}
     </Screen>
   );
