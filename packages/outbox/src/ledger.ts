@@ -1,4 +1,4 @@
-import type { Delivery, Entry, Item, OutboxStorage } from './types';
+import type { Delivery, Entry, Item, Label, OutboxStorage } from './types';
 
 const UNTRIED: Delivery = { status: 'waiting', failures: 0 };
 
@@ -44,12 +44,12 @@ export function createLedger<Write extends object>(storage: OutboxStorage<Write>
     /** Takes in whatever another tab has added or sent. */
     load: () => inTurn(load),
 
-    add: (write: Write, id: string, after: string[]) =>
+    add: (write: Write, { id, after, createdAt }: Label) =>
       inTurn(async () => {
         await load();
         if (items.some((item) => item.id === id)) return;
         const position = (items.at(-1)?.position ?? 0) + 1;
-        const entry: Entry<Write> = { ...write, id, after, position, createdAt: Date.now() };
+        const entry: Entry<Write> = { ...write, id, after, position, createdAt };
         await storage.set(id, entry);
         publish([...items, { ...entry, ...UNTRIED }]);
       }),

@@ -1,6 +1,6 @@
 import { createBackoff } from './backoff';
 import { createLedger } from './ledger';
-import type { Item, OutboxOptions } from './types';
+import type { Item, Label, OutboxOptions } from './types';
 
 /** A durable queue of writes. Each is sent at least once, and none is ever discarded. */
 export function createOutbox<Write extends object>(options: OutboxOptions<Write>) {
@@ -66,13 +66,18 @@ export function createOutbox<Write extends object>(options: OutboxOptions<Write>
   return {
     items: ledger.items,
     subscribe: ledger.subscribe,
+    /** Takes in whatever another tab has added or sent, and leaves the sending to that tab. */
+    load: ledger.load,
 
     /**
      * Gives the entry's id once it is stored, and rejects if it could not be. Adding an id that is
      * already waiting changes nothing.
      */
-    async add(write: Write, { id = newId(), after = [] }: { id?: string; after?: string[] } = {}) {
-      await ledger.add(write, id, after);
+    async add(
+      write: Write,
+      { id = newId(), after = [], createdAt = Date.now() }: Partial<Label> = {},
+    ) {
+      await ledger.add(write, { id, after, createdAt });
       sendWhatIsReady();
       return id;
     },

@@ -12,6 +12,9 @@ export type Entry<Write> = Write & {
   after: string[];
 };
 
+/** What the caller of `add` may choose. */
+export type Label = Pick<Entry<unknown>, 'id' | 'after' | 'createdAt'>;
+
 export interface Delivery {
   status: 'waiting' | 'sending' | 'refused';
   /** Tries that have failed since the outbox was opened. */

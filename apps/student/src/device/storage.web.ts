@@ -1,5 +1,6 @@
 import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
 import type { KeyValues } from './key-values';
+import { changedKeys } from './storage-channel';
 
 interface Schema extends DBSchema {
   entries: { key: string; value: string };
@@ -20,9 +21,13 @@ export const storage: KeyValues = {
   async set(key, value) {
     const write = (await database()).transaction('entries', 'readwrite', { durability: 'strict' });
     await Promise.all([write.store.put(value, key), write.done]);
+    changedKeys.postMessage(key);
   },
 
-  remove: async (key) => (await database()).delete('entries', key),
+  async remove(key) {
+    await (await database()).delete('entries', key);
+    changedKeys.postMessage(key);
+  },
 
   keysBetween: async (first, end) =>
     (await database()).getAllKeys('entries', IDBKeyRange.bound(first, end, false, true)),

@@ -1,3 +1,4 @@
+import { watchOtherTabs } from './other-tabs';
 import { storage } from './storage';
 
 /** Values of one type, kept as JSON under one path of the device's storage. */
@@ -7,6 +8,8 @@ export interface Store<T> {
   set: (key: string, value: T) => Promise<void>;
   remove: (key: string) => Promise<void>;
   keys: () => Promise<string[]>;
+  /** Hears, for as long as the app runs, of each key that another tab changes. */
+  watch: (listener: (key: string) => void) => void;
 }
 
 export function openStore<T>(path: string): Store<T> {
@@ -23,5 +26,6 @@ export function openStore<T>(path: string): Store<T> {
       const keys = await storage.keysBetween(prefix, `${path}0`);
       return keys.map((key) => key.slice(prefix.length));
     },
+    watch: (listener) => watchOtherTabs(path, listener),
   };
 }

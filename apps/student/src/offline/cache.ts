@@ -1,6 +1,7 @@
 import { isRefusal, refusalOf } from '@icc/api';
 import { hashKey, partialMatchKey, QueryCache, QueryClient } from '@tanstack/react-query';
 import type { DataTag, Query, QueryFunction, QueryKey } from '@tanstack/react-query';
+import { DiskFullError } from '../device/files/disk-full';
 import type { Store } from '../device/store';
 
 /** The socket says when something changes, so this only bounds what a missed message can cost. */
@@ -57,9 +58,41 @@ export function createCache(copies: Store<unknown>) {
     if (queries.getQueryData(key) === undefined) queries.setQueryData(key, copy, STALE);
   }
 
+  const insist = (key: QueryKey, data: unknown) =>
+    copies.set(hashKey(key), data).catch((cause: unknown) => {
+      throw new DiskFullError({ cause });
+    });
+
+  // Work that another tab has sent leaves this tab's outbox too, and must not leave its screens.
+  copies.watch((hash) => {
+    const query = queries.getQueryCache().get(hash);
+    if (!query) return;
+    copies.get(hash).then(
+      (copy) => queries.setQueryData(query.queryKey, copy, STALE),
+      () => undefined,
+    );
+  });
+
+  const refreshListeners = new Set<() => void>();
+
   return {
     queries,
     restore,
+
+    /** Gives an up-to-date reply once it is on the device, and rejects if it could not be. */
+    async hold<Data>({ queryKey, queryFn }: ReadOptions<Data>): Promise<Data> {
+      // A screen that opens meanwhile shares this request, and must not wait for it.
+      await restore(queryKey);
+      const data = await queries.fetchQuery({ queryKey, queryFn, meta: KEPT });
+      await insist(queryKey, data);
+      return data;
+    },
+
+    /** Keeps a value of the app's own among the replies. It rejects on a full disk. */
+    async put<Data>(key: KeyOf<Data>, data: NoInfer<Data>) {
+      await insist(key, data);
+      queries.setQueryData<Data>(key, () => data);
+    },
 
     /** What the device holds, without asking the server. */
     async peek<Data>(key: KeyOf<Data>): Promise<Data | undefined> {
@@ -83,7 +116,15 @@ export function createCache(copies: Store<unknown>) {
     },
 
     /** Fetches what is on screen again now, and the rest when it is next shown. */
-    refresh: () => queries.invalidateQueries({ predicate: isKept }),
+    refresh: () => {
+      for (const listener of refreshListeners) listener();
+      return queries.invalidateQueries({ predicate: isKept });
+    },
+
+    onRefresh(listener: () => void): () => void {
+      refreshListeners.add(listener);
+      return () => refreshListeners.delete(listener);
+    },
 
     hasFailures: () =>
       queries

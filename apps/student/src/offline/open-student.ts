@@ -37,5 +37,6 @@ export function openStudent(client: Client, id: string): Student {
       classify,
     }),
   };
+  store('outbox').watch(() => void student.outbox.load());
   return student;
 }

@@ -16,6 +16,13 @@ function load(family: string, file: number) {
   );
 }
 
+/** Fetches fonts before any text needs them, which in a browser also keeps them for use offline. */
+export function loadFonts(ids: FontId[]) {
+  for (const id of ids) {
+    for (const [weight, file] of Object.entries(FONT_FILES[id])) load(`${id}-${weight}`, file);
+  }
+}
+
 /**
  * Loads a face when text first needs it; until then the system's font shows. Each weight is a
  * family of its own, so that no renderer thickens Arabic by itself.

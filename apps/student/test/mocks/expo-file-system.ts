@@ -86,6 +86,9 @@ export class File extends Entry {
 }
 
 export const Paths = {
+  get availableDiskSpace() {
+    return drive.isFull ? 0 : 8e9;
+  },
   document: new Directory('file:///document'),
   cache: new Directory('file:///cache'),
 };

@@ -6,7 +6,7 @@ import {
   requestRecordingPermissionsAsync,
   type RecordingOptions,
 } from 'expo-audio';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { setAudioMode } from './audio-mode';
 import { BITS_PER_SECOND, type StartRecording } from './recording';
@@ -57,6 +57,8 @@ export const startRecording: StartRecording = async () => {
       const { durationMillis, metering = null } = recorder.getStatus();
       return { durationMs: durationMillis, decibels: metering, isLive: recorder.isRecording };
     },
+    // An M4A file gets its index, without which nothing plays it, only when it is stopped.
+    soFar: () => null,
     async stop() {
       const { uri } = recorder;
       await recorder.stop().finally(release);
@@ -64,3 +66,9 @@ export const startRecording: StartRecording = async () => {
     },
   };
 };
+
+/** For the app's start. Whatever is still in expo-audio's folder was cut off by a crash. */
+export function clearUnfinishedRecordings() {
+  const folder = new Directory(Paths.document, Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio');
+  if (folder.exists) folder.delete();
+}

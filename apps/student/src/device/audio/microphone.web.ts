@@ -9,6 +9,7 @@ const UNPROCESSED: MediaTrackConstraints = {
 };
 /** Longer than the time between two readings, so that no sound falls between them. */
 const METER_SAMPLES = 8192;
+const SLICE_MS = 250;
 
 function meter(stream: MediaStream) {
   const context = new AudioContext();
@@ -30,14 +31,23 @@ const release = (stream: MediaStream) => stream.getTracks().forEach((track) => t
 
 function record(stream: MediaStream): Recording {
   const recorder = new MediaRecorder(stream, { audioBitsPerSecond: BITS_PER_SECOND });
-  const recorded = new Promise<Blob>((resolve) =>
-    recorder.addEventListener('dataavailable', ({ data }) => resolve(data)),
-  );
-  recorder.start();
+  const slices: Blob[] = [];
+  const stopped = new Promise((resolve) => recorder.addEventListener('stop', resolve));
+  recorder.addEventListener('dataavailable', ({ data }) => slices.push(data));
+  recorder.start(SLICE_MS);
   const startedAt = performance.now();
   const level = meter(stream);
 
+  function soFar() {
+    const blob = new Blob(slices, { type: slices.find(({ size }) => size > 0)?.type });
+    if (blob.size === 0) return null;
+    const address = URL.createObjectURL(blob);
+    const extension = /ogg|webm/.exec(blob.type)?.[0] ?? 'm4a';
+    return { address, extension, discard: () => URL.revokeObjectURL(address) };
+  }
+
   return {
+    soFar,
     read: () => ({
       durationMs: performance.now() - startedAt,
       decibels: level.decibels(),
@@ -46,14 +56,10 @@ function record(stream: MediaStream): Recording {
     }),
     async stop() {
       recorder.stop();
-      const blob = await recorded;
+      await stopped;
       release(stream);
       level.close();
-      if (blob.size === 0) return null;
-
-      const address = URL.createObjectURL(blob);
-      const extension = /ogg|webm/.exec(blob.type)?.[0] ?? 'm4a';
-      return { address, extension, discard: () => URL.revokeObjectURL(address) };
+      return soFar();
     },
   };
 }
@@ -69,3 +75,6 @@ export const startRecording: StartRecording = async () => {
     throw error;
   }
 };
+
+/** A browser records into memory, and leaves nothing behind. */
+export const clearUnfinishedRecordings = (): void => undefined;

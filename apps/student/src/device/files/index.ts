@@ -18,10 +18,11 @@ export const files: FileSystem = {
   list: async (path) =>
     (await ifExists(path, (folder) => folder.list().map(({ name }) => name))) ?? [],
   bytesIn: async (path) => (await ifExists(path, (folder) => folder.size)) ?? 0,
+  freeBytes: () => Promise.resolve(Paths.availableDiskSpace),
   address: (path) => Promise.resolve(fileAt(path).uri),
   read: (path) => Promise.resolve(fileAt(path)),
-  async download(url, path, signal) {
-    await File.downloadFileAsync(url, destination(path), { idempotent: true, signal });
+  async download(url, path, options) {
+    await File.downloadFileAsync(url, destination(path), { idempotent: true, ...options });
   },
   adopt: (address, path) => new File(address).move(destination(path), { overwrite: true }),
   move: (from, to) => fileAt(from).move(destination(to), { overwrite: true }),

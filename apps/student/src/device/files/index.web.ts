@@ -1,4 +1,5 @@
 import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import { DiskFullError } from './disk-full';
 import type { FileSystem } from './file-system';
 
 interface Schema extends DBSchema {
@@ -11,6 +12,8 @@ const database = () =>
     upgrade(created) {
       created.createObjectStore('files');
     },
+    // Safari drops the connections of a tab that has been in the background.
+    terminated: () => (opened = undefined),
   }));
 
 const writing = async () =>
@@ -26,17 +29,36 @@ async function read(path: string) {
   return blob;
 }
 
-async function download(url: string, path: string, signal?: AbortSignal) {
-  const response = await fetch(url, { signal });
-  if (!response.ok) throw new Error(`The download was answered with ${response.status}.`);
-  const blob = await response.blob();
+async function write(path: string, blob: Blob) {
   const { store, done } = await writing();
-  await Promise.all([store.put(blob, path), done]);
+  await Promise.all([store.put(blob, path), done]).catch((cause: unknown) => {
+    throw new DiskFullError({ cause });
+  });
+  objectUrls.delete(path);
 }
 
 export const files: FileSystem = {
   read,
-  download,
+
+  async download(url, path, { signal, onProgress }) {
+    const { ok, status, body, headers } = await fetch(url, { signal });
+    if (!ok || !body) throw new Error(`The download was answered with ${status}.`);
+    let bytesWritten = 0;
+    const counter = new TransformStream<Uint8Array, Uint8Array>({
+      transform(chunk, output) {
+        onProgress({ bytesWritten: (bytesWritten += chunk.length) });
+        output.enqueue(chunk);
+      },
+    });
+    await write(path, await new Response(body.pipeThrough(counter), { headers }).blob());
+  },
+
+  async freeBytes() {
+    const { quota = Infinity, usage = 0 } = isSecureContext
+      ? await navigator.storage.estimate()
+      : {};
+    return quota - usage;
+  },
 
   async list(folder) {
     const paths = await (await database()).getAllKeys('files', inside(folder));
@@ -55,7 +77,7 @@ export const files: FileSystem = {
   },
 
   async adopt(address, path) {
-    await download(address, path);
+    await write(path, await (await fetch(address)).blob());
     URL.revokeObjectURL(address);
   },
 

@@ -4,6 +4,7 @@ import { getLocales } from 'expo-localization';
 import { createStore } from 'zustand';
 import { restorePreferences, setPreferences } from '../../device/preferences';
 import { refreshTokenStore } from '../../device/refresh-token';
+import { restoreClock } from '../../device/steady-clock';
 import { openStore } from '../../device/store';
 import { showLanguage } from '../../i18n';
 import { createStudents } from './students';
@@ -76,6 +77,7 @@ export function createAccountKeeper(serverUrl: string) {
     const [{ language }, remembered] = await Promise.all([
       restorePreferences(),
       saved.get('account'),
+      restoreClock(),
     ]);
     state.setState(remembered ?? SIGNED_OUT);
     if (remembered?.ending === 'unconfirmed') confirmSignOut().catch(ignore);

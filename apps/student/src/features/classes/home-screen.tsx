@@ -3,13 +3,14 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCachedQuery, useStudent, type HomeClass } from '../../offline';
+import { useCachedQuery, usePendingWork, useStudent, type HomeClass } from '../../offline';
 import { Button, Column, List, PageTitle, PendingState, Screen, SyncTag } from '../../ui';
 import { useUser } from '../accounts/account-provider';
 import { Siblings } from '../family/siblings';
 import { DueHomework } from '../homework/due-homework';
 import { ComingClasses } from '../live/coming-classes';
 import { LiveBanners } from '../live/live-banners';
+import { UnsentLink } from '../offline/unsent-link';
 import { UnsentWork } from '../progress/unsent-work';
 import { ArchivedCard } from './archived';
 import { NotificationOffer } from '../notifications/notification-offer';
@@ -30,6 +31,7 @@ export function HomeScreen() {
   const { t } = useTranslation('classes');
   const { displayName } = useUser();
   const home = useCachedQuery(homeRead(useStudent()));
+  const hasUnsentWork = usePendingWork().length > 0;
   const title = (
     <View>
       <PageTitle overline={t('home.greeting')} title={displayName} tag={<SyncTag read={home} />} />
@@ -41,6 +43,7 @@ export function HomeScreen() {
     return (
       <Screen>
         {title}
+        {hasUnsentWork && <UnsentLink />}
         {home.data ? <FirstSteps /> : <PendingState read={home} />}
       </Screen>
     );

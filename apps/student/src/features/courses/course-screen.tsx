@@ -10,6 +10,7 @@ import {
   useLocalise,
 } from '../../ui';
 import { useJoinedClass } from '../classes/use-joined-class';
+import { DownloadCourse } from '../offline/download-course';
 import { UnsentWork } from '../progress/unsent-work';
 import { CourseView } from './course-view';
 
@@ -39,7 +40,12 @@ export function CourseScreen() {
         onBack={goHome}
         onRefresh={course.refetch}
         tag={<SyncTag read={course} />}
-        notice={<UnsentWork classId={classId} />}
+        notice={
+          <>
+            <DownloadCourse classId={classId} lessons={course.data?.lessons ?? []} />
+            <UnsentWork classId={classId} />
+          </>
+        }
         placeholder={placeholder}
       />
     </>

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import { stayInSync } from '../../offline';
 import { useAccountKeeper } from '../accounts/account-provider';
+import { stayAhead } from '../offline/stay-ahead';
 
 /** Sends every child's work, whoever is studying. Gives the ids of those whose outbox has been read. */
 export function useOutboxes(): string[] {
@@ -23,6 +24,7 @@ export function useOutboxes(): string[] {
 
   // A socket hears only of the children that the account had when it connected.
   useEffect(() => stayInSync(keeper.client, students, keeper.refresh), [students, keeper]);
+  useEffect(() => stayAhead(students), [students]);
 
   if (openIds instanceof Error) throw openIds;
   return openIds;

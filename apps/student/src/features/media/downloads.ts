@@ -1,41 +1,47 @@
-import { files } from '../../device/files';
-import { findOn, placeOn, removeFrom } from '../../offline/media/shelves';
+import { DiskFullError } from '../../device/files/disk-full';
+import { findOn } from '../../offline/media/shelves';
+import { downloadFile } from './download-file';
 import type { Link, LinkTo } from './links';
 
-/** The file takes its name only once it is whole. A captive portal's page has the wrong size too. */
-async function download(shelf: string, link: Link | undefined, signal: AbortSignal) {
-  if (!link?.extension) return;
-  const { mediaId, extension, url, bytes } = link;
-  const partId = `${mediaId}.part`;
-  const part = placeOn(shelf, partId, extension);
-  try {
-    await files.download(url, part, signal);
-    const isWhole = (await files.bytesIn(`${shelf}/${partId}`)) === bytes;
-    if (isWhole) await files.move(part, placeOn(shelf, mediaId, extension));
-  } finally {
-    await removeFrom(shelf, partId);
-  }
+export interface Watcher {
+  signal?: AbortSignal;
+  /** Gets the bytes so far of the file that is arriving. */
+  onProgress?: (bytes: number) => void;
+}
+
+interface Job extends Pick<Link, 'mediaId' | 'bytes'>, Pick<Watcher, 'onProgress'> {
+  controller: AbortController;
+  failure?: unknown;
 }
 
 /** Fills one shelf, a file at a time, which leaves a poor network room for the screen's needs. */
 export function createDownloads(shelf: string, linkTo: LinkTo) {
-  const controller = new AbortController();
-  const waiting = new Map<string, number>();
+  const waiting = new Map<string, Job>();
   let working: Promise<void> | undefined;
+  let isCancelled = false;
 
-  async function fetchOne(mediaId: string) {
-    if (await findOn(shelf, mediaId)) return;
+  async function fetchOne(job: Job) {
+    if (await findOn(shelf, job.mediaId)) return;
     // Its first link may have expired while it waited.
-    await download(shelf, await linkTo(mediaId), controller.signal);
+    const link = await linkTo(job.mediaId);
+    if (link) await downloadFile(shelf, link, job.controller, (bytes) => job.onProgress?.(bytes));
   }
 
   /** Small files go first, so that sounds and pictures don't queue behind videos. */
   async function work() {
-    while (waiting.size > 0 && !controller.signal.aborted) {
-      const [mediaId] = [...waiting].reduce((least, next) => (next[1] < least[1] ? next : least));
-      await Promise.allSettled([fetchOne(mediaId)]);
-      waiting.delete(mediaId);
+    while (waiting.size > 0 && !isCancelled) {
+      const job = [...waiting.values()].reduce((a, b) => (b.bytes < a.bytes ? b : a));
+      await fetchOne(job).catch((error: unknown) => (job.failure = error));
+      waiting.delete(job.mediaId);
     }
+  }
+
+  function enqueue({ mediaId, bytes }: Link, { signal, onProgress }: Watcher) {
+    const job = waiting.get(mediaId) ?? { mediaId, bytes, controller: new AbortController() };
+    job.onProgress ??= onProgress;
+    signal?.addEventListener('abort', () => job.controller.abort());
+    waiting.set(mediaId, job);
+    return job;
   }
 
   async function missingOf(mediaIds: string[]) {
@@ -49,18 +55,25 @@ export function createDownloads(shelf: string, linkTo: LinkTo) {
   }
 
   return {
-    /** True when the shelf holds every one of these files that the server has to give. */
-    async keep(mediaIds: string[]): Promise<boolean> {
-      const found = await Promise.all((await missingOf(mediaIds)).map(finalLinkTo));
-      const links = found.filter((link) => link !== undefined);
-      if (links.length === 0) return true;
+    /** Those of these files that the server has to give, and the shelf lacks. */
+    async missing(mediaIds: string[]): Promise<Link[]> {
+      const links = await Promise.all((await missingOf(mediaIds)).map(finalLinkTo));
+      return links.filter((link) => link !== undefined);
+    },
 
-      for (const { mediaId, bytes } of links) waiting.set(mediaId, bytes);
+    /** True when all of them have arrived. It rejects only on a full disk. */
+    async fetch(links: Link[], watcher: Watcher = {}): Promise<boolean> {
+      if (links.length === 0) return true;
+      const jobs = links.map((link) => enqueue(link, watcher));
       await (working ??= work().finally(() => (working = undefined)));
+      if (jobs.some(({ failure }) => failure instanceof DiskFullError)) throw new DiskFullError();
       return (await missingOf(links.map(({ mediaId }) => mediaId))).length === 0;
     },
 
-    cancel: () => controller.abort(),
+    cancel() {
+      isCancelled = true;
+      for (const { controller } of waiting.values()) controller.abort();
+    },
   };
 }
 

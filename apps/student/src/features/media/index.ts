@@ -1,3 +1,4 @@
-export { dropCachedMedia, dropClassMedia } from './library';
+export { downloadsOf, dropCachedMedia, dropClassMedia, keepMedia } from './library';
+export type { Link } from './links';
 export { StudentMedia } from './student-media';
 export { useKeepMedia } from './use-keep-media';

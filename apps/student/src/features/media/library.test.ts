@@ -1,6 +1,8 @@
 import { UnreachableError } from '@icc/api';
 import { LIMITS } from '@icc/domain';
-import { disk, downloaded, served } from '../../../test/mocks/expo-file-system';
+import NetInfo from '@react-native-community/netinfo';
+import { disk, downloaded, drive, served } from '../../../test/mocks/expo-file-system';
+import { DiskFullError } from '../../device/files/disk-full';
 import { openStudent } from '../../offline';
 import { bytesOfCopies } from '../../offline/media/shelves';
 import { createLibrary, dropCachedMedia, dropClassMedia } from './library';
@@ -10,6 +12,7 @@ jest.useFakeTimers({ advanceTimers: true });
 const SERVER = 'https://school.example';
 const FILES = {
   video: { extension: 'mp4', bytes: 9_000 },
+  film: { extension: 'mp4', bytes: 80_000_000 },
   sound: { extension: 'm4a', bytes: 300 },
   picture: { extension: 'webp', bytes: 20 },
   converting: { extension: null, bytes: 700 },
@@ -122,4 +125,24 @@ test("leaving drops one class's files and signing out the rest, but neither drop
   await dropCachedMedia('amina');
   expect([await bytesOfCopies('amina'), await bytesOfCopies('bilal')]).toEqual([0, 20]);
   expect(disk.get(await locate(take))).toBe(5);
+});
+
+test('a large video waits for Wi-Fi, and holds back nothing else', async () => {
+  const { keep } = setUp();
+  NetInfo.fetch.mockResolvedValueOnce({ type: 'cellular', details: {} });
+  expect([await keep('qaida', ['film', 'sound']), downloaded]).toEqual([
+    false,
+    [addressOf('sound')],
+  ]);
+
+  NetInfo.fetch.mockResolvedValueOnce({ type: 'wifi', details: { isConnectionExpensive: true } });
+  expect(await keep('qaida', ['film', 'sound'])).toBe(false);
+  NetInfo.fetch.mockResolvedValueOnce({ type: 'wifi', details: { isConnectionExpensive: false } });
+  expect(await keep('qaida', ['film', 'sound'])).toBe(true);
+});
+
+test('a full disk is reported before anything is fetched', async () => {
+  drive.isFull = true;
+  await expect(setUp().keep('qaida', ['sound'])).rejects.toThrow(DiskFullError);
+  expect(downloaded).toEqual([]);
 });

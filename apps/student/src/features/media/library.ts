@@ -1,9 +1,13 @@
+import NetInfo from '@react-native-community/netinfo';
 import type { Student } from '../../offline';
 import { classShelf, findCopy, removeCopies } from '../../offline/media/shelves';
 import { dropTake, keepTake } from '../../offline/media/takes';
 import type { MediaSource } from '../../ui/media';
 import { createDownloads, type Downloads } from './downloads';
-import { createLinks } from './links';
+import { createLinks, type LinkTo } from './links';
+
+/** Above any recording, sound or picture, and below all but the shortest videos. */
+const LARGE_BYTES = 5_000_000;
 
 /** By shelf. */
 const downloads = new Map<string, Downloads>();
@@ -13,9 +17,39 @@ export interface Library extends MediaSource {
   keep: (classId: string, mediaIds: string[]) => Promise<boolean>;
 }
 
+const links = new WeakMap<Student, LinkTo>();
+
+function linksOf(student: Student) {
+  const linkTo = links.get(student) ?? createLinks(student.client, student.id);
+  links.set(student, linkTo);
+  return linkTo;
+}
+
+export function downloadsOf(student: Student, classId: string): Downloads {
+  const shelf = classShelf(student.id, classId);
+  const queue = downloads.get(shelf) ?? createDownloads(shelf, linksOf(student));
+  downloads.set(shelf, queue);
+  return queue;
+}
+
+/** A network of unknown kind may be mobile data. */
+async function isUnmetered() {
+  const { type, details } = await NetInfo.fetch();
+  return ['wifi', 'ethernet'].includes(type) && !details?.isConnectionExpensive;
+}
+
+/** For files that nobody asked for, and so a large one waits for Wi-Fi. */
+export async function keepMedia(student: Student, classId: string, mediaIds: string[]) {
+  const queue = downloadsOf(student, classId);
+  const missing = await queue.missing(mediaIds);
+  const small = missing.filter(({ bytes }) => bytes < LARGE_BYTES);
+  const takesAll = small.length === missing.length || (await isUnmetered());
+  return (await queue.fetch(takesAll ? missing : small)) && takesAll;
+}
+
 /** One student's media: their own copy where there is one, and otherwise a link. */
 export function createLibrary(student: Student): Library {
-  const linkTo = createLinks(student.client, student.id);
+  const linkTo = linksOf(student);
 
   return {
     async locate(mediaId, failedAddress) {
@@ -26,14 +60,8 @@ export function createLibrary(student: Student): Library {
       return link.url;
     },
 
-    keep(classId, mediaIds) {
-      const shelf = classShelf(student.id, classId);
-      const queue = downloads.get(shelf) ?? createDownloads(shelf, linkTo);
-      downloads.set(shelf, queue);
-      return queue.keep(mediaIds);
-    },
-
-    keepTake: (file) => keepTake(student, file),
+    keep: (classId, mediaIds) => keepMedia(student, classId, mediaIds),
+    keepTake: (file, mediaId) => keepTake(student, file, mediaId),
     dropTake: (mediaId) => dropTake(student, mediaId),
   };
 }

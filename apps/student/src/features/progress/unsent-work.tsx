@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePendingWork, useStudent } from '../../offline';
 import { Button, Column, Notice } from '../../ui';
+import { UnsentLink } from '../offline/unsent-link';
 
 /** Speaks up only once sending has failed: work that is simply on its way needs no notice. */
 export function UnsentWork({ classId }: { classId?: string }) {
@@ -26,9 +27,12 @@ export function UnsentWork({ classId }: { classId?: string }) {
             label={t('common:notSent')}
             onPress={() => held.forEach(({ id }) => outbox.retry(id))}
           />
+          <UnsentLink />
         </Notice>
       ) : (
-        <Notice icon={CloudUpload} message={t('unsent.waiting')} />
+        <Notice icon={CloudUpload} message={t('unsent.waiting')}>
+          <UnsentLink />
+        </Notice>
       )}
     </Column>
   );

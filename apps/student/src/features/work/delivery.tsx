@@ -9,7 +9,7 @@ interface UnsentProps {
   unsent: readonly PendingWrite[];
 }
 
-const hasFailed = ({ type, status, failures }: PendingWrite) =>
+export const hasFailed = ({ type, status, failures }: PendingWrite) =>
   status === 'refused' || (type === 'uploadTake' && status === 'waiting' && failures > 0);
 
 /** Work that is simply on its way needs no notice. */

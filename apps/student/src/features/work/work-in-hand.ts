@@ -1,15 +1,22 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import type { Store } from '../../device/store';
 import { useStudent, type Student } from '../../offline';
 import { createKept } from './kept';
 import type { Sitting, WorkInHand } from './sitting/sitting';
 
 const opened = new WeakMap<Student, WorkInHand>();
 
+function sharedBetweenTabs<T>(store: Store<T>) {
+  const kept = createKept(store);
+  store.watch(() => void kept.load());
+  return kept;
+}
+
 function workOf(student: Student): WorkInHand {
   const work: WorkInHand = opened.get(student) ?? {
-    drafts: createKept(student.store('drafts')),
-    sittings: createKept(student.store('sittings')),
+    drafts: sharedBetweenTabs(student.store('drafts')),
+    sittings: sharedBetweenTabs(student.store('sittings')),
     outbox: student.outbox,
   };
   opened.set(student, work);

@@ -8,6 +8,7 @@ import live from './live.json';
 import media from './media.json';
 import messages from './messages.json';
 import notifications from './notifications.json';
+import offline from './offline.json';
 import players from './players.json';
 import privacy from './privacy.json';
 import progress from './progress.json';
@@ -25,6 +26,7 @@ export const strings = {
   media,
   messages,
   notifications,
+  offline,
   players,
   privacy,
   progress,

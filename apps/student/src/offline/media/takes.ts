@@ -6,8 +6,11 @@ import type { Student } from '../student';
 import type { QueuedWrite } from '../writes';
 import { classShelf, findOn, placeOn, removeFrom, takesShelf } from './shelves';
 
-export async function keepTake({ id }: Student, { address, extension }: RecordedFile) {
-  const mediaId = randomUUID();
+export async function keepTake(
+  { id }: Student,
+  { address, extension }: RecordedFile,
+  mediaId = randomUUID(),
+) {
   await files.adopt(address, placeOn(takesShelf(id), mediaId, extension));
   return mediaId;
 }

@@ -6,6 +6,7 @@ import type { RecordedFile, Recording } from '../../device/audio/recording';
 import { endTurn, takeTurn } from '../../ui/media';
 
 const READING_EVERY_MS = 100;
+const SAVE_EVERY_MS = 1_500;
 const SHORTEST_TAKE_MS = 500;
 /** Below a quiet room, so only a dead or muted microphone is refused, and never a shy child. */
 const SILENCE_DECIBELS = -60;
@@ -23,7 +24,7 @@ interface RecorderState {
   decibels: number[];
 }
 
-/** Stores a take and makes it the answer. It rejects if the take could not be stored. */
+/** Stores a take, or more of it, and makes it the answer. It rejects if that could not be done. */
 type Deliver = (file: RecordedFile, durationMs: number) => Promise<void>;
 
 const FRESH: RecorderState = { phase: 'idle', note: null, durationMs: 0, decibels: [] };
@@ -86,22 +87,38 @@ export function createRecorder() {
       return reading;
     }
 
+    // So that a reload or a crash costs only the last moments.
+    let savingSoFar: Promise<void> | undefined;
+    const saving = setInterval(() => {
+      const file = !savingSoFar && !faultOf(store.getState()) && recording.soFar();
+      if (!file) return;
+      savingSoFar = deliver(file, store.getState().durationMs)
+        .catch(file.discard)
+        .finally(() => (savingSoFar = undefined));
+    }, SAVE_EVERY_MS);
+
     const ticking = setInterval(() => {
       const { isLive, durationMs } = read();
       if (!isLive) void stop('interrupted');
       else if (durationMs >= LIMITS.recordingMs) void stop('timeUp');
     }, READING_EVERY_MS);
 
-    // Left alone, a phone would pause here and then resume unasked.
+    // Left alone, a phone would pause here and then resume unasked. An iPhone's app switcher, from
+    // which the app can be closed, is only "inactive".
     const leaving = AppState.addEventListener('change', (state) => {
-      if (state === 'background') void stop('interrupted');
+      if (state !== 'active') void stop('interrupted');
     });
 
     stop = (reason) => {
       clearInterval(ticking);
+      clearInterval(saving);
       leaving.remove();
       read();
-      return whileSaving(finish(recording, deliver, reason));
+      const deliverLast: Deliver = async (...take) => {
+        await savingSoFar;
+        await deliver(...take);
+      };
+      return whileSaving(finish(recording, deliverLast, reason));
     };
     unsaved?.file.discard();
     unsaved = null;

@@ -27,11 +27,15 @@ function OpenRecorder({ answer, onChange }: RecorderProps) {
   useEffect(() => () => void recorder.stop(), [recorder]);
 
   // Bound at the tap, to this student and this exercise, whatever is on screen when it ends.
-  const start = () =>
-    recorder.start(async (file, durationMs) => {
-      onChange({ recording: { mediaId: await keepTake(file), durationMs } });
-      if (answer) void dropTake(answer.recording.mediaId);
+  function start() {
+    let mediaId: string | undefined;
+    return recorder.start(async (file, durationMs) => {
+      const replaced = mediaId ? null : answer;
+      mediaId = await keepTake(file, mediaId);
+      onChange({ recording: { mediaId, durationMs } });
+      if (replaced) void dropTake(replaced.recording.mediaId);
     });
+  }
 
   const isLive = phase === 'recording' || phase === 'saving';
   const take = isLive ? undefined : answer?.recording;

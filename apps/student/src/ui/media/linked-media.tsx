@@ -10,8 +10,8 @@ const linkedSource = (links: Links, takes: Map<string, RecordedFile>): MediaSour
     const address = takes.get(mediaId)?.address ?? links[mediaId];
     return address ? Promise.resolve(address) : Promise.reject(new Error('The file has no link.'));
   },
-  keepTake(file) {
-    const mediaId = randomUUID();
+  keepTake(file, mediaId = randomUUID()) {
+    takes.get(mediaId)?.discard();
     takes.set(mediaId, file);
     return Promise.resolve(mediaId);
   },

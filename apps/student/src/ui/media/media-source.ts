@@ -6,8 +6,8 @@ import { requiredContext } from '../../required-context';
 export interface MediaSource {
   /** A file's address. Given one that has just failed, it looks for another. */
   locate: (mediaId: string, failedAddress?: string) => Promise<string>;
-  /** Gives the take's media id, once the take is safely stored. */
-  keepTake: (file: RecordedFile) => Promise<string>;
+  /** Gives the take's media id, once it is safely stored. Given that id, it stores more of it. */
+  keepTake: (file: RecordedFile, mediaId?: string) => Promise<string>;
   /** For a take that a newer one has replaced. One that is on its way to the teacher stays. */
   dropTake: (mediaId: string) => Promise<void>;
 }

@@ -7,6 +7,8 @@ import { useFailureMessage } from '../../../ui/form';
 import { JoinedClasses } from '../../classes/joined-classes';
 import { FamilySettings } from '../../family/family-settings';
 import { NotificationSwitch } from '../../notifications/notification-switch';
+import { SpaceUsed } from '../../offline/space-used';
+import { UnsentLink } from '../../offline/unsent-link';
 import { useAccountKeeper, useUser } from '../account-provider';
 import { LanguageChoice } from '../language-choice';
 import { PrivacyLink } from '../privacy-screen';
@@ -30,6 +32,7 @@ function Section({ title, children }: { title: string; children: ReactNode }) {
 
 export function ProfileScreen() {
   const { t } = useTranslation('accounts', { keyPrefix: 'profile' });
+  const device = useTranslation('offline').t('section');
   const { updateProfile } = useAccountKeeper();
   const user = useUser();
   const describe = useFailureMessage();
@@ -55,6 +58,10 @@ export function ProfileScreen() {
       </Section>
       <Section title={t('family')}>
         <FamilySettings />
+      </Section>
+      <Section title={device}>
+        <SpaceUsed />
+        <UnsentLink />
       </Section>
       <Section title={t('data')}>
         <YourData />

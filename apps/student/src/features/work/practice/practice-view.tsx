@@ -15,6 +15,7 @@ import { Button } from '../../../ui';
 import { useIsRecording } from '../../../ui/media';
 import { StepHeader } from '../step-header';
 import { answerToMend } from './answer-to-mend';
+import { useDoubleTapGuard } from './use-double-tap-guard';
 
 interface PracticeViewProps {
   exercise: PublishedExercise;
@@ -47,11 +48,19 @@ export function PracticeView(props: PracticeViewProps) {
   const solution = marked && correctionFor(exercise, marked);
   const isPlayable = isKind(exercise.kind) && !props.isUnfinished && !props.isReadOnly;
 
+  const guard = useDoubleTapGuard();
+
+  function check() {
+    guard.raise();
+    props.onCheck();
+  }
+
   const tryAgain = marked && isPlayable && (
     <Button
       variant="outlined"
       label={t('common:tryAgain')}
       onPress={() => onChange(answerToMend(exercise.kind, marked))}
+      style={guard.style}
     />
   );
 
@@ -68,6 +77,7 @@ export function PracticeView(props: PracticeViewProps) {
         endIcon={ArrowRight}
         disabled={isMissing}
         onPress={props.onContinue}
+        style={guard.style}
       />
     ) : (
       <Button
@@ -75,7 +85,7 @@ export function PracticeView(props: PracticeViewProps) {
           ? { label: t('check') }
           : { label: t('send'), endIcon: SendHorizontal })}
         disabled={isRecording || isMissing}
-        onPress={props.onCheck}
+        onPress={check}
       />
     );
 

@@ -93,3 +93,9 @@ test('the time left stays between none and all of it, whatever the clock says', 
     60_000, 45_000, 0,
   ]);
 });
+
+test('a test that ran out with the app closed is dated at its deadline', async () => {
+  const sitting = { ...(await sitAndAnswer()), startedAt: Date.now() - 86_400_000, minutes: 10 };
+  await handIn(openWork(), sitting);
+  expect((await queued())[0].createdAt).toBeCloseTo(sitting.startedAt + 600_000, -4);
+});

@@ -1,4 +1,5 @@
 import type { AnswerOf, PublishedExercise } from '@icc/domain';
+import { steadyNow } from '../../../device/steady-clock';
 import type { Lesson, Student, Write } from '../../../offline';
 import type { Kept } from '../kept';
 
@@ -9,6 +10,7 @@ interface Paper {
   id: string;
   classId: string;
   exercises: PublishedExercise[];
+  /** For a timed test, by the steady clock. */
   startedAt: number;
   /** Null for an untimed test. */
   minutes: number | null;
@@ -49,6 +51,12 @@ export function timeLeft({ startedAt, minutes }: Sitting, now: number): number {
 export const isOver = (sitting: Sitting, now: number): boolean =>
   sitting.isClosed || timeLeft(sitting, now) === 0;
 
+/** By the device's clock. A test that ran out with the app closed was finished at its deadline. */
+function finishTime({ startedAt, minutes }: Sitting): number {
+  const deadline = startedAt + (minutes ?? Infinity) * MINUTE_MS;
+  return Math.max(Date.now() - Math.max(steadyNow() - deadline, 0), 0);
+}
+
 /** Rejects if the device can't keep the sitting. One that is already open stays as it is. */
 export async function startSitting({ sittings }: WorkInHand, lesson: Lesson, id: string) {
   await sittings.add(lesson.id, {
@@ -57,7 +65,7 @@ export async function startSitting({ sittings }: WorkInHand, lesson: Lesson, id:
     lessonId: lesson.id,
     lessonRevisionId: lesson.revisionId,
     exercises: lesson.exercises.filter(({ isTest }) => isTest),
-    startedAt: Date.now(),
+    startedAt: steadyNow(),
     minutes: lesson.test.minutes,
     isClosed: false,
   });
@@ -92,7 +100,7 @@ export async function handIn({ sittings, drafts, outbox }: WorkInHand, sitting: 
     exerciseRevisionId: exercise.revisionId,
     answer: drafts.get(draftKey(sitting, exercise))?.answer ?? null,
   }));
-  await outbox.add(writeOf(sitting, answers), { id });
+  await outbox.add(writeOf(sitting, answers), { id, createdAt: finishTime(sitting) });
 
   // The answers outlive the sitting, or a repeat could send it empty.
   if (!(await sittings.set(ownerId, undefined))) return;

@@ -1,0 +1,2 @@
+/** Between a browser's tabs. None hears its own messages. */
+export const changedKeys = new BroadcastChannel('storage');
