@@ -7,6 +7,7 @@ export default defineConfig({
     maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       'apps/{server,console}/vitest.config.ts',
+      'test/faults/vitest.quick.config.ts',
       {
         test: {
           name: 'packages',

@@ -1,0 +1,10 @@
+import { mergeConfig } from 'vitest/config';
+import quick from './vitest.quick.config';
+
+export default mergeConfig(quick, {
+  test: {
+    include: ['*.test.ts'],
+    provide: { families: 40, writesPerFamily: 250 },
+    fileParallelism: false,
+  },
+});
