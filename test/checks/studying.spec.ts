@@ -77,8 +77,8 @@ test('check 12: Progress shows a student only their own scores', async ({ site, 
   await sitTest({ ...room, student: classmate }, [RIGHT, WRONG]);
 
   const app = await newBrowser();
-  await signIn(app, room.student);
   const reply = app.waitForResponse('**/api/students/*/progress');
+  await signIn(app, room.student);
   await openTab(app, 'Progress');
 
   await expect(shown(app, 'Test: 25%')).toBeVisible();

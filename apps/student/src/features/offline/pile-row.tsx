@@ -3,6 +3,7 @@ import { SPACE } from '@icc/theme';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Mic from 'lucide-react-native/icons/mic';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -19,6 +20,7 @@ const ICONS: Record<PendingWrite['type'], Glyph> = {
   submitHomework: NotebookPen,
   viewBlocks: BookOpen,
   uploadTake: Mic,
+  askQuestion: MessageCircle,
 };
 
 /** Undefined once the device no longer holds the class. */
