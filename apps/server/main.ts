@@ -6,17 +6,11 @@ import { s3Files } from '@icc/s3-files';
 import { sentryReporter } from '@icc/sentry/server';
 import { smtpMailer } from '@icc/smtp';
 import { exitWithAdvice } from './src/platform/setup-error';
-import { janusSettings, readSettings, serverSettings } from './src/settings';
+import { readSettings, serverSettings } from './src/settings';
 import { startServer } from './src/start';
 
 /** This file runs as `apps/server/dist/main.js`. */
 const built = (path: string) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
-
-function liveRooms() {
-  const { JANUS_URL, JANUS_SECRET, TURN_URLS, TURN_SECRET } = readSettings(janusSettings);
-  const turn = TURN_URLS ? { urls: TURN_URLS.split(/\s*,\s*/), secret: TURN_SECRET } : undefined;
-  return JANUS_URL ? janusHost({ url: JANUS_URL, secret: JANUS_SECRET }, turn) : undefined;
-}
 
 async function main() {
   const settings = readSettings(serverSettings);
@@ -34,7 +28,12 @@ async function main() {
     trustedProxies: settings.TRUSTED_PROXIES?.split(/\s*,\s*/),
     webApps: { student: built('student/dist/web'), console: built('console/dist') },
     providers: {
-      liveRooms: liveRooms(),
+      liveRooms: settings.JANUS_URL
+        ? janusHost(
+            { url: settings.JANUS_URL, secret: settings.JANUS_SECRET },
+            { urls: settings.TURN_URLS?.split(/\s*,\s*/), secret: settings.TURN_SECRET },
+          )
+        : undefined,
       pushSender: settings.PUSH_PROVIDER
         ? expoPush({ accessToken: settings.EXPO_ACCESS_TOKEN })
         : undefined,

@@ -16,9 +16,15 @@ const SECRET_ADVICE = 'Set SECRET to 32 or more random characters, as from "open
 const PORT_ADVICE = 'Set PORT to a number from 1 to 65535.';
 const FROM_ADVICE = 'Set MAIL_FROM to the address from which mail is sent.';
 
-const bucketKey = string()
-  .default('')
-  .when('S3_URL', ([url], key) => (url ? key.required("Set ${path} to the bucket's key.") : key));
+const neededWith = (other: string, advice: string) =>
+  string()
+    .default('')
+    .when(other, {
+      is: Boolean,
+      then: (secret) => secret.required(`Set \${path} to ${advice}.`),
+    });
+
+const bucketKey = neededWith('S3_URL', "the bucket's key");
 
 export const adminSettings = object({
   DATABASE_URL: address(
@@ -48,6 +54,13 @@ export const serverSettings = adminSettings.shape({
   S3_REGION: string().default('us-east-1'),
   S3_ACCESS_KEY_ID: bucketKey,
   S3_SECRET_ACCESS_KEY: bucketKey,
+  JANUS_URL: address(/^wss?:\/\//, 'an address like ws://127.0.0.1:8188').optional(),
+  JANUS_SECRET: neededWith('JANUS_URL', "the secret in Janus's configuration"),
+  TURN_URLS: string().matches(
+    /^turns?:[^\s,/]+(\s*,\s*turns?:[^\s,/]+)*$/,
+    'Set TURN_URLS to comma-separated addresses like turns:turn.example.org:443.',
+  ),
+  TURN_SECRET: neededWith('TURN_URLS', "the TURN server's shared secret"),
   SENTRY_DSN: address(/^https?:\/\/.+@/, "your Sentry project's DSN").optional(),
   IOS_APP_ID: string(),
   ANDROID_APP_ID: string(),
@@ -62,24 +75,6 @@ export const serverSettings = adminSettings.shape({
   EXPO_ACCESS_TOKEN: string(),
   TRUSTED_PROXIES: string(),
   LOG_LEVEL: string().oneOf(LOG_LEVELS).default('info'),
-});
-
-const secretFor = (address: string, advice: string) =>
-  string()
-    .default('')
-    .when(address, {
-      is: Boolean,
-      then: (secret) => secret.required(`Set \${path} to ${advice}.`),
-    });
-
-export const janusSettings = object({
-  JANUS_URL: address(/^wss?:\/\//, 'an address like ws://127.0.0.1:8188').optional(),
-  JANUS_SECRET: secretFor('JANUS_URL', "the secret in Janus's configuration"),
-  TURN_URLS: string().matches(
-    /^turns?:[^\s,/]+(\s*,\s*turns?:[^\s,/]+)*$/,
-    'Set TURN_URLS to comma-separated addresses like turns:turn.example.org:443.',
-  ),
-  TURN_SECRET: secretFor('TURN_URLS', "the TURN server's shared secret"),
 });
 
 /** The environment, over `.env`. An empty value counts as unset. */

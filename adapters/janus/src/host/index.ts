@@ -14,9 +14,10 @@ const ROOM = { is_private: true, max_publishers: 32, audiocodec: 'opus', videoco
 export const janusHost = (gateway: Gateway, turn?: Turn): LiveRoomHost => ({
   async admit(guest) {
     const room = { ...ROOM, room: guest.roomName, admin_key: gateway.secret };
-    const { session, close } = await openSession(gateway, (rooms) =>
-      rooms.create(room).catch(ignoring(ROOM_EXISTS)),
-    );
+    const { session, close } = await openSession(gateway, async (rooms) => {
+      // Asking first spares Janus's log an error for each guest. Two may still arrive at once.
+      if (!(await rooms.exists(room)).exists) await rooms.create(room).catch(ignoring(ROOM_EXISTS));
+    });
     session.once(Janode.EVENT.SESSION_DESTROYED, guest.onLost);
     const switchboard = createSwitchboard(session, guest);
 

@@ -50,6 +50,7 @@ declare module 'janode/plugins/videoroom' {
       audiocodec: string;
       videocodec: string;
     }): Promise<unknown>;
+    exists(room: { room: string }): Promise<{ exists: boolean }>;
     destroy(room: { room: string }): Promise<unknown>;
     joinConfigurePublisher(publisher: {
       room: string;

@@ -13,7 +13,7 @@ export function LiveScreen() {
     queryKey: ['room-code'],
     staleTime: 'static',
     queryFn: () =>
-      Promise.all([import('./room/room-screen'), loadLiveRooms?.()]).catch((cause: unknown) => {
+      Promise.all([import('./room/room-screen'), loadLiveRooms()]).catch((cause: unknown) => {
         throw new UnreachableError({ cause });
       }),
   });
@@ -28,7 +28,5 @@ export function LiveScreen() {
 
   const [{ RoomScreen }, provider] = code.data;
   // A screen stays mounted under the next one, where nobody would see that its microphone is open.
-  return (
-    isInView && provider && <RoomScreen key={sessionId} {...{ classId, sessionId, provider }} />
-  );
+  return isInView && <RoomScreen key={sessionId} {...{ classId, sessionId, provider }} />;
 }
