@@ -1,0 +1,2 @@
+#!/bin/sh
+exec nsenter --target "$HOME_PID" --net "$CHROMIUM_PATH" "$@"
