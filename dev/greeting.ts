@@ -1,7 +1,7 @@
 import { formatClassCode } from '@icc/domain';
 import type { Database } from '../apps/server/src/platform/database/connect';
 import { consoleUrl, isOnLan, places } from './addresses';
-import { FRENCH_TEACHER, STUDENT, TEACHER } from './sample/people';
+import { FAMILY, FAMILY_PIN, FRENCH_TEACHER, STUDENT, TEACHER } from './sample/people';
 
 /** One that the sample student has yet to join, for as long as there is one. */
 const classToJoin = (db: Database) =>
@@ -9,6 +9,7 @@ const classToJoin = (db: Database) =>
     .selectFrom('classCode')
     .innerJoin('class', 'class.id', 'classCode.classId')
     .where('revokedAt', 'is', null)
+    .where('archivedAt', 'is', null)
     .orderBy((eb) =>
       eb.exists(
         eb
@@ -37,6 +38,7 @@ export async function greeting(db: Database): Promise<string> {
                ${FRENCH_TEACHER.email} has a second institute, with the same password
   Student app  ${places.student.url} (its first load takes a minute or two to bundle)
                ${STUDENT.email}, password ${STUDENT.password}
+               ${FAMILY.email} has two children, with the same password and the PIN ${FAMILY_PIN}
   Class code   ${open ? `${formatClassCode(open.code)} joins ${open.name}` : 'make one in the console'}
   On a phone   ${phone}
   Mail         ${places.inbox.url}

@@ -4,12 +4,14 @@ import type { Services } from '../../apps/server/src/platform/services';
 import { seededRandom } from '../../packages/domain/test/seeded-random';
 import { signUpStudent } from '../people';
 import type { Inbox } from '../stand-ins/inbox';
+import { enrolFamily } from './family';
 import { giveHomework } from './homework';
 import { INSTITUTES } from './institutes';
 import { converse } from './messages';
 import { planLiveClasses } from './live';
 import { openInstitute } from './open-institute';
 import { CLASSMATES, EVERYONE, STUDENT } from './people';
+import { addStaff } from './staff';
 import { study } from './study';
 
 async function load(services: Services, inbox: Inbox) {
@@ -30,6 +32,11 @@ async function load(services: Services, inbox: Inbox) {
     }),
   );
   for (const open of opened.flat()) await giveHomework(services.db, open, students);
+
+  for (const club of opened.flat().filter(({ students }) => !students.includes(STUDENT))) {
+    await enrolFamily(services, inbox, club);
+    await addStaff(services, club.teacher, club.id);
+  }
   for (const [first] of opened) if (first) await planLiveClasses(first.teacher, first.id);
 }
 

@@ -16,6 +16,7 @@ const person = (mailbox: string, displayName: string, language: Language): Perso
 });
 
 export const TEACHER = person('teacher', 'Sample Teacher', 'en');
+export const COLLEAGUE = person('colleague', 'Sample Colleague', 'en');
 export const FRENCH_TEACHER = person('professeur', 'Professeur d’essai', 'fr');
 
 export const STUDENT: Student = {
@@ -39,4 +40,7 @@ export const CLASSMATES: Student[] = [
   { ...person('umar', 'عمر', 'ar'), pace: 0.6, accuracy: 0.8 },
 ];
 
-export const EVERYONE = [TEACHER, FRENCH_TEACHER, STUDENT, ...CLASSMATES];
+export const FAMILY: Student = { ...person('family', 'Layla', 'en'), pace: 0.4, accuracy: 0.8 };
+export const FAMILY_PIN = '1234';
+
+export const EVERYONE = [TEACHER, COLLEAGUE, FRENCH_TEACHER, STUDENT, FAMILY, ...CLASSMATES];

@@ -12,10 +12,10 @@ export const press = (page, name) => page.getByRole('button', { name, exact: tru
 export const field = (page, name) =>
   page.getByLabel(name, { exact: true }).filter({ visible: true });
 
-export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+export const openTab = (page, name) =>
+  page.getByRole('tab', { name: new RegExp(`^${name}\\b`) }).click();
 
-export async function signUp(page, inbox, { email, displayName, password }) {
-  await page.goto('/');
+export async function createAccount(page, inbox, { email, displayName, password }) {
   await press(page, 'Create an account');
   await field(page, 'Email address').fill(email);
   const mail = await inbox.mailAfter(() => press(page, 'Send the code'), email);
@@ -23,6 +23,11 @@ export async function signUp(page, inbox, { email, displayName, password }) {
   await field(page, "Student's name").fill(displayName);
   await field(page, 'Password').fill(password);
   await press(page, 'Create my account');
+}
+
+export async function signUp(page, inbox, person) {
+  await page.goto('/');
+  await createAccount(page, inbox, person);
   await expect(shown(page, 'Assalamu alaikum')).toBeVisible();
 }
 

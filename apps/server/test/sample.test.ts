@@ -38,7 +38,7 @@ describe('the sample', () => {
     expect(interruption).toBe('Interrupted');
     expect(loaded.map(({ name }) => name)).toEqual(['Al-Noor Institute', 'Institut Le Grenadier']);
     expect(await institutes()).toEqual(loaded);
-    expect(await db.selectFrom('account').select('id').execute()).toHaveLength(15);
+    expect(await db.selectFrom('account').select('id').execute()).toHaveLength(17);
   });
 
   it('uses every kind of exercise and block', () => {

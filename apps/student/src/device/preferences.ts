@@ -31,3 +31,11 @@ export function setPreferences(change: Partial<Preferences>) {
   // On a full disk the choice still holds until the app closes.
   saved.set('preferences', usePreferences.getState()).catch(() => undefined);
 }
+
+/** For a student or an account that has been deleted. */
+export function forgetPreferencesOf(id: string) {
+  const without = <T>(byId: Record<string, T>) =>
+    Object.fromEntries(Object.entries(byId).filter(([key]) => key !== id));
+  const { lastClassIds, notifying } = usePreferences.getState();
+  setPreferences({ lastClassIds: without(lastClassIds), notifying: without(notifying) });
+}

@@ -94,7 +94,7 @@ export const accounts = {
     .input(
       input({ email: emailSchema, password: typedPasswordSchema, successorId: uuid().optional() }),
     )
-    .output(output({ userIds: rows(uuid()) })),
+    .output(output({ accountId: uuid(), userIds: rows(uuid()) })),
 
   me: route('GET', '/account', 'The signed-in account').output(accountReply),
 

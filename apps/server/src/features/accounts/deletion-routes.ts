@@ -28,6 +28,6 @@ export const deleteAccount = forAnyone.accounts.deleteAccount.handler(
 
     for (const { instituteId } of erased)
       if (instituteId) await announceStaff(context, instituteId);
-    return { userIds: erased.map(({ id }) => id) };
+    return { accountId, userIds: erased.map(({ id }) => id) };
   },
 );

@@ -1,6 +1,7 @@
 import { refusal } from '@icc/api';
 import { isDuplicate } from '../../platform/database/connect';
 import { forAnyone, found } from '../../platform/routes';
+import { announceStaff } from '../staff/announce';
 import { invitationBehind } from './invitations';
 import { checkPassword, ensureUncommon } from './passwords';
 import { createAccount } from './profiles';
@@ -38,6 +39,7 @@ export const acceptInvitation = forAnyone.accounts.acceptInvitation.handler(
       .catch((error: unknown) => {
         throw isDuplicate(error) ? refusal('ALREADY_A_TEACHER') : error;
       });
+    await announceStaff(context, instituteId);
     return openSession(context, { app: 'console', delivery }, authSubject);
   },
 );

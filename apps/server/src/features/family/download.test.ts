@@ -1,14 +1,16 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { samples } from '../../../../../packages/domain/test/samples';
+import { handIn, withHomework } from '../../../test/homework';
 import { leftovers } from '../../../test/leftovers';
-import { sampleExercise, sitTest, withLesson } from '../../../test/lessons';
+import { RIGHT, sampleExercise, sitTest, withLesson } from '../../../test/lessons';
 import { download, nameRecording, upload } from '../../../test/media';
+import { ask, reply } from '../../../test/messages';
 import { refusedWith, startWorld } from '../../../test/world';
 
 const world = await startWorld();
 
-const room = await withLesson(await world.newClassroom(), {
+const room = await withLesson(await withHomework(await world.newClassroom()), {
   exercises: [
     sampleExercise('recitation'),
     sampleExercise('numeric', { isTest: true, key: { value: 7654.321, tolerance: 0 } }),
@@ -18,7 +20,11 @@ const { student, teacher, code } = room;
 const sibling = await world.newSibling(student, { code });
 const classmate = await world.newStudent({ code, displayName: 'Zaynab' });
 for (const each of [student, sibling, classmate]) {
-  await sitTest({ ...room, student: each }, [samples.numeric.wrong]);
+  const own = { ...room, student: each };
+  await sitTest(own, [samples.numeric.wrong]);
+  await handIn(own, [RIGHT]);
+  await ask(own, `This is ${each.displayName}.`);
+  await reply(own, 'Well done.');
 }
 const { mediaId } = await upload(student, 'recording', 'microphone.wav', await nameRecording(room));
 const { body: recording } = await download(student, mediaId);

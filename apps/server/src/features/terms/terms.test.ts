@@ -11,6 +11,8 @@ import {
   withLesson,
   workOf,
 } from '../../../test/lessons';
+import { handInOf, handInsOf, listOf, openHomework, withHomework } from '../../../test/homework';
+import { ask } from '../../../test/messages';
 import { download, upload } from '../../../test/media';
 import { refusedWith, startWorld } from '../../../test/world';
 import { fromNow } from '../../platform/database/columns';
@@ -72,6 +74,31 @@ describe('an archived class', () => {
     expect(await classesOf(await world.newStudent({ code: room.code }))).toMatchObject([
       { isArchived: false },
     ]);
+  });
+
+  test('sets nothing, expects nothing, and takes only what was done before', async () => {
+    const room = await withHomework(await newRoom());
+    const { teacher, student, classId } = room;
+    const plan = {
+      classId,
+      title: 'Reading',
+      localStart: '2099-01-03T10:00',
+      minutes: 60,
+      weeks: 2,
+    };
+    await teacher.api.live.scheduleSessions(plan);
+    const unsent = handInOf(room, await openHomework(room), [RIGHT]);
+    await setArchived(room, true);
+
+    expect(await classesOf(student)).toMatchObject([{ dueHomework: [], liveSessions: [] }]);
+    expect(await listOf(student)).toEqual([]);
+    expect(await refusedWith(teacher.api.live.scheduleSessions(plan))).toBe('CLASS_ARCHIVED');
+    expect(await refusedWith(withHomework(room))).toBe('NOT_FOUND');
+    expect(await refusedWith(ask(room, 'Is anyone there?'))).toBe('NOT_FOUND');
+
+    await ask(room, 'Written on the bus', { finishedAt: Date.now() - 3_600_000 });
+    await student.api.homework.submitHomework(unsent);
+    expect(await handInsOf(room)).toMatchObject([{ afterClosing: true }]);
   });
 
   test('takes work on earlier revisions for 60 days, labelled and with only a receipt', async () => {

@@ -2,7 +2,7 @@ import { createClient, type Account, type Tokens } from '@icc/api';
 import { preferredLanguage, type Language } from '@icc/domain';
 import { getLocales } from 'expo-localization';
 import { createStore } from 'zustand';
-import { restorePreferences, setPreferences } from '../../device/preferences';
+import { forgetPreferencesOf, restorePreferences, setPreferences } from '../../device/preferences';
 import { refreshTokenStore } from '../../device/refresh-token';
 import { restoreClock } from '../../device/steady-clock';
 import { openStore } from '../../device/store';
@@ -60,6 +60,7 @@ export function createAccountKeeper(serverUrl: string) {
     );
     const isForGood = ending === 'deleted' || account?.id === before.account?.id;
     state.setState(next);
+    if (ending === 'deleted' && before.account) forgetPreferencesOf(before.account.id);
     // Neither a full disk nor a language that fails to load may stop a sign-in or a sign-out.
     await Promise.allSettled([
       saved.set('account', next),
@@ -134,7 +135,8 @@ export function createAccountKeeper(serverUrl: string) {
 
     /** It needs no session, and also clears the work that an earlier sign-out left here. */
     async deleteAccount(credentials: { email: string; password: string }) {
-      const { userIds } = await client.auth.deleteAccount(credentials);
+      const { accountId, userIds } = await client.auth.deleteAccount(credentials);
+      forgetPreferencesOf(accountId);
       await remember({ account: null, ending: 'deleted' });
       await Promise.allSettled([client.session.end(), ...userIds.map(students.erase)]);
     },

@@ -1,6 +1,6 @@
 import type { Client } from '@icc/api';
 import { files } from '../../device/files';
-import { setPreferences, usePreferences } from '../../device/preferences';
+import { forgetPreferencesOf } from '../../device/preferences';
 import { openStore } from '../../device/store';
 import { openStudent, type Student } from '../../offline';
 import { dropCachedMedia } from '../media';
@@ -26,9 +26,7 @@ export function createStudents(client: Client) {
     await putAway(id);
     const everything = openStore(`students/${id}`);
     await Promise.all([files.remove(id), ...(await everything.keys()).map(everything.remove)]);
-
-    const lastClasses = Object.entries(usePreferences.getState().lastClassIds);
-    setPreferences({ lastClassIds: Object.fromEntries(lastClasses.filter(([of]) => of !== id)) });
+    forgetPreferencesOf(id);
   }
 
   return { get, putAway, erase };
