@@ -34,7 +34,7 @@ export function TeacherRow({ teacher, staff }: { teacher: Colleague; staff: Coll
           {initialOf(name)}
         </Avatar>
       }
-      facts={[t('common:count.classes', { count: classCount }), email]}
+      facts={[t('common:count.classes', { count: classCount }), t('address', { email })]}
       badge={teacher.isOwner && <Badge>{t('owner')}</Badge>}
     >
       {isOwner && !isSelf && (

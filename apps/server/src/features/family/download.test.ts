@@ -49,9 +49,9 @@ test('holds every table that names the family, with the questions and recordings
   tables.delete('rateLimit');
 
   expect([...tables].filter((table) => read(`records/${table}`).length === 0)).toEqual([]);
-  expect(read('records/submission')).toHaveLength(2);
+  expect(read('records/submission')).toHaveLength(4);
   expect(read('courses/class')).toMatchObject([{ name: 'Saturday' }]);
-  expect(read('courses/exerciseRevision')).toHaveLength(2);
+  expect(read('courses/exerciseRevision')).toHaveLength(3);
   expect(recording.equals(files[`recordings/${mediaId}.m4a`])).toBe(true);
 });
 

@@ -4,6 +4,7 @@ import { editableCourses } from '../../platform/access';
 import type { Database } from '../../platform/database/connect';
 import { ensureRoom, forTeacher, found } from '../../platform/routes';
 import { announceDraft } from '../courses/announce';
+import { exerciseRevisionJson } from '../courses/exercise-revisions';
 
 /** Drafts, and what is published now. As one statement, it sees no colleague's edit halfway. */
 function copyLessons(tx: Database, fromId: string, toId: string) {
@@ -31,10 +32,13 @@ function copyLessons(tx: Database, fromId: string, toId: string) {
     ),
     exercises as (
       insert into "exerciseRevision"
-      select copied.* from "exerciseRevision" as original, jsonb_populate_record(
-        original, jsonb_build_object('id', ${twin('original.id')}, 'lessonId', ${twin('original.lessonId')})
-      ) as copied
-      where original.id in (select "exerciseRevisionId" from asked)
+      select copied.* from "exerciseRevision", jsonb_populate_record("exerciseRevision", jsonb_build_object(
+        'id', ${twin('exerciseRevision.id')},
+        'lessonId', ${twin('exerciseRevision.lessonId')},
+        -- With the answers that teachers have accepted since.
+        'key', ${exerciseRevisionJson} -> 'key'
+      )) as copied
+      where "exerciseRevision".id in (select "exerciseRevisionId" from asked)
     ),
     places as (
       insert into "lessonExercise" ("lessonRevisionId", position, "exerciseRevisionId")

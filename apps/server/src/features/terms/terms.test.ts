@@ -96,7 +96,7 @@ describe('an archived class', () => {
     expect(await refusedWith(withHomework(room))).toBe('NOT_FOUND');
     expect(await refusedWith(ask(room, 'Is anyone there?'))).toBe('NOT_FOUND');
 
-    await ask(room, 'Written on the bus', { finishedAt: Date.now() - 3_600_000 });
+    await ask(room, 'Written on the bus', { sentAt: 3_600_000 });
     await student.api.homework.submitHomework(unsent);
     expect(await handInsOf(room)).toMatchObject([{ afterClosing: true }]);
   });
