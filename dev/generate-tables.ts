@@ -9,10 +9,12 @@ const DOMAIN_TYPES = [
   'AnswerOf',
   'AudioRef',
   'Block',
+  'Correction',
   'Cue',
   'ImageRef',
   'Kind',
   'Localised',
+  'Pin',
   'PartMark',
   'Feed',
   'Pointer',
@@ -20,8 +22,13 @@ const DOMAIN_TYPES = [
 
 /** What each JSON column holds. pg would send a list as an SQL array, so lists are written as text. */
 const COLUMNS = {
+  'acceptedAnswer.key': 'object',
   'attempt.answer': 'AnswerOf | null',
   'attempt.parts': 'JSONColumnType<PartMark[]>',
+  'feedback.pins': 'JSONColumnType<Pin[]>',
+  'feedback.voice': 'AudioRef | null',
+  'pastTake.answer': 'AnswerOf | null',
+  'savedCorrection.correction': 'Correction',
   'course.description': 'Localised',
   'course.title': 'Localised',
   'exerciseRevision.key': 'object',

@@ -1,5 +1,5 @@
 export const work = /* sql */ `
-create type attempt_status as enum ('draft', 'autoMarked', 'awaitingReview', 'graded');
+create type attempt_status as enum ('draft', 'autoMarked', 'awaitingReview', 'graded', 'handedBack');
 
 create table submission (
   id uuid primary key,
@@ -23,6 +23,8 @@ create table attempt (
   "exerciseRevisionId" uuid not null references "exerciseRevision",
   "submissionId" uuid references submission on delete cascade,
   take integer not null default 1,
+  -- The student has since practised this exercise again.
+  "isReplaced" boolean not null default false,
   answer jsonb,
   -- No foreign key, as the attempt arrives before its file.
   "recordingId" uuid,

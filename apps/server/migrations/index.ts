@@ -4,6 +4,7 @@ import { courses } from './03-courses';
 import { classes } from './04-classes';
 import { work } from './05-work';
 import { homework } from './06-homework';
+import { review } from './07-review';
 import { messages } from './08-messages';
 import { notifications } from './09-notifications';
 import { live } from './10-live';
@@ -16,6 +17,7 @@ export const migrations: Record<string, string> = {
   '04-classes': classes,
   '05-work': work,
   '06-homework': homework,
+  '07-review': review,
   '08-messages': messages,
   '09-notifications': notifications,
   '10-live': live,

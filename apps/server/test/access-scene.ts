@@ -12,6 +12,7 @@ import {
   withLesson,
 } from './lessons';
 import { ask, questionOf } from './messages';
+import { reviewInputs } from './review';
 import { liveScene } from './live';
 
 /** What anyone in the class may do in their own name. */
@@ -53,6 +54,8 @@ export async function newScene(world) {
   const { teacher, studentId, classId, courseId, lessonId, draft, code } = room;
   const lesson = await openLesson(room);
   const { id: submissionId } = await sitTest(room, [RIGHT]);
+  const review = await reviewInputs(room, submissionId);
+  const reviewIds = [review.reviewItem.attemptId, review.deleteSavedCorrection.id];
 
   const homework = await homeworkScene(room);
   const messageId = await ask(room, 'Which letter is this?');
@@ -116,6 +119,7 @@ export async function newScene(world) {
     submitAttempt: attemptOf(room, lesson.exercises[0], RIGHT),
     submitTest: sittingOf(room, lesson, [RIGHT]),
     correctedTest: { studentId, classId, submissionId },
+    ...review,
     studentWork: { classId, studentId, lessonId },
     reopenTest: { classId, studentId, lessonId },
     viewBlocks: {
@@ -180,7 +184,7 @@ export async function newScene(world) {
     inputs,
     outsiders,
     /** Ids that only the student and their teacher may learn, and those that the course's people may. */
-    privateIds: [studentId, messageId, submissionId, ...homework.ids, code],
+    privateIds: [studentId, messageId, submissionId, ...homework.ids, ...reviewIds, code],
     courseIds: [institute.id, courseId, lessonId, draft.blocks[0].id],
     /** A digest of every table. */
     snapshot: () => world.db.selectNoFrom(digests).executeTakeFirst(),

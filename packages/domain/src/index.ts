@@ -19,6 +19,8 @@ export * from './numbers';
 export * from './progress';
 export * from './quran';
 export * from './random';
+export * from './review/accept';
+export * from './review/pins';
 export * from './score';
 export * from './tracing';
 export * from './validation/fields';

@@ -12,6 +12,7 @@ export const LIMITS = {
   shortAnswer: 2_000,
   writtenAnswer: 10_000,
   message: 4_000,
+  feedbackText: 4_000,
   tile: 100,
 
   teachersPerInstitute: 300,
@@ -37,6 +38,8 @@ export const LIMITS = {
   strokes: 20,
   pointsPerStroke: 500,
   acceptedAnswers: 10,
+  pins: 100,
+  savedCorrections: 30,
 
   points: 100,
   tries: 20,

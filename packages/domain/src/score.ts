@@ -7,6 +7,7 @@ export const ATTEMPT_STATUSES = [
   'autoMarked',
   'awaitingReview',
   'graded',
+  'handedBack',
 ] as const;
 export type AttemptStatus = (typeof ATTEMPT_STATUSES)[number];
 
@@ -15,6 +16,8 @@ export interface ScoredItem {
   auto: Pick<AutoMark, 'earned' | 'outOf'> | null;
   /** Points given by a teacher, which stand above the automatic mark. */
   grade?: number | null;
+  /** It has no mark until it is done again. */
+  isHandedBack?: boolean;
 }
 
 export interface TestScore {
@@ -28,7 +31,8 @@ export const percentOf = (part: Fraction | number, whole: number): number =>
   new Fraction(part).mul(100).div(whole).round().valueOf();
 
 /** The points that an item has earned; null while it awaits the teacher. */
-export function itemScore({ points, auto, grade }: ScoredItem): Fraction | null {
+export function itemScore({ points, auto, grade, isHandedBack }: ScoredItem): Fraction | null {
+  if (isHandedBack) return null;
   if (typeof grade === 'number') return new Fraction(String(grade));
   return auto && new Fraction(points * auto.earned, auto.outOf);
 }
@@ -46,10 +50,11 @@ export function testScore(items: readonly ScoredItem[]): TestScore {
   };
 }
 
-export const OUTCOMES = ['right', 'partly', 'wrong', 'awaiting'] as const;
+export const OUTCOMES = ['right', 'partly', 'wrong', 'awaiting', 'handedBack'] as const;
 export type Outcome = (typeof OUTCOMES)[number];
 
-export function outcomeOf({ points, auto, grade }: ScoredItem): Outcome {
+export function outcomeOf({ points, auto, grade, isHandedBack }: ScoredItem): Outcome {
+  if (isHandedBack) return 'handedBack';
   const mark = typeof grade === 'number' ? { earned: grade, outOf: points } : auto;
   if (!mark) return 'awaiting';
   if (mark.earned >= mark.outOf) return 'right';

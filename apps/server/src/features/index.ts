@@ -21,6 +21,8 @@ import { progress } from './progress/routes';
 import { quran } from './quran/routes';
 import { staff } from './staff/routes';
 import { terms } from './terms/routes';
+import { markAgain } from './review/mark-again';
+import { review } from './review/routes';
 import { work } from './work/routes';
 
 /** The compiler checks that this fills the whole contract. */
@@ -34,6 +36,7 @@ export const router = forAnyone.router({
   terms,
   work,
   homework,
+  review,
   progress,
   live,
   quran,
@@ -46,6 +49,7 @@ export const jobs = [
   sendCode,
   sendInvitation,
   convertSound,
+  markAgain,
   sendPushes,
   readReceipts,
   discardUnusedFile,

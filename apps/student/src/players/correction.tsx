@@ -22,6 +22,7 @@ export function correctionFor(
   marked: MarkedAnswer,
   forTeacher = false,
 ) {
+  if (marked.outcome === 'handedBack' && !forTeacher) return null;
   if (exercise.kind === 'writtenAnswer') {
     const text = exercise.key?.modelAnswer ?? '';
     return isFilled(text) && (forTeacher || marked.outcome !== 'awaiting') ? { text } : null;

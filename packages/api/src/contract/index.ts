@@ -13,6 +13,7 @@ import { progress } from './progress';
 import { quran } from './quran';
 import { staff } from './staff';
 import { terms } from './terms';
+import { review } from './review';
 import { work } from './work';
 
 export const contract = {
@@ -25,6 +26,7 @@ export const contract = {
   terms,
   work,
   homework,
+  review,
   progress,
   live,
   quran,
@@ -36,6 +38,9 @@ export const contract = {
 export type Inputs = InferContractRouterInputs<typeof contract>;
 export type Outputs = InferContractRouterOutputs<typeof contract>;
 
+export type { CorrectedItem, CorrectionRow } from './corrections';
+export type { Feedback, Marking } from './feedback';
+export type { QueueEntry, ReviewItem } from './review';
 export * from './fields';
 export type { BoardSource } from './live';
 export * from './live-fields';

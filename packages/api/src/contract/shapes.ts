@@ -14,6 +14,7 @@ import {
 } from '@icc/domain';
 import { brandSchema } from '@icc/theme';
 import { mixed, number, string, type InferType } from 'yup';
+import { feedbackSchema } from './feedback';
 import {
   count,
   descriptionSchema,
@@ -89,6 +90,14 @@ export type LessonProgress = InferType<typeof lessonProgressSchema>;
 /** Its shape depends on the exercise's kind, which checks it. Null is no answer. */
 export const answerSchema = mixed<AnswerOf>().defined().nullable();
 
+const pastTakeSchema = record({
+  id: uuid(),
+  take: count(),
+  answer: answerSchema,
+  feedback: feedbackSchema.nullable(),
+});
+export type PastTake = InferType<typeof pastTakeSchema>;
+
 export const attemptSchema = record({
   id: uuid(),
   exerciseRevisionId: uuid(),
@@ -100,6 +109,9 @@ export const attemptSchema = record({
   /** Points earned; null while it awaits the teacher. */
   score: number().defined().nullable(),
   parts: rows(mixed<PartMark>().required()),
+  feedback: feedbackSchema.nullable(),
+  /** Newest first; null where there are none. */
+  earlier: rows(pastTakeSchema).nullable(),
 });
 export type Attempt = InferType<typeof attemptSchema>;
 

@@ -16,7 +16,14 @@ export const exerciseRevisionJson = sql<ExerciseRevision>`json_build_object(
   'isTest', "exerciseRevision"."isTest",
   'isQuran', "exerciseRevision"."isQuran",
   'question', "exerciseRevision".question,
-  'key', "exerciseRevision".key
+  'key', coalesce(
+    (
+      select accepted.key from "acceptedAnswer" as accepted
+      where accepted."exerciseRevisionId" = "exerciseRevision".id
+      order by accepted.position desc limit 1
+    ),
+    "exerciseRevision".key
+  )
 )`;
 
 type Owner = { lessonId: string } | { homeworkId: string };

@@ -24,16 +24,17 @@ const fetchContent = (db: Database, id: string): Promise<RevisionContent> => {
     .executeTakeFirstOrThrow();
 };
 
-// A revision never changes, so a copy in this process can't go stale.
-const cache = new LRUCache<string, RevisionContent, Database>({
+// Only accepted answers change what a revision holds, and a copy's name counts them.
+const cache = new LRUCache<string, RevisionContent, { db: Database; id: string }>({
   maxSize: 16_000_000,
   sizeCalculation: (content) => JSON.stringify(content).length,
   ignoreFetchAbort: true,
-  fetchMethod: (id, _stale, { context: db }) => fetchContent(db, id),
+  fetchMethod: (_name, _stale, { context: { db, id } }) => fetchContent(db, id),
 });
 
-/** Check access first: this takes any id. */
-export const revisionContent = (db: Database, id: string) => cache.forceFetch(id, { context: db });
+/** Check access first: this takes any id. Whoever uses the keys passes the lesson's `keyVersion`. */
+export const revisionContent = (db: Database, id: string, keyVersion = 0) =>
+  cache.forceFetch(`${id}:${keyVersion}`, { context: { db, id } });
 
 export const withoutTestKey = (exercise: ExerciseRevision): PublishedExercise =>
   exercise.isTest ? { ...exercise, key: null } : exercise;

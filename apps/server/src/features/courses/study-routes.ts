@@ -34,6 +34,7 @@ const lessonOfClass = prepare<Inputs['courses']['lesson']>()((db, arg) =>
     .select((eb) => [
       joinedClassJson.as('class'),
       'lesson.id',
+      'lesson.keyVersion',
       'lessonRevision.id as revisionId',
       'lessonRevision.title',
       'tries',
@@ -56,7 +57,7 @@ const lessonOfClass = prepare<Inputs['courses']['lesson']>()((db, arg) =>
 export const lesson = forStudent.courses.lesson.handler(async ({ context: { db }, input }) => {
   const [row] = await lessonOfClass(db, input);
   const { tries, minutes, viewedBlockIds, completedAt, attempts, ...summary } = found(row);
-  const { blocks, exercises } = await revisionContent(db, summary.revisionId);
+  const { blocks, exercises } = await revisionContent(db, summary.revisionId, summary.keyVersion);
   const isCurrent = ({ exerciseRevisionId }: { exerciseRevisionId: string }) =>
     exercises.some(({ revisionId }) => revisionId === exerciseRevisionId);
 

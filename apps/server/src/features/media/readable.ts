@@ -5,6 +5,7 @@ import type { Caller } from '../../platform/caller';
 import { anyOf, exists } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import { prepare, type Operand } from '../../platform/database/prepare';
+import { namesRecording } from '../work/recordings';
 
 const THIS_FILE = sql.ref<string>('media.id');
 
@@ -19,7 +20,7 @@ const mediaAmong = (db: Database, ids: Operand<string[]>) =>
 const taughtAttemptsWithIt = (db: Database, teacherId: Operand) =>
   taughtClasses(db, teacherId)
     .innerJoin('attempt', 'attempt.classId', 'class.id')
-    .where('attempt.recordingId', '=', THIS_FILE)
+    .where(namesRecording(THIS_FILE))
     .where('attempt.userId', '=', sql.ref<string>('media.studentId'));
 
 /** A deleted lesson still counts for a student who worked on it, whose corrected work shows it. */
@@ -45,11 +46,13 @@ const taughtClassesSentIt = (db: Database, teacherId: Operand) =>
     .innerJoin('voiceNoteRecipient as recipient', 'recipient.classId', 'class.id')
     .where('recipient.mediaId', '=', THIS_FILE);
 
+/** A note to one student follows them to another class of the course, as their corrected work does. */
 const joinedClassesSentIt = (db: Database, studentId: Operand) =>
   joinedClasses(db, studentId)
-    .innerJoin('voiceNoteRecipient as recipient', 'recipient.classId', 'class.id')
+    .innerJoin('class as sentIn', 'sentIn.courseId', 'course.id')
+    .innerJoin('voiceNoteRecipient as recipient', 'recipient.classId', 'sentIn.id')
     .where('recipient.mediaId', '=', THIS_FILE)
-    .where((eb) => eb('recipient.studentId', '=', studentId).or('recipient.studentId', 'is', null));
+    .where(sql<boolean>`coalesce(recipient."studentId" = ${studentId}, "sentIn".id = class.id)`);
 
 const readByTeacher = prepare<{ ids: string[]; id: string; instituteId: string }>()((db, arg) =>
   mediaAmong(db, arg('ids')).where((eb) =>

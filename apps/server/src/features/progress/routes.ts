@@ -20,7 +20,7 @@ export const progress = {
   viewBlocks: routes.viewBlocks.handler(async ({ context, input }) => {
     const { db } = context;
     const intake = found(await intakeForLesson(db, input));
-    const { blocks } = await revisionContent(db, input.lessonRevisionId);
+    const { blocks } = await revisionContent(db, input.lessonRevisionId, intake.keyVersion);
     const blockIds = blocks.map(({ id }) => id).filter((id) => input.blockIds.includes(id));
     await recordViews(db, { ...intake, blockIds });
     announceWork(context, intake);

@@ -12,6 +12,7 @@ import type { Database } from '../../platform/database/connect';
 import type { Operand } from '../../platform/database/prepare';
 import type { AttemptStatus } from '../../platform/database/tables';
 import type { ExerciseRevision } from '../courses/exercise-revisions';
+import { attemptFeedback, earlierTakes } from '../review/columns';
 
 function checked({ kind }: ExerciseRevision, given: unknown): AnswerOf {
   const parsed = parseAnswer(kind, given);
@@ -54,6 +55,8 @@ export const ATTEMPT_COLUMNS = [
   'attempt.parts',
   'attempt.grade',
   'exerciseRevision.points',
+  attemptFeedback.as('feedback'),
+  earlierTakes.as('earlier'),
 ] as const;
 
 export const latestPractice = (db: Database, studentId: Operand, lessonId: Operand) =>
@@ -71,12 +74,20 @@ interface MarkColumns {
   earned: number | null;
   outOf: number | null;
   grade?: number | null;
+  status: Attempt['status'];
 }
 
-export const toScoredItem = ({ points, earned, outOf, grade }: MarkColumns): ScoredItem => ({
+export const toScoredItem = ({
+  points,
+  earned,
+  outOf,
+  grade,
+  status,
+}: MarkColumns): ScoredItem => ({
   points,
   auto: earned === null || outOf === null ? null : { earned, outOf },
   grade,
+  isHandedBack: status === 'handedBack',
 });
 
 type AttemptRow = MarkColumns & Omit<Attempt, 'outcome' | 'score'>;

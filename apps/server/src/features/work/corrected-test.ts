@@ -16,6 +16,12 @@ const withoutRightAnswer = ({ exercise, attempt }: MarkedItem): MarkedItem => ({
   },
 });
 
+/** A test's right answer shows once the student can no longer answer that question. */
+export const asStudentMaySee = (item: MarkedItem, tries: number): MarkedItem =>
+  item.exercise.isTest && (tries > 0 || item.attempt.status === 'handedBack')
+    ? withoutRightAnswer(item)
+    : item;
+
 export const correctedTest = forStudent.work.correctedTest.handler(
   async ({ context: { db }, input }) => {
     const row = found(
@@ -41,7 +47,7 @@ export const correctedTest = forStudent.work.correctedTest.handler(
     return {
       ...row,
       submission: row,
-      items: row.triesLeft > 0 ? items.map(withoutRightAnswer) : items,
+      items: items.map((item) => asStudentMaySee(item, row.triesLeft)),
     };
   },
 );

@@ -48,6 +48,7 @@ const revisionsTakingWork = (db: Database, studentId: Operand, classId: Operand)
     .select(deliveryColumns(lessonClosedAt))
     .select([
       'lesson.id as lessonId',
+      'lesson.keyVersion',
       sql<string[]>`array["lessonRevision".id, lesson."revisionId"]`.as('revisionIds'),
     ]);
 

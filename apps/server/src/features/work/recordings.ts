@@ -1,13 +1,22 @@
+import { sql } from 'kysely';
 import { teachersOfClass } from '../../platform/audiences';
 import type { Database } from '../../platform/database/connect';
+import type { Operand } from '../../platform/database/prepare';
 import type { Services } from '../../platform/services';
 import { announceWork } from './intake';
+
+/** Whether the attempt names this recording, in its latest take or an earlier one. */
+export const namesRecording = (recordingId: Operand) => sql<boolean>`attempt.id = any(array(
+  select latest.id from attempt as latest where latest."recordingId" = ${recordingId}
+  union all
+  select past."attemptId" from "pastTake" as past where past."recordingId" = ${recordingId}
+))`;
 
 /** The attempt, by one of these students, that has named this recording. */
 export const awaitedRecording = (db: Database, studentIds: string[], recordingId: string) =>
   db
     .selectFrom('attempt')
-    .where('recordingId', '=', recordingId)
+    .where(namesRecording(recordingId))
     .where('userId', 'in', studentIds)
     .select(['userId as studentId', 'classId'])
     .executeTakeFirst();

@@ -4,6 +4,7 @@ import { recordViews } from '../progress/record-views';
 import { ATTEMPT_COLUMNS, attemptsWithExercises, markedColumns, toAttempt } from './attempts';
 import { announceWork, finishTime, intakeForPractice } from './intake';
 import { attachRecordings } from './recordings';
+import { flagReplacedTakes } from './replaced-takes';
 
 const storedAttempt = (db: Database, id: string, studentId: string) =>
   attemptsWithExercises(db)
@@ -36,6 +37,7 @@ export const submitAttempt = forStudent.work.submitAttempt.handler(async ({ cont
       })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
+    await flagReplacedTakes(db, input);
     if (marked.recordingId) await attachRecordings(context, studentId);
     announceWork(context, intake);
   }

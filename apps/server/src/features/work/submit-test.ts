@@ -10,7 +10,7 @@ export const submitTest = forStudent.work.submitTest.handler(async ({ context, i
   const intake = await intakeForLesson(db, input);
   if (!intake) return receiveSubmission(context, input);
 
-  const { exercises } = await revisionContent(db, lessonRevisionId);
+  const { exercises } = await revisionContent(db, lessonRevisionId, intake.keyVersion);
   const questions = exercises.filter(({ isTest }) => isTest);
   found(questions[0]);
   return receiveSubmission(context, input, {

@@ -1,0 +1,142 @@
+import { refusal, type Inputs, type Marking } from '@icc/api';
+import { isSameWord, mediaIdsIn, recitedLines, type Pin } from '@icc/domain';
+import { sql } from 'kysely';
+import { teachersOfClass } from '../../platform/audiences';
+import type { Teacher } from '../../platform/caller';
+import { now } from '../../platform/database/columns';
+import type { Database } from '../../platform/database/connect';
+import type { AttemptStatus } from '../../platform/database/tables';
+import { forTeacher } from '../../platform/routes';
+import type { Services } from '../../platform/services';
+import { exerciseRevisionJson } from '../courses/exercise-revisions';
+import { sendVoiceNotes } from '../media/voice-notes';
+import { notify } from '../notifications/notify';
+import { attemptsWithExercises } from '../work/attempts';
+import { announceWork } from '../work/intake';
+import { rescore } from './rescore';
+import { itemToReview, lockTaughtAttempt, type LockedAttempt } from './review-item';
+
+type Grading = Inputs['review']['gradeAttempt'];
+type Mark = Pick<Marking, 'grade' | 'isHandedBack'>;
+
+const statusWithoutFeedback = sql<AttemptStatus>`(case
+  when earned is not null then 'autoMarked'
+  when "recordingId" is null or exists (
+    select from media where media.id = "recordingId" and media."studentId" = attempt."userId"
+  ) then 'awaitingReview'
+  else 'draft'
+end)::attempt_status`;
+
+async function setMark(trx: Database, attempt: LockedAttempt, mark: Mark | undefined) {
+  const status = mark && (mark.isHandedBack ? 'handedBack' : 'graded');
+  await trx
+    .updateTable('attempt')
+    .set({ grade: mark?.grade ?? null, status: status ?? statusWithoutFeedback })
+    .where('id', '=', attempt.id)
+    .execute();
+  await rescore(trx, [attempt]);
+}
+
+function ensureMark({ points, earned }: LockedAttempt, { grade, isHandedBack }: Mark) {
+  const path = 'marking.grade';
+  if (grade === null) {
+    if (!isHandedBack && earned === null)
+      throw refusal('INVALID_INPUT', { path, rule: 'required' });
+  } else if (isHandedBack) throw refusal('INVALID_INPUT', { path, rule: 'noneWhenHandedBack' });
+  else if (grade > points) throw refusal('INVALID_INPUT', { path, rule: 'max', limit: points });
+}
+
+async function ensureWordsRecited(trx: Database, attemptId: string, pins: Pin[]) {
+  const pinned = pins.flatMap(({ word }) => word ?? []);
+  if (pinned.length === 0) return;
+  const { exercise } = await attemptsWithExercises(trx)
+    .where('attempt.id', '=', attemptId)
+    .select(exerciseRevisionJson.as('exercise'))
+    .executeTakeFirstOrThrow();
+
+  const recited = recitedLines(exercise).flat();
+  if (pinned.some((word) => recited.find((each) => isSameWord(each, word))?.text !== word.text)) {
+    throw refusal('INVALID_INPUT', { path: 'marking.pins', rule: 'recitedWord' });
+  }
+}
+
+const withdrawStanding = (trx: Database, { id, take }: LockedAttempt) =>
+  trx
+    .updateTable('feedback')
+    .set({ withdrawnAt: now })
+    .where('attemptId', '=', id)
+    .where('take', '=', take)
+    .where('withdrawnAt', 'is', null)
+    .returning('id')
+    .executeTakeFirst();
+
+const storedFeedback = (trx: Database, id: string) =>
+  trx
+    .selectFrom('feedback')
+    .where('id', '=', id)
+    .select(['attemptId', 'take', 'replacesId', 'withdrawnAt'])
+    .executeTakeFirst();
+
+async function grade(trx: Database, teacher: Teacher, attempt: LockedAttempt, grading: Grading) {
+  const { id, attemptId, take, basedOn, marking } = grading;
+  const repeated = await storedFeedback(trx, id);
+  if (repeated?.attemptId === attemptId) return;
+  if (repeated) throw refusal('NOT_FOUND');
+
+  const replaced = await withdrawStanding(trx, attempt);
+  if (take !== attempt.take || basedOn !== (replaced?.id ?? null)) throw refusal('STALE_VERSION');
+  ensureMark(attempt, marking);
+  await ensureWordsRecited(trx, attemptId, marking.pins);
+  await sendVoiceNotes(trx, teacher, mediaIdsIn(marking), attempt);
+
+  const { studentId, classId, source } = attempt;
+  const people = { studentId, teacherId: teacher.id };
+  const pins = JSON.stringify(marking.pins);
+  await trx
+    .insertInto('feedback')
+    .values({ ...marking, ...people, id, attemptId, take, pins, replacesId: basedOn })
+    .execute();
+  await setMark(trx, attempt, marking);
+  await notify(trx, { kind: 'graded', classId, subjectId: source.id, studentIds: [studentId] });
+}
+
+async function undo(trx: Database, attempt: LockedAttempt, id: string) {
+  const feedback = await storedFeedback(trx, id);
+  // It never arrived, or is undone or replaced already.
+  if (feedback?.attemptId !== attempt.id || feedback.withdrawnAt) return;
+  if (feedback.take !== attempt.take) throw refusal('STALE_VERSION');
+
+  await withdrawStanding(trx, attempt);
+  const restored = await trx
+    .updateTable('feedback')
+    .set({ withdrawnAt: null })
+    .where('id', '=', feedback.replacesId)
+    .returning(['grade', 'isHandedBack'])
+    .executeTakeFirst();
+  await setMark(trx, attempt, restored);
+}
+
+async function changeMark(
+  context: Services & { teacher: Teacher },
+  attemptId: string,
+  change: (trx: Database, attempt: LockedAttempt) => Promise<void>,
+) {
+  const { db, teacher } = context;
+  const attempt = await db.transaction().execute(async (trx) => {
+    const locked = await lockTaughtAttempt(trx, teacher, attemptId);
+    await change(trx, locked);
+    return locked;
+  });
+  announceWork(context, { ...attempt, teacherIds: await teachersOfClass(db, attempt.classId) });
+  return itemToReview(db, teacher, attemptId);
+}
+
+export const gradeAttempt = forTeacher.review.gradeAttempt.handler(({ context, input }) =>
+  changeMark(context, input.attemptId, (trx, attempt) =>
+    grade(trx, context.teacher, attempt, input),
+  ),
+);
+
+export const undoGrade = forTeacher.review.undoGrade.handler(({ context, input }) =>
+  changeMark(context, input.attemptId, (trx, attempt) => undo(trx, attempt, input.id)),
+);

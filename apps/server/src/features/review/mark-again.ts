@@ -1,0 +1,47 @@
+import { markAnswer } from '@icc/domain';
+import { sql } from 'kysely';
+import type { Database } from '../../platform/database/connect';
+import { defineJob } from '../../platform/jobs';
+import { exerciseRevisionJson } from '../courses/exercise-revisions';
+import { rescore } from './rescore';
+
+/** Only the automatic mark's columns are written, so a teacher's grade stays above it. */
+async function raiseMarks(trx: Database, exerciseRevisionId: string) {
+  const imperfect = await trx
+    .selectFrom('attempt')
+    .innerJoin('class', 'class.id', 'attempt.classId')
+    .where('exerciseRevisionId', '=', exerciseRevisionId)
+    .whereRef('earned', '<', 'outOf')
+    .orderBy('attempt.id')
+    .forNoKeyUpdate('attempt')
+    .select(['attempt.id', 'userId', 'courseId', 'submissionId', 'answer', 'earned'])
+    .select(
+      sql<string[]>`array(select "teacherId" from "classTeacher" where "classId" = class.id)`.as(
+        'teacherIds',
+      ),
+    )
+    .execute();
+  const { exercise } = await trx
+    .selectFrom('exerciseRevision')
+    .where('id', '=', exerciseRevisionId)
+    .select(exerciseRevisionJson.as('exercise'))
+    .executeTakeFirstOrThrow();
+
+  const raised = imperfect.flatMap(({ answer, ...attempt }) => {
+    const mark = markAnswer(exercise, answer);
+    return mark && mark.earned !== attempt.earned ? { ...attempt, ...mark } : [];
+  });
+  await sql`
+    update attempt set earned = raised.earned, parts = raised.parts
+    from jsonb_to_recordset(${JSON.stringify(raised)}) as raised (id uuid, earned integer, parts jsonb)
+    where attempt.id = raised.id`.execute(trx);
+  await rescore(trx, raised);
+  return raised;
+}
+
+/** Marks every answer to an exercise again, by its key as it now stands. */
+export const markAgain = defineJob('markAgain', async ({ db, bus }, exerciseRevisionId) => {
+  const raised = await db.transaction().execute((trx) => raiseMarks(trx, exerciseRevisionId));
+  const concerned = new Set(raised.flatMap(({ userId, teacherIds }) => [userId, ...teacherIds]));
+  if (raised[0]) bus.announce([...concerned], { topic: 'progress', courseId: raised[0].courseId });
+});

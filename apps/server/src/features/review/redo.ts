@@ -1,0 +1,91 @@
+import type { Inputs } from '@icc/api';
+import { sql } from 'kysely';
+import { everJoinedClasses } from '../../platform/access';
+import { teachersOfClass } from '../../platform/audiences';
+import { now } from '../../platform/database/columns';
+import type { Database } from '../../platform/database/connect';
+import { forStudent, found } from '../../platform/routes';
+import { exerciseRevisionJson } from '../courses/exercise-revisions';
+import { markedColumns } from '../work/attempts';
+import { announceWork, finishTime } from '../work/intake';
+import { attachRecordings } from '../work/recordings';
+import { flagReplacedTakes } from '../work/replaced-takes';
+import { findCorrectedItem } from './corrections';
+import { rescore } from './rescore';
+
+type Redo = Inputs['review']['redoAttempt'];
+
+const closedAt = sql`least(membership."endedAt", course."archivedAt")`;
+
+const lockOwnAttempt = (trx: Database, { studentId, attemptId }: Redo) =>
+  everJoinedClasses(trx, studentId)
+    .innerJoin('attempt', 'attempt.classId', 'class.id')
+    .innerJoin('exerciseRevision', 'exerciseRevision.id', 'attempt.exerciseRevisionId')
+    .where('attempt.id', '=', attemptId)
+    .where('attempt.userId', '=', studentId)
+    .where(sql<boolean>`(${closedAt} >= now() - interval '60 days') is not false`)
+    .forNoKeyUpdate('attempt')
+    .select(['attempt.classId', 'class.courseId', 'attempt.submissionId'])
+    .select(['attempt.take', 'attempt.answer', 'attempt.recordingId'])
+    .select(exerciseRevisionJson.as('exercise'))
+    .select(sql<boolean>`${closedAt} is not null`.as('afterClosing'))
+    .executeTakeFirst();
+
+/** One that was since withdrawn counts too: the child may have done the work offline meanwhile. */
+const handingBack = (trx: Database, { attemptId, take }: Redo) =>
+  trx
+    .selectFrom('feedback')
+    .where('attemptId', '=', attemptId)
+    .where('take', '=', take - 1)
+    .where('isHandedBack', 'is', true)
+    .orderBy('withdrawnAt', (by) => by.asc().nullsFirst())
+    .select('withdrawnAt')
+    .executeTakeFirst();
+
+/** By then the right answer may have been shown, so the teacher decides what it is worth. */
+const FOR_THE_TEACHER = { status: 'awaitingReview', earned: null, outOf: null } as const;
+
+async function redo(trx: Database, sent: Redo) {
+  const { id, attemptId, take } = sent;
+  const attempt = found(await lockOwnAttempt(trx, sent));
+  const { withdrawnAt } = found(await handingBack(trx, sent));
+  const marked = { ...markedColumns(attempt.exercise, sent.answer), take };
+
+  const isSurplus = take <= attempt.take;
+  const { answer, recordingId, take: pastTake } = isSurplus ? marked : attempt;
+  const isNew = await trx
+    .insertInto('pastTake')
+    .values({ id, attemptId, take: pastTake, answer, recordingId, isSurplus })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+
+  if (isNew && !isSurplus) {
+    await trx
+      .updateTable('attempt')
+      .set({
+        ...marked,
+        ...(withdrawnAt && marked.status === 'autoMarked' && FOR_THE_TEACHER),
+        parts: JSON.stringify(marked.parts),
+        grade: null,
+        afterClosing: attempt.afterClosing,
+        finishedAt: finishTime(sent),
+        receivedAt: now,
+      })
+      .where('id', '=', attemptId)
+      .execute();
+    await rescore(trx, [attempt]);
+  }
+  return attempt;
+}
+
+export const redoAttempt = forStudent.review.redoAttempt.handler(async ({ context, input }) => {
+  const { db } = context;
+  const { studentId } = input;
+  const { classId, courseId, exercise } = await db.transaction().execute((trx) => redo(trx, input));
+
+  await flagReplacedTakes(db, { studentId, exerciseRevisionId: exercise.revisionId });
+  await attachRecordings(context, studentId);
+  announceWork(context, { studentId, courseId, teacherIds: await teachersOfClass(db, classId) });
+  return { item: (await findCorrectedItem(db, input)) ?? null };
+});
