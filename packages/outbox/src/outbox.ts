@@ -90,6 +90,13 @@ export function createOutbox<Write extends object>(options: OutboxOptions<Write>
       sendWhatIsReady();
     },
 
+    /** Takes an entry out because its author says so. Those that waited for it go on. */
+    async withdraw(id: string) {
+      resting.delete(id);
+      await ledger.remove(id);
+      sendWhatIsReady();
+    },
+
     /** Resolves when the stored entries have been read. */
     start() {
       isRunning = true;

@@ -25,7 +25,7 @@ const readsByTopic = (queries: Queries): Record<Topic, { key(): QueryKey }[]> =>
   course: [queries.courses, queries.classes, queries.progress],
   messages: [queries.messages],
   homework: [queries.homework],
-  progress: [queries.progress, queries.homework, queries.work],
+  progress: [queries.review, queries.progress, queries.homework, queries.work],
 });
 
 /** Fetches again whatever the server's socket says has changed. */

@@ -43,7 +43,7 @@ export function createServices({ serverUrl, ...settings }: Settings) {
   return { client, queries: createTanstackQueryUtils(client.api), queryClient, ...settings };
 }
 
-type Services = ReturnType<typeof createServices>;
+export type Services = ReturnType<typeof createServices>;
 export type Queries = Services['queries'];
 
 export const ServicesContext = createContext<Services | null>(null);

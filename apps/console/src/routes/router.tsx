@@ -14,6 +14,11 @@ const page = (path: string, load: () => Promise<ComponentType>) => ({
 
 const teacherPages = [
   page('', async () => (await import('../features/institute/overview-page')).OverviewPage),
+  page('review', async () => (await import('../features/review/review-page')).ReviewPage),
+  page(
+    'review/attempts/:attemptId',
+    async () => (await import('../features/review/attempt-page')).AttemptPage,
+  ),
   page('theme', async () => (await import('../features/institute/theme-page')).ThemePage),
   page('staff', async () => (await import('../features/staff/staff-page')).StaffPage),
   page('live', async () => (await import('../features/live/live-page')).LivePage),

@@ -3,6 +3,7 @@ import { useDisclosure, useNetwork } from '@mantine/hooks';
 import { WifiOff } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Outlet, useNavigation } from 'react-router';
+import { DeskProvider } from '../features/review/desk/desk-provider';
 import { useInstitute } from '../platform';
 import { Cover, Notice } from '../ui';
 import styles from './shell.module.css';
@@ -52,7 +53,9 @@ export function Shell() {
             <Notice tone="awaiting" icon={WifiOff} message={t('offline')} />
           </div>
         )}
-        <Outlet />
+        <DeskProvider>
+          <Outlet />
+        </DeskProvider>
       </main>
     </div>
   );

@@ -1,5 +1,6 @@
 import {
   BookOpen,
+  Headphones,
   House,
   IdCard,
   MessageCircle,
@@ -13,12 +14,14 @@ import { Link, useLocation } from 'react-router';
 import { AccountMenu } from '../features/accounts/account-menu';
 import { InstituteLogo } from '../features/institute/institute-logo';
 import { useUnreadThreads } from '../features/messages/use-unread-threads';
+import { useWaitingCount } from '../features/review/waiting';
 import { useInstitute } from '../platform';
 import { Cover } from '../ui';
 import styles from './sidebar.module.css';
 
 const SECTIONS = [
   { name: 'overview', Icon: House, to: '/', holds: /^\/$/ },
+  { name: 'review', Icon: Headphones, to: '/review', holds: /^\/review/ },
   { name: 'homework', Icon: NotebookPen, to: '/homework', holds: /^\/homework/ },
   { name: 'messages', Icon: MessageCircle, to: '/messages', holds: /^\/messages/ },
   { name: 'live', Icon: Video, to: '/live', holds: /^\/live/ },
@@ -33,7 +36,10 @@ export function Sidebar({ onNavigate }: { onNavigate?: () => void }) {
   const { t } = useTranslation();
   const { pathname } = useLocation();
   const institute = useInstitute();
-  const waiting: Record<string, number | undefined> = { messages: useUnreadThreads() };
+  const waiting: Record<string, number | undefined> = {
+    review: useWaitingCount(),
+    messages: useUnreadThreads(),
+  };
 
   return (
     <Cover lattice="bottom" className={styles.sidebar}>

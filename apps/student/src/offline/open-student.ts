@@ -1,5 +1,5 @@
-import { refusalOf, type Client, type RefusalCode } from '@icc/api';
-import { createOutbox, type Failure } from '@icc/outbox';
+import { failureOf, type Client } from '@icc/api';
+import { createOutbox } from '@icc/outbox';
 import { randomUUID } from 'expo-crypto';
 import { openStore } from '../device/store';
 import { createCache } from './cache';
@@ -7,18 +7,6 @@ import { readsFor } from './reads';
 import { send, SENDERS } from './senders';
 import type { Student } from './student';
 import type { Write } from './writes';
-
-/** Refusals that say nothing against the work itself. */
-const PASSING: Partial<Record<RefusalCode, Failure>> = {
-  SESSION_ENDED: 'signedOut',
-  UNAUTHORIZED: 'unanswered',
-  TOO_MANY_TRIES: 'unanswered',
-};
-
-function classify(error: unknown): Failure {
-  const refusal = refusalOf(error);
-  return refusal ? (PASSING[refusal.code] ?? 'refused') : 'unanswered';
-}
 
 /** It reads and sends nothing until its cache is asked or its outbox is started. */
 export function openStudent(client: Client, id: string): Student {
@@ -34,7 +22,7 @@ export function openStudent(client: Client, id: string): Student {
       newId: randomUUID,
       send: (entry) => send(entry, student),
       laneOf: ({ type }) => SENDERS[type].lane,
-      classify,
+      classify: failureOf,
     }),
   };
   store('outbox').watch(() => void student.outbox.load());

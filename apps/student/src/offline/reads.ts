@@ -25,6 +25,15 @@ export function readsFor(api: Api, studentId: string) {
     threads: () => routes.messages.threads.queryOptions({ input: { studentId } }),
     thread: (classId: string) =>
       routes.messages.thread.queryOptions({ input: { studentId, classId } }),
+    corrections: () => routes.review.corrections.queryOptions({ input: { studentId } }),
+    olderCorrections: (from: string | undefined) =>
+      routes.review.corrections.infiniteOptions({
+        input: (after: string | undefined) => ({ studentId, after }),
+        initialPageParam: from,
+        getNextPageParam: ({ next }) => next,
+      }),
+    correctedItem: (classId: string, attemptId: string) =>
+      routes.review.correctedItem.queryOptions({ input: { studentId, classId, attemptId } }),
 
     /** A key that matches every read within one class. */
     keyOfClass: (classId: string) => routes.key({ input: { classId } }),

@@ -1,6 +1,7 @@
 import { queueTakes, uploadTake } from './media/takes';
 import { settle } from './settle';
 import { settleHandIn } from './settle-hand-in';
+import { settleCorrections, settleRedo } from './settle-review';
 import type { Student } from './student';
 import { settleQuestion } from './thread';
 import type { QueuedWrite, WriteType } from './writes';
@@ -62,6 +63,24 @@ export const SENDERS: { [T in WriteType]: Sender<T> } = {
       const input = { ...question, exerciseId: tag?.exercise?.id, ...envelope(entry, student) };
       const { history } = await student.client.api.messages.askQuestion(input);
       if (history) await settleQuestion(student, question.classId, history);
+    },
+  },
+
+  redoAttempt: {
+    lane: 'answers',
+    async send(entry, student) {
+      const input = { ...entry.payload, ...envelope(entry, student) };
+      const { item } = await student.client.api.review.redoAttempt(input);
+      await settleRedo(student, entry, item);
+      await queueTakes(entry, student);
+    },
+  },
+
+  seeFeedback: {
+    lane: 'answers',
+    async send(entry, student) {
+      await student.client.api.review.seeFeedback({ ...entry.payload, studentId: student.id });
+      await settleCorrections(student, entry);
     },
   },
 

@@ -11,6 +11,8 @@ type HomeworkWork<Input> = Omit<LessonWork<Input>, 'lessonId'> & {
   lessonId?: never;
 };
 
+type ReviewWork<Input> = Omit<LessonWork<Input>, 'lessonId'> & { lessonId?: never };
+
 /** Everything that goes through the outbox. Stored entries outlive app updates, so only add. */
 interface Payloads {
   submitAttempt: LessonWork<Inputs['work']['submitAttempt']>;
@@ -23,6 +25,8 @@ interface Payloads {
     tag?: Omit<MessageTag, 'number'>;
     lessonId?: never;
   };
+  redoAttempt: ReviewWork<Inputs['review']['redoAttempt']>;
+  seeFeedback: ReviewWork<{ classId: string; feedbackId: string }>;
   /** The file of a recorded answer. `workId` is the attempt or sitting that named it. */
   uploadTake: { classId: string; lessonId?: string; workId: string; mediaId: string };
 }

@@ -31,3 +31,10 @@ export class UnreachableError extends Error {
     super('The server could not be reached.', options);
   }
 }
+
+/** What an outbox should make of an error. Some refusals say nothing against the write itself. */
+export function failureOf(error: unknown) {
+  if (isRefusal(error, 'SESSION_ENDED')) return 'signedOut';
+  const isDefinite = refusalOf(error) && !isRefusal(error, 'UNAUTHORIZED', 'TOO_MANY_TRIES');
+  return isDefinite ? 'refused' : 'unanswered';
+}

@@ -1,5 +1,6 @@
 import { classCodeSchema, flag, record, uuid } from '@icc/domain';
 import { string } from 'yup';
+import { correctionRowSchema } from './corrections';
 import { count, nameSchema, rows, timestamp, titleSchema } from './fields';
 import { liveSessionSchema } from './live-fields';
 import { dueHomeworkSchema } from './homework';
@@ -59,6 +60,8 @@ const forStudents = {
             unreadMessages: count(),
             lessonCount: count(),
             completedCount: count(),
+            /** The newest few that are unseen or to be done again; null where there are none. */
+            corrections: rows(correctionRowSchema).nullable(),
             /** The next few to hand in. */
             dueHomework: rows(dueHomeworkSchema),
             /** The open one, and then the next few. */

@@ -18,7 +18,6 @@ export const correctionRowSchema = record({
   outcome: oneOf(OUTCOMES),
   teacherName: string().defined().nullable(),
   hasVoice: flag(),
-  pinCount: count(),
   isSeen: flag(),
   createdAt: timestamp(),
 });

@@ -3,6 +3,7 @@ import { Stack, Tabs, Text } from '@mantine/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StudentPreview } from '../../ui';
+import { MarkButtons } from '../review/mark-buttons';
 import { SittingSummary, WorkLabel } from './sitting-summary';
 
 const COLUMN = { display: 'flex', flexDirection: 'column', flex: 1 } as const;
@@ -47,6 +48,7 @@ export function AnswerTabs({
           {(sitting ? [sitting] : practice).some(({ afterClosing }) => afterClosing) && (
             <WorkLabel name="late" />
           )}
+          <MarkButtons items={items} />
         </Stack>
         <StudentPreview frame="plain" scene={scene} courseLanguage={course.language} />
       </Tabs.Panel>

@@ -1,6 +1,7 @@
 import lesson from './lesson.json';
 import editors from './editors.json';
 import progress from './progress.json';
+import review from './review.json';
 import classes from './classes.json';
 import courses from './courses.json';
 import institute from './institute.json';
@@ -15,6 +16,7 @@ import messages from './messages.json';
 
 export const strings = {
   progress,
+  review,
   classes,
   courses,
   institute,

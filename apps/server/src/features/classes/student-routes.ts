@@ -9,6 +9,7 @@ import { comingSessionsJson } from '../live/sessions';
 import { dueHomework } from '../homework/columns';
 import { unreadByStudent } from '../messages/unread';
 import { courseStanding } from '../progress/lesson-progress';
+import { correctionsOnHome, toCorrectionRow } from '../review/corrections';
 import { joinedClassJson } from './columns';
 import { admit, leave } from './membership';
 import { announceClass } from './taught-class';
@@ -22,6 +23,7 @@ const classCards = prepare<{ studentId: string }>()((db, arg) =>
     .orderBy('class.archivedAt', (order) => order.desc().nullsFirst())
     .orderBy('membership.joinedAt')
     .select(unreadByStudent.as('unreadMessages'))
+    .select(correctionsOnHome(db).as('corrections'))
     .select(dueHomework.as('dueHomework'))
     .select([joinedClassJson.as('class'), courseStanding.as('standing')])
     .select(comingSessionsJson.as('liveSessions')),
@@ -31,6 +33,7 @@ export const home = routes.home.handler(async ({ context: { db }, input }) => ({
   classes: (await classCards(db, input)).map((row) => ({
     ...row.class,
     dueHomework: row.class.isArchived ? [] : row.dueHomework,
+    corrections: row.corrections?.map(toCorrectionRow) ?? null,
     ...row.standing,
     unreadMessages: row.unreadMessages,
     liveSessions: row.liveSessions,

@@ -2,9 +2,9 @@ import type { CorrectedItem, CorrectionRow, Inputs } from '@icc/api';
 import { outcomeOf } from '@icc/domain';
 import { sql, type InferResult } from 'kysely';
 import { joinedClasses } from '../../platform/access';
-import { exists, isoTime, now } from '../../platform/database/columns';
+import { isoTime, now } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
-import { prepare, type Operand } from '../../platform/database/prepare';
+import type { Operand } from '../../platform/database/prepare';
 import { forStudent, found } from '../../platform/routes';
 import { exerciseRevisionJson } from '../courses/exercise-revisions';
 import {
@@ -31,11 +31,6 @@ const feedbackFor = (db: Database, studentId: Operand) =>
     .where('feedback.studentId', '=', studentId)
     .where('feedback.withdrawnAt', 'is', null)
     .where(sql<boolean>`not (feedback."isHandedBack" and attempt."isReplaced")`)
-    .where(
-      exists(
-        joinedClasses(db, studentId).where('class.id', '=', sql.ref<string>('attempt.classId')),
-      ),
-    )
     .orderBy('feedback.createdAt', 'desc')
     .orderBy('feedback.id', 'desc')
     .select(['feedback.id as feedbackId', 'feedback.attemptId', 'attempt.classId'])
@@ -44,33 +39,36 @@ const feedbackFor = (db: Database, studentId: Operand) =>
       attemptSource.as('source'),
       teacherName.as('teacherName'),
       sql<boolean>`voice is not null or pins @? '$[*].voice.mediaId'`.as('hasVoice'),
-      sql<number>`jsonb_array_length(pins)`.as('pinCount'),
       sql<boolean>`"seenAt" is not null`.as('isSeen'),
       isoTime(eb.ref('feedback.createdAt')).as('createdAt'),
       placeOf(eb.ref('feedback.createdAt'), eb.ref('feedback.id')).as('place'),
     ]);
 
-const toRow = (row: InferResult<ReturnType<typeof feedbackFor>>[number]): CorrectionRow => ({
+export const toCorrectionRow = (
+  row: InferResult<ReturnType<typeof feedbackFor>>[number],
+): CorrectionRow => ({
   ...row,
   outcome: outcomeOf(toScoredItem(row)),
 });
 
-const unseenOrHandedBack = prepare<{ studentId: string }>()((db, arg) =>
-  feedbackFor(db, arg('studentId'))
+/** Inside a query over `membership`: what is unseen or to be done again. Null where nothing is. */
+export function correctionsOnHome(db: Database) {
+  const rows = feedbackFor(db, sql.ref<string>('membership.userId'))
+    .where('attempt.classId', '=', sql.ref<string>('membership.classId'))
     .where(sql<boolean>`(feedback."seenAt" is null or feedback."isHandedBack")`)
-    .limit(sql.lit(MOST_ON_HOME)),
-);
-
-export const correctionsOnHome = async (db: Database, studentId: string) =>
-  (await unseenOrHandedBack(db, { studentId })).map(toRow);
+    .limit(sql.lit(MOST_ON_HOME));
+  return sql<InferResult<typeof rows> | null>`(select json_agg(fresh) from ${rows} as fresh)`;
+}
 
 export const corrections = routes.corrections.handler(async ({ context: { db }, input }) => {
-  const newest = feedbackFor(db, input.studentId).limit(PAGE_SIZE + 1);
+  const newest = feedbackFor(db, input.studentId)
+    .where('attempt.classId', 'in', joinedClasses(db, input.studentId).select('class.id'))
+    .limit(PAGE_SIZE + 1);
   const page = input.after
     ? newest.where(sql<boolean>`(feedback."createdAt", feedback.id) < ${rowAt(input.after)}`)
     : newest;
   const { rows, next } = toPage(await page.execute());
-  return { corrections: rows.map(toRow), next };
+  return { corrections: rows.map(toCorrectionRow), next };
 });
 
 /** As in a corrected test, work from an earlier class of the same course follows its student. */

@@ -14,6 +14,7 @@ import { UnsentLink } from '../offline/unsent-link';
 import { UnsentWork } from '../progress/unsent-work';
 import { ArchivedCard } from './archived';
 import { NotificationOffer } from '../notifications/notification-offer';
+import { NewCorrections } from '../review/new-corrections';
 import { ClassCard } from './class-card';
 import { ClassLook } from './class-look';
 import { FirstSteps } from './first-steps';
@@ -61,6 +62,7 @@ export function HomeScreen() {
             <Column style={styles.title}>{title}</Column>
             {!home.isOffline && <LiveBanners classes={home.data.classes} />}
             <UnsentWork />
+            <NewCorrections classes={home.data.classes} />
             <DueHomework classes={home.data.classes} />
           </>
         }

@@ -25,6 +25,7 @@ import {
 } from '../../ui';
 import { ClassLook } from '../classes/class-look';
 import { ClassName } from '../classes/class-name';
+import { CorrectionsButton } from '../review/new-corrections';
 import { Completion } from './completion';
 import { ProgressRow } from './progress-row';
 
@@ -90,6 +91,7 @@ export function ProgressScreen() {
             <Text variant="caption" tone="muted">
               {t('private')}
             </Text>
+            <CorrectionsButton />
           </Column>
         }
       />

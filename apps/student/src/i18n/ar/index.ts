@@ -12,6 +12,7 @@ import offline from './offline.json';
 import players from './players.json';
 import privacy from './privacy.json';
 import progress from './progress.json';
+import review from './review.json';
 import quran from './quran.json';
 import work from './work.json';
 
@@ -30,6 +31,7 @@ export const strings = {
   players,
   privacy,
   progress,
+  review,
   quran,
   work,
 };

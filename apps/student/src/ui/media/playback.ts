@@ -17,6 +17,13 @@ interface Run {
   stop: () => void;
 }
 
+/** A stretch of a sound. `onEnd` follows only if it is heard out. */
+export interface Part {
+  fromMs: number;
+  untilMs: number;
+  onEnd: () => void;
+}
+
 let current: Run | null = null;
 
 const runOf = (mediaId: string) => (current?.mediaId === mediaId ? current : null);
@@ -27,6 +34,7 @@ export function play(
   mediaId: string,
   { locate }: MediaSource,
   onProblem?: (problem: MediaProblem) => void,
+  part?: Part,
 ) {
   const run: Run = { mediaId, sound: null, stop: () => finish({}) };
   const deservesAnotherTry = secondChances();
@@ -60,6 +68,10 @@ export function play(
   }
 
   function rewind() {
+    if (part) {
+      finish({ positionMs: 0 });
+      return part.onEnd();
+    }
     if (!trackOf(mediaId).isLooping) return finish({ positionMs: 0 });
     closeSound();
     changeTrack(mediaId, { positionMs: 0 });
@@ -69,6 +81,7 @@ export function play(
   function follow(event: SoundEvent, address: string) {
     switch (event.type) {
       case 'playing':
+        if (part && event.positionMs >= part.untilMs) return rewind();
         after(STALL_MS, () => recover(address));
         return changeTrack(mediaId, { status: 'playing', positionMs: event.positionMs });
       case 'waiting':
@@ -96,7 +109,11 @@ export function play(
 
   const turn = takeTurn(run);
   current = run;
-  changeTrack(mediaId, { status: 'loading', problem: null });
+  changeTrack(mediaId, {
+    status: 'loading',
+    problem: null,
+    ...(part && { positionMs: part.fromMs }),
+  });
   void open();
 }
 

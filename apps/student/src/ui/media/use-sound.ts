@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../toasts';
 import { useMediaSource } from './media-source';
-import { dismiss, play } from './playback';
+import { dismiss, play, type Part } from './playback';
 import { useTrack } from './tracks';
 
 /** A short sound, played from its start. It holds no player until then, so a page may have many. */
@@ -14,15 +14,18 @@ export function useSound(audio: AudioRef | undefined) {
   const status = useTrack(mediaId, (track) => track.status);
   useEffect(() => () => dismiss(mediaId), [mediaId]);
 
+  function start(part?: Part) {
+    if (!audio) return;
+    dismiss(mediaId);
+    play(mediaId, source, (problem) => showToast(t(`problem.${problem}.audio`)), part);
+  }
+
   return {
     /** True from the tap on, loading included. */
     isPlaying: status !== 'paused',
     isLoading: status === 'loading',
     stop: () => dismiss(mediaId),
-    play: () => {
-      if (!audio) return;
-      dismiss(mediaId);
-      play(mediaId, source, (problem) => showToast(t(`problem.${problem}.audio`)));
-    },
+    play: () => start(),
+    playPart: (part: Part) => start(part),
   };
 }

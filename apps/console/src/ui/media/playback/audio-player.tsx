@@ -6,9 +6,13 @@ import { Clock, clockText } from '../clock';
 import { PlayToggle } from './play-button';
 import { usePlayback } from './use-playback';
 
-export function AudioPlayer({ audio }: { audio: AudioRef }) {
+/** `localUrl` is this browser's own copy, for a sound that the server may not have yet. */
+export function AudioPlayer({ audio, localUrl }: { audio: AudioRef; localUrl?: string }) {
   const { t } = useTranslation('media');
-  const { status, toggle, seek, elementProps } = usePlayback<HTMLAudioElement>(audio.mediaId);
+  const { status, toggle, seek, elementProps } = usePlayback<HTMLAudioElement>(
+    audio.mediaId,
+    localUrl,
+  );
   const [positionMs, setPositionMs] = useState(0);
   const times = [Math.min(positionMs, audio.durationMs), audio.durationMs];
 

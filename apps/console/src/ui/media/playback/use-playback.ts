@@ -8,9 +8,9 @@ export type PlaybackStatus = 'paused' | 'loading' | 'playing' | 'failed';
  * Drives an audio or video element. A new address restarts an element, so it keeps its link until
  * that fails, then goes on from the same moment with the newest.
  */
-export function usePlayback<Element extends HTMLMediaElement>(mediaId: string) {
+export function usePlayback<Element extends HTMLMediaElement>(mediaId: string, localUrl?: string) {
   const ref = useRef<Element>(null);
-  const newest = useMediaLinks([mediaId])[mediaId];
+  const newest = useMediaLinks(localUrl ? [] : [mediaId])[mediaId] ?? localUrl;
   const [held, setHeld] = useState({ mediaId, link: newest, from: 0, autoPlay: false });
   const [status, setStatus] = useState<PlaybackStatus>('paused');
 

@@ -8,6 +8,8 @@ import { goBack, Notice } from '../../../ui';
 import { stopMedia } from '../../../ui/media';
 import { ArchivedNotice } from '../../classes/archived';
 import { AskTeacher } from '../../messages/ask-teacher';
+import { EarlierTakes } from '../../review/feedback/earlier-takes';
+import { TeachersFeedback } from '../../review/feedback/teachers-feedback';
 import { DeliveryAction } from '../delivery';
 import { LessonGate, pathOf } from '../lesson-gate';
 import { savedAttempt } from '../standing';
@@ -29,6 +31,7 @@ function Practice({ lesson, practice, exercise }: PracticeProps) {
   const saved = savedAttempt(exercise, lesson, usePendingWork());
   const { isArchived } = lesson.class;
   const shown = draft && !isArchived ? null : saved;
+  const reviewed = lesson.attempts.find((attempt) => attempt.exerciseRevisionId === revisionId);
 
   const submit = useMutation({
     async mutationFn() {
@@ -58,6 +61,16 @@ function Practice({ lesson, practice, exercise }: PracticeProps) {
       answer={draft?.answer ?? null}
       marked={shown?.marked ?? null}
       help={<AskTeacher lesson={lesson} exercise={{ id: exercise.id, number }} />}
+      review={
+        // It stays in view during another try, until that is sent.
+        reviewed?.take === saved?.take &&
+        reviewed && (
+          <>
+            <TeachersFeedback exercise={exercise} attempt={reviewed} offersRedo={false} />
+            <EarlierTakes exercise={exercise} attempt={reviewed} />
+          </>
+        )
+      }
       feedback={
         shown ? (
           <Feedback marked={shown.marked} isUnsent={shown.unsent.length > 0}>

@@ -28,6 +28,8 @@ interface PracticeViewProps {
   help?: ReactNode;
   /** Above the pinned action. */
   feedback: ReactNode;
+  /** Above the exercise: what the teacher has said about it. */
+  review?: ReactNode;
   /** For a draft that can't be marked yet. */
   isUnfinished?: boolean;
   isReadOnly?: boolean;
@@ -96,6 +98,7 @@ export function PracticeView(props: PracticeViewProps) {
       lesserAction={countsFirstAnswer ? skip : tryAgain}
       action={action}
     >
+      {props.review}
       <ExerciseView
         exercise={exercise}
         answer={marked ? marked.answer : answer}

@@ -14,18 +14,26 @@ import {
   UpdateNotice,
 } from '../../../players';
 import { Column, List, makeStyles, Text } from '../../../ui';
+import { EarlierTakes } from '../../review/feedback/earlier-takes';
+import { TeachersFeedback } from '../../review/feedback/teachers-feedback';
 
 interface ItemProps {
   item: MarkedItem;
-  forTeacher: boolean;
+  forTeacher?: boolean;
+  offersRedo?: boolean;
 }
 
-function CorrectedAnswer({ item: { exercise, attempt }, forTeacher }: ItemProps) {
+export function CorrectedAnswer({
+  item: { exercise, attempt },
+  forTeacher,
+  offersRedo,
+}: ItemProps) {
   const { t } = useTranslation('players');
   const solution = correctionFor(exercise, attempt, forTeacher);
   return (
     <>
       <Prompt isCompact kind={exercise.kind} prompt={exercise.prompt} />
+      <TeachersFeedback {...{ exercise, attempt, forTeacher, offersRedo }} />
       {(attempt.answer !== null || !solution) && (
         <>
           <Text variant="caption" tone="muted">
@@ -36,6 +44,7 @@ function CorrectedAnswer({ item: { exercise, attempt }, forTeacher }: ItemProps)
         </>
       )}
       {solution && <Correction exercise={exercise} solution={solution} />}
+      <EarlierTakes exercise={exercise} attempt={attempt} />
     </>
   );
 }

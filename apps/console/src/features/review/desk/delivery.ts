@@ -1,0 +1,47 @@
+import { failureOf, type ReviewItem } from '@icc/api';
+import { createOutbox, type Entry } from '@icc/outbox';
+import { newId, type Services } from '../../../platform';
+import { outboxStorage } from './storage';
+import { keyOf, type Write } from './writes';
+
+/** One teacher's outbox. What arrives is in the console's copies before it leaves the outbox. */
+export function openDelivery({ client, queries, queryClient }: Services, teacherId: string) {
+  const { review } = client.api;
+  /** Takes that the server has marked, though a copy of the queue may still list them. */
+  const marked = new Set<string>();
+
+  async function show(reply: { item: ReviewItem }) {
+    const input = { attemptId: reply.item.attempt.id };
+    const queryKey = queries.review.reviewItem.queryKey({ input });
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, reply);
+  }
+
+  async function send(entry: Entry<Write>) {
+    switch (entry.type) {
+      case 'uploadVoice':
+        await client.upload({ id: entry.id, purpose: 'voiceNote', file: entry.file });
+        break;
+      case 'saveCorrection':
+        await review.saveCorrection({ correction: entry.correction });
+        await queryClient.invalidateQueries({ queryKey: queries.review.savedCorrections.key() });
+        break;
+      case 'grade':
+        await show(await review.gradeAttempt(entry));
+        marked.add(keyOf(entry));
+        break;
+      case 'undo':
+        await show(await review.undoGrade({ attemptId: entry.attemptId, id: entry.feedbackId }));
+        marked.delete(keyOf(entry));
+    }
+  }
+
+  const outbox = createOutbox<Write>({
+    storage: outboxStorage(teacherId),
+    newId,
+    send,
+    classify: failureOf,
+    laneOf: ({ type }) => (type === 'uploadVoice' ? 'uploads' : 'marks'),
+  });
+  return { outbox, marked };
+}

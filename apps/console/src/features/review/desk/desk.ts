@@ -1,0 +1,114 @@
+import type { Marking, QueueEntry, ReviewItem } from '@icc/api';
+import { mediaIdsIn, type Correction } from '@icc/domain';
+import { createStore } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { newId, type Services } from '../../../platform';
+import { openDelivery } from './delivery';
+import { keyOf, pendingFor, type Take } from './writes';
+
+interface Given {
+  entry: QueueEntry;
+  marking: Marking;
+  feedbackId: string;
+  basedOn: string | null;
+}
+
+export const entryOf = (item: ReviewItem): QueueEntry => ({
+  ...item,
+  attemptId: item.attempt.id,
+  take: item.attempt.take,
+});
+
+/** A teacher's marking that is in hand or on its way. Nothing here waits for the network. */
+export function openDesk(services: Services, teacherId: string) {
+  const { outbox, marked } = openDelivery(services, teacherId);
+  const given = createStore<Given[]>(() => []);
+  const drafts = createStore(
+    persist((): Record<string, Marking | undefined> => ({}), {
+      name: `icc:console:${teacherId}:markings`,
+    }),
+  );
+  const ownFeedbackIds = new Set<string>();
+  const voiceUrls = new Map<string, string>();
+
+  const unsent = (take: Take) => pendingFor(outbox.items(), take);
+  const setDraft = (take: Take, draft?: Marking) => void drafts.setState({ [keyOf(take)]: draft });
+
+  /** The feedback that will stand once everything in the outbox has arrived. */
+  function standingId(item: ReviewItem) {
+    const last = unsent(entryOf(item)).findLast(({ status }) => status !== 'refused');
+    if (!last) return item.attempt.feedback?.id ?? null;
+    return last.type === 'grade' ? last.id : last.basedOn;
+  }
+
+  async function dropRefused(take: Take) {
+    const refused = unsent(take).filter(({ status }) => status === 'refused');
+    await Promise.all(refused.map(({ id }) => outbox.withdraw(id)));
+  }
+
+  return {
+    outbox,
+    given,
+    drafts,
+    setDraft,
+    ownFeedbackIds,
+
+    isMarked(take: Take) {
+      const last = unsent(take).at(-1);
+      return last ? last.type === 'grade' : marked.has(keyOf(take));
+    },
+
+    async keepVoice(file: Blob) {
+      const mediaId = await outbox.add({ type: 'uploadVoice', file });
+      voiceUrls.set(mediaId, URL.createObjectURL(file));
+      return mediaId;
+    },
+
+    /** This browser's own copy, which plays before the server has one. */
+    voiceUrl(mediaId: string) {
+      const upload = outbox.items().find(({ id }) => id === mediaId);
+      if (upload?.type === 'uploadVoice' && !voiceUrls.has(mediaId)) {
+        voiceUrls.set(mediaId, URL.createObjectURL(upload.file));
+      }
+      return voiceUrls.get(mediaId);
+    },
+
+    saveCorrection: (correction: Correction) =>
+      outbox.add({ type: 'saveCorrection', correction }, { after: mediaIdsIn(correction) }),
+
+    async grade(item: ReviewItem, marking: Marking) {
+      const entry = entryOf(item);
+      const { attemptId, take, studentName } = entry;
+      const basedOn = standingId(item);
+      const feedbackId = await outbox.add(
+        { type: 'grade', attemptId, take, studentName, basedOn, marking },
+        { after: [...mediaIdsIn(marking), ...unsent(entry).map(({ id }) => id)] },
+      );
+      ownFeedbackIds.add(feedbackId);
+      await dropRefused(entry);
+      given.setState((all) => [...all, { entry, marking, feedbackId, basedOn }], true);
+      setDraft(entry, undefined);
+    },
+
+    /** Takes back the last mark, puts its words and pins back in hand, and gives its entry. */
+    async undo() {
+      const last = given.getState().at(-1);
+      if (!last) return undefined;
+      const { entry, marking, feedbackId, basedOn } = last;
+      const { attemptId, take, studentName } = entry;
+      await outbox.add(
+        { type: 'undo', attemptId, take, studentName, feedbackId, basedOn },
+        { after: unsent(entry).map(({ id }) => id) },
+      );
+      given.setState((all) => all.filter((each) => each !== last), true);
+      setDraft(entry, marking);
+
+      // A mark that is still waiting for its voice need never reach the student.
+      const grade = unsent(entry).find(({ id }) => id === feedbackId);
+      if (grade && grade.status !== 'sending') await outbox.withdraw(feedbackId);
+      return entry;
+    },
+  };
+}
+
+export type Desk = ReturnType<typeof openDesk>;

@@ -1,0 +1,102 @@
+import type { ReviewItem } from '@icc/api';
+import { isFilled, localise, recordingIn, textDirection } from '@icc/domain';
+import { Box, Text } from '@mantine/core';
+import { Hourglass } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useReader } from '../../../platform';
+import { fontClasses, Notice } from '../../../ui';
+import { AudioPlayer, MediaImage } from '../../../ui/media';
+import { AutomaticAnswer } from './automatic-answer';
+import { RecitedWords } from './recited-words';
+import { RecordingPlayer } from './recording-player';
+import type { Listening } from './use-listening';
+import type { MarkingInHand } from './use-marking';
+
+function Labelled({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <Box role="group" aria-label={label}>
+      <Text size="sm" c="dimmed">
+        {label}
+      </Text>
+      {children}
+    </Box>
+  );
+}
+
+function Written({ text }: { text: string }) {
+  const font = textDirection(text) === 'rtl' ? fontClasses.arabic : undefined;
+  return (
+    <div dir="auto" className={font} style={{ whiteSpace: 'pre-wrap' }}>
+      {text}
+    </div>
+  );
+}
+
+interface AnswerProps {
+  item: ReviewItem;
+  inHand: MarkingInHand;
+  listening: Listening;
+}
+
+/** The question, and what the student made of it. */
+export function Answer({ item, inHand, listening }: AnswerProps) {
+  const { t } = useTranslation('review');
+  const { exercise, attempt } = item;
+  const { text, image, audio } = exercise.prompt;
+  const prompt = localise(text, useReader(item.courseLanguage));
+  const recording = recordingIn(attempt.answer);
+  const { pins } = inHand.marking;
+
+  const question = (
+    <>
+      {prompt && (
+        <Text fw={500}>
+          <bdi>{prompt}</bdi>
+        </Text>
+      )}
+      {image && <MediaImage image={image} alt="" mah={220} fit="contain" />}
+      {audio && <AudioPlayer audio={audio} />}
+    </>
+  );
+
+  if (exercise.kind === 'writtenAnswer' && attempt.answer && 'text' in attempt.answer) {
+    const model = exercise.key?.modelAnswer ?? '';
+    return (
+      <>
+        {question}
+        <Labelled label={t('answer')}>
+          <Written text={attempt.answer.text} />
+        </Labelled>
+        {isFilled(model) && (
+          <Labelled label={t('model')}>
+            <Written text={model} />
+          </Labelled>
+        )}
+      </>
+    );
+  }
+  if (!recording) return <AutomaticAnswer item={item} />;
+
+  const model = 'audio' in exercise.question && exercise.question.audio;
+  return (
+    <>
+      {question}
+      {attempt.status === 'draft' ? (
+        <Notice tone="awaiting" icon={Hourglass} message={t('notArrived')} />
+      ) : (
+        <RecordingPlayer recording={recording} listening={listening} pins={pins} />
+      )}
+      <RecitedWords
+        exercise={exercise}
+        pins={pins}
+        onPin={(word) => inHand.pinWord(word, listening.heardUntilMs())}
+      />
+      {model && (
+        <Labelled label={t('model')}>
+          <AudioPlayer audio={model} />
+        </Labelled>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+.marker {
+  display: flex;
+  flex-direction: column;
+  gap: var(--mantine-spacing-md);
+  outline: none;
+}
+
+.sheet {
+  display: flex;
+  flex-direction: column;
+  gap: var(--mantine-spacing-md);
+  padding: min(var(--icc-gutter), 1.5rem);
+}
+
+/* A long passage scrolls beneath it. */
+.player {
+  position: sticky;
+  top: var(--icc-top-bar);
+  z-index: 2;
+  padding-block: 0.5rem;
+  border-bottom: 1px solid var(--icc-line);
+  background: var(--icc-surface);
+}
+
+.wave {
+  position: relative;
+  flex: 1;
+  min-width: 0;
+  min-height: 64px;
+}
+
+.moment {
+  position: absolute;
+  inset-block: -4px;
+  z-index: 5;
+  width: 3px;
+  border-radius: 2px;
+  background: var(--icc-wrong-text);
+  pointer-events: none;
+}
+
+.words {
+  text-align: center;
+}
+
+.word {
+  padding: 0 0.15em;
+  border: 0;
+  border-radius: var(--mantine-radius-sm);
+  background: none;
+  color: inherit;
+  font: inherit;
+  cursor: pointer;
+}
+
+.word:hover {
+  background: var(--icc-sunken);
+}
+
+.word[aria-pressed='true'] {
+  background: var(--icc-wrong-tint);
+  box-shadow: inset 0 -2px var(--icc-wrong-text);
+  color: var(--icc-wrong-text);
+}
+
+.pin {
+  border: 1px solid var(--icc-line);
+  border-radius: var(--mantine-radius-md);
+  padding: 0.25rem 0.75rem;
+}
+
+.pin[data-open] {
+  border-color: var(--icc-primary-border);
+}
+
+.actions {
+  position: sticky;
+  bottom: 0.5rem;
+  z-index: 3;
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: end;
+  gap: 0.25rem 0.5rem;
+  padding: 0.625rem;
+  border: 1px solid var(--icc-line);
+  border-radius: var(--mantine-radius-lg);
+  background: var(--icc-surface);
+  box-shadow: var(--mantine-shadow-md);
+}
+
+.extra {
+  max-width: 100%;
+  margin-inline-end: auto;
+}
+
+@media (width < 36em) {
+  .extra {
+    flex-basis: 100%;
+    text-align: center;
+  }
+
+  .actions > button {
+    flex: 1 1 auto;
+    padding-inline: 0.75rem;
+  }
+}

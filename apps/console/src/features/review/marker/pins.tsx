@@ -1,0 +1,86 @@
+import { LIMITS } from '@icc/domain';
+import { ActionIcon, Button, Group, Stack, UnstyledButton } from '@mantine/core';
+import { Play, Plus, X } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { clockText } from '../../../ui/media/clock';
+import { CorrectionName } from './correction-name';
+import styles from './marker.module.css';
+import { PinEditor } from './pin-editor';
+import type { MarkingInHand } from './use-marking';
+import type { Voice } from './use-voice';
+
+interface PinsProps {
+  inHand: MarkingInHand;
+  voice: Voice;
+  onHear: (atMs: number) => void;
+}
+
+export function Pins({ inHand, voice, onHear }: PinsProps) {
+  const { t } = useTranslation('review');
+  const { marking, openPinId, openPin, changePin } = inHand;
+
+  function remove(id: string) {
+    if (voice.target === id) voice.recorder.discard();
+    if (openPinId === id) openPin(undefined);
+    inHand.removePin(id);
+  }
+
+  return (
+    <Stack role="group" aria-label={t('corrections')} gap="xs">
+      {marking.pins.map((pin) => {
+        const { id, atMs } = pin;
+        const isOpen =
+          id === openPinId || (id === voice.target && voice.recorder.recording !== null);
+        return (
+          <div key={id} className={styles.pin} data-open={isOpen || undefined}>
+            <Group gap={4} wrap="nowrap">
+              <UnstyledButton
+                flex={1}
+                miw={0}
+                mih={44}
+                ta="start"
+                aria-expanded={isOpen}
+                onClick={() => openPin(isOpen ? undefined : id)}
+              >
+                <CorrectionName correction={pin} />
+              </UnstyledButton>
+              {atMs !== null && (
+                <Button
+                  variant="subtle"
+                  color="gray"
+                  px="xs"
+                  aria-label={t('hearMoment', { time: clockText(atMs) })}
+                  leftSection={<Play size={12} fill="currentColor" />}
+                  onClick={() => onHear(atMs)}
+                >
+                  {clockText(atMs)}
+                </Button>
+              )}
+              <ActionIcon aria-label={t('removePin')} onClick={() => remove(id)}>
+                <X size={18} />
+              </ActionIcon>
+            </Group>
+            {isOpen && (
+              <PinEditor
+                pin={pin}
+                voice={voice}
+                onChange={(changed) => changePin(id, changed)}
+                onDone={() => openPin(undefined)}
+              />
+            )}
+          </div>
+        );
+      })}
+      <Button
+        variant="subtle"
+        px="xs"
+        me="auto"
+        disabled={marking.pins.length >= LIMITS.pins}
+        leftSection={<Plus size={16} />}
+        onClick={inHand.addGeneralPin}
+      >
+        {t('addPin')}
+      </Button>
+    </Stack>
+  );
+}

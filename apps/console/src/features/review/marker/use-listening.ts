@@ -1,0 +1,72 @@
+import { momentAround, type AudioRef } from '@icc/domain';
+import { useRef, useState, type SyntheticEvent } from 'react';
+import { create } from 'zustand';
+import { pauseOthers } from '../../../ui/media/playback/pause-others';
+
+const SPEEDS = [1, 1.25, 1.5, 2, 0.75];
+
+/** They carry over from one student to the next. */
+const useHabits = create(() => ({ speed: 1, isLooping: false }));
+
+type MediaEvent = SyntheticEvent<HTMLAudioElement>;
+
+/** Drives the audio element of a student's recording. */
+export function useListening(recording: AudioRef | null, playsAtOnce: boolean) {
+  const [element, attach] = useState<HTMLAudioElement | null>(null);
+  const [isPlaying, setPlaying] = useState(false);
+  const [autoPlay, setAutoPlay] = useState(playsAtOnce);
+  const stopAtMs = useRef(Infinity);
+  const { speed, isLooping } = useHabits();
+
+  function playFrom(audio: HTMLAudioElement, ms: number) {
+    audio.currentTime = ms / 1000;
+    // A browser that refuses leaves the button as it was, to be pressed.
+    audio.play().catch(() => undefined);
+  }
+
+  const nowMs = () => Math.round((element?.currentTime ?? 0) * 1000);
+
+  return {
+    element,
+    attach,
+    isPlaying,
+    speed,
+    isLooping,
+    /** Null before anything has been heard. */
+    heardUntilMs: () => nowMs() || null,
+    nextSpeed: () => useHabits.setState({ speed: SPEEDS[SPEEDS.indexOf(speed) + 1] ?? 1 }),
+    toggleLoop: () => useHabits.setState({ isLooping: !isLooping }),
+    skip: (ms: number) => element && playFrom(element, Math.max(nowMs() + ms, 0)),
+
+    toggle: () => {
+      if (!element) setAutoPlay(true);
+      else if (element.paused) playFrom(element, element.ended ? 0 : nowMs());
+      else element.pause();
+    },
+
+    playMoment: (atMs: number) => {
+      if (!element || !recording) return;
+      const { fromMs, untilMs } = momentAround(atMs, recording);
+      stopAtMs.current = untilMs;
+      playFrom(element, fromMs);
+    },
+
+    elementProps: {
+      autoPlay,
+      loop: isLooping,
+      onPlay({ currentTarget }: MediaEvent) {
+        pauseOthers(currentTarget);
+        setPlaying(true);
+      },
+      onPause() {
+        stopAtMs.current = Infinity;
+        setPlaying(false);
+      },
+      onTimeUpdate({ currentTarget }: MediaEvent) {
+        if (nowMs() >= stopAtMs.current) currentTarget.pause();
+      },
+    },
+  };
+}
+
+export type Listening = ReturnType<typeof useListening>;

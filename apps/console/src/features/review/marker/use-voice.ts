@@ -1,0 +1,50 @@
+import { LIMITS, type AudioRef } from '@icc/domain';
+import { useEffect, useRef, useState } from 'react';
+import { notifyError } from '../../../ui';
+import { useRecorder } from '../../../ui/media';
+import { useDesk } from '../desk/desk-provider';
+
+/** One microphone for the reply and all its pins. `target` names the one that it is recording. */
+export function useVoice() {
+  const desk = useDesk();
+  const recorder = useRecorder();
+  const { recording, isStarting, stop } = recorder;
+  const [target, setTarget] = useState<string>();
+  const take = useRef({ durationMs: 0, hasBegun: false, kept: Promise.resolve(true) });
+
+  useEffect(() => {
+    const running = take.current;
+    running.hasBegun ||= recording !== null;
+    return recording?.subscribe(({ elapsedMs }) => {
+      running.durationMs = Math.round(elapsedMs);
+      if (elapsedMs >= LIMITS.voiceNoteMs) stop();
+    });
+  }, [recording, stop]);
+
+  function toggle(name: string, onKept: (voice: AudioRef) => void) {
+    if (recording || isStarting) return stop();
+    setTarget(name);
+    const keep = async (file: Blob) => {
+      onKept({ mediaId: await desk.keepVoice(file), durationMs: begun.durationMs });
+      return true;
+    };
+    const kept = new Promise<Blob>(recorder.start).then(keep).catch((error: unknown) => {
+      notifyError(error);
+      return false;
+    });
+    const begun: typeof take.current = { durationMs: 0, hasBegun: false, kept };
+    take.current = begun;
+  }
+
+  /** Ends a recording, and resolves once it is part of the marking; to false if it was lost. */
+  async function finish() {
+    const { hasBegun, kept } = take.current;
+    take.current.hasBegun = false;
+    stop();
+    return !hasBegun || kept;
+  }
+
+  return { recorder, target, toggle, finish };
+}
+
+export type Voice = ReturnType<typeof useVoice>;

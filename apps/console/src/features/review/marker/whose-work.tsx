@@ -1,0 +1,46 @@
+import type { Feedback, ReviewItem } from '@icc/api';
+import { localise } from '@icc/domain';
+import { Badge, Box, Group, Text, Title } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { useFormats, useReader } from '../../../platform';
+import { initialOf, Khatam } from '../../../ui';
+
+export function FeedbackBadge({ feedback, points }: { feedback: Feedback; points: number }) {
+  const { t } = useTranslation('review');
+  const { grade, isHandedBack, teacherName } = feedback;
+  const mark = grade === null ? t('replied') : t('outOf', { grade, points });
+  return (
+    <Badge color={isHandedBack ? 'awaiting' : 'primary'}>
+      {isHandedBack ? t('handedBack') : mark} · <bdi>{teacherName ?? t('aTeacher')}</bdi>
+    </Badge>
+  );
+}
+
+export function WhoseWork({ item }: { item: ReviewItem }) {
+  const { t } = useTranslation(['review', 'progress']);
+  const reader = useReader(item.courseLanguage);
+  const { dateTime } = useFormats();
+  const { source, attempt, exercise } = item;
+
+  return (
+    <Group gap="sm" align="start" wrap="nowrap">
+      <Khatam size={48}>{initialOf(item.studentName)}</Khatam>
+      <Box miw={0}>
+        <Group gap="0 0.5rem">
+          <Title order={2}>
+            <bdi>{item.studentName}</bdi>
+          </Title>
+          {attempt.take > 1 && <Badge color="gray">{t('take', { number: attempt.take })}</Badge>}
+          {item.afterClosing && <Badge color="awaiting">{t('progress:work.late')}</Badge>}
+          {attempt.feedback && (
+            <FeedbackBadge feedback={attempt.feedback} points={exercise.points} />
+          )}
+        </Group>
+        <Text size="sm" c="dimmed">
+          <bdi>{item.className}</bdi> · {t(`source.${source.type}`)} ·{' '}
+          <bdi>{localise(source.title, reader)}</bdi> · {dateTime(item.receivedAt)}
+        </Text>
+      </Box>
+    </Group>
+  );
+}

@@ -1,0 +1,84 @@
+import type { QueueEntry } from '@icc/api';
+import { recordingIn } from '@icc/domain';
+import { Button } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
+import { CheckCheck } from 'lucide-react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useQueries } from '../../../platform';
+import { EmptyState, ErrorState, Loaded, LoadingState, notifyError } from '../../../ui';
+import { useDesk } from '../desk/desk-provider';
+import { KeyCap, useKeys } from '../keys';
+import { Marker, type MarkerProps } from '../marker/marker';
+import { useRecordingFile } from '../marker/use-recording-file';
+import type { QueueFilters } from './filters';
+import { UpNext } from './up-next';
+import { useQueue } from './use-queue';
+
+const LOADED_AHEAD = 2;
+
+/** The socket says when one changes. */
+const useItem = ({ attemptId }: QueueEntry) =>
+  useQuery(
+    useQueries().review.reviewItem.queryOptions({ input: { attemptId }, staleTime: 60_000 }),
+  );
+
+function LoadAhead({ entry }: { entry: QueueEntry }) {
+  useRecordingFile(recordingIn(useItem(entry).data?.item.attempt.answer ?? null));
+  return null;
+}
+
+function OpenEntry({ entry, ...marker }: { entry: QueueEntry } & Omit<MarkerProps, 'item'>) {
+  return (
+    <Loaded query={useItem(entry)}>
+      {({ item }) => (
+        <Marker key={`${item.attempt.id}:${item.attempt.take}`} item={item} {...marker} />
+      )}
+    </Loaded>
+  );
+}
+
+export function Queue({ filters }: { filters: QueueFilters }) {
+  const { t } = useTranslation('review');
+  const desk = useDesk();
+  const { query, current, ahead, open, skip } = useQueue(filters);
+  const last = useStore(desk.given, (given) => given.at(-1));
+  const [isUnderWay, setUnderWay] = useState(false);
+
+  const undo = () => void desk.undo().then((entry) => entry && open(entry), notifyError);
+  useKeys({ KeyU: undo, KeyN: ahead.length > 0 ? skip : undefined });
+
+  function goOn() {
+    setUnderWay(true);
+    open(undefined);
+    window.scrollTo({ top: 0 });
+  }
+
+  const undoButton = last && (
+    <Button variant="subtle" color="gray" px="xs" rightSection={<KeyCap>U</KeyCap>} onClick={undo}>
+      {t('undo', { name: last.entry.studentName })}
+    </Button>
+  );
+
+  if (!current) {
+    if (query.isError)
+      return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+    if (query.isPending || query.hasNextPage) return <LoadingState />;
+    return (
+      <EmptyState icon={CheckCheck} title={t('empty')} message={t('emptyHelp')}>
+        {undoButton}
+      </EmptyState>
+    );
+  }
+
+  return (
+    <>
+      <UpNext entries={ahead} onOpen={open} onSkip={skip} />
+      <OpenEntry entry={current} playsAtOnce={isUnderWay} onSent={goOn} extraAction={undoButton} />
+      {ahead.slice(0, LOADED_AHEAD).map((entry) => (
+        <LoadAhead key={entry.attemptId} entry={entry} />
+      ))}
+    </>
+  );
+}

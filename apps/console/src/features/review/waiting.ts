@@ -1,0 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
+import { useQueries } from '../../platform';
+
+export const useWaitingGroups = () =>
+  useQuery(useQueries().review.reviewCounts.queryOptions()).data?.groups ?? [];
+
+export const totalOf = (groups: { waiting: number }[]) =>
+  groups.reduce((sum, { waiting }) => sum + waiting, 0);
+
+export const useWaitingCount = () => totalOf(useWaitingGroups());

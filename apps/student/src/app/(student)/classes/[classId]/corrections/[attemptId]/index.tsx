@@ -1,0 +1,1 @@
+export { CorrectedItemScreen as default } from '../../../../../../features/review/corrected-item-screen';

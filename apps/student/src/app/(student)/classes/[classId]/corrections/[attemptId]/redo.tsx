@@ -1,0 +1,1 @@
+export { RedoScreen as default } from '../../../../../../features/review/redo-screen';
