@@ -44,9 +44,12 @@ create table "savedCorrection" (
   id uuid primary key,
   "teacherId" uuid not null references "user" on delete cascade,
   correction jsonb not null,
+  "voiceId" uuid generated always as ((correction #>> '{voice,mediaId}')::uuid) stored
+    references media,
   "createdAt" timestamptz not null default now()
 );
 create index on "savedCorrection" ("teacherId");
+create index on "savedCorrection" ("voiceId");
 
 create table "acceptedAnswer" (
   "exerciseRevisionId" uuid references "exerciseRevision",

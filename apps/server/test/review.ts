@@ -70,3 +70,12 @@ export async function reviewInputs(room, submissionId) {
     redoAttempt: redoOf(room, attempt, attempt.answer),
   };
 }
+
+/** The attempts on the first page of a teacher's queue. */
+export async function waitingFor({ api: { review } }, filters = {}) {
+  const { entries } = await review.reviewQueue(filters);
+  const replies = await Promise.all(
+    entries.map(({ attemptId }) => review.reviewItem({ attemptId })),
+  );
+  return replies.map(({ item }) => item.attempt);
+}

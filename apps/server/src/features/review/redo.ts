@@ -7,7 +7,7 @@ import type { Database } from '../../platform/database/connect';
 import { forStudent, found } from '../../platform/routes';
 import { exerciseRevisionJson } from '../courses/exercise-revisions';
 import { markedColumns } from '../work/attempts';
-import { announceWork, finishTime } from '../work/intake';
+import { announceWork, closingTime, finishTime } from '../work/intake';
 import { attachRecordings } from '../work/recordings';
 import { flagReplacedTakes } from '../work/replaced-takes';
 import { findCorrectedItem } from './corrections';
@@ -15,7 +15,7 @@ import { rescore } from './rescore';
 
 type Redo = Inputs['review']['redoAttempt'];
 
-const closedAt = sql`least(membership."endedAt", course."archivedAt")`;
+const closedAt = closingTime();
 
 const lockOwnAttempt = (trx: Database, { studentId, attemptId }: Redo) =>
   everJoinedClasses(trx, studentId)

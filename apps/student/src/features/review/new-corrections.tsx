@@ -15,7 +15,9 @@ const openAll = () => router.push('/corrections');
 /** For Home: what the student hasn't seen yet, or has still to do again. */
 export function NewCorrections({ classes }: { classes: HomeClass[] }) {
   const { t } = useTranslation('review');
-  const held = classes.flatMap(({ corrections }) => corrections ?? []);
+  const held = classes
+    .filter(({ isArchived }) => !isArchived)
+    .flatMap(({ corrections }) => corrections ?? []);
   const rows = correctionsAfter(held, usePendingWork())
     .filter(needsAttention)
     .sort((a, b) => b.createdAt.localeCompare(a.createdAt));

@@ -1,38 +1,15 @@
-import type { Course, MarkedItem, PreviewScene } from '@icc/api';
-import { Button, Group, Stack, Tabs, Text } from '@mantine/core';
+import type { Course, PreviewScene } from '@icc/api';
+import { Stack, Tabs } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import { useQueries } from '../../../platform';
 import { Loaded, Notice, StudentPreview } from '../../../ui';
 import { SittingSummary } from '../../progress/sitting-summary';
+import { MarkButtons } from '../../review/mark-buttons';
 import { LateBadge } from './student-row';
 
 const COLUMN = { display: 'flex', flexDirection: 'column', flex: 1 } as const;
-
-function MarkLinks({ items }: { items: MarkedItem[] }) {
-  const { t } = useTranslation('homework');
-  return (
-    <Group gap={6}>
-      <Text size="sm" c="dimmed" me={4}>
-        {t('answers.mark')}
-      </Text>
-      {items.map(({ attempt }, index) => (
-        <Button
-          key={attempt.id}
-          component={Link}
-          to={`/review/attempts/${attempt.id}`}
-          aria-label={t('exercise', { number: index + 1 })}
-          size="xs"
-          variant={attempt.status === 'awaitingReview' ? 'filled' : 'default'}
-        >
-          {index + 1}
-        </Button>
-      ))}
-    </Group>
-  );
-}
 
 interface StudentAnswersProps {
   homeworkId: string;
@@ -70,7 +47,7 @@ export function StudentAnswers({ course, ...input }: StudentAnswersProps) {
                 />
                 {shown.isSurplus && <Notice tone="awaiting" message={t('surplusHelp')} />}
                 {shown.afterClosing && <Notice tone="awaiting" message={t('afterClosing')} />}
-                {shown.items.length > 0 && <MarkLinks items={shown.items} />}
+                <MarkButtons items={shown.items} />
               </Stack>
               {shown.items.length > 0 && (
                 <StudentPreview frame="plain" scene={scene} courseLanguage={course.language} />

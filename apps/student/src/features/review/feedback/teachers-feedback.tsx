@@ -5,6 +5,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePendingWork, useStudent } from '../../../offline';
 import { Button, Notice } from '../../../ui';
+import { ArchivedNotice } from '../../classes/archived';
+import { useJoinedClass } from '../../classes/use-joined-class';
 import { DeliveryAction } from '../../work/delivery';
 import { KeepCorrectedItem } from '../keep-corrected-item';
 import { FeedbackCard } from './feedback-card';
@@ -25,6 +27,7 @@ function NoteSeen({ feedback: { id: feedbackId } }: { feedback: Feedback }) {
 export function RedoButton({ attemptId, feedbackId }: { attemptId: string; feedbackId: string }) {
   const { t } = useTranslation('review');
   const classId = useClassId();
+  const isArchived = useJoinedClass(classId)?.isArchived;
   const unsent = usePendingWork().filter(
     (write) => write.type === 'redoAttempt' && write.payload.attemptId === attemptId,
   );
@@ -36,6 +39,7 @@ export function RedoButton({ attemptId, feedbackId }: { attemptId: string; feedb
       </Notice>
     );
   }
+  if (isArchived) return <ArchivedNotice />;
   return (
     <>
       <KeepCorrectedItem classId={classId} attemptId={attemptId} feedbackId={feedbackId} />
