@@ -12,6 +12,7 @@ import { planLiveClasses } from './live';
 import { openInstitute } from './open-institute';
 import { CLASSMATES, EVERYONE, STUDENT } from './people';
 import { addStaff } from './staff';
+import { fillQueue } from './review';
 import { study } from './study';
 
 async function load(services: Services, inbox: Inbox) {
@@ -38,6 +39,7 @@ async function load(services: Services, inbox: Inbox) {
     await addStaff(services, club.teacher, club.id);
   }
   for (const [first] of opened) if (first) await planLiveClasses(first.teacher, first.id);
+  for (const open of opened.flat()) await fillQueue(services.db, open, students);
 }
 
 /** No transaction can span many requests, so this empty table stands while a load is unfinished. */
