@@ -1,8 +1,8 @@
 import { withLesson } from '../../apps/server/test/lessons';
 import { repeatAfter, worth } from '../../dev/lessons';
 import { signInToConsole } from '../support/console';
-import { DESKTOP, expect, test } from '../support/fixtures';
-import { feedbackOn, modelAudio, overhear, speak } from '../support/review';
+import { DESKTOP, expect, PHONE, test } from '../support/fixtures';
+import { feedbackOn, MICROPHONE, modelAudio, overhear, speak } from '../support/review';
 import { press, record, shown, signIn } from '../support/student-app';
 
 test("check 6: a student's corrected recording shows the grade and plays the teacher's reply", async ({
@@ -14,7 +14,10 @@ test("check 6: a student's corrected recording shows the grade and plays the tea
   const { teacher, student, classId, lessonId } = await withLesson(classroom, {
     exercises: [exercise],
   });
-  const [phone, desk] = await Promise.all([newBrowser(), newBrowser(DESKTOP)]);
+  const [phone, desk] = await Promise.all([
+    newBrowser({ ...PHONE, ...MICROPHONE }),
+    newBrowser({ ...DESKTOP, ...MICROPHONE }),
+  ]);
   const heard = await overhear(phone);
   await Promise.all([signIn(phone, student), signInToConsole(desk, teacher, 'review')]);
   await expect(desk.getByRole('heading', { name: 'All caught up' })).toBeVisible();

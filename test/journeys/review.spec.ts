@@ -2,8 +2,8 @@ import { openLesson, withLesson } from '../../apps/server/test/lessons';
 import { download, nameRecording, upload } from '../../apps/server/test/media';
 import { recite, worth } from '../../dev/lessons';
 import { signInToConsole } from '../support/console';
-import { DESKTOP, expect, test } from '../support/fixtures';
-import { feedbackOn, overhear, speak } from '../support/review';
+import { DESKTOP, expect, PHONE, test } from '../support/fixtures';
+import { feedbackOn, MICROPHONE, overhear, speak } from '../support/review';
 import { press, record, signIn } from '../support/student-app';
 
 const NAMES = [
@@ -55,7 +55,10 @@ test('journey review: ten students are graded by keyboard over stalled uploads, 
   newBrowser,
 }) => {
   const rooms = await withTenRecitations(site);
-  const [desk, phone] = await Promise.all([newBrowser(DESKTOP), newBrowser()]);
+  const [desk, phone] = await Promise.all([
+    newBrowser({ ...DESKTOP, ...MICROPHONE }),
+    newBrowser({ ...PHONE, ...MICROPHONE }),
+  ]);
   const releaseUploads = await stallUploads(desk);
   const heard = await overhear(phone);
   await Promise.all([

@@ -1,6 +1,8 @@
 import { upload } from '../../apps/server/test/media';
 import { expect } from './fixtures';
 
+export const MICROPHONE = { permissions: ['microphone'] };
+
 export const modelAudio = (teacher) => upload(teacher, 'lessonAudio', 'tones.mp3');
 
 /** Starts a voice note with its key, and leaves it running once the microphone has heard something. */

@@ -28,6 +28,7 @@ async function holdDueHomework(student: Student) {
 export async function fetchAhead(student: Student, classes: HomeClass[]): Promise<boolean> {
   const results = await Promise.allSettled([
     student.cache.hold(student.reads.progress()),
+    student.cache.hold(student.reads.corrections()),
     holdDueHomework(student),
     ...classes.map((joined) => holdClass(student, joined)),
   ]);

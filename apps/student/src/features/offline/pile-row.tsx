@@ -21,6 +21,8 @@ const ICONS: Record<PendingWrite['type'], Glyph> = {
   viewBlocks: BookOpen,
   uploadTake: Mic,
   askQuestion: MessageCircle,
+  redoAttempt: Pencil,
+  seeFeedback: BookOpen,
 };
 
 /** Undefined once the device no longer holds the class. */
