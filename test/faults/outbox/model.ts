@@ -20,7 +20,8 @@ export async function expectDelivered({ model, childIds }, db) {
   const attempts = await attemptsOf(db, childIds);
   const progress = await rowsOf(db, 'progress', childIds);
   const submissions = await rowsOf(db, 'submission', childIds);
-  const arrived = attempts.map(({ id, submissionId }) => submissionId ?? id);
+  const questions = await rowsOf(db, 'message', childIds, 'studentId');
+  const arrived = [...attempts, ...questions].map(({ id, submissionId }) => submissionId ?? id);
 
   const isViewed = ({ userId, blockId }) =>
     progress.some((row) => row.userId === userId && row.viewedBlockIds.includes(blockId));
@@ -45,6 +46,10 @@ export async function expectDelivered({ model, childIds }, db) {
     expect(row).toMatchObject({ ...attempt, userId });
     expect(new Date(row.finishedAt).getTime()).toBeGreaterThanOrEqual(notBefore);
     expect(new Date(row.finishedAt).getTime()).toBeLessThanOrEqual(Date.now());
+  }
+
+  for (const { id, body, studentId } of questions) {
+    expect([body, studentId]).toEqual([model.get(id).body, model.get(id).userId]);
   }
 
   const views = [...model.values()].map(({ userId, blockId }) => userId + blockId);

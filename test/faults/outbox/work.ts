@@ -51,6 +51,11 @@ function submitAttempt(scene, lesson, attempt) {
 }
 
 export const WORK = {
+  ask(scene) {
+    const question = { body: `Is it ${scene.number}?` };
+    return queue(scene, 'askQuestion', question, question);
+  },
+
   read: inCopyOf(lessonRead, (scene, { id: lessonId, revisionId, blocks }) => {
     const blockId = blocks[scene.number % blocks.length].id;
     const payload = { lessonId, lessonRevisionId: revisionId, blockIds: [blockId] };

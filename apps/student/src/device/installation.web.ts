@@ -1,5 +1,8 @@
 const OPEN_TAB = 'open-tab';
 
+/** A browser may put a takeover off for minutes, and by then a reload would interrupt someone. */
+const STARTING_MS = 3_000;
+
 /** Each tab holds a share of one lock for as long as it lives. */
 async function isOnlyTab() {
   const { held = [] } = await navigator.locks.query();
@@ -18,7 +21,7 @@ function reportFonts(worker: ServiceWorker) {
 
 /**
  * Keeps the app itself in the browser. A new version takes over only as the app starts with no
- * other tab open, so it never interrupts anyone or removes files that an open page may yet load.
+ * other tab open, since it removes the files that an older page may yet load.
  */
 export async function installApp() {
   const isConsolePreview = window.parent !== window;
@@ -28,8 +31,9 @@ export async function installApp() {
   const { serviceWorker } = navigator;
   const [isAlone, installed] = await Promise.all([isOnlyTab(), serviceWorker.getRegistration()]);
   if (isAlone && installed?.waiting) {
-    serviceWorker.addEventListener('controllerchange', () => location.reload());
-    installed.waiting.postMessage({ type: 'SKIP_WAITING' });
+    const signal = AbortSignal.timeout(STARTING_MS);
+    serviceWorker.addEventListener('controllerchange', () => location.reload(), { signal });
+    return installed.waiting.postMessage({ type: 'SKIP_WAITING' });
   }
 
   await serviceWorker.register('/service-worker.js');

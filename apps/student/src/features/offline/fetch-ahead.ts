@@ -2,6 +2,7 @@ import { mediaIdsIn } from '@icc/domain';
 import { deriveTheme } from '@icc/theme';
 import type { HomeClass, Student } from '../../offline';
 import type { ReadOptions } from '../../offline/cache';
+import { threadRead } from '../../offline/thread';
 import { loadFonts } from '../../ui/use-font';
 import { keepMedia } from '../media';
 import { updateCopy } from './course-copy';
@@ -29,7 +30,9 @@ export async function fetchAhead(student: Student, classes: HomeClass[]): Promis
   const results = await Promise.allSettled([
     student.cache.hold(student.reads.progress()),
     student.cache.hold(student.reads.corrections()),
+    student.cache.hold(student.reads.threads()),
     holdDueHomework(student),
+    ...classes.map(({ id }) => holdWithMedia(student, id, threadRead(student, id))),
     ...classes.map((joined) => holdClass(student, joined)),
   ]);
   return results.every(({ status }) => status === 'fulfilled');
