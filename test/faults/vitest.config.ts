@@ -1,5 +1,5 @@
 import { mergeConfig } from 'vitest/config';
-import quick from './vitest.quick.config';
+import quick from './vitest.quick.config.ts';
 
 export default mergeConfig(quick, {
   test: {
