@@ -75,6 +75,8 @@ test('unopened tabs, due homework and a downloaded course work from a cold start
   await goOffline(app);
   await app.goto(`/classes/${room.classId}/homework/${room.homeworkId}`);
   await expect(shown(app, 'Try this')).toBeVisible();
+  await app.goto('/messages');
+  await expect(shown(app, 'Saturday').first()).toBeVisible();
   await app.goto('/progress');
   await shown(app, 'The letter ba').click();
   await expect(app.locator('img[src^="blob:"]')).toBeVisible();

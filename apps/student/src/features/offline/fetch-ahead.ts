@@ -25,11 +25,18 @@ async function holdDueHomework(student: Student) {
   }
 }
 
+async function holdNewCorrections(student: Student) {
+  const { corrections } = await student.cache.hold(student.reads.corrections());
+  for (const { attemptId, classId } of corrections.filter(({ isSeen }) => !isSeen)) {
+    await holdWithMedia(student, classId, student.reads.correctedItem(classId, attemptId));
+  }
+}
+
 /** Fetches what every tab shows, so that none has to be opened to work offline. True if all came. */
 export async function fetchAhead(student: Student, classes: HomeClass[]): Promise<boolean> {
   const results = await Promise.allSettled([
     student.cache.hold(student.reads.progress()),
-    student.cache.hold(student.reads.corrections()),
+    holdNewCorrections(student),
     student.cache.hold(student.reads.threads()),
     holdDueHomework(student),
     ...classes.map(({ id }) => holdWithMedia(student, id, threadRead(student, id))),
