@@ -116,6 +116,8 @@ export async function newFamily(world, seed) {
     async reconnect() {
       for (const { network } of phones) network.kind = 'good';
       await vi.waitFor(async () => {
+        // Weeks pass here in seconds, so the limit of questions in ten minutes has to be let lapse.
+        await world.db.deleteFrom('rateLimit').execute();
         for (const phone of phones) await expectAllSent(phone);
       }, 120_000);
     },

@@ -64,6 +64,9 @@ export class UploadRequest extends EventTarget {
   getResponseHeader(name) {
     return this.reply?.headers.get(name) ?? null;
   }
+  abort() {
+    if (!runs.getStore().isDead) this.dispatchEvent(new Event('loadend'));
+  }
   async send(body) {
     const { url, method, headers } = this;
     this.reply = await fetch(url, { method, headers, body }).catch(() => undefined);
