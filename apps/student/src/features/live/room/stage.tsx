@@ -1,5 +1,5 @@
 import type { Room } from '@icc/live';
-import { RADIUS, SPACE } from '@icc/theme';
+import { RADIUS, SIZE, SPACE } from '@icc/theme';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
@@ -58,7 +58,8 @@ const useStyles = makeStyles(({ colours }) => ({
   portrait: { alignItems: 'center', gap: SPACE.sm, padding: SPACE.md },
   inset: {
     position: 'absolute',
-    bottom: SPACE.sm,
+    // Under the bar, since the controls take the bottom of a screen on its side.
+    top: SIZE.target + SPACE.md,
     end: SPACE.sm,
     width: '24%',
     aspectRatio: 4 / 3,
