@@ -12,10 +12,14 @@ export function DeskProvider({ children }: { children: ReactNode }) {
   const services = useServices();
   const teacher = useTeacher();
   const [desk] = useState(() => openDesk(services, teacher.id));
+  const [isRead, setRead] = useState(false);
   const { outbox } = desk;
 
   useEffect(() => {
-    outbox.start().catch(notifyError);
+    void outbox
+      .start()
+      .catch(notifyError)
+      .then(() => setRead(true));
     return outbox.stop;
   }, [outbox]);
   useWindowEvent('online', () => void outbox.wake());
@@ -24,7 +28,8 @@ export function DeskProvider({ children }: { children: ReactNode }) {
     if (outbox.items().some(({ status }) => status !== 'refused')) event.preventDefault();
   });
 
-  return <DeskContext value={desk}>{children}</DeskContext>;
+  // Before the outbox is read, the queue would offer answers that are marked already.
+  return <DeskContext value={desk}>{isRead && children}</DeskContext>;
 }
 
 export function useDesk(): Desk {
