@@ -3,9 +3,10 @@ import { expect, test } from 'vitest';
 import { samples } from '../../../../../packages/domain/test/samples';
 import { handIn, withHomework } from '../../../test/homework';
 import { leftovers } from '../../../test/leftovers';
-import { RIGHT, sampleExercise, sitTest, withLesson } from '../../../test/lessons';
+import { RIGHT, sampleExercise, sitTest, withLesson, workOf } from '../../../test/lessons';
 import { download, nameRecording, upload } from '../../../test/media';
 import { ask, reply } from '../../../test/messages';
+import { grade } from '../../../test/review';
 import { refusedWith, startWorld } from '../../../test/world';
 
 const world = await startWorld();
@@ -29,6 +30,10 @@ for (const each of [student, sibling, classmate]) {
 const { mediaId } = await upload(student, 'recording', 'microphone.wav', await nameRecording(room));
 const { body: recording } = await download(student, mediaId);
 
+const [{ attempt }] = (await workOf(room)).practice;
+const mistaken = await grade(teacher, attempt, { grade: 0, text: 'Slower, Zaynab.' });
+await grade(teacher, mistaken, { grade: 1, text: 'Beautifully read.' });
+
 const linkOf = async ({ api, password }) =>
   world.url + (await api.family.dataLink({ password })).path;
 
@@ -50,6 +55,7 @@ test('holds every table that names the family, with the questions and recordings
 
   expect([...tables].filter((table) => read(`records/${table}`).length === 0)).toEqual([]);
   expect(read('records/submission')).toHaveLength(4);
+  expect(read('records/feedback')).toMatchObject([{ text: 'Beautifully read.' }]);
   expect(read('courses/class')).toMatchObject([{ name: 'Saturday' }]);
   expect(read('courses/exerciseRevision')).toHaveLength(3);
   expect(recording.equals(files[`recordings/${mediaId}.m4a`])).toBe(true);

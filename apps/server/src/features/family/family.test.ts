@@ -4,7 +4,9 @@ import { refusalOf, SOCKET_UNAUTHORIZED } from '@icc/api';
 import { LIMITS } from '@icc/domain';
 import { describe, expect, test } from 'vitest';
 import { allIds, leftovers } from '../../../test/leftovers';
+import { workOf } from '../../../test/lessons';
 import { nameRecording, upload, withRecitation } from '../../../test/media';
+import { grade } from '../../../test/review';
 import { listenAs } from '../../../test/sockets';
 import { credentialsOf, refusedWith, startWorld } from '../../../test/world';
 import { foreignKeys } from '../../platform/database/foreign-keys';
@@ -96,6 +98,11 @@ describe('deleting an account', () => {
     await student.auth.requestCode({ email, purpose: 'signIn', language: 'en' });
     const { socket } = await listenAs(world, student);
     await record({ ...room, student });
+    const [{ attempt }] = (await workOf({ ...room, student })).practice;
+    await grade(room.teacher, attempt, {
+      grade: 1,
+      voice: await upload(room.teacher, 'voiceNote', 'tones.mp3'),
+    });
     const names = [email, ...[...(await allIds(world))].filter((id) => !before.has(id))];
 
     const guess = student.auth.deleteAccount({ email, password: 'a guess' });

@@ -23,6 +23,8 @@ export async function* ownRecords(db: Database, { keys, tables }: Belongings) {
       .flatMap(({ columns }) => columns);
     const { rows } = await sql<{ record: Row }>`
       select to_jsonb(own) - ${[...WITHHELD, ...otherPeople]}::text[] as record from (${own}) as own
+      -- A mark that was undone may have been meant for a classmate.
+      where to_jsonb(own) ->> 'withdrawnAt' is null
     `.execute(db);
     yield { table, rows: rows.map(({ record }) => record) };
   }

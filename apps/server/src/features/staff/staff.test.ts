@@ -11,6 +11,7 @@ import {
   withLesson,
   workOf,
 } from '../../../test/lessons';
+import { correctedItem, grade } from '../../../test/review';
 import { listenAs } from '../../../test/sockets';
 import { credentialsOf, newPerson, refusedWith, startWorld } from '../../../test/world';
 
@@ -130,10 +131,13 @@ test('a co-teacher sees the work, and of two who step down at once, one stays', 
   expect(await Promise.all([teacher, colleague].map(sees))).toEqual(outcomes.map(Boolean));
 });
 
-test("an owner's deletion hands over first, and leaves their lessons without them", async () => {
+test("an owner's deletion hands over first, and leaves lessons and marks without them", async () => {
   const room = await withLesson(await world.newClassroom(), { exercises: [testQuestion()] });
   const { teacher } = room;
   const successor = await world.newColleague(teacher);
+  await sitTest(room, [RIGHT]);
+  const [{ attempt }] = (await workOf(room)).sittings[0].items;
+  await grade(teacher, attempt, { grade: 1, text: 'Well done.' });
   const leave = (successorId) =>
     refusedWith(teacher.auth.deleteAccount({ ...credentialsOf(teacher), successorId }));
 
@@ -143,6 +147,9 @@ test("an owner's deletion hands over first, and leaves their lessons without the
     { isOwner: true, soleClasses: ['Saturday'] },
   ]);
   expect((await openLesson(room)).exercises).toHaveLength(1);
+  expect((await correctedItem(room, attempt)).attempt.feedback).toMatchObject({
+    text: 'Well done.',
+  });
   expect(await leftovers(world, [teacher.id, teacher.email, teacher.tokens.account.id])).toEqual(
     [],
   );
