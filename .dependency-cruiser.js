@@ -26,7 +26,7 @@ export default {
     },
     only('core-stands-alone', '^packages/(domain|theme|outbox|media)/', '^packages/$1/'),
     only('contracts-use-only-the-core', '^packages/(api|ports)/', '^packages/($1|domain|theme)/'),
-    only('live-uses-only-packages', '^packages/live/', '^packages/'),
+    only('packages-use-only-packages', '^packages/', '^packages/'),
     only('apps-use-only-packages', '^apps/([^/]+)/src/', '^(apps/$1|packages)/'),
     only('adapters-use-only-packages', '^adapters/([^/]+)/', '^(adapters/$1|packages)/'),
     only('entries-hand-in-adapters', '^apps/([^/]+)/[^/]+$', '^(apps/$1|packages|adapters)/'),

@@ -4,6 +4,7 @@ import progress from './progress.json';
 import review from './review.json';
 import classes from './classes.json';
 import courses from './courses.json';
+import imports from './imports.json';
 import institute from './institute.json';
 import accounts from './accounts.json';
 import common from './common.json';
@@ -19,6 +20,7 @@ export const strings = {
   review,
   classes,
   courses,
+  imports,
   institute,
   accounts,
   common,

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { KindPicker, within } from '../../../../editors';
 import { newId } from '../../../../platform';
 import { useDraftStore } from '../draft/draft-provider';
+import { ImportButton } from '../import/import-button';
 import styles from './adder.module.css';
 import { Section } from './section';
 
@@ -37,6 +38,7 @@ export function ExerciseSection({ children, ...section }: ExerciseSectionProps) 
           <Plus size={18} />
           {t(`add.${section.name}`)}
         </UnstyledButton>
+        <ImportButton isTest={section.name === 'test'} />
       </div>
       <KindPicker opened={isPicking} onClose={picker.close} onPick={add} />
     </Section>
