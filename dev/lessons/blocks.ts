@@ -1,43 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { newItemId } from '@icc/domain';
-import type {
-  AudioRef,
-  Block,
-  ImageRef,
-  Localised,
-  Paragraph,
-  Passage,
-  VideoRef,
-} from '@icc/domain';
+import { newItemId, richTextFrom } from '@icc/domain';
+import type { AudioRef, Block, ImageRef, Localised, Passage, VideoRef } from '@icc/domain';
 
-/** A line must not break between French punctuation and its word. */
-const FRENCH_SPACE = /(?<=«) | (?=[»:?])/g;
-
-function toParagraph(line: string): Paragraph {
-  const plainStyle = line.startsWith('- ') ? 'bullet' : 'body';
-  return {
-    style: line.startsWith('# ') ? 'heading' : plainStyle,
-    spans: line
-      .replace(/^[#-] /, '')
-      .replace(FRENCH_SPACE, '\u00a0')
-      .split('**')
-      .map((text, index) => (index % 2 === 1 ? { text, bold: true } : { text }))
-      .filter(({ text }) => text !== ''),
-  };
-}
-
-/** One paragraph to a line, with `# headings`, `- bullets` and `**bold**`. */
 export const prose = (versions: Localised): Block => ({
   id: randomUUID(),
   kind: 'text',
   text: Object.fromEntries(
-    Object.entries(versions).map(([language, text]) => [
-      language,
-      text
-        .trim()
-        .split(/\s*\n\s*/)
-        .map(toParagraph),
-    ]),
+    Object.entries(versions).map(([language, text]) => [language, richTextFrom(text)]),
   ),
 });
 

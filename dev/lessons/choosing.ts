@@ -1,15 +1,10 @@
-import { letterRecognitionFrom, lookAlikes, memoryRecallFrom } from '@icc/domain';
+import { choicesFrom, letterRecognitionFrom, lookAlikes, memoryRecallFrom } from '@icc/domain';
 import type { LetterForm, TajweedRule } from '@icc/domain';
-import { exercise, fromQuran, toCue, toItem, type Shown } from './exercise';
+import { exercise, fromQuran, toCue, type Shown } from './exercise';
 import { positionsOf } from './words';
 
-export function choose(prompt: Shown, choices: { right: Shown[]; wrong: Shown[] }) {
-  const [right, wrong] = [choices.right.map(toItem), choices.wrong.map(toItem)];
-  return exercise('multipleChoice', prompt, {
-    question: { choices: [...right, ...wrong], several: right.length > 1, keepOrder: false },
-    key: { choiceIds: right.map(({ id }) => id) },
-  });
-}
+export const choose = (prompt: Shown, { right, wrong }: { right: Shown[]; wrong: Shown[] }) =>
+  exercise('multipleChoice', prompt, choicesFrom(right.map(toCue), wrong.map(toCue)));
 
 export const trueOrFalse = (value: boolean, statement: Shown) =>
   exercise('trueFalse', statement, { question: {}, key: { value } });

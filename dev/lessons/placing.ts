@@ -1,24 +1,10 @@
-import { reorderingFrom, suggestDecoys, wordBuildingFrom } from '@icc/domain';
-import { exercise, toItem, type Shown } from './exercise';
+import { linksFrom, reorderingFrom, suggestDecoys, wordBuildingFrom } from '@icc/domain';
+import { exercise, toCue, toItem, type Shown } from './exercise';
 
 type Group = [target: Shown, items: Shown[]];
 
-function linked(groups: Group[]) {
-  const made = groups.map(([target, items]) => ({
-    target: toItem(target),
-    items: items.map(toItem),
-  }));
-  const links = made.flatMap(({ target, items }) =>
-    items.map((item) => ({ itemId: item.id, targetId: target.id })),
-  );
-  return {
-    question: {
-      items: made.flatMap(({ items }) => items),
-      targets: made.map(({ target }) => target),
-    },
-    key: { links },
-  };
-}
+const linked = (groups: Group[]) =>
+  linksFrom(groups.map(([target, items]) => [toCue(target), items.map(toCue)]));
 
 export const match = (prompt: Shown, pairs: [Shown, Shown][]) =>
   exercise('matching', prompt, linked(pairs.map(([item, partner]) => [partner, [item]])));

@@ -1,4 +1,10 @@
-import { DEFAULT_TEXT_RULES, DICTATION_FIELD, newItemId, vowellingFrom } from '@icc/domain';
+import {
+  blanksFrom,
+  DEFAULT_TEXT_RULES,
+  DICTATION_FIELD,
+  newItemId,
+  vowellingFrom,
+} from '@icc/domain';
 import type { AudioRef, LetterForm, Localised } from '@icc/domain';
 import { exercise, type Shown } from './exercise';
 import { wordIn } from './words';
@@ -24,11 +30,8 @@ const keyOf = (pieces: Piece[]) => ({
 
 export function fillGaps(prompt: Shown, text: string, missing: string[]) {
   const words = missing.map((word) => wordIn(text, word)).join('|');
-  const pieces = alternating(text.split(new RegExp(`(?<!\\S)(${words})(?![\\p{L}\\p{M}])`, 'u')));
-  return exercise('fillBlanks', prompt, {
-    question: { pieces: pieces.map(shown) },
-    key: keyOf(pieces),
-  });
+  const runs = text.split(new RegExp(`(?<!\\S)(${words})(?![\\p{L}\\p{M}])`, 'u'));
+  return exercise('fillBlanks', prompt, blanksFrom(runs));
 }
 
 export function completeTable(

@@ -1,4 +1,5 @@
 export * from './arabic';
+export * from './content/authoring';
 export * from './content/blocks';
 export * from './content/cue';
 export * from './content/exercise';

@@ -14,6 +14,7 @@ export const LIMITS = {
   message: 4_000,
   feedbackText: 4_000,
   tile: 100,
+  assistantWords: 4_000,
 
   teachersPerInstitute: 300,
   coursesPerInstitute: 500,
@@ -49,6 +50,8 @@ export const LIMITS = {
   comingSessions: 400,
   recordingMs: 180_000,
   voiceNoteMs: 600_000,
+  spokenRequestMs: 120_000,
+  pendingDrafts: 50,
 
   lessonMediaMs: 3 * 60 * 60_000,
   recordingBytes: 40 * 1024 * 1024,

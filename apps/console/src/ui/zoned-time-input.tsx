@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../i18n';
 import { useInstitute } from '../platform';
-import { instantOf, wallTimeOf } from '../platform/wall-time';
+import { instantOf, wallTimeOf } from '@icc/domain/wall-time';
 
 const RANGE = { min: '2000-01-02T00:00', max: '2099-12-31T23:59' };
 

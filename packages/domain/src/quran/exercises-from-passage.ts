@@ -23,6 +23,32 @@ function titleOf(passage: Passage): Localised {
   return { en: latin, fr: latin, ar: arabic, ur: arabic };
 }
 
+const drafting =
+  (newId: () => string) =>
+  <K extends Kind>(
+    kind: K,
+    portion: Passage,
+    content: Content<QuestionOf<K>, KeyOf<K>>,
+  ): Exercise<K> => ({
+    ...newExercise(kind, newId(), false),
+    ...content,
+    prompt: { text: titleOf(portion) },
+    isQuran: true,
+  });
+
+/** The whole passage, in as many recordings as it takes. */
+export const recitationsOfPassage = (
+  passage: Passage,
+  { newId, hideText }: { newId: () => string; hideText: boolean },
+): Exercise[] =>
+  portionsOf(passage, RECITATION_WORDS).map((portion) =>
+    drafting(newId)(
+      'recitation',
+      portion,
+      recitationFrom({ passage: portion, text: '', hideText }),
+    ),
+  );
+
 /** How far a phrase is from the length that suits tiles and vowelling. */
 function misfitOf(phrase: { text: string }): number {
   const words = splitWords(phrase.text).length;
@@ -37,19 +63,10 @@ export function exercisesFromPassage(
   passage: Passage,
   { newId, random }: { newId: () => string; random: Random },
 ): Exercise[] {
-  const draft = <K extends Kind>(
-    kind: K,
-    portion: Passage,
-    content: Content<QuestionOf<K>, KeyOf<K>>,
-  ): Exercise<K> => ({
-    ...newExercise(kind, newId(), false),
-    ...content,
-    prompt: { text: titleOf(portion) },
-    isQuran: true,
-  });
-  const sampled = (words: number) => spreadOver(portionsOf(passage, words), MOST_PORTIONS);
+  const draft = drafting(newId);
+  const portions = spreadOver(portionsOf(passage, PORTION_WORDS), MOST_PORTIONS);
 
-  const written = sampled(PORTION_WORDS).flatMap((portion): Exercise[] => {
+  const written = portions.flatMap((portion): Exercise[] => {
     const text = passageText(portion);
     const phrases = shuffled(phrasesOf(portion), random).sort((a, b) => misfitOf(a) - misfitOf(b));
     const [toOrder = { text, aya: portion }, toVowel = toOrder] = phrases;
@@ -61,8 +78,7 @@ export function exercisesFromPassage(
       draft('memoryRecall', portion, memoryRecallFrom({ text, openingWords }, random)),
     ];
   });
-  const recited = sampled(RECITATION_WORDS).map((portion) =>
-    draft('recitation', portion, recitationFrom({ passage: portion, text: '', hideText: false })),
-  );
+  const recitations = recitationsOfPassage(passage, { newId, hideText: false });
+  const recited = spreadOver(recitations, MOST_PORTIONS);
   return [...written, ...recited].filter((exercise) => exerciseProblems(exercise).length === 0);
 }

@@ -1,7 +1,8 @@
 import { splitWords } from '../arabic';
-import { DEFAULT_TEXT_RULES, type Content, type KeyOf, type QuestionOf } from '../kinds';
+import { blanksFrom } from '../content/authoring';
+import type { Content, KeyOf, QuestionOf } from '../kinds';
 import { spell, withoutSigns } from '../letters';
-import { newItemId, shuffled, type Random } from '../random';
+import { shuffled, type Random } from '../random';
 
 const WORDS_PER_GAP = 6;
 const MOST_GAPS = 5;
@@ -34,15 +35,6 @@ export function gapsIn(
       gaps.includes(position) ? word.replace(withoutSigns(word), '\n$&\n') : word,
     )
     .join(' ')
-    .split('\n')
-    .map((run, index) => ({ id: newItemId(random), run, isGap: index % 2 === 1 }))
-    .filter(({ run }) => run !== '');
-
-  return {
-    question: { pieces: runs.map(({ id, run, isGap }) => ({ id, text: isGap ? null : run })) },
-    key: {
-      rules: DEFAULT_TEXT_RULES,
-      fields: runs.filter(({ isGap }) => isGap).map(({ id, run }) => ({ id, accepted: [run] })),
-    },
-  };
+    .split('\n');
+  return blanksFrom(runs, random);
 }

@@ -1,2 +1,3 @@
-export { exercisesFromPassage } from './exercises-from-passage';
+export { exercisesFromPassage, recitationsOfPassage } from './exercises-from-passage';
+export { gapsIn } from './gaps';
 export { passageText } from './portions';

@@ -6,7 +6,7 @@ import { Plus, Users } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link, useNavigate } from 'react-router';
 import { useClient, useCourseTitle, useInstitute, useQueries } from '../../platform';
-import { daysAfter, instantOf, wallTimeOf } from '../../platform/wall-time';
+import { daysAfter, instantOf, wallTimeOf } from '@icc/domain/wall-time';
 import { DialogButton, EmptyState, Form, Loaded, useServerForm } from '../../ui';
 
 function eveningInAWeek(timeZone: string) {

@@ -4,7 +4,7 @@ import { NativeSelect, TextInput } from '@mantine/core';
 import type { FormErrors } from '@mantine/form';
 import { useTranslation } from 'react-i18next';
 import { useCourseTitle, useInstitute } from '../../platform';
-import { instantOf, wallTimeOf } from '../../platform/wall-time';
+import { instantOf, wallTimeOf } from '@icc/domain/wall-time';
 import { ZonedTimeInput } from '../../ui/zoned-time-input';
 
 export interface SessionFieldsProps<Value> {

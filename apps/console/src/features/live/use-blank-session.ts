@@ -1,6 +1,6 @@
 import type { TaughtClass } from '@icc/api';
 import { useInstitute } from '../../platform';
-import { wallTimeOf } from '../../platform/wall-time';
+import { wallTimeOf } from '@icc/domain/wall-time';
 
 /** The first class, at the start of the institute's present hour. */
 export function useBlankSession(classes: TaughtClass[]) {

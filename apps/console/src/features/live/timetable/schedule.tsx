@@ -2,7 +2,7 @@ import { sessionPlanFields, type TaughtClass } from '@icc/api';
 import { CalendarPlus } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../../platform';
-import { daysAfter } from '../../../platform/wall-time';
+import { daysAfter } from '@icc/domain/wall-time';
 import { DialogButton, Form, useServerForm } from '../../../ui';
 import { useBlankSession } from '../use-blank-session';
 import { PlanEditor } from './plan-editor';

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
 import { daysAfter, instantOf, wallTimeOf } from './wall-time';
 
 test.each([
