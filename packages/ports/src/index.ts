@@ -3,5 +3,6 @@ export type * from './file-store';
 export type * from './live-room-host';
 export type * from './live-room-provider';
 export type * from './mailer';
+export type * from './models';
 export type * from './notifications';
 export type * from './push-sender';

@@ -1,0 +1,2 @@
+export { openAiDrafter } from './drafter';
+export { openAiTranscriber } from './transcriber';
