@@ -23,6 +23,8 @@ const DOMAIN_TYPES = [
 /** What each JSON column holds. pg would send a list as an SQL array, so lists are written as text. */
 const COLUMNS = {
   'acceptedAnswer.key': 'object',
+  'assistantDraft.content': 'AssistantContent',
+  'assistantDraft.omissions': 'JSONColumnType<Omission[]>',
   'attempt.answer': 'AnswerOf | null',
   'attempt.parts': 'JSONColumnType<PartMark[]>',
   'feedback.pins': 'JSONColumnType<Pin[]>',
@@ -66,6 +68,8 @@ try {
     typeMapping: { int8: 'number', numeric: 'number' },
     customImports: {
       ...Object.fromEntries(DOMAIN_TYPES.map((name) => [name, '@icc/domain'])),
+      AssistantContent: '@icc/api#DraftContent',
+      Omission: '@icc/api',
       AudioRef: '@icc/domain',
       Brand: '@icc/theme',
       MessageTag: '@icc/api',

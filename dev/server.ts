@@ -1,7 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { diskFiles } from '@icc/disk-files';
+import { modelsFrom } from '../apps/server/models';
 import { exitWithAdvice } from '../apps/server/src/platform/setup-error';
+import { modelSettings, readSettings } from '../apps/server/src/settings';
 import { startServer } from '../apps/server/src/start';
 import { consoleUrl, listenHost, LOOPBACK, places } from './addresses';
 import { DATABASE_URL } from './databases';
@@ -10,6 +12,7 @@ import { createInbox } from './stand-ins/inbox';
 import { serveInbox } from './stand-ins/inbox-page';
 import { createPushFeed, servePushFeed } from './stand-ins/push-feed';
 import { liveRoomHost } from './stand-ins/live-room-host';
+import { scriptedDrafter, scriptedTranscriber } from './stand-ins/models';
 
 /** Made once for this checkout, so that a restart signs nobody out. */
 function localSecret(path = '.data/secret') {
@@ -19,6 +22,9 @@ function localSecret(path = '.data/secret') {
 }
 
 const inbox = createInbox();
+const { drafter = scriptedDrafter, transcriber = scriptedTranscriber } = modelsFrom(
+  readSettings(modelSettings),
+);
 const pushFeed = createPushFeed();
 
 const server = await startServer({
@@ -31,6 +37,8 @@ const server = await startServer({
   allowedOrigins: [places.console.url, places.student.url],
   logLevel: 'warn',
   providers: {
+    drafter,
+    transcriber,
     liveRooms: liveRoomHost,
     mailer: inbox.mailer,
     pushSender: pushFeed.sender,

@@ -5,6 +5,7 @@ import { janusHost } from '@icc/janus/host';
 import { s3Files } from '@icc/s3-files';
 import { sentryReporter } from '@icc/sentry/server';
 import { smtpMailer } from '@icc/smtp';
+import { modelsFrom } from './models';
 import { exitWithAdvice } from './src/platform/setup-error';
 import { readSettings, serverSettings } from './src/settings';
 import { startServer } from './src/start';
@@ -34,6 +35,7 @@ async function main() {
             { urls: settings.TURN_URLS?.split(/\s*,\s*/), secret: settings.TURN_SECRET },
           )
         : undefined,
+      ...modelsFrom(settings),
       pushSender: settings.PUSH_PROVIDER
         ? expoPush({ accessToken: settings.EXPO_ACCESS_TOKEN })
         : undefined,

@@ -8,6 +8,7 @@ import { review } from './07-review';
 import { messages } from './08-messages';
 import { notifications } from './09-notifications';
 import { live } from './10-live';
+import { assistant } from './11-assistant';
 
 /** SQL scripts, run once each in the order of their names. */
 export const migrations: Record<string, string> = {
@@ -21,4 +22,5 @@ export const migrations: Record<string, string> = {
   '08-messages': messages,
   '09-notifications': notifications,
   '10-live': live,
+  '11-assistant': assistant,
 };

@@ -38,7 +38,35 @@ export const adminSettings = object({
   ).transform((url: string) => url.replace(/\/$/, '')),
 });
 
-export const serverSettings = adminSettings.shape({
+const SECONDS_ADVICE = 'Set MODEL_TIMEOUT_SECONDS to a number from 1 to 300.';
+
+export const modelSettings = object({
+  DRAFTER_URL: address(
+    /^https?:\/\/[^@]+$/,
+    'an address like https://api.openai.com/v1',
+  ).optional(),
+  DRAFTER_MODEL: string()
+    .default('')
+    .when('DRAFTER_URL', ([url], model) =>
+      url ? model.required("Set DRAFTER_MODEL to the model's name.") : model,
+    ),
+  DRAFTER_KEY: string(),
+  TRANSCRIBER_URL: address(
+    /^https?:\/\/[^@]+$/,
+    'a whole address like https://api.openai.com/v1/audio/transcriptions',
+  ).optional(),
+  TRANSCRIBER_MODEL: string().default('whisper-1'),
+  TRANSCRIBER_KEY: string(),
+  // Node's fetch gives up on a silent server after 300 s.
+  MODEL_TIMEOUT_SECONDS: number()
+    .typeError(SECONDS_ADVICE)
+    .integer(SECONDS_ADVICE)
+    .min(1, SECONDS_ADVICE)
+    .max(300, SECONDS_ADVICE)
+    .default(120),
+});
+
+export const serverSettings = adminSettings.concat(modelSettings).shape({
   SMTP_URL: address(/^smtps?:\/\//, 'an address like smtp://name:password@host:587'),
   MAIL_FROM: string().required(FROM_ADVICE).matches(/.@./, FROM_ADVICE),
   FILES_DIR: string()

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { assistantScene } from './assistant';
 import { homeworkScene } from './homework';
 import {
   attemptOf,
@@ -143,6 +144,7 @@ export async function newScene(world) {
     sendReply: { ...message, studentId },
     sendAnnouncement: message,
     setPushToken: { token: 'a-phone', platform: 'ios', isOn: false },
+    ...(await assistantScene(world, room)),
     suras: undefined,
     passage: { sura: 1, from: 1, to: 1 },
     searchQuran: { words: 'الحمد' },

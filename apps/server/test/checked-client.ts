@@ -5,10 +5,10 @@ import { createORPCClient } from '@orpc/client';
 export const checked = (client) => ({
   ...client,
   api: createORPCClient({
-    async call([feature, name], input) {
-      const reply = await client.api[feature][name](input);
+    async call([feature, name], input, options) {
+      const reply = await client.api[feature][name](input, options);
       const schema = yupSchemaOf(contract[feature][name]['~orpc'].outputSchema);
-      return schema.validateSync(reply, { strict: true });
+      return Symbol.asyncIterator in reply ? reply : schema.validateSync(reply, { strict: true });
     },
   }),
 });

@@ -1,6 +1,6 @@
 import type { HomeworkDraft, Language, LessonDraft } from '@icc/domain';
 import type { Scheme } from '@icc/theme';
-import type { InstituteLook, LessonProgress, MarkedItem } from './contract';
+import type { InstituteLook, LessonProgress, MarkedItem, Message } from './contract';
 
 // The console draws no exercise itself: it frames the student app and posts it what to show.
 
@@ -10,6 +10,8 @@ export type PreviewScene =
   /** `focusId` names the block to scroll to, or the exercise to play. */
   | { type: 'lesson'; draft: LessonDraft; focusId: string | null }
   | { type: 'homework'; draft: HomeworkDraft; focusId: string | null; timeZone: string }
+  | { type: 'session'; title: string; startsAt: string | null; timeZone: string }
+  | ({ type: 'announcement'; className: string } & Pick<Message, 'teacherName' | 'body' | 'voice'>)
   /** The Course screen, for the theme editor. */
   | { type: 'course'; title: string; className: string; lessons: LessonProgress[] }
   /** A student's marked answers, as their teacher sees them. */

@@ -37,6 +37,8 @@ export const REFUSALS = {
   TOO_MANY_PIXELS: { status: 422, message: 'The picture has too many pixels.' },
   /** Its data is `{ problems }`. */
   NOT_PUBLISHABLE: { status: 422, message: 'The lesson has problems to mend first.' },
+  /** Its data is `{ reason }`. */
+  ASSISTANT_FAILED: { status: 424, message: 'The assistant has nothing to show.' },
   /** Its data is `{ retryAfterSeconds }`. */
   TOO_MANY_TRIES: { status: 429, message: 'Too many tries. Wait, then try again.' },
 } as const;

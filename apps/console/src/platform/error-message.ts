@@ -33,6 +33,8 @@ export function errorMessage(error: unknown): string {
       return t('refusals.TOO_LARGE', { megabytes: Math.round((data.limit ?? 0) / 2 ** 20) });
     case 'TOO_MANY_TRIES':
       return t('refusals.TOO_MANY_TRIES', { count: Math.ceil((data.retryAfterSeconds ?? 1) / 60) });
+    case 'ASSISTANT_FAILED':
+      return t(`assistant:failures.${data.reason ?? 'unreachable'}`);
     default:
       return t(`refusals.${code}`);
   }

@@ -30,6 +30,10 @@ const teacherPages = [
     'live/attendance/:sessionId',
     async () => (await import('../features/live/attendance/attendance-page')).AttendancePage,
   ),
+  page(
+    'drafts/:draftId',
+    async () => (await import('../features/assistant/draft/draft-page')).DraftPage,
+  ),
   page('profile', async () => (await import('../features/accounts/profile-page')).ProfilePage),
   page('courses', async () => (await import('../features/courses/courses-page')).CoursesPage),
   page(

@@ -4,6 +4,7 @@ import { WifiOff } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Outlet, useNavigation } from 'react-router';
 import { DeskProvider } from '../features/review/desk/desk-provider';
+import { useAssistant } from '../features/assistant/use-assistant';
 import { useInstitute } from '../platform';
 import { Cover, Notice } from '../ui';
 import styles from './shell.module.css';
@@ -15,6 +16,7 @@ export function Shell() {
   const { online } = useNetwork();
   const isNavigating = useNavigation().state === 'loading';
   const [isMenuOpen, menu] = useDisclosure();
+  const assistant = useAssistant();
 
   return (
     <div className={styles.shell}>
@@ -23,7 +25,7 @@ export function Shell() {
           {t('nav.skip')}
         </a>
         <div className={styles.spine}>
-          <Sidebar />
+          <Sidebar onAssistant={assistant.open} />
         </div>
         <Cover className={styles.bar}>
           <Burger
@@ -43,9 +45,10 @@ export function Shell() {
       <Drawer.Root opened={isMenuOpen} onClose={menu.close} size={280}>
         <Drawer.Overlay />
         <Drawer.Content aria-label={t('nav.menu')}>
-          <Sidebar onNavigate={menu.close} />
+          <Sidebar onNavigate={menu.close} onAssistant={assistant.open} />
         </Drawer.Content>
       </Drawer.Root>
+      {assistant.panel}
 
       <main id="page" tabIndex={-1} aria-busy={isNavigating} className={styles.main}>
         {!online && (

@@ -16,6 +16,23 @@
   overflow-wrap: anywhere;
 }
 
+.assistant {
+  display: flex;
+  flex: none;
+  align-items: center;
+  gap: 0.75rem;
+  min-height: 3rem;
+  margin: 0 0.75rem 0.75rem;
+  padding-inline: calc(0.875rem - 1px);
+  border: 1px solid color-mix(in srgb, currentColor 35%, transparent);
+  border-radius: var(--mantine-radius-md);
+  background: none;
+  color: inherit;
+  font-weight: 500;
+  cursor: pointer;
+  transition: background-color 150ms;
+}
+
 .sections {
   display: grid;
   flex: 1;
@@ -38,6 +55,7 @@
   transition: background-color 150ms;
 }
 
+.assistant:hover,
 .section:hover {
   background: color-mix(in srgb, currentColor 10%, transparent);
 }

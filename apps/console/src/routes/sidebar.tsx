@@ -6,6 +6,7 @@ import {
   MessageCircle,
   NotebookPen,
   Palette,
+  Sparkles,
   Users,
   Video,
 } from 'lucide-react';
@@ -31,8 +32,13 @@ const SECTIONS = [
   { name: 'staff', Icon: IdCard, to: '/staff', holds: /^\/staff/ },
 ] as const;
 
+interface SidebarProps {
+  onNavigate?: () => void;
+  onAssistant: () => void;
+}
+
 /** The book's cover, with the open section as a tab cut from the page. */
-export function Sidebar({ onNavigate }: { onNavigate?: () => void }) {
+export function Sidebar({ onNavigate, onAssistant }: SidebarProps) {
   const { t } = useTranslation();
   const { pathname } = useLocation();
   const institute = useInstitute();
@@ -49,6 +55,18 @@ export function Sidebar({ onNavigate }: { onNavigate?: () => void }) {
           <bdi>{institute.name}</bdi>
         </div>
       </div>
+      <button
+        type="button"
+        aria-haspopup="dialog"
+        className={styles.assistant}
+        onClick={() => {
+          onNavigate?.();
+          onAssistant();
+        }}
+      >
+        <Sparkles size={20} strokeWidth={1.75} />
+        {t('nav.assistant')}
+      </button>
       <nav aria-label={t('nav.label')} className={styles.sections}>
         {SECTIONS.map(({ name, Icon, to, holds }) => (
           <Link

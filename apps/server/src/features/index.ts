@@ -3,6 +3,8 @@ import { sendCode } from './accounts/email-codes';
 import { sendInvitation } from './accounts/invitations';
 import { accounts } from './accounts/routes';
 import { sweepTokens } from './accounts/sweep';
+import { sweepDrafts } from './assistant/drafts';
+import { assistant } from './assistant/routes';
 import { classes } from './classes/routes';
 import { courses } from './courses/routes';
 import { family } from './family/routes';
@@ -39,6 +41,7 @@ export const router = forAnyone.router({
   review,
   progress,
   live,
+  assistant,
   quran,
   media,
   messages,
@@ -57,4 +60,5 @@ export const jobs = [
   sweepTokens,
   endIfForgotten,
   closeRoom,
+  sweepDrafts,
 ];

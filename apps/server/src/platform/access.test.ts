@@ -7,7 +7,7 @@ const world = await startWorld();
 const { room, inputs, outsiders, privateIds, courseIds, snapshot } = await newScene(world);
 
 /** These take no id: they write only to the caller's own institute. */
-const SELF_ADDRESSED = ['createCourse', 'saveInstitute', 'inviteTeacher'];
+const SELF_ADDRESSED = ['createCourse', 'saveInstitute', 'inviteTeacher', 'transcribe'];
 
 const routes = Object.entries(contract)
   .flatMap(([feature, group]) =>

@@ -78,6 +78,12 @@ export const taughtHomework = (db: From, teacher: Teacher) =>
       where "teacherId" = ${teacher.id}
     ))`);
 
+/** What the assistant drafted is for the teacher who asked, and nobody else. */
+export const ownDrafts = (db: From, teacher: Teacher) =>
+  editableCourses(db, teacher)
+    .innerJoin('assistantDraft', 'assistantDraft.courseId', 'course.id')
+    .where('assistantDraft.teacherId', '=', teacher.id);
+
 /** Whether `assignment` sets `homework` to `membership`. A newcomer is spared what was due already. */
 export const isSetToMember = sql<boolean>`(
   assignment."homeworkId" = homework.id and assignment."classId" = membership."classId"

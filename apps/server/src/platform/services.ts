@@ -1,4 +1,4 @@
-import type { FileStore, LiveRoomHost, Mailer, PushSender } from '@icc/ports';
+import type { Drafter, FileStore, LiveRoomHost, Mailer, PushSender, Transcriber } from '@icc/ports';
 import type { Bus } from './bus';
 import type { Database } from './database/connect';
 import type { Log } from './log';
@@ -11,6 +11,9 @@ export interface Providers {
   mailer: Mailer;
   files: FileStore;
   pushSender?: PushSender;
+  /** Without them, the assistant says how to set it up, or takes no voice notes. */
+  drafter?: Drafter;
+  transcriber?: Transcriber;
 }
 
 /** What routes and jobs work with. */

@@ -22,6 +22,7 @@ export async function exchange(
   signal?.addEventListener('abort', abort);
 
   try {
+    if (signal?.aborted) abort();
     const response = await fetch(url, {
       method,
       body: body || undefined,
@@ -33,6 +34,10 @@ export async function exchange(
       signal: controller.signal,
     });
     if (!response.headers.has(SERVER_HEADER)) throw new Error('Something else answered.');
+    // Only the console asks for streams, which last until they end or are cancelled.
+    if (response.headers.get('content-type')?.startsWith('text/event-stream')) {
+      return new Response(response.body?.pipeThrough(new TransformStream(), { signal }), response);
+    }
     return new Response(await response.text(), {
       status: response.status,
       headers: { 'content-type': 'application/json' },

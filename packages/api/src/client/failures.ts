@@ -1,9 +1,15 @@
 import { ORPCError } from '@orpc/client';
 import { isRecord, type Problem, type Violation } from '@icc/domain';
+import type { AssistantFailure } from '../assistant';
 import { isRefusalCode, REFUSALS, type RefusalCode } from '../refusals';
 
 export type RefusalData = Partial<
-  Violation & { retryAfterSeconds: number; isDeleted: boolean; problems: Problem[] }
+  Violation & {
+    retryAfterSeconds: number;
+    isDeleted: boolean;
+    problems: Problem[];
+    reason: AssistantFailure;
+  }
 >;
 
 export interface Refusal {

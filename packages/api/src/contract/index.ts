@@ -1,5 +1,6 @@
 import type { InferContractRouterInputs, InferContractRouterOutputs } from '@orpc/contract';
 import { accounts } from './accounts';
+import { assistant } from './assistant';
 import { classes } from './classes';
 import { courses } from './courses';
 import { family } from './family';
@@ -29,6 +30,7 @@ export const contract = {
   review,
   progress,
   live,
+  assistant,
   quran,
   media,
   messages,
@@ -41,6 +43,8 @@ export type Outputs = InferContractRouterOutputs<typeof contract>;
 export type { CorrectedItem, CorrectionRow } from './corrections';
 export type { Feedback, Marking } from './feedback';
 export type { QueueEntry, ReviewItem } from './review';
+export { DRAFT_KINDS, draftContentSchema } from './assistant';
+export type { AssistantStage, DraftContent, DraftKind, Misquote, Omission } from './assistant';
 export * from './fields';
 export type { BoardSource } from './live';
 export * from './live-fields';

@@ -2,6 +2,7 @@ import lesson from './lesson.json';
 import editors from './editors.json';
 import progress from './progress.json';
 import review from './review.json';
+import assistant from './assistant.json';
 import classes from './classes.json';
 import courses from './courses.json';
 import imports from './imports.json';
@@ -18,6 +19,7 @@ import messages from './messages.json';
 export const strings = {
   progress,
   review,
+  assistant,
   classes,
   courses,
   imports,

@@ -30,21 +30,25 @@ export async function attachDraftMedia(
     .execute();
 }
 
-export const addLesson = (db: Database, teacher: Teacher, courseId: string, draft: LessonDraft) =>
-  db.transaction().execute(async (tx) => {
-    await ensureEditableCourse(tx, teacher, courseId);
-    const siblings = editableLessons(tx, teacher).where('course.id', '=', courseId);
-    await ensureRoom(tx, siblings, LIMITS.lessonsPerCourse);
+export async function addLesson(
+  tx: Database,
+  teacher: Teacher,
+  courseId: string,
+  draft: LessonDraft,
+) {
+  await ensureEditableCourse(tx, teacher, courseId);
+  const siblings = editableLessons(tx, teacher).where('course.id', '=', courseId);
+  await ensureRoom(tx, siblings, LIMITS.lessonsPerCourse);
 
-    const { id } = await tx
-      .insertInto('lesson')
-      .values({ courseId })
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    await attachDraftMedia(tx, teacher, id, draft);
-    return tx
-      .insertInto('lessonDraft')
-      .values({ lessonId: id, draft })
-      .returning(['lessonId as id', 'version'])
-      .executeTakeFirstOrThrow();
-  });
+  const { id } = await tx
+    .insertInto('lesson')
+    .values({ courseId })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await attachDraftMedia(tx, teacher, id, draft);
+  return tx
+    .insertInto('lessonDraft')
+    .values({ lessonId: id, draft })
+    .returning(['lessonId as id', 'version'])
+    .executeTakeFirstOrThrow();
+}

@@ -12,7 +12,9 @@ const routes = forTeacher.courses;
 
 export const createLesson = routes.createLesson.handler(async ({ context, input }) => {
   const { courseId, title } = input;
-  const created = await addLesson(context.db, context.teacher, courseId, newLessonDraft(title));
+  const created = await context.db
+    .transaction()
+    .execute((tx) => addLesson(tx, context.teacher, courseId, newLessonDraft(title)));
   await announceDraft(context, courseId);
   return created;
 });
@@ -23,11 +25,12 @@ export const duplicateLesson = routes.duplicateLesson.handler(async ({ context, 
   const { courseId, draft } = found(await original.executeTakeFirst());
 
   const withNewId = <T>(item: T) => ({ ...item, id: randomUUID() });
-  const created = await addLesson(db, teacher, courseId, {
+  const copy = {
     ...draft,
     blocks: draft.blocks.map(withNewId),
     exercises: draft.exercises.map(withNewId),
-  });
+  };
+  const created = await db.transaction().execute((tx) => addLesson(tx, teacher, courseId, copy));
   await announceDraft(context, courseId);
   return created;
 });

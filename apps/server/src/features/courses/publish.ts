@@ -1,4 +1,4 @@
-import { refusal } from '@icc/api';
+import { refusal, type Inputs } from '@icc/api';
 import {
   lessonProblems,
   mediaIdsIn,
@@ -8,6 +8,7 @@ import {
   type LessonDraft,
   type Problem,
 } from '@icc/domain';
+import type { Teacher } from '../../platform/caller';
 import { anyOf } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import { forTeacher } from '../../platform/routes';
@@ -73,29 +74,36 @@ async function storeRevision(db: Database, lessonId: string, draft: LessonDraft)
   return lessonRevisionId;
 }
 
+/** Call `announceCourse` after the commit. */
+export async function publishVersion(
+  tx: Database,
+  teacher: Teacher,
+  input: Inputs['courses']['publishLesson'],
+) {
+  const { lessonId } = input;
+  const stored = await editableLesson(tx, teacher, lessonId)
+    .select(['courseId', 'revisionId', 'draft', 'lessonDraft.version', draftState.as('state')])
+    .forNoKeyUpdate(['lesson', 'lessonDraft'])
+    .executeTakeFirst();
+  const { courseId, draft, state, revisionId: current } = ensureCurrent(stored, input);
+  if (current && state === 'published') return { courseId, revisionId: current };
+
+  await ensurePublishable(draft);
+  const revisionId = await storeRevision(tx, lessonId, draft);
+  await tx.updateTable('lesson').set({ revisionId }).where('id', '=', lessonId).execute();
+  await tx
+    .updateTable('lessonDraft')
+    .set((eb) => ({ publishedHash: eb.ref('hash') }))
+    .where('lessonId', '=', lessonId)
+    .execute();
+  await completeUnder(tx, lessonId, revisionId);
+  return { courseId, revisionId };
+}
+
 export const publishLesson = forTeacher.courses.publishLesson.handler(
   async ({ context, input }) => {
-    const { lessonId } = input;
-    const published = await context.db.transaction().execute(async (tx) => {
-      const stored = await editableLesson(tx, context.teacher, lessonId)
-        .select(['courseId', 'revisionId', 'draft', 'lessonDraft.version', draftState.as('state')])
-        .forNoKeyUpdate(['lesson', 'lessonDraft'])
-        .executeTakeFirst();
-      const { courseId, draft, state, revisionId: current } = ensureCurrent(stored, input);
-      if (current && state === 'published') return { courseId, revisionId: current };
-
-      await ensurePublishable(draft);
-      const revisionId = await storeRevision(tx, lessonId, draft);
-      await tx.updateTable('lesson').set({ revisionId }).where('id', '=', lessonId).execute();
-      await tx
-        .updateTable('lessonDraft')
-        .set((eb) => ({ publishedHash: eb.ref('hash') }))
-        .where('lessonId', '=', lessonId)
-        .execute();
-      await completeUnder(tx, lessonId, revisionId);
-      return { courseId, revisionId };
-    });
-
+    const { db, teacher } = context;
+    const published = await db.transaction().execute((tx) => publishVersion(tx, teacher, input));
     await announceCourse(context, published.courseId);
     return published;
   },

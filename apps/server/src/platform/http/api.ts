@@ -1,8 +1,9 @@
-import { API_PATH, refusal } from '@icc/api';
+import { API_PATH, MAX_SPEECH_BASE64, refusal, TRANSCRIPTS_PATH } from '@icc/api';
 import type { Violation } from '@icc/domain';
 import { OpenAPIHandler } from '@orpc/openapi/fastify';
 import { onError, ORPCError, ValidationError, type AnyRouter } from '@orpc/server';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { authenticate } from '../caller';
 import type { RequestContext } from '../routes';
 import type { Services } from '../services';
 import { compressReads } from './compress';
@@ -30,16 +31,25 @@ export function serveApi(app: FastifyInstance, services: Services, router: AnyRo
   let document: ReturnType<typeof openApiDocument> | undefined;
   app.get(`${API_PATH}/openapi.json`, () => (document ??= openApiDocument(services.publicUrl)));
 
+  async function answer(request: FastifyRequest, reply: FastifyReply) {
+    reply.header('cache-control', 'no-store');
+    const context = { ...services, request, reply };
+    const { matched } = await handler.handle(request, reply, { prefix: API_PATH, context });
+    if (!matched) throw refusal('NOT_FOUND');
+    return reply;
+  }
+
   app.route({
     method: ['GET', 'POST', 'PUT', 'DELETE'],
     url: `${API_PATH}/*`,
     onSend: compressReads,
-    async handler(request, reply) {
-      reply.header('cache-control', 'no-store');
-      const context = { ...services, request, reply };
-      const { matched } = await handler.handle(request, reply, { prefix: API_PATH, context });
-      if (!matched) throw refusal('NOT_FOUND');
-      return reply;
-    },
+    handler: answer,
+  });
+
+  // Speech travels in its request, so that it is never stored. Only a session may send that much.
+  app.post(API_PATH + TRANSCRIPTS_PATH, {
+    bodyLimit: MAX_SPEECH_BASE64 + 1024,
+    onRequest: async ({ headers }) => void (await authenticate(services, headers.authorization)),
+    handler: answer,
   });
 }

@@ -7,7 +7,9 @@ import { useSettings } from '../../settings';
 import { CourseLanguage, Screen, ThemeProvider } from '../../ui';
 import { LinkedMedia } from '../../ui/media';
 import { CourseView } from '../courses/course-view';
+import { Timetable, TimetableRow } from '../live/timetable';
 import { MarkedAnswers } from '../work/result/marked-answers';
+import { AnnouncementPreview } from './announcement-preview';
 import { HomeworkPreview } from './homework-preview';
 import { LessonPreview } from './lesson-preview';
 
@@ -23,6 +25,16 @@ function Scene({
       return <LessonPreview draft={scene.draft} focusId={scene.focusId} />;
     case 'homework':
       return <HomeworkPreview {...scene} />;
+    case 'announcement':
+      return <AnnouncementPreview {...scene} />;
+    case 'session':
+      return (
+        <Screen>
+          <Timetable>
+            {scene.startsAt && <TimetableRow {...scene} startsAt={scene.startsAt} />}
+          </Timetable>
+        </Screen>
+      );
     case 'course':
       return <CourseView {...scene} institute={institute} />;
     case 'answers':

@@ -9,13 +9,14 @@ import { TITLE_FIELD_ID } from './heading';
 import { ProblemList } from './problem-list';
 
 interface PublishButtonProps {
+  label?: string;
   isPublished?: boolean;
   /** Called once the draft has no problems. */
   onPublish: () => Promise<void> | void;
 }
 
 export const PublishButton = memo(function PublishButton(props: PublishButtonProps) {
-  const { isPublished, onPublish } = props;
+  const { label, isPublished, onPublish } = props;
   const { t } = useTranslation('lesson');
   const store = useDraftStore();
   const publish = useWrite(async () => onPublish());
@@ -45,7 +46,7 @@ export const PublishButton = memo(function PublishButton(props: PublishButtonPro
   return (
     <>
       <Button disabled={isPublished} loading={publish.isPending} onClick={check}>
-        {t('publish')}
+        {label ?? t('publish')}
       </Button>
       <Modal
         opened={opened}

@@ -2,7 +2,7 @@ import { refusalOf, type Course, type Recipient } from '@icc/api';
 import type { HomeworkDraft } from '@icc/domain';
 import { Text } from '@mantine/core';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useState, type SyntheticEvent } from 'react';
+import { useState, type ReactNode, type SyntheticEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats, useQueries } from '../../../platform';
 import { Form, Loaded, Notice } from '../../../ui';
@@ -13,11 +13,15 @@ interface PublishFormProps {
   draft: HomeworkDraft;
   /** Those who have it already. */
   recipients: Recipient[];
+  /** These two replace the usual verb, and the line that gives the due time. */
+  action?: string;
+  summary?: ReactNode;
   onPublish: (recipients: Recipient[]) => Promise<void>;
   onCancel: () => void;
 }
 
-export function PublishForm({ course, draft, recipients, onPublish, onCancel }: PublishFormProps) {
+export function PublishForm(props: PublishFormProps) {
+  const { course, draft, recipients, action, summary, onPublish, onCancel } = props;
   const { t } = useTranslation(['homework', 'lesson']);
   const formats = useFormats();
   const queryClient = useQueryClient();
@@ -46,10 +50,11 @@ export function PublishForm({ course, draft, recipients, onPublish, onCancel }: 
       {({ classes }) => (
         <Form
           form={{ onSubmit, isPending, failure: problems ? null : error }}
-          action={t('lesson:publish')}
+          action={action ?? t('lesson:publish')}
           onCancel={onCancel}
         >
-          {draft.dueAt && (
+          {summary}
+          {!summary && draft.dueAt && (
             <Text size="sm" c="dimmed">
               {t('due', { time: formats.dateTime(draft.dueAt) })}
             </Text>
