@@ -1,4 +1,4 @@
-import { hasArabic } from '@icc/domain';
+import { hasArabic, LIMITS } from '@icc/domain';
 import type { LeftOut, Reason } from '../report';
 import { columnsOf, isHeading, type Columns } from './columns';
 import { cellAt } from './rows';
@@ -19,6 +19,7 @@ export function entriesOf(rows: string[][], columns: Columns) {
     const isEntry = hasArabic(word) && meaning;
     if (entries.size === 0 && (!isEntry || isHeading(row, columns))) return 'heading';
     if (!isEntry) return hasArabic(word) ? 'noMeaning' : 'noWord';
+    if (word.length > LIMITS.tile || meaning.length > LIMITS.title) return 'tooLong';
     return entries.has(`${word}\n${meaning}`) ? 'repeated' : undefined;
   }
 

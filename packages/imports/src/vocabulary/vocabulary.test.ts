@@ -76,12 +76,17 @@ test('Urdu meanings are told from the Arabic words', () => {
 
 test("whatever isn't used is named", () => {
   expect(
-    entriesIn(rowsOf(`Unit 3\n${clean}\nبَيْت,\n,window\nبَاب,door\nعَيْن,eye,spring`)).leftOut,
+    entriesIn(
+      rowsOf(
+        `Unit 3\n${clean}\nبَيْت,\n,window\nبَاب,door\nعَيْن,eye,spring\nنُور,${'light '.repeat(50)}`,
+      ),
+    ).leftOut,
   ).toMatchObject([
     { line: 1, reason: 'heading' },
     { line: 5, reason: 'noMeaning' },
     { line: 6, reason: 'noWord' },
     { line: 7, reason: 'repeated' },
+    { line: 9, reason: 'tooLong' },
     { line: 8, reason: 'otherColumn', text: 'spring' },
   ]);
 });
