@@ -35,6 +35,6 @@ export default ({ config }: ConfigContext): Partial<ExpoConfig> => {
       ...(config.plugins ?? []),
       ['expo-splash-screen', { image: icon, imageWidth: 200, backgroundColor }],
     ],
-    extra: { ...config.extra, eas: { projectId: env.EAS_PROJECT_ID } },
+    extra: { ...config.extra, eas: { projectId: env.EXPO_PUBLIC_PROJECT_ID } },
   };
 };

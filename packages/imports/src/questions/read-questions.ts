@@ -24,12 +24,10 @@ function outcomeOf({ line, text, result, notes = [] }: Reading, target: Target):
 /** Reads Moodle's GIFT or Aiken format. */
 export function readQuestions(file: string, target: Target): Report {
   // Editors put direction marks round the lines of an Arabic file.
-  const lines = file
-    .split(/\r\n?|\n/)
-    .map((text, index) => ({
-      line: index + 1,
-      text: text.replace(/\p{Bidi_Control}/gu, '').trim(),
-    }));
+  const lines = file.split(/\r\n?|\n/).map((text, index) => ({
+    line: index + 1,
+    text: text.replace(/\p{Bidi_Control}/gu, '').trim(),
+  }));
 
   const count = (pattern: RegExp) => lines.filter(({ text }) => pattern.test(text)).length;
   const read = count(ANSWER_LINE) >= Math.max(count(/\{\s*([=~#}TF]|$)/), 1) ? readAiken : readGift;
