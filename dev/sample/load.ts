@@ -5,6 +5,7 @@ import { seededRandom } from '../../packages/domain/test/seeded-random';
 import { signUpStudent } from '../people';
 import type { Inbox } from '../stand-ins/inbox';
 import { enrolFamily } from './family';
+import { askForDrafts } from './drafts';
 import { giveHomework } from './homework';
 import { INSTITUTES } from './institutes';
 import { converse } from './messages';
@@ -40,6 +41,7 @@ async function load(services: Services, inbox: Inbox) {
   }
   for (const [first] of opened) if (first) await planLiveClasses(first.teacher, first.id);
   for (const open of opened.flat()) await fillQueue(services.db, open, students);
+  await askForDrafts(services, opened[0]?.[0]);
 }
 
 /** No transaction can span many requests, so this empty table stands while a load is unfinished. */

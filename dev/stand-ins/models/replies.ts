@@ -33,7 +33,8 @@ const topicOf = ({ request }: Facts) =>
 /** The classes with most words of their name in the request. */
 function classesIn({ request, classes }: Facts) {
   if (keywordsIn(request).isForAll) return classes;
-  const said = request.toLowerCase();
+  // "Due Sunday" and "Sunday at 10" don't mean the Sunday class.
+  const said = request.toLowerCase().replace(/(due|pour|it to) \p{L}+|\p{L}+ (at|à) \d/gu, '');
   const scoreOf = (name: string) =>
     (name.toLowerCase().match(/\p{L}{4,}/gu) ?? []).filter((word) => said.includes(word)).length;
   const best = Math.max(1, ...classes.map(({ name }) => scoreOf(name)));
@@ -42,9 +43,7 @@ function classesIn({ request, classes }: Facts) {
 
 function whoAndWhen(facts: Facts) {
   const { day, time } = keywordsIn(facts.request);
-  // "Move it to Saturday" doesn't mean the Saturday class.
-  const classes = facts.draft && day ? [] : classesIn(facts);
-  return { classes: classes.map(({ number }) => number), day, daysLater: 0, time };
+  return { classes: classesIn(facts).map(({ number }) => number), day, daysLater: 0, time };
 }
 
 async function study(facts: Facts, usualCount: number) {

@@ -21,7 +21,7 @@ function Fact({
       <Khatam>
         <Icon size={16} />
       </Khatam>
-      <div>
+      <div style={{ textWrap: 'balance' }}>
         <Text size="sm" c="dimmed">
           {label}
         </Text>

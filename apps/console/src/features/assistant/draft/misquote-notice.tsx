@@ -1,6 +1,6 @@
 import type { Misquote } from '@icc/api';
 import { directionOf } from '@icc/domain';
-import { Button, Group, Paper, Text } from '@mantine/core';
+import { Box, Button, Group, Paper, Text } from '@mantine/core';
 import { CircleAlert } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../i18n';
@@ -25,13 +25,23 @@ export function MisquoteNotice({ draft, misquote }: { draft: OpenDraft; misquote
           {t('title', { sura, aya: citation.from })}
         </Text>
       </Group>
-      <Text size="sm">{t('written')}</Text>
-      <ArabicText>{written}</ArabicText>
-      <Text size="sm">{t('verified')}</Text>
-      <ArabicText variant="quran">{verified}</ArabicText>
+      <Group align="start" gap="xs" ms={32}>
+        <Box flex="1 1 14rem">
+          <Text size="sm">{t('written')}</Text>
+          <ArabicText w="fit-content" lh="4rem">
+            {written}
+          </ArabicText>
+        </Box>
+        <Box flex="1 1 14rem">
+          <Text size="sm">{t('verified')}</Text>
+          <ArabicText variant="quran" w="fit-content">
+            {verified}
+          </ArabicText>
+        </Box>
+      </Group>
       <Button
         variant="default"
-        mt="xs"
+        ms={32}
         loading={correct.isPending}
         onClick={() => correct.mutate()}
       >

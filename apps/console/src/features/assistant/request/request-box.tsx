@@ -39,6 +39,7 @@ export function RequestBox({ purpose, request, providers, onSend }: RequestBoxPr
     <Stack gap="xs">
       <Textarea
         data-autofocus
+        autoFocus={purpose === 'ask'}
         autosize
         minRows={purpose === 'ask' ? 4 : 1}
         maxRows={12}
