@@ -37,6 +37,16 @@ create table membership (
 );
 create index on membership ("classId");
 
+-- What the teachers say of a student on the term's report.
+create table remark (
+  "studentId" uuid,
+  "classId" uuid,
+  text text not null,
+  version uuid not null,
+  primary key ("studentId", "classId"),
+  foreign key ("studentId", "classId") references membership on delete cascade
+);
+
 -- Who was sent a teacher's voice note: one member, or with no student, the whole class.
 create table "voiceNoteRecipient" (
   "mediaId" uuid not null references media on delete cascade,

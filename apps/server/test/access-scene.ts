@@ -65,6 +65,7 @@ export async function newScene(world) {
   const institute = await teacher.api.institute.institute();
   const { course, version: courseVersion } = await teacher.api.courses.course({ courseId });
   const { version: lessonVersion } = await teacher.api.courses.lessonDraft({ lessonId });
+  const [member] = (await teacher.api.progress.classRecord({ classId })).students;
   const after = (version) => ({ version: randomUUID(), basedOn: [version] });
 
   const owner = await world.newColleague(teacher);
@@ -132,6 +133,9 @@ export async function newScene(world) {
     ...homework.inputs,
     progressForUser: { studentId },
     progressTable: { classId },
+    classRecord: { classId, studentId },
+    saveRemark: { classId, studentId, text: 'A good term.', ...after(member.remark.version) },
+    lessonResults: { classId, lessonId, language: 'en' },
     ...(await liveScene(world, room)),
     threads: { studentId },
     thread: { studentId, classId },

@@ -20,6 +20,7 @@ export * from './numbers';
 export * from './progress';
 export * from './quran';
 export * from './random';
+export * from './reports';
 export * from './review/accept';
 export * from './review/pins';
 export * from './score';

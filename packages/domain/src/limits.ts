@@ -13,6 +13,7 @@ export const LIMITS = {
   writtenAnswer: 10_000,
   message: 4_000,
   feedbackText: 4_000,
+  remark: 2_000,
   tile: 100,
   assistantWords: 4_000,
 

@@ -51,6 +51,6 @@ export * from './live-fields';
 export type { DueHomework, HandIn, Recipient, TaughtHomework } from './homework';
 export * from './shapes';
 export { yupSchemaOf } from './standard-schema';
-export type { ProgressCell } from './progress';
+export { remarkSchema, type QuestionResult, type StudentRecord, type WrongAnswer } from './reports';
 export type { History, Message, MessageTag } from './messages';
 export { notificationSchema, type Notification, type NotificationKind } from './notifications';

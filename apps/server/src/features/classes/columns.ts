@@ -1,4 +1,4 @@
-import { expressionBuilder } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { countOf } from '../../platform/database/columns';
 import type { DB } from '../../platform/database/tables';
@@ -39,3 +39,8 @@ export const taughtClassJson = jsonBuildObject({
       .where('endedAt', 'is', null),
   ),
 });
+
+export const teacherNames = sql<string[]>`array(
+  select "displayName" from "classTeacher" join "user" on "user".id = "teacherId"
+  where "classId" = class.id order by "displayName"
+)`;

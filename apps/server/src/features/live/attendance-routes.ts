@@ -1,10 +1,10 @@
-import type { AttendanceMark } from '@icc/domain';
 import { sql } from 'kysely';
 import { anyOf, countOf, isoTime, now } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import type { Operand } from '../../platform/database/prepare';
 import { forTeacher, found } from '../../platform/routes';
 import { taughtClass } from '../classes/taught-class';
+import { mark, recordedMark, registers } from './register';
 import { atInstituteTime } from './schedule';
 import { classColumns, sessionColumns, taughtSession, taughtSessions } from './sessions';
 
@@ -12,30 +12,8 @@ const routes = forTeacher.live;
 
 const PAGE = 20;
 
-/** Whoever was a member while the class was held. Joining later makes nobody absent. */
 const register = (db: Database, sessionId: Operand) =>
-  db
-    .selectFrom('liveSession as held')
-    .innerJoin('membership', 'membership.classId', 'held.classId')
-    .leftJoin('participant', (join) =>
-      join.onRef('sessionId', '=', 'held.id').onRef('participant.userId', '=', 'membership.userId'),
-    )
-    .where('held.id', '=', sessionId)
-    .where('held.status', '<>', 'scheduled')
-    .where(sql<boolean>`membership."joinedAt" <= coalesce(held."endedAt", now())`)
-    .where(
-      sql<boolean>`coalesce(membership."endedAt" > coalesce(held."openedAt", held."startsAt"), true)`,
-    );
-
-/** Nobody is late because their teacher was early, or was late too. */
-const recordedMark = sql<AttendanceMark>`case
-  when participant."joinedAt" is null then 'absent'
-  when participant."joinedAt" > greatest(held."startsAt", held."openedAt") + interval '10 minutes'
-    then 'late'
-  else 'present'
-end::attendance_mark`;
-
-const mark = sql<AttendanceMark>`coalesce(participant.mark, ${recordedMark})`;
+  registers(db).where('held.id', '=', sessionId);
 
 const heldSessionsOf = (db: Database, teacherId: string) =>
   taughtSessions(db, teacherId)

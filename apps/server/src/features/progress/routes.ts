@@ -4,8 +4,11 @@ import { forStudent, found } from '../../platform/routes';
 import { joinedClassJson } from '../classes/columns';
 import { revisionContent } from '../courses/revisions';
 import { announceWork, intakeForLesson } from '../work/intake';
+import { classRecord } from './class-record';
 import { lessonFacts, toLessonProgress } from './lesson-progress';
+import { lessonResults } from './lesson-results';
 import { recordViews } from './record-views';
+import { saveRemark } from './remarks';
 import { progressTable } from './table';
 
 const routes = forStudent.progress;
@@ -35,4 +38,7 @@ export const progress = {
   }),
 
   progressTable,
+  classRecord,
+  saveRemark,
+  lessonResults,
 };

@@ -1,100 +1,67 @@
-import type { ProgressCell } from '@icc/api';
-import { sql, type Expression } from 'kysely';
-import { prepare } from '../../platform/database/prepare';
+import { concernsAbout } from '@icc/domain';
+import { sql } from 'kysely';
+import type { Teacher } from '../../platform/caller';
+import type { Database } from '../../platform/database/connect';
+import { prepare, type Operand } from '../../platform/database/prepare';
 import { forTeacher } from '../../platform/routes';
 import { taughtClass } from '../classes/taught-class';
+import { recentlyMissed } from './duties';
+import { daysSince, storedCells, toCells } from './lesson-cells';
 
-/** One list for each field, which PostgreSQL builds far faster than one for each cell. */
-interface StoredCells {
-  /** From 1. Null for a lesson that isn't in this table. */
-  places: (number | null)[];
-  areCompleted: boolean[];
-  scores: (number | null)[];
-  areFinal: boolean[];
+/** A whole class, or one of its students. */
+export interface Scope {
+  classId: string;
+  studentId?: string;
 }
 
-const publishedLessons = prepare<{ courseId: string }>()((db, arg) =>
+export const isInScope = (studentId: Operand<string | undefined>) =>
+  sql<boolean>`(membership."userId" = ${studentId ?? null}::uuid) is not false`;
+
+export const publishedLessons = prepare<{ courseId: string }>()((db, arg) =>
   db
     .selectFrom('lesson')
     .innerJoin('lessonRevision', 'lessonRevision.id', 'lesson.revisionId')
     .where('courseId', '=', arg('courseId'))
     .where('archivedAt', 'is', null)
     .orderBy('position')
-    .select(['lesson.id', 'title', 'hasTest']),
+    .select(['lesson.id', 'title', 'hasTest', daysSince(sql.ref('publishedAt')).as('openDays')]),
 );
 
-const gathered = (cells: Expression<unknown>) => sql`(
-  select json_build_object(
-    'places', json_agg(place),
-    'areCompleted', json_agg("isCompleted"),
-    'scores', json_agg(score),
-    'areFinal', json_agg("isFinal")
-  )
-  from (${cells}) as cell (place, "isCompleted", score, "isFinal")
-  having count(*) > 0
-)`;
-
-const membersWithCells = prepare<{ classId: string; lessonIds: string[] }>()((db, arg) => {
-  const column = sql`array_position(${arg('lessonIds')}::uuid[], progress."lessonId")`;
-  const ofMember = sql`progress."userId" = membership."userId"`;
-
-  const currentCells = sql`
-    select ${column}, "completedAt" is not null, score, "isFinal"
-    from progress where ${ofMember}`;
-
-  // Progress follows a student to their next class, so a former teacher sees only what was done here.
-  const formerCells = sql`
-    select
-      ${column},
-      ("completedAt" <= greatest(membership."endedAt", sitting."receivedAt")) is true,
-      sitting.score,
-      sitting."isFinal" is not false
-    from progress
-    left join lateral (
-      select submission.* from submission
-      join "lessonRevision" on "lessonRevision".id = "lessonRevisionId"
-      where ("userId", "classId") = (membership."userId", membership."classId")
-        and "lessonId" = progress."lessonId" and not "isSurplus"
-      order by "receivedAt" desc limit 1
-    ) as sitting on true
-    where ${ofMember} and ${column} is not null and ("startedAt" <= membership."endedAt" or exists (
-      select from attempt
-      join "exerciseRevision" on "exerciseRevision".id = "exerciseRevisionId"
-      where (attempt."userId", attempt."classId") = (membership."userId", membership."classId")
-        and "exerciseRevision"."lessonId" = progress."lessonId"
-    ))`;
-
-  const cells = sql<StoredCells | null>`
-    case when membership."endedAt" is null
-      then ${gathered(currentCells)} else ${gathered(formerCells)}
-    end`;
-
-  return db
+const membersWithCells = prepare<Scope & { lessonIds: string[] }>()((db, arg) =>
+  db
     .selectFrom('membership')
+    .innerJoin('class', 'class.id', 'membership.classId')
     .innerJoin('user', 'user.id', 'membership.userId')
-    .where('classId', '=', arg('classId'))
+    .where('class.id', '=', arg('classId'))
+    .where(isInScope(arg('studentId')))
     .orderBy('displayName')
-    .select(['user.id', 'displayName', 'status', cells.as('stored')]);
-});
+    .select(['user.id', 'displayName', 'status', storedCells(arg('lessonIds')).as('stored')])
+    .select(daysSince(sql.ref('joinedAt')).as('memberDays')),
+);
 
-function toCells(stored: StoredCells | null, lessonCount: number): ProgressCell[] {
-  const cells = Array<ProgressCell>(lessonCount).fill(null);
-  stored?.places.forEach((place, at) => {
-    const status = stored.areCompleted[at] ? 'completed' : 'inProgress';
-    if (place) cells[place - 1] = [status, stored.scores[at] ?? null, !stored.areFinal[at]];
+/** Refuses a class that this teacher doesn't teach. */
+export async function tableOf(db: Database, teacher: Teacher, scope: Scope) {
+  const taught = await taughtClass(db, teacher, scope.classId);
+  const lessons = await publishedLessons(db, { courseId: taught.course.id });
+  const members = await membersWithCells(db, { ...scope, lessonIds: lessons.map(({ id }) => id) });
+  const [missed] = await recentlyMissed(db, scope);
+
+  const students = members.map(({ id, displayName, status, stored, memberDays }) => {
+    const cells = toCells(stored, lessons.length);
+    const unfinished = lessons.filter((_lesson, at) => cells[at]?.[0] !== 'completed');
+    const waitedDays = Math.max(0, ...unfinished.map(({ openDays }) => openDays));
+    const signs = {
+      cells,
+      homework: missed?.homework?.[id],
+      classes: missed?.classes?.[id],
+      idleDays: Math.min(waitedDays, memberDays, stored?.quietDays ?? memberDays),
+    };
+    const isStudying = status === 'active' && !taught.isArchived;
+    return { id, displayName, status, cells, concerns: isStudying ? concernsAbout(signs) : [] };
   });
-  return cells;
+  return { class: taught, lessons, students };
 }
 
-export const progressTable = forTeacher.progress.progressTable.handler(
-  async ({ context: { db, teacher }, input: { classId } }) => {
-    const taught = await taughtClass(db, teacher, classId);
-    const lessons = await publishedLessons(db, { courseId: taught.course.id });
-    const members = await membersWithCells(db, { classId, lessonIds: lessons.map(({ id }) => id) });
-    const students = members.map(({ stored, ...member }) => ({
-      ...member,
-      cells: toCells(stored, lessons.length),
-    }));
-    return { class: taught, lessons, students };
-  },
+export const progressTable = forTeacher.progress.progressTable.handler(({ context, input }) =>
+  tableOf(context.db, context.teacher, input),
 );

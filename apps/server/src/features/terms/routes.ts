@@ -7,6 +7,7 @@ import type { Teacher } from '../../platform/caller';
 import type { Database } from '../../platform/database/connect';
 import { ensureRoom, forTeacher, found } from '../../platform/routes';
 import { addClass } from '../classes/add-class';
+import { teacherNames } from '../classes/columns';
 import { admit, leave, membersOf } from '../classes/membership';
 import { announceClass, runningClass, taughtClass } from '../classes/taught-class';
 import { courseJson } from '../courses/columns';
@@ -19,11 +20,6 @@ const openClasses = (db: Database, teacher: Teacher) =>
   editableCourses(db, teacher)
     .innerJoin('class', 'class.courseId', 'course.id')
     .where('class.archivedAt', 'is', null);
-
-const teacherNames = sql<string[]>`array(
-  select "displayName" from "classTeacher" join "user" on "user".id = "teacherId"
-  where "classId" = class.id order by "displayName"
-)`;
 
 const instituteClasses = routes.instituteClasses.handler(async ({ context: { db, teacher } }) => ({
   classes: await openClasses(db, teacher)

@@ -8,6 +8,7 @@ import type { Database } from '../../platform/database/connect';
 import { forTeacher, found } from '../../platform/routes';
 import { courseJson } from '../courses/columns';
 import { exerciseRevisionJson } from '../courses/exercise-revisions';
+import { isKnownHere } from '../progress/parting';
 import { ATTEMPT_COLUMNS, latestPractice, toMarkedItem } from './attempts';
 import { announceWork } from './intake';
 import { receivedColumns, triesLeft, withItems } from './submissions';
@@ -23,16 +24,19 @@ const taughtCell = (db: Database, teacher: Teacher, { classId, studentId, lesson
     .where('lesson.id', '=', lessonId);
 
 /** A sitting from an earlier class shows its score, while its answers stay with that class. */
-async function sittingsIn(db: Database, cell: Cell, isMember: boolean) {
+async function sittingsIn(db: Database, cell: Cell) {
   const sittings = await db
     .selectFrom('submission')
     .innerJoin('lessonRevision', 'lessonRevision.id', 'submission.lessonRevisionId')
-    .where('userId', '=', cell.studentId)
+    .innerJoin('membership', 'membership.userId', 'submission.userId')
+    .innerJoin('class', 'class.id', 'membership.classId')
+    .where('submission.userId', '=', cell.studentId)
+    .where('class.id', '=', cell.classId)
     .where('lessonId', '=', cell.lessonId)
-    .$if(!isMember, (query) => query.where('classId', '=', cell.classId))
+    .where(isKnownHere)
     .orderBy('submission.receivedAt', 'desc')
     .limit(LIMITS.tries * 2)
-    .select([...receivedColumns, 'classId'])
+    .select([...receivedColumns, 'submission.classId'])
     .execute();
   return withItems(db, sittings, ({ classId }) => classId === cell.classId);
 }
@@ -49,20 +53,20 @@ async function practiceIn(db: Database, { classId, studentId, lessonId }: Cell) 
 
 export const studentWork = forTeacher.work.studentWork.handler(
   async ({ context: { db, teacher }, input }) => {
-    const { status, ...summary } = found(
+    const summary = found(
       await taughtCell(db, teacher, input)
         .leftJoin('progress', (join) =>
           join
             .onRef('progress.lessonId', '=', 'lesson.id')
             .onRef('progress.userId', '=', 'user.id'),
         )
-        .select(['displayName as studentName', 'membership.status', 'lessonRevision.title'])
+        .select(['displayName as studentName', 'lessonRevision.title'])
         .select([courseJson.as('course'), triesLeft.as('triesLeft')])
         .executeTakeFirst(),
     );
     return {
       ...summary,
-      sittings: await sittingsIn(db, input, status === 'active'),
+      sittings: await sittingsIn(db, input),
       practice: await practiceIn(db, input),
     };
   },

@@ -1,0 +1,75 @@
+import type { ProgressCell } from '@icc/domain';
+import { sql, type Expression } from 'kysely';
+import type { Operand } from '../../platform/database/prepare';
+import { isKnownHere, partedAt } from './parting';
+
+/** One list for each field, which PostgreSQL builds far faster than one for each cell. */
+interface StoredCells {
+  /** From 1. Null for a lesson that isn't in this table. */
+  places: (number | null)[];
+  areCompleted: boolean[];
+  scores: (number | null)[];
+  areFinal: boolean[];
+  /** Since they last started or finished one of these lessons. */
+  quietDays: number | null;
+}
+
+export const daysSince = (time: Expression<unknown>) =>
+  sql<number>`date_part('day', now() - ${time})`;
+
+/** The offset keeps PostgreSQL from working out each place twice. */
+const gathered = (cells: Expression<unknown>) => sql`(
+  select json_build_object(
+    'places', json_agg(place),
+    'areCompleted', json_agg("isCompleted"),
+    'scores', json_agg(score),
+    'areFinal', json_agg("isFinal"),
+    'quietDays', ${daysSince(sql`max("movedAt") filter (where place is not null)`)}
+  )
+  from (${cells} offset 0) as cell (place, "isCompleted", score, "isFinal", "movedAt")
+  having count(*) > 0
+)`;
+
+/** Those of the query's `membership` in its `class`. */
+export function storedCells(lessonIds: Operand<string[]>) {
+  const column = sql`array_position(${lessonIds}::uuid[], progress."lessonId")`;
+  const ofMember = sql`progress."userId" = membership."userId"`;
+
+  const current = sql`
+    select ${column}, "completedAt" is not null, score, "isFinal", coalesce("completedAt", "startedAt")
+    from progress where ${ofMember}`;
+
+  const atParting = sql`
+    select
+      ${column},
+      ("completedAt" <= greatest(${partedAt}, sitting."receivedAt")) is true,
+      sitting.score,
+      sitting."isFinal" is not false,
+      ${partedAt}
+    from progress
+    left join lateral (
+      select submission.* from submission
+      join "lessonRevision" on "lessonRevision".id = "lessonRevisionId"
+      where "userId" = membership."userId" and "lessonId" = progress."lessonId"
+        and not "isSurplus" and ${isKnownHere}
+      order by "receivedAt" desc limit 1
+    ) as sitting on true
+    where ${ofMember} and ${column} is not null and ("startedAt" <= ${partedAt} or exists (
+      select from attempt
+      join "exerciseRevision" on "exerciseRevision".id = "exerciseRevisionId"
+      where (attempt."userId", attempt."classId") = (membership."userId", membership."classId")
+        and "exerciseRevision"."lessonId" = progress."lessonId"
+    ))`;
+
+  return sql<StoredCells | null>`
+    case when ${partedAt} is null then ${gathered(current)} else ${gathered(atParting)} end`;
+}
+
+export function toCells(stored: StoredCells | null, lessonCount: number): ProgressCell[] {
+  const cells = Array<ProgressCell>(lessonCount).fill(null);
+  stored?.places.forEach((place, at) => {
+    const status = stored.areCompleted[at] ? 'completed' : 'inProgress';
+    if (place) cells[place - 1] = [status, stored.scores[at] ?? null, !stored.areFinal[at]];
+  });
+  return cells;
+}

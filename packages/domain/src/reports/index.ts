@@ -1,0 +1,4 @@
+export * from './cells';
+export * from './concerns';
+export * from './mistakes';
+export * from './totals';
