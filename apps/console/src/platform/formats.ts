@@ -1,11 +1,12 @@
-import { localeOf } from '@icc/domain';
+import { localeOf, type Language } from '@icc/domain';
 import { useMemo } from 'react';
 import { useLanguage } from '../i18n';
 import { useInstitute } from './institute';
 
 /** Dates are in the institute's time zone, wherever the teacher happens to be. */
-export function useFormats() {
-  const language = useLanguage();
+export function useFormats(chosen?: Language) {
+  const own = useLanguage();
+  const language = chosen ?? own;
   const { timeZone } = useInstitute();
 
   return useMemo(() => {
@@ -26,6 +27,7 @@ export function useFormats() {
       dayOfMonth: showing({ day: 'numeric' }),
       weekdayTime: showing({ dateStyle: 'full', timeStyle: 'short' }),
       date: (timestamp: string) => date.format(new Date(timestamp)),
+      day: (timestamp: string) => day.format(new Date(timestamp)),
       dateTime: (timestamp: string) => time.format(new Date(timestamp)),
       clock: (timestamp: string) => clock.format(new Date(timestamp)),
       /** The time if it is today, and otherwise the day. */
@@ -33,6 +35,7 @@ export function useFormats() {
         const moment = new Date(timestamp);
         return (date.format(moment) === date.format() ? clock : day).format(moment);
       },
+      list: (items: string[]) => new Intl.ListFormat(locale).format(items),
       percent: (outOf100: number) => percent.format(outOf100 / 100),
     };
   }, [language, timeZone]);

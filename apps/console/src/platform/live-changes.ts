@@ -24,7 +24,7 @@ const readsByTopic = (queries: Queries): Record<Topic, { key(): QueryKey }[]> =>
   ],
   course: [queries.courses, queries.classes, queries.progress],
   messages: [queries.messages],
-  homework: [queries.homework],
+  homework: [queries.homework, queries.progress],
   progress: [queries.review, queries.progress, queries.homework, queries.work],
 });
 

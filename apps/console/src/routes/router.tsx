@@ -63,6 +63,18 @@ const teacherPages = [
     'classes/:classId/card',
     async () => (await import('../features/classes/join-card/join-card-page')).JoinCardPage,
   ),
+  page(
+    'classes/:classId/students/:studentId',
+    async () => (await import('../features/progress/student/student-page')).StudentPage,
+  ),
+  page(
+    'classes/:classId/lessons/:lessonId',
+    async () => (await import('../features/progress/results/results-page')).ResultsPage,
+  ),
+  page(
+    'classes/:classId/reports',
+    async () => (await import('../features/progress/report/report-page')).ReportPage,
+  ),
   page('classes/:classId', async () => (await import('../features/classes/class-page')).ClassPage),
   page(
     'messages/:classId?/:studentId?',

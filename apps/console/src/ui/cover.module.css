@@ -24,7 +24,7 @@
   --towards: to left;
 }
 
-[dir='rtl'] .lattice[data-side='end'] {
+.lattice[data-side='end']:dir(rtl) {
   --towards: to right;
 }
 

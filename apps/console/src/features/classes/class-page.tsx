@@ -6,6 +6,7 @@ import { Link, useSearchParams } from 'react-router';
 import { useCourseTitle, useQueries, useRouteId } from '../../platform';
 import { EmptyState, Loaded, Page } from '../../ui';
 import { ClassProgress } from '../progress/class-progress';
+import { ReportsMenu } from '../progress/reports-menu';
 import { ArchivedNotice } from '../terms/archived';
 import { ClassActions } from './class-actions';
 import { ClassCode } from './class-code';
@@ -35,7 +36,12 @@ export function ClassPage() {
               {` · ${t('common:count.students', { count: table.class.studentCount })}`}
             </>
           }
-          actions={<ClassActions taught={table.class} />}
+          actions={
+            <>
+              <ReportsMenu table={table} />
+              <ClassActions taught={table.class} />
+            </>
+          }
         >
           {table.class.isArchived ? (
             <ArchivedNotice classId={classId} />

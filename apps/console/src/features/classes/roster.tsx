@@ -50,7 +50,7 @@ function Members({ class: { id: classId, isArchived }, students }: Outputs['clas
       <Row
         key={id}
         title={name}
-        to={`/messages/${classId}/${id}`}
+        to={`/classes/${classId}/students/${id}`}
         leading={
           <Avatar aria-hidden color={status === 'active' ? 'primary' : 'gray'}>
             {initialOf(name)}

@@ -1,29 +1,25 @@
-import { localise } from '@icc/domain';
-import { Button, Group, Stack } from '@mantine/core';
-import { BookOpen } from 'lucide-react';
+import { Button, Group, Stack, Text } from '@mantine/core';
+import { BookOpen, HandHelping } from 'lucide-react';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { useReader } from '../../platform';
 import { EmptyState, NoStudentFound, StudentSearch, useStudentSearch } from '../../ui';
 import { ProgressGrid } from './progress-grid';
 import { Legend } from './standing';
-import type { OpenWork, Table } from './table';
+import { useColumns, type OpenWork, type Table } from './table';
 import { WorkDrawer } from './work-drawer';
 
 export function ClassProgress({ table }: { table: Table }) {
-  const { t } = useTranslation(['progress', 'common']);
-  const { course } = table.class;
-  const reader = useReader(course.language);
-  const search = useStudentSearch(table.students);
-  const columns = useMemo(
-    () =>
-      table.lessons.map((lesson) => ({
-        ...lesson,
-        title: localise(lesson.title, reader) || t('common:untitledLesson'),
-      })),
-    [table.lessons, reader, t],
+  const { t } = useTranslation('progress');
+  const { id: classId, course } = table.class;
+  const columns = useColumns(table);
+  const inNeed = useMemo(
+    () => table.students.filter(({ concerns }) => concerns.length > 0),
+    [table.students],
   );
+  const [wantsNarrowing, narrow] = useState(false);
+  const isNarrowed = wantsNarrowing && inNeed.length > 0;
+  const search = useStudentSearch(isNarrowed ? inNeed : table.students);
   const [cell, setCell] = useState({ studentId: '', lessonId: '', isOpen: false });
   const open = useCallback<OpenWork>(
     (studentId, lessonId) => setCell({ studentId, lessonId, isOpen: true }),
@@ -42,16 +38,39 @@ export function ClassProgress({ table }: { table: Table }) {
   return (
     <Stack>
       <Group justify="space-between">
-        <StudentSearch search={search} />
+        <Group flex="1 1 28rem" gap="sm">
+          <StudentSearch search={search} />
+          {inNeed.length > 0 && (
+            <Button
+              aria-pressed={isNarrowed}
+              variant={isNarrowed ? 'filled' : 'default'}
+              leftSection={<HandHelping size={18} />}
+              onClick={() => narrow(!isNarrowed)}
+            >
+              {t('concerns.title')} ({inNeed.length})
+            </Button>
+          )}
+        </Group>
         <Legend />
       </Group>
+      {isNarrowed && (
+        <Text size="sm" c="dimmed">
+          {t('concerns.help')}
+        </Text>
+      )}
       {search.found.length > 0 ? (
-        <ProgressGrid key={search.sought} students={search.found} columns={columns} onOpen={open} />
+        <ProgressGrid
+          key={[search.sought, isNarrowed].join()}
+          classId={classId}
+          students={search.found}
+          columns={columns}
+          onOpen={open}
+        />
       ) : (
         <NoStudentFound search={search} />
       )}
       <WorkDrawer
-        classId={table.class.id}
+        classId={classId}
         students={search.found}
         studentId={cell.studentId}
         lesson={columns.find(({ id }) => id === cell.lessonId)}

@@ -57,7 +57,42 @@
   font-weight: 400;
 }
 
+.concern {
+  composes: note;
+  color: var(--icc-awaiting-text);
+}
+
+.flag {
+  margin-inline-start: 0.375rem;
+  color: var(--icc-awaiting-text);
+  vertical-align: middle;
+}
+
+.link {
+  color: inherit;
+  outline: none;
+  text-decoration: none;
+}
+
+.link::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  border-radius: var(--mantine-radius-md);
+}
+
+.link:hover {
+  color: var(--icc-primary-text);
+  text-decoration: underline;
+}
+
+.link:focus-visible::after {
+  outline: 2px solid var(--icc-primary-border);
+  outline-offset: -3px;
+}
+
 .lesson {
+  position: relative;
   padding: 0.75rem 0.5rem 0.625rem;
   font-size: var(--mantine-font-size-xs);
   font-weight: 500;

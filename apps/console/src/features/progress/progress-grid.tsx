@@ -3,6 +3,7 @@ import { clamp } from '@mantine/hooks';
 import { useVirtualizer } from '@tanstack/react-virtual';
 import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
 import { Khatam } from '../../ui';
 import styles from './progress-grid.module.css';
 import { ProgressRow } from './progress-row';
@@ -14,21 +15,34 @@ const ROW_HEIGHT = 49;
 /** A long title widens its column, so that it is never cut short and the heading stays low. */
 const widthFor = (title = '') => clamp(title.length * 4, 112, 320);
 
-const Headings = memo(function Headings({ columns }: { columns: Column[] }) {
+const Headings = memo(function Headings({
+  classId,
+  columns,
+}: {
+  classId: string;
+  columns: Column[];
+}) {
   const { t } = useTranslation('progress');
   return (
-    <tr aria-rowindex={1}>
+    <tr aria-rowindex={1} data-index={-1}>
       <th scope="col" className={styles.name}>
         {t('student')}
       </th>
       {columns.map(({ id, title }, index) => (
         <th key={id} scope="col" className={styles.lesson} style={{ width: widthFor(title) }}>
-          <Khatam size={32} variant="outlined">
-            {index + 1}
-          </Khatam>
-          <div dir="auto" className={styles.title}>
-            {title}
-          </div>
+          <Link
+            to={`/classes/${classId}/lessons/${id}`}
+            title={t('results.title')}
+            tabIndex={-1}
+            className={styles.link}
+          >
+            <Khatam size={32} variant="outlined">
+              {index + 1}
+            </Khatam>
+            <div dir="auto" className={styles.title}>
+              {title}
+            </div>
+          </Link>
         </th>
       ))}
       <td aria-hidden />
@@ -37,13 +51,14 @@ const Headings = memo(function Headings({ columns }: { columns: Column[] }) {
 });
 
 interface ProgressGridProps {
+  classId: string;
   students: Student[];
   columns: Column[];
   onOpen: OpenWork;
 }
 
 /** Draws only the cells in view. Two spacers stand for the other rows. */
-export function ProgressGrid({ students, columns, onOpen }: ProgressGridProps) {
+export function ProgressGrid({ classId, students, columns, onOpen }: ProgressGridProps) {
   const { t } = useTranslation('progress');
   const scrollerRef = useRef<HTMLDivElement>(null);
   // eslint-disable-next-line react-hooks/incompatible-library -- the console has no React Compiler
@@ -79,7 +94,7 @@ export function ProgressGrid({ students, columns, onOpen }: ProgressGridProps) {
         {...keys}
       >
         <thead>
-          <Headings columns={columns} />
+          <Headings classId={classId} columns={columns} />
         </thead>
         <tbody>
           <tr aria-hidden style={{ height: rows[0]?.start }} />
@@ -91,6 +106,7 @@ export function ProgressGrid({ students, columns, onOpen }: ProgressGridProps) {
                   key={student.id}
                   ref={down.measureElement}
                   index={index}
+                  classId={classId}
                   student={student}
                   columns={columns}
                   from={from}

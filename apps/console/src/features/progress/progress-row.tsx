@@ -1,13 +1,17 @@
+import { HandHelping } from 'lucide-react';
 import { memo, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
 import { useFormats } from '../../platform';
 import styles from './progress-grid.module.css';
 import { StandingMark, standingOf } from './standing';
 import type { Column, OpenWork, Student } from './table';
+import { useConcerns } from './use-concerns';
 
 interface ProgressRowProps {
   ref: Ref<HTMLTableRowElement>;
   index: number;
+  classId: string;
   student: Student;
   columns: Column[];
   /** The columns in view. The first and last are always drawn too, for the Home and End keys. */
@@ -21,6 +25,7 @@ interface ProgressRowProps {
 export const ProgressRow = memo(function ProgressRow({
   ref,
   index,
+  classId,
   student,
   columns,
   from,
@@ -31,11 +36,27 @@ export const ProgressRow = memo(function ProgressRow({
   const { t } = useTranslation(['progress', 'classes']);
   const formats = useFormats();
   const { id, displayName, status, cells } = student;
+  const reasons = useConcerns(student.concerns);
 
   return (
     <tr ref={ref} data-index={index} aria-rowindex={index + 2} className={styles.row}>
       <th scope="row" className={styles.name}>
-        <bdi>{displayName}</bdi>
+        <Link to={`/classes/${classId}/students/${id}`} tabIndex={-1} className={styles.link}>
+          <bdi>{displayName}</bdi>
+          {reasons.length > 0 && (
+            <HandHelping
+              role="img"
+              aria-label={t('concerns.title')}
+              size={16}
+              className={styles.flag}
+            />
+          )}
+        </Link>
+        {reasons.map((reason) => (
+          <div key={reason} className={styles.concern}>
+            {reason}
+          </div>
+        ))}
         {status !== 'active' && (
           <div className={styles.note}>{t(`classes:roster.status.${status}`)}</div>
         )}

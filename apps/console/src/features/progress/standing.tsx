@@ -1,4 +1,4 @@
-import type { ProgressCell } from '@icc/api';
+import type { ProgressCell } from '@icc/domain';
 import { Group, Text } from '@mantine/core';
 import { Check, CircleDashed, Hourglass, Minus } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,8 @@ const ICONS = {
   awaiting: Hourglass,
 };
 type Standing = keyof typeof ICONS;
+
+export const STARS = { notStarted: 'outlined', inProgress: 'tinted', completed: 'filled' } as const;
 
 export function standingOf(cell: ProgressCell): Standing {
   if (!cell) return 'notStarted';

@@ -13,7 +13,8 @@ interface StudentDrawerProps {
   studentId: string;
   subtitle: string | undefined;
   isOpen: boolean;
-  onOpen: (studentId: string) => void;
+  /** Without it, there is no walking. */
+  onOpen?: (studentId: string) => void;
   onClose: () => void;
   children: ReactNode;
 }
@@ -44,21 +45,22 @@ export function StudentDrawer(props: StudentDrawerProps) {
               <bdi>{subtitle}</bdi>
             </Text>
           </Box>
-          {NEIGHBOURS.map(({ name, step, Icon }) => {
-            const neighbour = students[index + step];
-            // Not `disabled`, which would drop the keyboard's focus at the end of the class.
-            return (
-              <ActionIcon
-                key={name}
-                aria-label={t(`work.${name}`)}
-                aria-disabled={!neighbour}
-                opacity={neighbour ? 1 : 0.4}
-                onClick={() => neighbour && onOpen(neighbour.id)}
-              >
-                <Icon size={20} />
-              </ActionIcon>
-            );
-          })}
+          {onOpen &&
+            NEIGHBOURS.map(({ name, step, Icon }) => {
+              const neighbour = students[index + step];
+              // Not `disabled`, which would drop the keyboard's focus at the end of the class.
+              return (
+                <ActionIcon
+                  key={name}
+                  aria-label={t(`work.${name}`)}
+                  aria-disabled={!neighbour}
+                  opacity={neighbour ? 1 : 0.4}
+                  onClick={() => neighbour && onOpen(neighbour.id)}
+                >
+                  <Icon size={20} />
+                </ActionIcon>
+              );
+            })}
           <Drawer.CloseButton aria-label={t('common:close')} data-autofocus size="lg" ms="xs" />
         </Drawer.Header>
         {children}

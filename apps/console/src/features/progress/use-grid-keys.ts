@@ -1,9 +1,9 @@
 import { useDirection } from '@mantine/core';
 import { useState, type FocusEvent, type KeyboardEvent } from 'react';
 
+/** The lessons' titles are row -1, and the students' names are column -1. */
 function placeOf(target: EventTarget) {
-  const cell = target instanceof Element ? target.closest('td') : null;
-  // The first cell of a row is the student's name.
+  const cell = target instanceof Element ? target.closest<HTMLTableCellElement>('td, th') : null;
   return cell && { row: Number(cell.parentElement?.dataset.index), column: cell.cellIndex - 1 };
 }
 
@@ -25,8 +25,8 @@ export function useGridKeys(columnCount: number) {
     const move = moves[event.key];
     if (!move || event.altKey || event.metaKey) return;
     event.preventDefault();
-    const cells = event.currentTarget.querySelectorAll(`[data-index="${move[0]}"] td`);
-    cells[move[1]]?.querySelector('button')?.focus();
+    const cells = event.currentTarget.querySelectorAll(`[data-index="${move[0]}"] > *`);
+    cells[move[1] + 1]?.querySelector<HTMLElement>('a, button')?.focus();
   }
 
   const onFocus = ({ target }: FocusEvent) => setTabStop(placeOf(target) ?? tabStop);

@@ -8,7 +8,7 @@ interface WorkDrawerProps {
   studentId: string;
   lesson: Column | undefined;
   isOpen: boolean;
-  onOpen: OpenWork;
+  onOpen?: OpenWork;
   onClose: () => void;
 }
 
@@ -19,7 +19,7 @@ export function WorkDrawer({ classId, studentId, lesson, onOpen, ...drawer }: Wo
       {...drawer}
       studentId={studentId}
       subtitle={lesson?.title}
-      onOpen={(id) => lesson && onOpen(id, lesson.id)}
+      onOpen={onOpen && ((id) => lesson && onOpen(id, lesson.id))}
     >
       {lesson && (
         <StudentWork cell={{ classId, studentId, lessonId: lesson.id }} hasTest={lesson.hasTest} />

@@ -3,12 +3,11 @@ import { Button, CopyButton, Group, Paper, Radio, Stack, TextInput } from '@mant
 import { useQuery } from '@tanstack/react-query';
 import { Ban, Check, Copy, Printer } from 'lucide-react';
 import { useState } from 'react';
-import { createPortal } from 'react-dom';
 import { useTranslation } from 'react-i18next';
 import { useQueries, useRouteId, useServices } from '../../../platform';
 import { EmptyState, LanguageSelect, Loaded, Page, Panel } from '../../../ui';
+import { print, Printed } from '../../../ui/printed';
 import { Sheet } from './sheet';
-import styles from './sheet.module.css';
 
 function JoinCard({ taught, code }: { taught: TaughtClass; code: string }) {
   const { t } = useTranslation('classes');
@@ -22,7 +21,7 @@ function JoinCard({ taught, code }: { taught: TaughtClass; code: string }) {
       <Paper withBorder radius="sm" p="min(4vw, 1.5rem)" bg="white" flex="3 1 22rem" maw="36rem">
         {sheet}
       </Paper>
-      {createPortal(<div className={styles.paper}>{sheet}</div>, document.body)}
+      <Printed>{sheet}</Printed>
 
       <Stack gap="lg" flex="2 1 18rem">
         <Panel title={t('card.paper')}>
@@ -31,7 +30,7 @@ function JoinCard({ taught, code }: { taught: TaughtClass; code: string }) {
             <Radio value="1" label={t('card.poster')} mt="xs" />
             <Radio value="4" label={t('card.slips')} mt="sm" />
           </Radio.Group>
-          <Button leftSection={<Printer size={18} />} onClick={() => window.print()}>
+          <Button leftSection={<Printer size={18} />} onClick={print}>
             {t('card.print')}
           </Button>
         </Panel>

@@ -72,29 +72,3 @@
   line-height: 1.4;
   letter-spacing: 0.08em;
 }
-
-.paper {
-  display: none;
-  page: join-card;
-}
-
-@page join-card {
-  size: portrait;
-  margin: 10mm;
-}
-
-@media print {
-  .paper {
-    display: block;
-  }
-
-  :root:has(.paper),
-  body:has(> .paper) {
-    background: white;
-    color-scheme: light;
-  }
-
-  body:has(> .paper) > :not(.paper) {
-    display: none;
-  }
-}

@@ -14,7 +14,7 @@ export function LateBadge() {
   );
 }
 
-function Standing({ handIn: { score, isLate } }: { handIn: HandIn }) {
+export function HandInBadges({ score, isLate }: Pick<HandIn, 'score' | 'isLate'>) {
   const { t } = useTranslation(['homework', 'progress']);
   const formats = useFormats();
   return (
@@ -54,7 +54,7 @@ export function StudentRow({
       to={handIn ? `?student=${id}` : undefined}
       facts={showsClass ? [status, className] : [status]}
       leading={<Khatam variant={handIn ? 'filled' : 'outlined'}>{initialOf(displayName)}</Khatam>}
-      badge={handIn && <Standing handIn={handIn} />}
+      badge={handIn && <HandInBadges {...handIn} />}
     />
   );
 }

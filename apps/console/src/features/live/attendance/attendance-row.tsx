@@ -1,19 +1,12 @@
 import type { Outputs } from '@icc/api';
 import { ATTENDANCE_MARKS, type AttendanceMark } from '@icc/domain';
 import { Avatar, SegmentedControl } from '@mantine/core';
-import { Check, Clock, Minus, X } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useClient, useFormats } from '../../../platform';
 import { Row, useWrite } from '../../../ui';
+import { MARK_LOOKS } from './mark-looks';
 
 type Register = Outputs['live']['attendance'];
-
-const LOOKS = {
-  present: { Icon: Check, colour: 'right' },
-  late: { Icon: Clock, colour: 'awaiting' },
-  absent: { Icon: X, colour: 'wrong' },
-  excused: { Icon: Minus, colour: 'gray' },
-};
 
 export function AttendanceRow(props: {
   session: Register['session'];
@@ -27,7 +20,7 @@ export function AttendanceRow(props: {
     api.live.markAttendance({ sessionId: session.id, studentIds: [student.id], mark }),
   );
   const shown = write.isPending ? write.variables : student.mark;
-  const { Icon, colour } = LOOKS[shown];
+  const { Icon, colour } = MARK_LOOKS[shown];
 
   const recorded = student.joinedAt
     ? [

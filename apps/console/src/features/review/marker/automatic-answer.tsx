@@ -1,20 +1,13 @@
 import type { PreviewScene, ReviewItem } from '@icc/api';
 import { acceptableParts } from '@icc/domain';
-import { Box, Button, Group, Text } from '@mantine/core';
-import { CheckCheck } from 'lucide-react';
+import { Box, Group, Text } from '@mantine/core';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useClient } from '../../../platform';
-import { confirmAction, StudentPreview, useWrite } from '../../../ui';
+import { StudentPreview } from '../../../ui';
+import { AcceptButton } from '../accept-button';
 
 /** Drawn by the student app. Each typed part that it marked wrong can be accepted. */
 export function AutomaticAnswer({ item }: { item: ReviewItem }) {
-  const { t } = useTranslation('review');
-  const { api } = useClient();
   const { exercise, attempt, courseLanguage } = item;
-  const accept = useWrite((partId: string) =>
-    api.review.acceptAnswer({ attemptId: attempt.id, take: attempt.take, partId }),
-  );
   const scene = useMemo((): PreviewScene => {
     const bare = { ...attempt, feedback: null, earlier: null };
     return { type: 'answers', items: [{ exercise, attempt: bare }] };
@@ -30,21 +23,7 @@ export function AutomaticAnswer({ item }: { item: ReviewItem }) {
           <Text fz={22} miw={0}>
             <bdi>{text}</bdi>
           </Text>
-          <Button
-            variant="default"
-            leftSection={<CheckCheck size={16} />}
-            loading={accept.isPending && accept.variables === partId}
-            onClick={() =>
-              confirmAction({
-                title: t('accept.title', { text }),
-                message: t('accept.help'),
-                action: t('accept.action'),
-                onConfirm: () => accept.mutate(partId),
-              })
-            }
-          >
-            {t('accept.action')}
-          </Button>
+          <AcceptButton attemptId={attempt.id} take={attempt.take} partId={partId} text={text} />
         </Group>
       ))}
     </>

@@ -1,0 +1,96 @@
+import { ATTENDANCE_MARKS, finalScore, localise, totalsOf, type Language } from '@icc/domain';
+import type { ReactNode } from 'react';
+import { useFormats } from '../../../platform';
+import { Khatam } from '../../../ui';
+import { standingOf, STARS } from '../standing';
+import type { TermProps } from '../table';
+import styles from './report.module.css';
+import { REPORT_WORDS } from './words';
+
+export type PartProps = TermProps & { language: Language };
+
+export function Part(props: { title: string; note?: string; children?: ReactNode }) {
+  return (
+    <section className={styles.part}>
+      <header>
+        <h3>{props.title}</h3>
+        {props.note}
+      </header>
+      {props.children}
+    </section>
+  );
+}
+
+function useWording({ record, language }: PartProps) {
+  const reader = { language, courseLanguage: record.class.course.language };
+  return { reader, words: REPORT_WORDS[language], formats: useFormats(language) };
+}
+
+export function LessonsPart(term: PartProps) {
+  const { reader, words, formats } = useWording(term);
+  const lines = term.record.lessons.map(({ id, title }, at) => {
+    const cell = term.student.cells[at] ?? null;
+    const score = finalScore(cell);
+    return (
+      <li key={id}>
+        <Khatam size={24} variant={STARS[cell?.[0] ?? 'notStarted']}>
+          {at + 1}
+        </Khatam>
+        <span className={styles.subject}>
+          <bdi>{localise(title, reader)}</bdi>
+        </span>
+        {score === null ? (
+          <small>{words.standing[standingOf(cell)]}</small>
+        ) : (
+          <b>{formats.percent(score)}</b>
+        )}
+      </li>
+    );
+  });
+
+  return (
+    lines.length > 0 && (
+      <Part title={words.lessons}>
+        <ol className={styles.lines}>{lines}</ol>
+      </Part>
+    )
+  );
+}
+
+export function HomeworkPart(term: PartProps) {
+  const { reader, words, formats } = useWording(term);
+  const { average } = totalsOf(term.student).homework;
+  const lines = term.record.homework.flatMap(({ id, title }, at) => {
+    const cell = term.student.homework[at];
+    const status = cell?.[0] ?? 'due';
+    if (!cell || status === 'due') return [];
+    const score = finalScore(cell);
+    return (
+      <li key={id}>
+        <span className={styles.subject}>
+          <bdi>{localise(title, reader)}</bdi>
+        </span>
+        {(score === null || status === 'late') && <small>{words.handIn[status]}</small>}
+        {score !== null && <b>{formats.percent(score)}</b>}
+      </li>
+    );
+  });
+
+  const note = average === null ? undefined : `${words.average} ${formats.percent(average)}`;
+  return (
+    lines.length > 0 && (
+      <Part title={words.homework} note={note}>
+        <ol className={styles.lines}>{lines}</ol>
+      </Part>
+    )
+  );
+}
+
+export function AttendancePart({ student, language }: PartProps) {
+  const words = REPORT_WORDS[language];
+  const counts = totalsOf(student).attendance;
+  const note = ATTENDANCE_MARKS.filter((mark) => counts[mark] > 0)
+    .map((mark) => `${words.marks[mark]} ${counts[mark]}`)
+    .join(' · ');
+  return note && <Part title={words.attendance} note={note} />;
+}

@@ -1,0 +1,71 @@
+import { directionOf, localise, totalsOf } from '@icc/domain';
+import { memo } from 'react';
+import { useFormats, useInstitute } from '../../../platform';
+import { Cover } from '../../../ui';
+import { InstituteLogo } from '../../institute/institute-logo';
+import { figuresOf } from '../figures';
+import { AttendancePart, HomeworkPart, LessonsPart, Part, type PartProps } from './parts';
+import styles from './report.module.css';
+import { REPORT_WORDS } from './words';
+
+/** One student's term, for their family. It says nothing of anyone else. */
+export const Report = memo(function Report({ remark, ...term }: PartProps & { remark: string }) {
+  const { record, student, language } = term;
+  const { course, name: className } = record.class;
+  const institute = useInstitute();
+  const formats = useFormats(language);
+  const words = REPORT_WORDS[language];
+
+  return (
+    <article lang={language} dir={directionOf(language)} className={styles.report}>
+      <Cover className={styles.cover}>
+        <div className={styles.institute}>
+          <InstituteLogo />
+          <div>
+            <b>
+              <bdi>{institute.name}</bdi>
+            </b>
+            <div>
+              {words.title} · {formats.date(record.asOf)}
+            </div>
+          </div>
+        </div>
+        <h2 className={styles.name}>
+          <bdi>{student.displayName}</bdi>
+        </h2>
+        <bdi>{localise(course.title, { language, courseLanguage: course.language })}</bdi>
+        {' · '}
+        <bdi>{className}</bdi>
+      </Cover>
+
+      <dl className={styles.figures}>
+        {figuresOf(totalsOf(student), formats.percent, words.share).map(({ name, text }) => (
+          <div key={name}>
+            <dt>{words.figures[name]}</dt>
+            <dd>{text}</dd>
+          </div>
+        ))}
+      </dl>
+
+      <LessonsPart {...term} />
+      <HomeworkPart {...term} />
+      <AttendancePart {...term} />
+
+      <div className={styles.closing}>
+        <Part title={words.remark}>
+          <p dir="auto" className={styles.remark}>
+            {remark.trim()}
+          </p>
+        </Part>
+        <div className={styles.signatures}>
+          <div>
+            {words.teacher} · <bdi>{formats.list(record.teachers)}</bdi>
+          </div>
+          <div>
+            {words.parent} · <bdi>{student.displayName}</bdi>
+          </div>
+        </div>
+      </div>
+    </article>
+  );
+});

@@ -1,0 +1,113 @@
+import type { Language } from '@icc/domain';
+
+// A class's reports are printed together, each in its family's language, whatever the console's is.
+
+const en = {
+  title: 'Term report',
+  share: (done: number, total: number) => `${done} of ${total}`,
+  figures: {
+    lessons: 'Lessons completed',
+    tests: 'Test average',
+    homework: 'Homework handed in',
+    attendance: 'Classes attended',
+  },
+  lessons: 'Lessons',
+  standing: {
+    notStarted: 'Not started',
+    inProgress: 'In progress',
+    completed: 'Completed',
+    awaiting: 'Being marked',
+  },
+  homework: 'Homework',
+  average: 'Average:',
+  handIn: { onTime: 'Handed in', late: 'Late', missing: 'Not handed in' },
+  attendance: 'Attendance',
+  marks: { present: 'On time:', late: 'Late:', absent: 'Absent:', excused: 'Excused:' },
+  remark: 'Teacher’s remark',
+  teacher: 'Teacher',
+  parent: 'Parent or guardian',
+};
+
+export const REPORT_WORDS: Record<Language, typeof en> = {
+  en,
+  fr: {
+    title: 'Bulletin',
+    share: (done, total) => `${done} sur ${total}`,
+    figures: {
+      lessons: 'Leçons terminées',
+      tests: 'Moyenne des tests',
+      homework: 'Devoirs rendus',
+      attendance: 'Séances suivies',
+    },
+    lessons: 'Leçons',
+    standing: {
+      notStarted: 'Non commencée',
+      inProgress: 'En cours',
+      completed: 'Terminée',
+      awaiting: 'En correction',
+    },
+    homework: 'Devoirs',
+    average: 'Moyenne\u00a0:',
+    handIn: { onTime: 'Rendu', late: 'En retard', missing: 'Non rendu' },
+    attendance: 'Assiduité',
+    marks: {
+      present: 'À l’heure\u00a0:',
+      late: 'Retards\u00a0:',
+      absent: 'Absences\u00a0:',
+      excused: 'Absences excusées\u00a0:',
+    },
+    remark: 'Appréciation',
+    teacher: 'Enseignant',
+    parent: 'Responsable légal',
+  },
+  ar: {
+    title: 'تقرير الفصل الدراسي',
+    share: (done, total) => `${done} من ${total}`,
+    figures: {
+      lessons: 'الدروس المكتملة',
+      tests: 'معدل الاختبارات',
+      homework: 'الواجبات المسلَّمة',
+      attendance: 'حضور الحصص',
+    },
+    lessons: 'الدروس',
+    standing: {
+      notStarted: 'لم يُبدأ',
+      inProgress: 'قيد الدراسة',
+      completed: 'مكتمل',
+      awaiting: 'قيد التصحيح',
+    },
+    homework: 'الواجبات',
+    average: 'المعدل:',
+    handIn: { onTime: 'تم التسليم', late: 'متأخر', missing: 'لم يُسلَّم' },
+    attendance: 'المواظبة',
+    marks: { present: 'في الموعد:', late: 'تأخّر:', absent: 'غياب:', excused: 'غياب بعذر:' },
+    remark: 'ملاحظة المعلم',
+    teacher: 'المعلم',
+    parent: 'ولي الأمر',
+  },
+  ur: {
+    title: 'ٹرم رپورٹ',
+    share: (done, total) => `${total} میں سے ${done}`,
+    figures: {
+      lessons: 'مکمل اسباق',
+      tests: 'ٹیسٹوں کی اوسط',
+      homework: 'جمع کرایا ہوم ورک',
+      attendance: 'کلاسوں میں حاضری',
+    },
+    lessons: 'اسباق',
+    standing: {
+      notStarted: 'شروع نہیں ہوا',
+      inProgress: 'جاری ہے',
+      completed: 'مکمل',
+      awaiting: 'جانچ جاری ہے',
+    },
+    homework: 'ہوم ورک',
+    average: 'اوسط:',
+    handIn: { onTime: 'جمع کرا دیا', late: 'تاخیر سے', missing: 'جمع نہیں کرایا' },
+    attendance: 'حاضری',
+    marks: { present: 'وقت پر:', late: 'دیر سے:', absent: 'غیر حاضر:', excused: 'رخصت:' },
+    remark: 'استاد کی رائے',
+    teacher: 'استاد',
+    parent: 'والدین یا سرپرست',
+  },
+};
