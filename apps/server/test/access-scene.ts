@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
 import { assistantScene } from './assistant';
 import { homeworkScene } from './homework';
 import {
@@ -12,38 +11,11 @@ import {
   textBlock,
   withLesson,
 } from './lessons';
+import { nameRecording, upload, withRecitation } from './media';
 import { ask, questionOf } from './messages';
+import { outsidersOf } from './outsiders';
 import { reviewInputs } from './review';
 import { liveScene } from './live';
-
-/** What anyone in the class may do in their own name. */
-const STUDYING = [
-  'askQuestion',
-  'submitAttempt',
-  'submitTest',
-  'submitHomework',
-  'viewBlocks',
-  'leaveClass',
-];
-
-/** What any teacher of the institute may do. */
-const AUTHORING = [
-  'reorderCourses',
-  'saveCourse',
-  'archiveCourse',
-  'copyCourse',
-  'createClass',
-  'createLesson',
-  'reorderLessons',
-  'saveLessonDraft',
-  'publishLesson',
-  'duplicateLesson',
-  'archiveLesson',
-  'createHomework',
-];
-
-/** What only its owner may do. */
-const OWNING = ['withdrawInvitation', 'removeTeacher', 'handOverOwnership'];
 
 /** One student's work in one class, an input for each route that aims at it, and those kept out. */
 export async function newScene(world) {
@@ -68,9 +40,11 @@ export async function newScene(world) {
   const [member] = (await teacher.api.progress.classRecord({ classId })).students;
   const after = (version) => ({ version: randomUUID(), basedOn: [version] });
 
-  const owner = await world.newColleague(teacher);
-  await world.db.updateTable('user').set({ isOwner: true }).where('id', '=', owner.id).execute();
-  const ownersClass = await owner.api.classes.createClass({ courseId, name: 'Sunday' });
+  const named = await nameRecording(await withRecitation(room));
+  const { mediaId } = await upload(room.student, 'recording', 'tones.mp3', named);
+
+  await world.newSibling(room.student);
+  const { outsiders, owner } = await outsidersOf(world, room);
   await teacher.api.staff.inviteTeacher({ email: 'invited@example.org', language: 'en' });
   const [invitation] = (await teacher.api.staff.staff()).invitations;
 
@@ -83,6 +57,9 @@ export async function newScene(world) {
     dataLink: { password: teacher.password },
     updateProfile: { userId: studentId, displayName: 'Changed', language: 'fr' },
     institute: undefined,
+    saveInstitute: { ...institute, ...after(institute.version) },
+    inviteTeacher: { email: 'another@example.org', language: 'en' },
+    createCourse: course,
     staff: undefined,
     withdrawInvitation: { invitationId: invitation.id },
     removeTeacher: { teacherId: teacher.id, successorId: owner.id },
@@ -90,7 +67,7 @@ export async function newScene(world) {
     classTeachers: { classId },
     setClassTeacher: { classId, teacherId: owner.id, teaches: true },
     instituteClasses: undefined,
-    moveStudent: { classId, studentId, toClassId: ownersClass.id },
+    moveStudent: { classId, studentId, toClassId: owner.classId },
     archiveClass: { classId, archived: true },
     startNextTerm: { classId, courseId, name: 'Mine', archive: true },
     copyCourse: { courseId, title: { en: 'Mine' } },
@@ -116,7 +93,7 @@ export async function newScene(world) {
     revokeCode: { classId },
     removeStudent: { classId, studentId, removed: true },
     home: { studentId },
-    joinClass: { studentId, code: 'AAAAAAAA' },
+    joinClass: { studentId, code },
     leaveClass: { studentId, classId },
     submitAttempt: attemptOf(room, lesson.exercises[0], RIGHT),
     submitTest: sittingOf(room, lesson, [RIGHT]),
@@ -152,47 +129,16 @@ export async function newScene(world) {
     suras: undefined,
     passage: { sura: 1, from: 1, to: 1 },
     searchQuran: { words: 'الحمد' },
-    mediaLinks: { studentId, ids: [randomUUID()] },
+    mediaLinks: { studentId, ids: [mediaId] },
   };
-
-  const leaver = await world.newStudent({ code });
-  await leaver.api.classes.leaveClass({ studentId: leaver.id, classId });
-
-  const outsiders = [
-    { name: 'a stranger', person: await world.newStudent() },
-    {
-      name: 'a classmate',
-      person: await world.newStudent({ code }),
-      mayCall: STUDYING,
-      knowsCourse: true,
-    },
-    { name: 'a student who left', person: leaver, mayCall: STUDYING },
-    {
-      name: "an owner who doesn't teach the class",
-      person: owner,
-      mayCall: [...AUTHORING, ...OWNING],
-      knowsCourse: true,
-    },
-    { name: 'a teacher of another institute', person: await world.newTeacher() },
-  ];
-
-  const tables = (await world.db.introspection.getTables()).filter(
-    ({ schema, name }) => schema === 'public' && name !== 'rateLimit',
-  );
-  const digests = tables.map(({ name }) =>
-    sql`(select md5(string_agg(t::text, '' order by t::text)) from ${sql.table(name)} as t)`.as(
-      name,
-    ),
-  );
 
   return {
     room,
     inputs,
     outsiders,
+    owner,
     /** Ids that only the student and their teacher may learn, and those that the course's people may. */
-    privateIds: [studentId, messageId, submissionId, ...homework.ids, ...reviewIds, code],
+    privateIds: [studentId, mediaId, messageId, submissionId, ...homework.ids, ...reviewIds, code],
     courseIds: [institute.id, courseId, lessonId, draft.blocks[0].id],
-    /** A digest of every table. */
-    snapshot: () => world.db.selectNoFrom(digests).executeTakeFirst(),
   };
 }

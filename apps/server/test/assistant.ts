@@ -84,7 +84,8 @@ export async function assistantScene({ db }, { teacher, courseId, classId }) {
     .executeTakeFirst();
   return {
     assistant: { classId },
-    createDraft: { classId, words: 'Homework' },
+    transcribe: { speech: Buffer.alloc(32_000).toString('base64'), language: 'en' },
+    createDraft: { classId, words: 'Homework on al-Ikhlas for Friday' },
     assistantDraft: { draftId },
     saveDraft: { draftId, content, version: randomUUID(), basedOn: [version] },
     reviseDraft: { draftId, version, words: 'Shorter' },

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setHomework, wholeClass } from '../../../dev/homework';
+import { inDays, setHomework, wholeClass } from '../../../dev/homework';
 import { queued, RIGHT, testQuestion } from './lessons';
 
 export { inDays, wholeClass } from '../../../dev/homework';
@@ -57,7 +57,8 @@ export const handInsOf = async ({ teacher, student, homeworkId }) =>
 export async function homeworkScene(classroom) {
   const room = await withHomework(classroom);
   const { teacher, studentId, classId, courseId, homeworkId } = room;
-  const { draft, version, recipients } = await teacher.api.homework.homeworkDraft({ homeworkId });
+  const { draft, version } = await teacher.api.homework.homeworkDraft({ homeworkId });
+  const recipients = [{ classId, studentIds: [studentId] }];
   const { id } = await handIn(room, [RIGHT]);
   return {
     ids: [id],
@@ -67,7 +68,7 @@ export async function homeworkScene(classroom) {
       homeworkDraft: { homeworkId },
       saveHomeworkDraft: { homeworkId, draft, version: randomUUID(), basedOn: [version] },
       publishHomework: { homeworkId, version, recipients },
-      moveDueTime: { homeworkId, dueAt: draft.dueAt },
+      moveDueTime: { homeworkId, dueAt: inDays(30) },
       archiveHomework: { homeworkId, archived: true },
       handIns: { homeworkId },
       studentHandIns: { homeworkId, studentId },

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { ROOM_PATH } from '@icc/api';
 import { expect, onTestFinished } from 'vitest';
@@ -70,6 +69,9 @@ export async function liveScene({ db }, room) {
     .insertInto('participant')
     .values({ sessionId, userId: studentId, handRaisedAt: new Date() })
     .execute();
+  await live.showOnBoard({ sessionId, source: { kind: 'passage', sura: 112, from: 1, to: 1 } });
+  const board = db.selectFrom('liveSession').where('id', '=', sessionId).select('boardId');
+  const { boardId } = await board.executeTakeFirst();
 
   return {
     comingSessions: undefined,
@@ -84,7 +86,7 @@ export async function liveScene({ db }, room) {
     removeFromRoom: { sessionId, studentId, removed: true },
     blocksToShow: { sessionId, lessonId },
     showOnBoard: { sessionId, source: { kind: 'passage', sura: 1, from: 1, to: 1 } },
-    pointAt: { sessionId, boardId: randomUUID(), pointer: { line: 0, word: 0 } },
+    pointAt: { sessionId, boardId, pointer: { line: 0, word: 0 } },
     heldSessions: {},
     createRegister: register,
     deleteRegister: { sessionId: held.id },

@@ -1,14 +1,20 @@
+const COURSE_TOPICS = ['course', 'progress'] as const;
+const PLAIN_TOPICS = [
+  'messages',
+  'profile',
+  'institute',
+  'staff',
+  'live',
+  'classes',
+  'homework',
+] as const;
+
+export const TOPICS = [...COURSE_TOPICS, ...PLAIN_TOPICS];
+
 /** Names what has changed and carries none of it: the device fetches it again. */
 export type Change =
-  | { topic: 'messages' }
-  | { topic: 'profile' }
-  | { topic: 'institute' }
-  | { topic: 'staff' }
-  | { topic: 'live' }
-  | { topic: 'classes' }
-  | { topic: 'homework' }
-  | { topic: 'course'; courseId: string }
-  | { topic: 'progress'; courseId: string };
+  | { topic: (typeof PLAIN_TOPICS)[number] }
+  | { topic: (typeof COURSE_TOPICS)[number]; courseId: string };
 
 /** Browsers can't send headers with a socket, so its first message authenticates it. */
 export type ClientMessage = { type: 'hello'; accessToken: string } | { type: 'ping' };
