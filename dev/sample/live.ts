@@ -1,17 +1,16 @@
 import type { Client } from '@icc/api';
+import { inDays } from '../homework';
+import { takeRegister } from '../registers';
 
-const DAY_MS = 24 * 60 * 60_000;
+/** A term of weekly live classes, and the last three weeks' registers. */
+export async function planLiveClasses(teacher: Client, classId: string) {
+  const localStart = `${inDays(2).slice(0, 10)}T17:30`;
+  const plan = { classId, title: 'Reading aloud together', localStart, minutes: 45, weeks: 12 };
+  await teacher.api.live.scheduleSessions(plan);
 
-const eveningIn = (days: number) =>
-  `${new Date(Date.now() + days * DAY_MS).toISOString().slice(0, 10)}T17:30`;
-
-/** A term of weekly live classes, and last week's register. */
-export async function planLiveClasses({ api: { live } }: Client, classId: string) {
-  const plan = { classId, title: 'Reading aloud together' };
-  await live.scheduleSessions({ ...plan, localStart: eveningIn(2), minutes: 45, weeks: 12 });
-
-  const { id: sessionId } = await live.createRegister({ ...plan, localStart: eveningIn(-5) });
-  const ids = (await live.attendance({ sessionId })).students.map(({ id }) => id);
-  await live.markAttendance({ sessionId, studentIds: ids.slice(0, -1), mark: 'present' });
-  await live.markAttendance({ sessionId, studentIds: ids.slice(2, 3), mark: 'late' });
+  const ids = (await teacher.api.classes.roster({ classId })).students.map(({ id }) => id);
+  const room = { teacher, classId };
+  await takeRegister(room, { present: ids, excused: ids.slice(1, 2) }, -19);
+  await takeRegister(room, { present: ids.slice(0, -1) }, -12);
+  await takeRegister(room, { present: ids.slice(0, -1), late: ids.slice(2, 3) }, -5);
 }

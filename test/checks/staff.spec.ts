@@ -1,14 +1,9 @@
 import { testQuestion, withLesson } from '../../apps/server/test/lessons';
 import { newPerson } from '../../apps/server/test/cast';
 import { acceptInvitation } from '../../dev/people';
-import { goTo, signInToConsole } from '../support/console';
+import { choose, goTo, signInToConsole } from '../support/console';
 import { DESKTOP, expect, test } from '../support/fixtures';
 import { createAccount, field, press, shown } from '../support/student-app';
-
-async function choose(desk, menu, item) {
-  await press(desk, menu);
-  await desk.getByRole('menuitem', { name: item }).click();
-}
 
 test('a join card leads through sign-up to the class, which next term leaves read-only', async ({
   site,

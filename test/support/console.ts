@@ -12,3 +12,8 @@ export async function signInToConsole(page, { email, password }, path = '') {
 
 export const goTo = (page, name) =>
   page.getByRole('navigation').getByRole('link', { name }).click();
+
+export async function choose(page, menu, item) {
+  await page.getByRole('button', { name: menu, exact: true }).click();
+  await page.getByRole('menuitem', { name: item }).click();
+}

@@ -54,6 +54,7 @@ export type StudentRecord = InferType<typeof studentRecordSchema>;
 
 const wrongAnswerSchema = record({
   partId: string().defined(),
+  item: string().optional(),
   given: string().required(),
   expected: string().defined(),
   rule: oneOf(TAJWEED_RULES).optional(),

@@ -31,7 +31,7 @@ test('sorting names each misplaced item, and none that was left out', () => {
     key: links({ ba: 'moon', ta: 'sun', qaf: 'moon' }),
   };
   expect(mistakesOf(exercise, links({ ba: 'sun', ta: 'sun' }))).toEqual([
-    { partId: 'ba', given: 'ba = sun', expected: 'moon' },
+    { partId: 'ba', item: 'ba', given: 'sun', expected: 'moon' },
   ]);
 });
 

@@ -25,6 +25,8 @@ import type { TajweedRule } from '../letters';
 export interface Mistake {
   /** Empty where the answer is wrong as a whole. */
   partId: string;
+  /** The item that was put in the wrong place. */
+  item?: string;
   given: string;
   /** Empty where words can't show it. */
   expected: string;
@@ -49,14 +51,12 @@ const typedFields = ({ key }: { key: FieldsKey }, answer: FieldsAnswer, wrongIds
 const linkedPairs: Finder<'matching' | 'sorting'> = ({ question, key }, answer, wrongIds, reader) =>
   wrongIds
     .filter((partId) => targetOf(answer, partId))
-    .map((partId) => {
-      const chosen = labelOf(question.targets, targetOf(answer, partId), reader);
-      return {
-        partId,
-        given: `${labelOf(question.items, partId, reader)} = ${chosen}`,
-        expected: labelOf(question.targets, targetOf(key, partId), reader),
-      };
-    });
+    .map((partId) => ({
+      partId,
+      item: labelOf(question.items, partId, reader),
+      given: labelOf(question.targets, targetOf(answer, partId), reader),
+      expected: labelOf(question.targets, targetOf(key, partId), reader),
+    }));
 
 const finders: { [K in Kind]?: Finder<K> } = {
   fillBlanks: typedFields,

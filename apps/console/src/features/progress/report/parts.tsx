@@ -9,7 +9,7 @@ import { REPORT_WORDS } from './words';
 
 export type PartProps = TermProps & { language: Language };
 
-export function Part(props: { title: string; note?: string; children?: ReactNode }) {
+export function Part(props: { title: string; note?: ReactNode; children?: ReactNode }) {
   return (
     <section className={styles.part}>
       <header>
@@ -20,6 +20,12 @@ export function Part(props: { title: string; note?: string; children?: ReactNode
     </section>
   );
 }
+
+const Figure = ({ label, value }: { label: string; value: string | number }) => (
+  <span>
+    {label} <b dir="ltr">{value}</b>
+  </span>
+);
 
 function useWording({ record, language }: PartProps) {
   const reader = { language, courseLanguage: record.class.course.language };
@@ -76,7 +82,9 @@ export function HomeworkPart(term: PartProps) {
     );
   });
 
-  const note = average === null ? undefined : `${words.average} ${formats.percent(average)}`;
+  const note = average !== null && (
+    <Figure label={words.average} value={formats.percent(average)} />
+  );
   return (
     lines.length > 0 && (
       <Part title={words.homework} note={note}>
@@ -89,8 +97,15 @@ export function HomeworkPart(term: PartProps) {
 export function AttendancePart({ student, language }: PartProps) {
   const words = REPORT_WORDS[language];
   const counts = totalsOf(student).attendance;
-  const note = ATTENDANCE_MARKS.filter((mark) => counts[mark] > 0)
-    .map((mark) => `${words.marks[mark]} ${counts[mark]}`)
-    .join(' · ');
-  return note && <Part title={words.attendance} note={note} />;
+  return (
+    student.attendance.some(Boolean) && (
+      <Part title={words.attendance}>
+        <p className={styles.counts}>
+          {ATTENDANCE_MARKS.map((mark) => (
+            <Figure key={mark} label={words.marks[mark]} value={counts[mark]} />
+          ))}
+        </p>
+      </Part>
+    )
+  );
 }

@@ -89,18 +89,24 @@
   list-style: none;
 }
 
-/* A long list takes two columns, so that a term fits on one sheet. */
+/* A long list takes more columns, so that a term fits on one sheet. */
 .lines:has(> :nth-child(7)) {
   columns: 18em 2;
   column-gap: 2.5em;
+}
+
+.lines:has(> :nth-child(21)) {
+  columns: 14em 3;
+  column-gap: 1.5em;
+  font-size: 0.92em;
 }
 
 .lines > li {
   display: flex;
   align-items: center;
   gap: 0.75em;
-  min-height: 2.1em;
-  padding-block: 0.1em;
+  min-height: 2.2em;
+  padding-block: 0.15em;
   border-bottom: 1px solid var(--icc-line);
   break-inside: avoid;
 }
@@ -108,6 +114,13 @@
 .subject {
   flex: 1;
   min-width: 0;
+}
+
+.counts {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 2.5em;
+  margin: 0.4em 0 0;
 }
 
 .closing {
@@ -128,7 +141,7 @@
   display: grid;
   grid-template-columns: 1fr 1fr;
   gap: 2.5em;
-  margin-top: 4em;
+  margin-top: 3.25em;
   color: var(--icc-muted-text);
   font-size: 0.9em;
 }

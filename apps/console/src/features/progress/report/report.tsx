@@ -61,9 +61,7 @@ export const Report = memo(function Report({ remark, ...term }: PartProps & { re
           <div>
             {words.teacher} · <bdi>{formats.list(record.teachers)}</bdi>
           </div>
-          <div>
-            {words.parent} · <bdi>{student.displayName}</bdi>
-          </div>
+          <div>{words.parentOf(`\u2068${student.displayName}\u2069`)}</div>
         </div>
       </div>
     </article>

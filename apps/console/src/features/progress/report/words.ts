@@ -25,7 +25,7 @@ const en = {
   marks: { present: 'On time:', late: 'Late:', absent: 'Absent:', excused: 'Excused:' },
   remark: 'Teacher’s remark',
   teacher: 'Teacher',
-  parent: 'Parent or guardian',
+  parentOf: (name: string) => `Parent or guardian of ${name}`,
 };
 
 export const REPORT_WORDS: Record<Language, typeof en> = {
@@ -58,7 +58,7 @@ export const REPORT_WORDS: Record<Language, typeof en> = {
     },
     remark: 'Appréciation',
     teacher: 'Enseignant',
-    parent: 'Responsable légal',
+    parentOf: (name) => `Responsable de l’élève ${name}`,
   },
   ar: {
     title: 'تقرير الفصل الدراسي',
@@ -83,7 +83,7 @@ export const REPORT_WORDS: Record<Language, typeof en> = {
     marks: { present: 'في الموعد:', late: 'تأخّر:', absent: 'غياب:', excused: 'غياب بعذر:' },
     remark: 'ملاحظة المعلم',
     teacher: 'المعلم',
-    parent: 'ولي الأمر',
+    parentOf: (name) => `ولي أمر ${name}`,
   },
   ur: {
     title: 'ٹرم رپورٹ',
@@ -108,6 +108,6 @@ export const REPORT_WORDS: Record<Language, typeof en> = {
     marks: { present: 'وقت پر:', late: 'دیر سے:', absent: 'غیر حاضر:', excused: 'رخصت:' },
     remark: 'استاد کی رائے',
     teacher: 'استاد',
-    parent: 'والدین یا سرپرست',
+    parentOf: (name) => `${name} کے والدین یا سرپرست`,
   },
 };

@@ -4,6 +4,19 @@
   overflow-x: auto;
 }
 
+.axis {
+  display: grid;
+  flex: none;
+  align-content: space-between;
+  height: 11rem;
+  margin-block-start: 1.5rem;
+  margin-inline-end: 0.5rem;
+  color: var(--icc-muted-text);
+  font-size: 0.75rem;
+  line-height: 1rem;
+  text-align: end;
+}
+
 .column {
   display: grid;
   flex: 1 0 2.75rem;

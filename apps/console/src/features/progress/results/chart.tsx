@@ -42,9 +42,15 @@ function Column({ result, number }: { result: QuestionResult; number: number }) 
 /** A column for each question, as tall as the share of the class that missed it. */
 export function Chart({ questions }: { questions: QuestionResult[] }) {
   const { t } = useTranslation('progress', { keyPrefix: 'results' });
+  const formats = useFormats();
   return (
     <>
       <div className={styles.chart}>
+        <div aria-hidden className={styles.axis}>
+          {[100, 50, 0].map((share) => (
+            <span key={share}>{formats.percent(share)}</span>
+          ))}
+        </div>
         {questions.map((result, at) => (
           <Column key={result.exercise.revisionId} result={result} number={at + 1} />
         ))}

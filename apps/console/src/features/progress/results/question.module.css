@@ -42,7 +42,7 @@
 
 .answer {
   min-height: 3rem;
-  padding-block: 0.5rem;
+  padding-block: 0.25rem;
 }
 
 .answer + .answer {
@@ -61,8 +61,12 @@
   gap: 0.5rem;
 }
 
+.item {
+  min-width: 12%;
+}
+
 .given {
-  min-width: 30%;
+  min-width: 24%;
 }
 
 .given > svg {
@@ -80,5 +84,9 @@
 @media (width < 36em) {
   .answers {
     grid-column: 1 / -1;
+  }
+
+  .answer {
+    padding-block: 0.625rem;
   }
 }

@@ -22,12 +22,13 @@ export function WrongAnswers({ answers, font }: WrongAnswersProps) {
 
   return (
     <ul aria-label={t('results.wrongAnswers')} className={styles.answers}>
-      {answers.map(({ partId, given, expected, rule, students, example }) => (
+      {answers.map(({ partId, item, given, expected, rule, students, example }) => (
         <li key={[partId, rule, given].join()} className={styles.answer}>
           <Text size="sm" c="dimmed" miw="5.5rem">
             {t('common:count.students', { count: students })}
           </Text>
           <span className={styles.pair}>
+            {item && <span className={styles.item}>{written(item)}</span>}
             <span className={styles.given}>
               <X role="img" aria-label={t('results.wrong')} size={16} />
               {written(given)}

@@ -1,7 +1,7 @@
 import { totalsOf } from '@icc/domain';
 import { Badge, Button, Group, SimpleGrid, Stack } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
-import { MessageCircle, ScrollText } from 'lucide-react';
+import { HandHelping, MessageCircle, ScrollText } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useFormats, useQueries, useRouteId } from '../../../platform';
@@ -53,7 +53,12 @@ function StudentTerm(term: TermProps) {
       }
     >
       {reasons.length > 0 && (
-        <Notice tone="awaiting" title={t('concerns.title')} message={reasons.join(' · ')} />
+        <Notice
+          tone="awaiting"
+          icon={HandHelping}
+          title={t('concerns.title')}
+          message={reasons.join(' · ')}
+        />
       )}
       <Figures totals={totalsOf(term.student)} />
       <SimpleGrid cols={{ base: 1, lg: 2 }} spacing="lg" verticalSpacing="lg">
