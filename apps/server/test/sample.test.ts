@@ -4,11 +4,12 @@ import { greeting } from '../../../dev/greeting';
 import { rightAnswer, wrongAnswer } from '../../../dev/lessons/answers';
 import { ensureSample } from '../../../dev/sample/load';
 import { STUDENT, TEACHER } from '../../../dev/sample/people';
+import { scriptedDrafter } from '../../../dev/stand-ins/models';
 import { revisionContent } from '../src/features/courses/revisions';
 import { allSuras } from '../src/features/quran/text';
 import { credentialsOf, startWorld } from './world';
 
-const { db, services, inbox, newDevice } = await startWorld();
+const { db, services, inbox, newDevice } = await startWorld({ drafter: scriptedDrafter });
 
 // The first load breaks off once the lessons are published, before any student has signed up.
 const brokenInbox = { ...inbox, mailAfter: () => Promise.reject(new Error('Interrupted')) };
@@ -39,6 +40,14 @@ describe('the sample', () => {
     expect(loaded.map(({ name }) => name)).toEqual(['Al-Noor Institute', 'Institut Le Grenadier']);
     expect(await institutes()).toEqual(loaded);
     expect(await db.selectFrom('account').select('id').execute()).toHaveLength(17);
+  });
+
+  it('leaves two whole drafts awaiting approval', async () => {
+    const drafts = db.selectFrom('assistantDraft').orderBy('createdAt').selectAll();
+    expect(await drafts.execute()).toMatchObject([
+      { omissions: [], content: { kind: 'message', classIds: { length: 1 } } },
+      { omissions: [], content: { homework: { exercises: { length: 4 } } } },
+    ]);
   });
 
   it('uses every kind of exercise and block', () => {
