@@ -12,7 +12,7 @@ export default defineConfig({
         test: {
           name: 'packages',
           include: [
-            '{adapters/*,packages/api,packages/imports,packages/live,packages/media}/src/**/*.test.ts',
+            '{adapters/*,packages/api,packages/hifz,packages/imports,packages/live,packages/media}/src/**/*.test.ts',
             'test/*.test.ts',
           ],
         },

@@ -5,6 +5,9 @@ create table class (
   id uuid primary key default gen_random_uuid(),
   "courseId" uuid not null references course,
   name text not null,
+  "hasHifz" boolean not null default false,
+  -- When memorisation was last turned off.
+  "hifzEndedAt" timestamptz,
   "createdAt" timestamptz not null default now(),
   -- From then on its students can only read.
   "archivedAt" timestamptz

@@ -27,7 +27,7 @@ create table attempt (
   "isReplaced" boolean not null default false,
   answer jsonb,
   -- No foreign key, as the attempt arrives before its file.
-  "recordingId" uuid,
+  "recordingIds" uuid[],
   status attempt_status not null,
   -- The automatic mark is the exact fraction earned / outOf. A teacher's grade stands above it.
   earned integer,
@@ -41,7 +41,7 @@ create table attempt (
 );
 create index on attempt ("userId", "exerciseRevisionId");
 create index on attempt ("submissionId") where "submissionId" is not null;
-create index on attempt ("recordingId") where "recordingId" is not null;
+create index on attempt using gin ("recordingIds") with (fastupdate = off) where "recordingIds" is not null;
 
 -- It names no class, so progress and tries follow a student to another class of the course.
 create table progress (

@@ -33,12 +33,12 @@ create table "pastTake" (
   "attemptId" uuid not null references attempt on delete cascade,
   take integer not null,
   answer jsonb,
-  "recordingId" uuid,
+  "recordingIds" uuid[],
   -- The redo itself, where another phone's had arrived first.
   "isSurplus" boolean not null
 );
 create index on "pastTake" ("attemptId");
-create index on "pastTake" ("recordingId") where "recordingId" is not null;
+create index on "pastTake" using gin ("recordingIds") with (fastupdate = off) where "recordingIds" is not null;
 
 create table "savedCorrection" (
   id uuid primary key,

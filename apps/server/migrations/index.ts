@@ -9,6 +9,7 @@ import { messages } from './08-messages';
 import { notifications } from './09-notifications';
 import { live } from './10-live';
 import { assistant } from './11-assistant';
+import { hifz } from './12-hifz';
 
 /** SQL scripts, run once each in the order of their names. */
 export const migrations: Record<string, string> = {
@@ -23,4 +24,5 @@ export const migrations: Record<string, string> = {
   '09-notifications': notifications,
   '10-live': live,
   '11-assistant': assistant,
+  '12-hifz': hifz,
 };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { assistantScene } from './assistant';
+import { hifzInputs } from './hifz';
 import { homeworkScene } from './homework';
 import {
   attemptOf,
@@ -108,6 +109,7 @@ export async function newScene(world) {
       blockIds: [draft.blocks[0].id],
     },
     ...homework.inputs,
+    ...(await hifzInputs(room)),
     progressForUser: { studentId },
     progressTable: { classId },
     classRecord: { classId, studentId },

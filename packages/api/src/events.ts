@@ -7,6 +7,7 @@ const PLAIN_TOPICS = [
   'live',
   'classes',
   'homework',
+  'hifz',
 ] as const;
 
 export const TOPICS = [...COURSE_TOPICS, ...PLAIN_TOPICS];

@@ -42,6 +42,11 @@ export const LIMITS = {
   acceptedAnswers: 10,
   pins: 100,
   savedCorrections: 30,
+  ayaRanges: 300,
+  recitationParts: 120,
+  passagesPerPart: 150,
+  newLines: 75,
+  revisionPages: 100,
 
   points: 100,
   tries: 20,

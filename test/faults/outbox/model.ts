@@ -3,7 +3,9 @@ import { expect } from 'vitest';
 const attemptsOf = (db, childIds) =>
   db
     .selectFrom('attempt')
-    .leftJoin('media', 'media.id', 'attempt.recordingId')
+    .leftJoin('media', (join) =>
+      join.on((eb) => eb('media.id', '=', eb.fn.any('attempt.recordingIds'))),
+    )
     .where('attempt.userId', 'in', childIds)
     .selectAll('attempt')
     .select('media.studentId as recordedBy')

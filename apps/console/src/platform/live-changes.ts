@@ -17,6 +17,7 @@ const readsByTopic = (queries: Queries): Record<Topic, { key(): QueryKey }[]> =>
   live: [queries.live],
   classes: [
     queries.classes,
+    queries.hifz,
     queries.homework,
     queries.progress,
     queries.courses.courses,
@@ -25,7 +26,8 @@ const readsByTopic = (queries: Queries): Record<Topic, { key(): QueryKey }[]> =>
   course: [queries.courses, queries.classes, queries.progress],
   messages: [queries.messages],
   homework: [queries.homework, queries.progress],
-  progress: [queries.review, queries.progress, queries.homework, queries.work],
+  hifz: [queries.hifz],
+  progress: [queries.review, queries.hifz, queries.progress, queries.homework, queries.work],
 });
 
 /** Fetches again whatever the server's socket says has changed. */

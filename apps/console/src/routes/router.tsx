@@ -75,6 +75,14 @@ const teacherPages = [
     'classes/:classId/reports',
     async () => (await import('../features/progress/report/report-page')).ReportPage,
   ),
+  page(
+    'classes/:classId/hifz',
+    async () => (await import('../features/hifz/week/week-page')).WeekPage,
+  ),
+  page(
+    'classes/:classId/hifz/hear',
+    async () => (await import('../features/hifz/hearing/hearing-page')).HearingPage,
+  ),
   page('classes/:classId', async () => (await import('../features/classes/class-page')).ClassPage),
   page(
     'messages/:classId?/:studentId?',

@@ -8,6 +8,7 @@ import { assistant } from './assistant/routes';
 import { classes } from './classes/routes';
 import { courses } from './courses/routes';
 import { family } from './family/routes';
+import { hifz } from './hifz/routes';
 import { homework } from './homework/routes';
 import { institute } from './institute/routes';
 import { closeRoom, endIfForgotten } from './live/open-and-end';
@@ -39,6 +40,7 @@ export const router = forAnyone.router({
   work,
   homework,
   review,
+  hifz,
   progress,
   live,
   assistant,

@@ -35,6 +35,15 @@ export function readsFor(api: Api, studentId: string) {
     correctedItem: (classId: string, attemptId: string) =>
       routes.review.correctedItem.queryOptions({ input: { studentId, classId, attemptId } }),
 
+    hifzMap: (classId: string) =>
+      routes.hifz.hifzMap.queryOptions({ input: { studentId, classId } }),
+    furtherWords: (classId: string, from: string | undefined) =>
+      routes.hifz.hifzMap.infiniteOptions({
+        input: (after: string | undefined) => ({ studentId, classId, after }),
+        initialPageParam: from,
+        getNextPageParam: ({ next }) => next,
+      }),
+    juzText: (juz: number) => routes.hifz.juzText.queryOptions({ input: { juz: String(juz) } }),
     /** A key that matches every read within one class. */
     keyOfClass: (classId: string) => routes.key({ input: { classId } }),
   };

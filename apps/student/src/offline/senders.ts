@@ -1,6 +1,7 @@
 import { queueTakes, uploadTake } from './media/takes';
 import { settle } from './settle';
 import { settleHandIn } from './settle-hand-in';
+import { settlePortion } from './settle-portion';
 import { settleCorrections, settleRedo } from './settle-review';
 import type { Student } from './student';
 import { settleQuestion } from './thread';
@@ -48,6 +49,17 @@ export const SENDERS: { [T in WriteType]: Sender<T> } = {
     },
   },
 
+  submitPortion: {
+    lane: 'answers',
+    async send(entry, student) {
+      await student.client.api.hifz.submitPortion({
+        ...entry.payload,
+        ...envelope(entry, student),
+      });
+      await settlePortion(student, entry);
+      await queueTakes(entry, student);
+    },
+  },
   viewBlocks: {
     lane: 'answers',
     async send(entry, student) {

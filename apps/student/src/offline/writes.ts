@@ -25,6 +25,7 @@ interface Payloads {
     tag?: Omit<MessageTag, 'number'>;
     lessonId?: never;
   };
+  submitPortion: ReviewWork<Inputs['hifz']['submitPortion']>;
   redoAttempt: ReviewWork<Inputs['review']['redoAttempt']>;
   seeFeedback: ReviewWork<{ classId: string; feedbackId: string }>;
   /** The file of a recorded answer. `workId` is the attempt or sitting that named it. */

@@ -1,4 +1,4 @@
-import { classCodeSchema, flag, record, uuid } from '@icc/domain';
+import { classCodeSchema, flag, portionsSchema, record, uuid } from '@icc/domain';
 import { string } from 'yup';
 import { correctionRowSchema } from './corrections';
 import { count, nameSchema, rows, timestamp, titleSchema } from './fields';
@@ -64,6 +64,8 @@ const forStudents = {
             corrections: rows(correctionRowSchema).nullable(),
             /** The next few to hand in. */
             dueHomework: rows(dueHomeworkSchema),
+            /** The confirmed portions; null in a class without memorisation, or before a plan is set. */
+            hifz: record({ timeZone: string().required(), portions: portionsSchema }).nullable(),
             /** The open one, and then the next few. */
             liveSessions: rows(liveSessionSchema),
             /** The first lesson that isn't completed. */

@@ -4,6 +4,7 @@ import { assistant } from './assistant';
 import { classes } from './classes';
 import { courses } from './courses';
 import { family } from './family';
+import { hifz } from './hifz';
 import { homework } from './homework';
 import { institute } from './institute';
 import { live } from './live';
@@ -28,6 +29,7 @@ export const contract = {
   work,
   homework,
   review,
+  hifz,
   progress,
   live,
   assistant,
@@ -46,6 +48,7 @@ export type { QueueEntry, ReviewItem } from './review';
 export { DRAFT_KINDS, draftContentSchema } from './assistant';
 export type { AssistantStage, DraftContent, DraftKind, Misquote, Omission } from './assistant';
 export * from './fields';
+export type { HifzMap, HifzStudent } from './hifz';
 export type { BoardSource } from './live';
 export * from './live-fields';
 export type { DueHomework, HandIn, Recipient, TaughtHomework } from './homework';

@@ -6,6 +6,7 @@ import {
   LESSON_STATUSES,
   oneOf,
   OUTCOMES,
+  PORTION_KINDS,
   publishedExerciseSchema,
   record,
   uuid,
@@ -59,6 +60,7 @@ export const taughtClassSchema = record({
   name: nameSchema,
   course: courseSchema,
   isArchived: flag(),
+  hasHifz: flag(),
   /** Null once revoked. */
   code: string().defined().nullable(),
   studentCount: count(),
@@ -122,9 +124,9 @@ export const markedItemSchema = record({
 });
 export type MarkedItem = InferType<typeof markedItemSchema>;
 
-/** What an attempt was done for. `id` is the lesson's, or the homework's. */
+/** What an attempt was done for. `id` is the lesson's, the homework's or the portion's. */
 export const workSourceSchema = record({
-  type: oneOf(['practice', 'test', 'homework']),
+  type: oneOf(['practice', 'test', 'homework', ...PORTION_KINDS]),
   id: uuid(),
   title: titleSchema,
 });

@@ -4,9 +4,9 @@ import { audioSchema } from '../content/media';
 import { citationOf, citationSchema, passageSchema } from '../content/passage';
 import { problemsWhere } from '../content/problems';
 import { LIMITS } from '../limits';
-import { flag, record, text } from '../validation/fields';
+import { flag, list, record, text } from '../validation/fields';
 import { defineKind, type Content } from './kind';
-import { recording } from './markers/recording';
+import { recording, takesOf } from './markers/recording';
 
 /** What is recited: the passage if there is one, and otherwise the text. */
 const recited = record({ passage: passageSchema.optional(), text: text(LIMITS.blockText) });
@@ -16,10 +16,17 @@ const question = recited.shape({
   /** The words are then in the key, and the question has only the passage's citation. */
   hideText: flag(),
   citation: citationSchema.optional(),
+  /** In place of all that, a memorised portion: the passages of each recording that it takes. */
+  parts: list(list(passageSchema, LIMITS.passagesPerPart), LIMITS.recitationParts).optional(),
+});
+
+const answer = recording.answer.shape({
+  /** The recordings of the parts after the first. */
+  later: list(recording.take, LIMITS.recitationParts).optional(),
 });
 
 type Recitation = Content<InferType<typeof question>, InferType<typeof recited>>;
-export type RecitationSource = Omit<InferType<typeof question>, 'citation'>;
+export type RecitationSource = Omit<InferType<typeof question>, 'citation' | 'parts'>;
 
 export function recitationFrom({ audio, hideText, ...words }: RecitationSource): Recitation {
   const [shown, hidden] = hideText ? [{ text: '' }, words] : [words, { text: '' }];
@@ -39,9 +46,10 @@ export const recitationSource = (content: {
 });
 
 export const recitation = defineKind(
-  { question, key: recited, answer: recording.answer },
+  { question, key: recited, answer },
   {
     ...recording.logic,
+    isComplete: ({ parts }, given) => takesOf(given).length === (parts?.length ?? 1),
     isUnclearAlone: ({ hideText, citation, audio }) => hideText && !citation && !audio,
     blank: () => recitationFrom({ text: '', hideText: false }),
 

@@ -1,8 +1,10 @@
 import type { InferType } from 'yup';
 import type { PublishedExercise } from '../content/exercise';
 import { audioSchema, type AudioRef } from '../content/media';
+import type { Passage } from '../content/passage';
 import { splitWords } from '../arabic';
 import { recitationSource, type AnswerOf } from '../kinds';
+import { lengthOf, takesOf } from '../kinds/markers/recording';
 import { TAJWEED_RULES } from '../letters';
 import { LIMITS } from '../limits';
 import { integer, oneOf, record, text, uuid } from '../validation/fields';
@@ -32,7 +34,7 @@ export type Correction = InferType<typeof correctionSchema>;
 /** Without a word and a moment, it is about the answer as a whole. */
 export const pinSchema = correctionSchema.shape({
   word: wordSchema.nullable(),
-  atMs: integer(0, LIMITS.lessonMediaMs).nullable(),
+  atMs: integer(0, LIMITS.recordingMs * (LIMITS.recitationParts + 1)).nullable(),
 });
 export type Pin = InferType<typeof pinSchema>;
 
@@ -42,25 +44,45 @@ export const isSameWord = (a: RecitedWord, b: RecitedWord | null): boolean =>
 const wordsOf = (line: string, sura: number | null, aya: number | null): RecitedWord[] =>
   splitWords(line).map((word, position) => ({ text: word, sura, aya, position }));
 
-function whatIsSaid(exercise: PublishedExercise) {
-  if (exercise.kind === 'recitation') return recitationSource(exercise);
-  return {
-    passage: undefined,
-    text: exercise.kind === 'listenRepeat' ? exercise.question.text : '',
-  };
+/** The words of the passages, aya by aya. */
+export const linesOf = (passages: readonly Passage[]): RecitedWord[][] =>
+  passages.flatMap(({ sura, ayat }) => ayat.map((aya) => wordsOf(aya.text, sura, aya.number)));
+
+export function recitedPassages(exercise: PublishedExercise): Passage[] {
+  if (exercise.kind !== 'recitation') return [];
+  const { passage } = recitationSource(exercise);
+  return exercise.question.parts?.flat() ?? (passage ? [passage] : []);
+}
+
+function plainText(exercise: PublishedExercise) {
+  if (exercise.kind === 'recitation') return recitationSource(exercise).text;
+  return exercise.kind === 'listenRepeat' ? exercise.question.text : '';
 }
 
 /** The words to which a correction can be pinned, aya by aya. A withheld key withholds them. */
 export function recitedLines(exercise: PublishedExercise): RecitedWord[][] {
-  const { passage, text: plain } = whatIsSaid(exercise);
-  const lines = passage
-    ? passage.ayat.map((aya) => wordsOf(aya.text, passage.sura, aya.number))
-    : [wordsOf(plain, null, null)];
+  const ayat = linesOf(recitedPassages(exercise));
+  const lines = ayat.length > 0 ? ayat : [wordsOf(plainText(exercise), null, null)];
   return lines.filter((words) => words.length > 0);
 }
 
-export const recordingIn = (answer: AnswerOf | null): AudioRef | null =>
-  answer && 'recording' in answer ? answer.recording : null;
+export function arePinnedIn(lines: RecitedWord[][], pins: Pin[]): boolean {
+  const recited = lines.flat();
+  return pins.every(
+    ({ word }) => !word || recited.find((each) => isSameWord(each, word))?.text === word.text,
+  );
+}
+
+/** One, or for a long portion one for each part. A pin's moment counts from the start of the first. */
+export const recordingsIn = (answer: AnswerOf | null): AudioRef[] =>
+  answer && 'recording' in answer ? takesOf(answer) : [];
+
+export const startOfPart = (recordings: readonly AudioRef[], part: number) =>
+  lengthOf(recordings.slice(0, part));
+
+/** The recording in which a moment falls. Its very end is still its own. */
+export const partAt = (recordings: readonly AudioRef[], atMs: number) =>
+  recordings.slice(1).filter((_, part) => startOfPart(recordings, part + 1) < atMs).length;
 
 // A teacher clicks a word after hearing it, so most of its moment lies before the click.
 const BEFORE_CLICK_MS = 2_500;

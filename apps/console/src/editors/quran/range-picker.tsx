@@ -1,15 +1,9 @@
-import { searchKey, toWesternDigits, type Passage } from '@icc/domain';
+import { searchKey, toWesternDigits, type AyaRange, type Passage } from '@icc/domain';
 import { Button, Group, Loader, Select, type OptionsFilter } from '@mantine/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { errorMessage, useQueries } from '../../platform';
 import { Notice, notifyError } from '../../ui';
-
-interface AyaRange {
-  sura: number;
-  from: number;
-  to: number;
-}
 
 /** A short sura is taken whole, and a long one from its opening. */
 const FIRST_AYAT = 11;
@@ -19,15 +13,16 @@ const numbers = (from: number, to: number) =>
 
 const keyOf = (text: string) => searchKey(toWesternDigits(text));
 
-const inAnySpelling: OptionsFilter<number> = ({ options, search }) =>
+export const inAnySpelling: OptionsFilter<number> = ({ options, search }) =>
   options.filter((option) => 'label' in option && keyOf(option.label).includes(keyOf(search)));
 
 interface RangePickerProps {
   range: AyaRange | undefined;
+  isOneAya?: boolean;
   onPick: (passage: Passage) => void;
 }
 
-export function RangePicker({ range: stored, onPick }: RangePickerProps) {
+export function RangePicker({ range: stored, isOneAya, onPick }: RangePickerProps) {
   const { t } = useTranslation(['editors', 'common']);
   const { quran } = useQueries();
   const list = useQuery(quran.suras.queryOptions({ staleTime: Infinity }));
@@ -93,15 +88,17 @@ export function RangePicker({ range: stored, onPick }: RangePickerProps) {
           range && from && pick({ sura: range.sura, from, to: Math.max(from, range.to) })
         }
       />
-      <Select<number>
-        {...searching}
-        label={t('quran.to')}
-        flex="1 1 6rem"
-        disabled={!range}
-        data={numbers(range?.from ?? 1, lengthOf(range?.sura))}
-        value={range?.to ?? null}
-        onChange={(to) => range && to && pick({ sura: range.sura, from: range.from, to })}
-      />
+      {!isOneAya && (
+        <Select<number>
+          {...searching}
+          label={t('quran.to')}
+          flex="1 1 6rem"
+          disabled={!range}
+          data={numbers(range?.from ?? 1, lengthOf(range?.sura))}
+          value={range?.to ?? null}
+          onChange={(to) => range && to && pick({ sura: range.sura, from: range.from, to })}
+        />
+      )}
     </Group>
   );
 }

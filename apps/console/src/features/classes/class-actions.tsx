@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useClient } from '../../platform';
 import { ActionsMenu, confirmAction, useWrite } from '../../ui';
 import { useDialog } from '../../ui/form/use-dialog';
+import { HifzButton, useHifzSwitch } from '../hifz/class-links';
 
 const RenameForm = lazy(async () => ({ default: (await import('./rename-class')).RenameForm }));
 const ClassTeachers = lazy(async () => ({
@@ -19,6 +20,7 @@ export function ClassActions({ taught }: { taught: TaughtClass }) {
   const { t } = useTranslation(['terms', 'classes', 'staff']);
   const { api } = useClient();
   const dialog = useDialog();
+  const hifzSwitch = useHifzSwitch(taught);
   const archive = useWrite(() => api.terms.archiveClass({ classId: taught.id, archived: true }));
   const forms = [
     [Pencil, t('classes:rename'), <RenameForm taught={taught} onDone={dialog.close} />],
@@ -36,6 +38,7 @@ export function ClassActions({ taught }: { taught: TaughtClass }) {
 
   return (
     <>
+      <HifzButton taught={taught} />
       <ActionsMenu name={taught.name} label={t('manage')}>
         {forms.map(([Icon, title, form]) => (
           <Menu.Item
@@ -46,6 +49,7 @@ export function ClassActions({ taught }: { taught: TaughtClass }) {
             {title}
           </Menu.Item>
         ))}
+        {!taught.isArchived && hifzSwitch}
         {!taught.isArchived && (
           <Menu.Item leftSection={<Archive size={16} />} onClick={askToArchive}>
             {t('archive.action')}

@@ -9,7 +9,7 @@ import type { PendingWrite } from './desk/writes';
 export function SendingStatus() {
   const { t } = useTranslation('review');
   const onTheirWay = usePendingWrites().filter(({ status }) => status !== 'refused');
-  const number = onTheirWay.filter(({ type }) => type === 'grade').length;
+  const number = onTheirWay.filter(({ type }) => type === 'grade' || type === 'hear').length;
   const isHeldUp = onTheirWay.some(({ failures }) => failures > 0);
   if (number === 0) return null;
 

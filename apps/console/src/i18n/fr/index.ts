@@ -11,6 +11,7 @@ import accounts from './accounts.json';
 import common from './common.json';
 import terms from './terms.json';
 import staff from './staff.json';
+import hifz from './hifz.json';
 import homework from './homework.json';
 import live from './live.json';
 import media from './media.json';
@@ -28,6 +29,7 @@ export const strings = {
   common,
   terms,
   staff,
+  hifz,
   homework,
   live,
   media,

@@ -1,9 +1,9 @@
-import { Modal } from '@mantine/core';
+import { Modal, type ModalProps } from '@mantine/core';
 import { Suspense, useState, type ReactNode } from 'react';
 import { LoadingState } from '../loaded';
 
 /** For a form that opens from a menu, which is gone by the time it shows. The form may be lazy. */
-export function useDialog() {
+export function useDialog(size?: ModalProps['size']) {
   const [shown, setShown] = useState<{ title: string; form: ReactNode }>();
   const [isOpen, setOpen] = useState(false);
   const close = () => setOpen(false);
@@ -14,7 +14,13 @@ export function useDialog() {
   }
 
   const element = (
-    <Modal title={shown?.title} opened={isOpen} onClose={close} closeOnClickOutside={false}>
+    <Modal
+      size={size}
+      title={shown?.title}
+      opened={isOpen}
+      onClose={close}
+      closeOnClickOutside={false}
+    >
       <Suspense fallback={<LoadingState />}>{shown?.form}</Suspense>
     </Modal>
   );

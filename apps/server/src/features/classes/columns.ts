@@ -25,6 +25,7 @@ export const joinedClassJson = jsonBuildObject({
 
 export const taughtClassJson = jsonBuildObject({
   ...identity,
+  hasHifz: eb.ref('class.hasHifz'),
   code: eb
     .selectFrom('classCode')
     .whereRef('classCode.classId', '=', 'class.id')

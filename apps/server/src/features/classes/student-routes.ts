@@ -6,6 +6,7 @@ import { prepare } from '../../platform/database/prepare';
 import type { RateLimit } from '../../platform/rate-limits';
 import { forStudent } from '../../platform/routes';
 import { comingSessionsJson } from '../live/sessions';
+import { hifzOnHome } from '../hifz/columns';
 import { dueHomework } from '../homework/columns';
 import { unreadByStudent } from '../messages/unread';
 import { courseStanding } from '../progress/lesson-progress';
@@ -25,6 +26,7 @@ const classCards = prepare<{ studentId: string }>()((db, arg) =>
     .select(unreadByStudent.as('unreadMessages'))
     .select(correctionsOnHome(db).as('corrections'))
     .select(dueHomework.as('dueHomework'))
+    .select(hifzOnHome.as('hifz'))
     .select([joinedClassJson.as('class'), courseStanding.as('standing')])
     .select(comingSessionsJson.as('liveSessions')),
 );
@@ -34,6 +36,7 @@ export const home = routes.home.handler(async ({ context: { db }, input }) => ({
     ...row.class,
     dueHomework: row.class.isArchived ? [] : row.dueHomework,
     corrections: row.corrections?.map(toCorrectionRow) ?? null,
+    hifz: row.hifz,
     ...row.standing,
     unreadMessages: row.unreadMessages,
     liveSessions: row.liveSessions,

@@ -54,6 +54,14 @@ const joinedClassesSentIt = (db: Database, studentId: Operand) =>
     .where('recipient.mediaId', '=', THIS_FILE)
     .where(sql<boolean>`coalesce(recipient."studentId" = ${studentId}, "sentIn".id = class.id)`);
 
+/** The voice on a word to watch follows the record, to any class of the institute. */
+const ownSlipsWithIt = (db: Database, studentId: Operand) =>
+  joinedClasses(db, studentId)
+    .innerJoin('hifzRecord', 'hifzRecord.instituteId', 'institute.id')
+    .innerJoin('slip', 'slip.recordId', 'hifzRecord.id')
+    .where('hifzRecord.userId', '=', studentId)
+    .where('slip.voiceId', '=', THIS_FILE);
+
 const readByTeacher = prepare<{ ids: string[]; id: string; instituteId: string }>()((db, arg) =>
   mediaAmong(db, arg('ids')).where((eb) =>
     eb.or([
@@ -72,6 +80,7 @@ const readByStudent = prepare<{ ids: string[]; id: string }>()((db, arg) =>
       exists(publishedLessonsWithIt(db, arg('id'))),
       exists(publishedHomeworkWithIt(db, arg('id'))),
       exists(joinedClassesSentIt(db, arg('id'))),
+      exists(ownSlipsWithIt(db, arg('id'))),
       exists(joinedClasses(db, arg('id')).where('institute.logoId', '=', THIS_FILE)),
     ]),
   ),

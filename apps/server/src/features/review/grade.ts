@@ -1,5 +1,5 @@
 import { refusal, type Inputs, type Marking } from '@icc/api';
-import { isSameWord, mediaIdsIn, recitedLines, type Pin } from '@icc/domain';
+import { arePinnedIn, mediaIdsIn, recitedLines, type Pin } from '@icc/domain';
 import { sql } from 'kysely';
 import { teachersOfClass } from '../../platform/audiences';
 import type { Teacher } from '../../platform/caller';
@@ -9,10 +9,12 @@ import type { AttemptStatus } from '../../platform/database/tables';
 import { forTeacher } from '../../platform/routes';
 import type { Services } from '../../platform/services';
 import { exerciseRevisionJson } from '../courses/exercise-revisions';
+import { followMark } from '../hifz/follow-mark';
 import { sendVoiceNotes } from '../media/voice-notes';
 import { notify } from '../notifications/notify';
 import { attemptsWithExercises } from '../work/attempts';
 import { announceWork } from '../work/intake';
+import { hasItsRecordings } from '../work/recordings';
 import { rescore } from './rescore';
 import { itemToReview, lockTaughtAttempt, type LockedAttempt } from './review-item';
 
@@ -21,9 +23,7 @@ type Mark = Pick<Marking, 'grade' | 'isHandedBack'>;
 
 const statusWithoutFeedback = sql<AttemptStatus>`(case
   when earned is not null then 'autoMarked'
-  when "recordingId" is null or exists (
-    select from media where media.id = "recordingId" and media."studentId" = attempt."userId"
-  ) then 'awaitingReview'
+  when ${hasItsRecordings} then 'awaitingReview'
   else 'draft'
 end)::attempt_status`;
 
@@ -47,15 +47,13 @@ function ensureMark({ points, earned }: LockedAttempt, { grade, isHandedBack }: 
 }
 
 async function ensureWordsRecited(trx: Database, attemptId: string, pins: Pin[]) {
-  const pinned = pins.flatMap(({ word }) => word ?? []);
-  if (pinned.length === 0) return;
+  if (!pins.some(({ word }) => word)) return;
   const { exercise } = await attemptsWithExercises(trx)
     .where('attempt.id', '=', attemptId)
     .select(exerciseRevisionJson.as('exercise'))
     .executeTakeFirstOrThrow();
 
-  const recited = recitedLines(exercise).flat();
-  if (pinned.some((word) => recited.find((each) => isSameWord(each, word))?.text !== word.text)) {
+  if (!arePinnedIn(recitedLines(exercise), pins)) {
     throw refusal('INVALID_INPUT', { path: 'marking.pins', rule: 'recitedWord' });
   }
 }
@@ -125,6 +123,7 @@ async function changeMark(
   const attempt = await db.transaction().execute(async (trx) => {
     const locked = await lockTaughtAttempt(trx, teacher, attemptId);
     await change(trx, locked);
+    if (locked.hasHifz || locked.portionId) await followMark(trx, teacher, locked);
     return locked;
   });
   announceWork(context, { ...attempt, teacherIds: await teachersOfClass(db, attempt.classId) });

@@ -26,7 +26,7 @@ const lockOwnAttempt = (trx: Database, { studentId, attemptId }: Redo) =>
     .where(sql<boolean>`(${closedAt} >= now() - interval '60 days') is not false`)
     .forNoKeyUpdate('attempt')
     .select(['attempt.classId', 'class.courseId', 'attempt.submissionId'])
-    .select(['attempt.take', 'attempt.answer', 'attempt.recordingId'])
+    .select(['attempt.take', 'attempt.answer', 'attempt.recordingIds'])
     .select(exerciseRevisionJson.as('exercise'))
     .select(sql<boolean>`${closedAt} is not null`.as('afterClosing'))
     .executeTakeFirst();
@@ -52,10 +52,10 @@ async function redo(trx: Database, sent: Redo) {
   const marked = { ...markedColumns(attempt.exercise, sent.answer), take };
 
   const isSurplus = take <= attempt.take;
-  const { answer, recordingId, take: pastTake } = isSurplus ? marked : attempt;
+  const { answer, recordingIds, take: pastTake } = isSurplus ? marked : attempt;
   const isNew = await trx
     .insertInto('pastTake')
-    .values({ id, attemptId, take: pastTake, answer, recordingId, isSurplus })
+    .values({ id, attemptId, take: pastTake, answer, recordingIds, isSurplus })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();

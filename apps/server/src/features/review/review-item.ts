@@ -22,7 +22,7 @@ export const lockTaughtAttempt = async (trx: Database, teacher: Teacher, attempt
       .forNoKeyUpdate('attempt')
       .select(['attempt.id', 'attempt.userId as studentId', 'attempt.classId', 'class.courseId'])
       .select(['attempt.submissionId', 'attempt.take', 'attempt.earned', 'points'])
-      .select(attemptSource.as('source'))
+      .select(['class.hasHifz', 'exerciseRevision.portionId', attemptSource.as('source')])
       .executeTakeFirst(),
   );
 

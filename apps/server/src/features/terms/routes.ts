@@ -62,10 +62,11 @@ const archiveClass = routes.archiveClass.handler(async ({ context, input }) => {
 
 const startNextTerm = routes.startNextTerm.handler(async ({ context, input }) => {
   const { db, teacher } = context;
-  const { id: lastId } = await taughtClass(db, teacher, input.classId);
+  const { id: lastId, hasHifz } = await taughtClass(db, teacher, input.classId);
 
   const next = await db.transaction().execute(async (tx) => {
     const { id } = await addClass(tx, teacher, input.courseId, input.name);
+    await tx.updateTable('class').set({ hasHifz }).where('id', '=', id).execute();
     const classId = sql`${id}::uuid`.as('classId');
     await tx
       .insertInto('classTeacher')

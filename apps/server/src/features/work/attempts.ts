@@ -24,14 +24,15 @@ function checked({ kind }: ExerciseRevision, given: unknown): AnswerOf {
 export function markedColumns(exercise: ExerciseRevision, given: unknown) {
   const answer = given === null ? null : checked(exercise, given);
   const auto = markAnswer(exercise, answer);
-  const [recordingId = null] = auto ? [] : mediaIdsIn(answer);
-  const unmarked = recordingId ? 'draft' : 'awaitingReview';
+  const named = auto ? [] : mediaIdsIn(answer);
+  const recordingIds = named.length > 0 ? named : null;
+  const unmarked = recordingIds ? 'draft' : 'awaitingReview';
   const status: AttemptStatus = auto ? 'autoMarked' : unmarked;
 
   return {
     exerciseRevisionId: exercise.revisionId,
     answer,
-    recordingId,
+    recordingIds,
     status,
     earned: auto?.earned ?? null,
     outOf: auto?.outOf ?? null,

@@ -50,11 +50,11 @@ export function withAttempts(
     with ${steps}, attempts as (
       insert into attempt (
         "submissionId", "userId", "classId", "afterClosing", "finishedAt",
-        "exerciseRevisionId", answer, "recordingId", status, earned, "outOf", parts
+        "exerciseRevisionId", answer, "recordingIds", status, earned, "outOf", parts
       )
       select
         stored.id, stored."userId", stored."classId", stored."afterClosing", stored."finishedAt",
-        "exerciseRevisionId", answer, "recordingId", status, earned, "outOf", parts
+        "exerciseRevisionId", answer, "recordingIds", status, earned, "outOf", parts
       from stored, jsonb_populate_recordset(null::attempt, ${attempts})
     )
     select ${sql.join(submissionColumns)} from stored as submission`;
@@ -75,7 +75,7 @@ async function markAndStore(services: Services, sent: Sent, paper: Paper) {
     throw error;
   });
 
-  if (attempts.some(({ recordingId }) => recordingId))
+  if (attempts.some(({ recordingIds }) => recordingIds))
     await attachRecordings(services, sent.studentId);
   announceWork(services, paper);
   return submission;

@@ -7,9 +7,9 @@ import { announceWork } from './intake';
 
 /** Whether the attempt names this recording, in its latest take or an earlier one. */
 export const namesRecording = (recordingId: Operand) => sql<boolean>`attempt.id = any(array(
-  select latest.id from attempt as latest where latest."recordingId" = ${recordingId}
+  select latest.id from attempt as latest where latest."recordingIds" @> array[${recordingId}::uuid]
   union all
-  select past."attemptId" from "pastTake" as past where past."recordingId" = ${recordingId}
+  select past."attemptId" from "pastTake" as past where past."recordingIds" @> array[${recordingId}::uuid]
 ))`;
 
 /** The attempt, by one of these students, that has named this recording. */
@@ -21,19 +21,22 @@ export const awaitedRecording = (db: Database, studentIds: string[], recordingId
     .select(['userId as studentId', 'classId'])
     .executeTakeFirst();
 
-/**
- * Passes to the teacher each of a student's drafts whose recording has arrived. Only the student's
- * own files count, so naming someone else's gains nothing.
- */
+/** Only the student's own files count, so naming someone else's gains nothing. */
+export const hasItsRecordings = sql<boolean>`coalesce(cardinality(attempt."recordingIds"), 0) = (
+  select count(*) from media
+  where media.id = any(attempt."recordingIds") and media."studentId" = attempt."userId"
+)`;
+
+/** Passes to the teacher each of a student's drafts whose recordings have all arrived. */
 export async function attachRecordings(services: Services, studentId: string): Promise<void> {
   const { db } = services;
   const attached = await db
     .updateTable('attempt')
-    .from(['media', 'class'])
+    .from('class')
     .set({ status: 'awaitingReview' })
-    .whereRef('media.id', '=', 'attempt.recordingId')
+
     .whereRef('class.id', '=', 'attempt.classId')
-    .where('media.studentId', '=', studentId)
+    .where(hasItsRecordings)
     .where('attempt.userId', '=', studentId)
     .where('attempt.status', '=', 'draft')
     .returning(['attempt.classId', 'class.courseId'])

@@ -18,5 +18,9 @@ export const attemptSource = sql<WorkSource>`coalesce(
     from homework as owner
     join "homeworkRevision" as present on present.id = owner."revisionId"
     where owner.id = "exerciseRevision"."homeworkId"
+  ),
+  (
+    select json_build_object('type', owner.kind, 'id', owner.id, 'title', owner.title)
+    from "sentPortion" as owner where owner.id = "exerciseRevision"."portionId"
   )
 )`;

@@ -38,7 +38,7 @@ export const submitAttempt = forStudent.work.submitAttempt.handler(async ({ cont
       .onConflict((conflict) => conflict.doNothing())
       .execute();
     await flagReplacedTakes(db, input);
-    if (marked.recordingId) await attachRecordings(context, studentId);
+    if (marked.recordingIds) await attachRecordings(context, studentId);
     announceWork(context, intake);
   }
 

@@ -7,6 +7,7 @@ import { useCachedQuery, usePendingWork, useStudent, type HomeClass } from '../.
 import { Button, Column, List, PageTitle, PendingState, Screen, SyncTag } from '../../ui';
 import { useUser } from '../accounts/account-provider';
 import { Siblings } from '../family/siblings';
+import { TodaysHifz } from '../hifz/todays-hifz';
 import { DueHomework } from '../homework/due-homework';
 import { ComingClasses } from '../live/coming-classes';
 import { LiveBanners } from '../live/live-banners';
@@ -64,6 +65,7 @@ export function HomeScreen() {
             <UnsentWork />
             <NewCorrections classes={home.data.classes} />
             <DueHomework classes={home.data.classes} />
+            <TodaysHifz classes={home.data.classes} />
           </>
         }
         ListFooterComponent={

@@ -4,6 +4,7 @@ import type { HomeClass, Student } from '../../offline';
 import type { ReadOptions } from '../../offline/cache';
 import { threadRead } from '../../offline/thread';
 import { loadFonts } from '../../ui/use-font';
+import { holdHifz } from '../hifz/copies';
 import { keepMedia } from '../media';
 import { updateCopy } from './course-copy';
 
@@ -40,6 +41,7 @@ export async function fetchAhead(student: Student, classes: HomeClass[]): Promis
     student.cache.hold(student.reads.threads()),
     holdDueHomework(student),
     ...classes.map(({ id }) => holdWithMedia(student, id, threadRead(student, id))),
+    ...classes.map((joined) => holdHifz(student, joined)),
     ...classes.map((joined) => holdClass(student, joined)),
   ]);
   return results.every(({ status }) => status === 'fulfilled');

@@ -19,6 +19,7 @@ const ICONS: Record<PendingWrite['type'], Glyph> = {
   submitTest: ClipboardCheck,
   submitHomework: NotebookPen,
   viewBlocks: BookOpen,
+  submitPortion: Mic,
   uploadTake: Mic,
   askQuestion: MessageCircle,
   redoAttempt: Pencil,

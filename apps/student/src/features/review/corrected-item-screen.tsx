@@ -1,5 +1,5 @@
 import type { CorrectedItem } from '@icc/api';
-import { isKind, recordingIn } from '@icc/domain';
+import { isKind, mediaIdsIn } from '@icc/domain';
 import { useTranslation } from 'react-i18next';
 import { usePendingWork } from '../../offline';
 import { OutcomeBadge, UpdateNotice } from '../../players';
@@ -14,7 +14,7 @@ function Corrected({ item }: { item: CorrectedItem }) {
   const localise = useLocalise();
   const { exercise, attempt, source } = item;
   const { feedback } = attempt;
-  const upload = usePendingWork().filter(({ id }) => id === recordingIn(attempt.answer)?.mediaId);
+  const upload = usePendingWork().filter(({ id }) => mediaIdsIn(attempt.answer).includes(id));
 
   return (
     <Screen

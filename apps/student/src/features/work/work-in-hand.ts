@@ -7,7 +7,7 @@ import type { Sitting, WorkInHand } from './sitting/sitting';
 
 const opened = new WeakMap<Student, WorkInHand>();
 
-function sharedBetweenTabs<T>(store: Store<T>) {
+export function sharedBetweenTabs<T>(store: Store<T>) {
   const kept = createKept(store);
   store.watch(() => void kept.load());
   return kept;

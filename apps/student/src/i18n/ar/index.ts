@@ -2,6 +2,7 @@ import accounts from './accounts.json';
 import classes from './classes.json';
 import common from './common.json';
 import family from './family.json';
+import hifz from './hifz.json';
 import homework from './homework.json';
 import lesson from './lesson.json';
 import live from './live.json';
@@ -21,6 +22,7 @@ export const strings = {
   classes,
   common,
   family,
+  hifz,
   homework,
   lesson,
   live,

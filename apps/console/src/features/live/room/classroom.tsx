@@ -1,12 +1,12 @@
 import type { TaughtClass } from '@icc/api';
 import { isInRoom, type Exit } from '@icc/live';
 import type { LiveRoomProvider } from '@icc/ports';
-import { ActionIcon, Badge, Button, Popover, Stack } from '@mantine/core';
+import { ActionIcon, Badge, Button, Popover, Stack, Switch } from '@mantine/core';
 import { MonitorUp, MonitorX, Radio, Settings, VolumeX, WifiOff } from 'lucide-react';
-import { useEffect } from 'react';
+import { lazy, Suspense, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Notice, Page } from '../../../ui';
+import { LoadingState, Notice, Page } from '../../../ui';
 import { Board } from '../board/board';
 import { DeviceChoices, DeviceFaults } from '../devices/device-choices';
 import pictures from '../devices/picture.module.css';
@@ -18,6 +18,10 @@ import { LeaveGuard } from './leave-guard';
 import styles from './room.module.css';
 import { Roster } from './roster';
 import { useRoom } from './use-room';
+
+const LiveHearing = lazy(async () => ({
+  default: (await import('../../hifz/hearing/live-hearing')).LiveHearing,
+}));
 
 interface ClassroomProps {
   taught: TaughtClass;
@@ -33,6 +37,7 @@ export function Classroom({ taught, sessionId, provider, devices, onExit }: Clas
   const room = useRoom(provider, sessionId, devices.stream, screen.stream);
   const { phase, snapshot, board, call, trouble } = useStore(room.store);
   const { roster = [], feeds = [], pointer = null } = snapshot ?? {};
+  const [isHearing, setHearing] = useState(false);
   const speaker = roster.find(({ hasFloor }) => hasFloor);
 
   useEffect(() => {
@@ -75,7 +80,13 @@ export function Classroom({ taught, sessionId, provider, devices, onExit }: Clas
 
       <div className={styles.columns}>
         <div className={styles.column}>
-          <Board sessionId={sessionId} course={taught.course} block={board} pointer={pointer} />
+          {speaker && isHearing ? (
+            <Suspense fallback={<LoadingState />}>
+              <LiveHearing classId={taught.id} studentId={speaker.id} />
+            </Suspense>
+          ) : (
+            <Board sessionId={sessionId} course={taught.course} block={board} pointer={pointer} />
+          )}
         </div>
         <div className={styles.column}>
           <SelfView devices={devices}>
@@ -101,7 +112,18 @@ export function Classroom({ taught, sessionId, provider, devices, onExit }: Clas
                 </div>
               ),
           )}
-          {speaker && <Floor sessionId={sessionId} student={speaker} />}
+          {speaker && (
+            <Floor sessionId={sessionId} student={speaker}>
+              {taught.hasHifz && (
+                <Switch
+                  mt="sm"
+                  label={t('hearPortion')}
+                  checked={isHearing}
+                  onChange={({ currentTarget }) => setHearing(currentTarget.checked)}
+                />
+              )}
+            </Floor>
+          )}
           <Roster sessionId={sessionId} roster={roster} />
         </div>
       </div>

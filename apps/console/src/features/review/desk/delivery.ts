@@ -1,4 +1,5 @@
-import { failureOf, type ReviewItem } from '@icc/api';
+import { failureOf, type HifzStudent, type ReviewItem } from '@icc/api';
+import { isSamePortion, type Rating } from '@icc/domain';
 import { createOutbox, type Entry } from '@icc/outbox';
 import { newId, type Services } from '../../../platform';
 import { outboxStorage } from './storage';
@@ -6,7 +7,7 @@ import { keyOf, type Write } from './writes';
 
 /** One teacher's outbox. What arrives is in the console's copies before it leaves the outbox. */
 export function openDelivery({ client, queries, queryClient }: Services, teacherId: string) {
-  const { review } = client.api;
+  const { review, hifz } = client.api;
   /** Takes that the server has marked, though a copy of the queue may still list them. */
   const marked = new Set<string>();
 
@@ -17,6 +18,27 @@ export function openDelivery({ client, queries, queryClient }: Services, teacher
     queryClient.setQueryData(queryKey, reply);
   }
 
+  async function showRating(
+    write: Write & { type: 'hear' | 'undoHearing' },
+    rating: Rating | null,
+  ) {
+    const queryKey = queries.hifz.hifzClass.queryKey({ input: { classId: write.classId } });
+    const rated = (student: HifzStudent) => ({
+      ...student,
+      portions: student.portions.map((portion) =>
+        student.id === write.studentId && isSamePortion(portion, write)
+          ? { ...portion, rating }
+          : portion,
+      ),
+    });
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(
+      queryKey,
+      (held) => held && { ...held, students: held.students.map(rated) },
+    );
+    void queryClient.invalidateQueries({ queryKey });
+  }
+
   async function send(entry: Entry<Write>) {
     switch (entry.type) {
       case 'uploadVoice':
@@ -25,6 +47,14 @@ export function openDelivery({ client, queries, queryClient }: Services, teacher
       case 'saveCorrection':
         await review.saveCorrection({ correction: entry.correction });
         await queryClient.invalidateQueries({ queryKey: queries.review.savedCorrections.key() });
+        break;
+      case 'hear':
+        await hifz.hearPortion({ ...entry, finishedAt: entry.createdAt, sentAt: Date.now() });
+        await showRating(entry, entry.rating);
+        break;
+      case 'undoHearing':
+        await hifz.undoHearing({ ...entry, id: entry.hearingId });
+        await showRating(entry, null);
         break;
       case 'grade':
         await show(await review.gradeAttempt(entry));

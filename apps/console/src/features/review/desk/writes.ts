@@ -8,11 +8,17 @@ export interface Take {
 
 export const keyOf = ({ attemptId, take }: Take) => `${attemptId}:${take}`;
 
+type Hearing = Omit<Inputs['hifz']['hearPortion'], 'id' | 'finishedAt' | 'sentAt'> & {
+  studentName: string;
+};
+
 /** Each names its own attempt and files, so no delay can bring it to another student. */
 export type Write =
   | { type: 'uploadVoice'; file: Blob }
   | ({ type: 'saveCorrection' } & Inputs['review']['saveCorrection'])
   | ({ type: 'grade'; studentName: string } & Omit<Inputs['review']['gradeAttempt'], 'id'>)
+  | ({ type: 'hear' } & Hearing)
+  | ({ type: 'undoHearing'; hearingId: string } & Omit<Hearing, 'ranges' | 'rating' | 'pins'>)
   | ({ type: 'undo'; studentName: string; feedbackId: string; basedOn: string | null } & Take);
 
 export type PendingWrite = Item<Write>;

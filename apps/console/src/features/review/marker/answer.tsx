@@ -1,5 +1,5 @@
 import type { ReviewItem } from '@icc/api';
-import { isFilled, localise, recordingIn, textDirection } from '@icc/domain';
+import { isFilled, localise, textDirection, type RecitedWord } from '@icc/domain';
 import { Box, Text } from '@mantine/core';
 import { Hourglass } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -8,6 +8,7 @@ import { useReader } from '../../../platform';
 import { fontClasses, Notice } from '../../../ui';
 import { AudioPlayer, MediaImage } from '../../../ui/media';
 import { AutomaticAnswer } from './automatic-answer';
+import { RecitedParts } from './recited-parts';
 import { RecitedWords } from './recited-words';
 import { RecordingPlayer } from './recording-player';
 import type { Listening } from './use-listening';
@@ -45,7 +46,7 @@ export function Answer({ item, inHand, listening }: AnswerProps) {
   const { exercise, attempt } = item;
   const { text, image, audio } = exercise.prompt;
   const prompt = localise(text, useReader(item.courseLanguage));
-  const recording = recordingIn(attempt.answer);
+  const { recording } = listening;
   const { pins } = inHand.marking;
 
   const question = (
@@ -78,6 +79,8 @@ export function Answer({ item, inHand, listening }: AnswerProps) {
   }
   if (!recording) return <AutomaticAnswer item={item} />;
 
+  const parts = exercise.kind === 'recitation' && exercise.question.parts;
+  const onPin = (word: RecitedWord) => inHand.pinWord(word, listening.heardUntilMs());
   const model = 'audio' in exercise.question && exercise.question.audio;
   return (
     <>
@@ -85,13 +88,18 @@ export function Answer({ item, inHand, listening }: AnswerProps) {
       {attempt.status === 'draft' ? (
         <Notice tone="awaiting" icon={Hourglass} message={t('notArrived')} />
       ) : (
-        <RecordingPlayer recording={recording} listening={listening} pins={pins} />
+        <RecordingPlayer
+          key={recording.mediaId}
+          recording={recording}
+          listening={listening}
+          pins={pins}
+        />
       )}
-      <RecitedWords
-        exercise={exercise}
-        pins={pins}
-        onPin={(word) => inHand.pinWord(word, listening.heardUntilMs())}
-      />
+      {parts ? (
+        <RecitedParts {...{ parts, listening, pins, onPin }} />
+      ) : (
+        <RecitedWords {...{ exercise, pins, onPin }} />
+      )}
       {model && (
         <Labelled label={t('model')}>
           <AudioPlayer audio={model} />

@@ -1,5 +1,5 @@
 import type { ReviewItem } from '@icc/api';
-import { kinds, recordingIn } from '@icc/domain';
+import { kinds, recordingsIn } from '@icc/domain';
 import type { AnswerOf, Kind, PublishedExercise, Reader } from '@icc/domain';
 import { Divider, Group, Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +23,7 @@ export function EarlierTakes({
   const reader = useReader(courseLanguage);
 
   return attempt.earlier?.map(({ id, take, answer, feedback }) => {
-    const recording = recordingIn(answer);
+    const recordings = recordingsIn(answer);
     const title = t('take', { number: take });
     return (
       <Stack key={id} role="group" aria-label={title} gap="xs">
@@ -32,8 +32,12 @@ export function EarlierTakes({
           <Text fw={700}>{title}</Text>
           {feedback && <FeedbackBadge feedback={feedback} points={exercise.points} />}
         </Group>
-        {recording && <AudioPlayer audio={recording} />}
-        {answer && !recording && <Text dir="auto">{inWords(exercise, answer, reader)}</Text>}
+        {recordings.map((audio) => (
+          <AudioPlayer key={audio.mediaId} audio={audio} />
+        ))}
+        {answer && recordings.length === 0 && (
+          <Text dir="auto">{inWords(exercise, answer, reader)}</Text>
+        )}
         {feedback && (feedback.voice ?? feedback.text) && (
           <Group gap="sm" wrap="nowrap">
             {feedback.voice && <PlayButton audio={feedback.voice} label={t('hasVoice')} />}

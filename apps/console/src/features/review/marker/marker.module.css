@@ -43,6 +43,10 @@
   text-align: center;
 }
 
+.unbroken {
+  white-space: nowrap;
+}
+
 .word {
   padding: 0 0.15em;
   border: 0;
@@ -55,6 +59,16 @@
 
 .word:hover {
   background: var(--icc-sunken);
+}
+
+.word[data-watched] {
+  background: var(--icc-awaiting-tint);
+  outline: 1px dashed var(--icc-awaiting-border);
+  outline-offset: -1px;
+}
+
+.word[data-watched]:focus-visible {
+  outline: revert;
 }
 
 .word[aria-pressed='true'] {

@@ -1,5 +1,5 @@
 import type { ReviewItem } from '@icc/api';
-import { recordingIn } from '@icc/domain';
+import { recordingsIn } from '@icc/domain';
 import { Button, Paper, Stack } from '@mantine/core';
 import { Repeat } from 'lucide-react';
 import { useRef, useState, type ReactNode } from 'react';
@@ -37,7 +37,7 @@ export function Marker({ item, knownFeedbackId, playsAtOnce, extraAction, onSent
   const desk = useDesk();
   const inHand = useMarking(item);
   const voice = useVoice();
-  const listening = useListening(recordingIn(item.attempt.answer), playsAtOnce ?? false);
+  const listening = useListening(recordingsIn(item.attempt.answer), playsAtOnce ?? false);
   const [knownId, setKnownId] = useState(knownFeedbackId);
   const textRef = useRef<HTMLTextAreaElement>(null);
   const isSending = useRef(false);

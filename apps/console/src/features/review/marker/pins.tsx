@@ -6,13 +6,13 @@ import { clockText } from '../../../ui/media/clock';
 import { CorrectionName } from './correction-name';
 import styles from './marker.module.css';
 import { PinEditor } from './pin-editor';
-import type { MarkingInHand } from './use-marking';
+import type { DraftInHand } from './use-draft';
 import type { Voice } from './use-voice';
 
 interface PinsProps {
-  inHand: MarkingInHand;
+  inHand: DraftInHand & { addGeneralPin?: () => void };
   voice: Voice;
-  onHear: (atMs: number) => void;
+  onHear?: (atMs: number) => void;
 }
 
 export function Pins({ inHand, voice, onHear }: PinsProps) {
@@ -51,7 +51,7 @@ export function Pins({ inHand, voice, onHear }: PinsProps) {
                   px="xs"
                   aria-label={t('hearMoment', { time: clockText(atMs) })}
                   leftSection={<Play size={12} fill="currentColor" />}
-                  onClick={() => onHear(atMs)}
+                  onClick={() => onHear?.(atMs)}
                 >
                   {clockText(atMs)}
                 </Button>
@@ -71,16 +71,18 @@ export function Pins({ inHand, voice, onHear }: PinsProps) {
           </div>
         );
       })}
-      <Button
-        variant="subtle"
-        px="xs"
-        me="auto"
-        disabled={marking.pins.length >= LIMITS.pins}
-        leftSection={<Plus size={16} />}
-        onClick={inHand.addGeneralPin}
-      >
-        {t('addPin')}
-      </Button>
+      {inHand.addGeneralPin && (
+        <Button
+          variant="subtle"
+          px="xs"
+          me="auto"
+          disabled={marking.pins.length >= LIMITS.pins}
+          leftSection={<Plus size={16} />}
+          onClick={inHand.addGeneralPin}
+        >
+          {t('addPin')}
+        </Button>
+      )}
     </Stack>
   );
 }

@@ -21,7 +21,7 @@ interface RecordingPlayerProps {
 export function RecordingPlayer({ recording, listening, pins }: RecordingPlayerProps) {
   const { t } = useTranslation(['review', 'media']);
   const { data: file, isError, refetch } = useRecordingFile(recording);
-  const { element, attach, speed, isLooping, isPlaying, elementProps } = listening;
+  const { element, attach, speed, isLooping, isPlaying, startMs, elementProps } = listening;
   const [positionMs, setPositionMs] = useState(0);
   const audioRef = useRef<HTMLAudioElement>(null);
   const unloaded = isError ? 'failed' : 'loading';
@@ -64,11 +64,15 @@ export function RecordingPlayer({ recording, listening, pins }: RecordingPlayerP
           <Suspense>{element && <Waveform media={element} />}</Suspense>
           {pins.map(
             ({ id, atMs }) =>
-              atMs !== null && (
+              atMs !== null &&
+              atMs >= startMs &&
+              (atMs - startMs <= recording.durationMs || !listening.nextRecording) && (
                 <span
                   key={id}
                   className={styles.moment}
-                  style={{ insetInlineStart: `${Math.min(atMs / recording.durationMs, 1) * 100}%` }}
+                  style={{
+                    insetInlineStart: `${Math.min((atMs - startMs) / recording.durationMs, 1) * 100}%`,
+                  }}
                 />
               ),
           )}

@@ -5,6 +5,7 @@ import { Minus, Plus } from 'lucide-react';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../../../ui';
+import { CountsAs } from '../../hifz/counts-as';
 import { KeyLegend } from '../keys';
 import type { MarkingInHand } from './use-marking';
 import type { Voice } from './use-voice';
@@ -68,6 +69,7 @@ export function ReplyPanel({ item, inHand, voice, textRef }: ReplyPanelProps) {
           />
         </>
       )}
+      <CountsAs source={item.source} grade={grade} />
       <Textarea
         ref={textRef}
         // Escape leaves the field, and not a dialog around it.

@@ -1,4 +1,4 @@
-import { momentAround, type AudioRef } from '@icc/domain';
+import { momentAround, partAt, startOfPart, type AudioRef } from '@icc/domain';
 import { useRef, useState, type SyntheticEvent } from 'react';
 import { create } from 'zustand';
 import { pauseOthers } from '../../../ui/media/playback/pause-others';
@@ -10,11 +10,13 @@ const useHabits = create(() => ({ speed: 1, isLooping: false }));
 
 type MediaEvent = SyntheticEvent<HTMLAudioElement>;
 
-/** Drives the audio element of a student's recording. */
-export function useListening(recording: AudioRef | null, playsAtOnce: boolean) {
+/** Drives the audio element of a student's recording, or of each of several in turn. */
+export function useListening(recordings: AudioRef[], playsAtOnce: boolean) {
   const [element, attach] = useState<HTMLAudioElement | null>(null);
   const [isPlaying, setPlaying] = useState(false);
   const [autoPlay, setAutoPlay] = useState(playsAtOnce);
+  const [part, setPart] = useState(0);
+  const startAtMs = useRef(0);
   const stopAtMs = useRef(Infinity);
   const { speed, isLooping } = useHabits();
 
@@ -26,14 +28,30 @@ export function useListening(recording: AudioRef | null, playsAtOnce: boolean) {
 
   const nowMs = () => Math.round((element?.currentTime ?? 0) * 1000);
 
+  const startMs = startOfPart(recordings, part);
+
+  function playPart(chosen: number, fromMs = 0) {
+    if (chosen === part && element) return playFrom(element, fromMs);
+    startAtMs.current = fromMs;
+    attach(null);
+    setPart(chosen);
+    setAutoPlay(true);
+  }
+
   return {
+    part,
+    playPart,
+    recording: recordings[part] ?? null,
+    nextRecording: recordings[part + 1] ?? null,
+    /** Where this part begins, counting from the start of the first. */
+    startMs,
     element,
     attach,
     isPlaying,
     speed,
     isLooping,
     /** Null before anything has been heard. */
-    heardUntilMs: () => nowMs() || null,
+    heardUntilMs: () => startMs + nowMs() || null,
     nextSpeed: () => useHabits.setState({ speed: SPEEDS[SPEEDS.indexOf(speed) + 1] ?? 1 }),
     toggleLoop: () => useHabits.setState({ isLooping: !isLooping }),
     skip: (ms: number) => element && playFrom(element, Math.max(nowMs() + ms, 0)),
@@ -45,10 +63,12 @@ export function useListening(recording: AudioRef | null, playsAtOnce: boolean) {
     },
 
     playMoment: (atMs: number) => {
-      if (!element || !recording) return;
-      const { fromMs, untilMs } = momentAround(atMs, recording);
+      const chosen = partAt(recordings, atMs);
+      const recording = recordings[chosen];
+      if (!recording) return;
+      const { fromMs, untilMs } = momentAround(atMs - startOfPart(recordings, chosen), recording);
       stopAtMs.current = untilMs;
-      playFrom(element, fromMs);
+      playPart(chosen, fromMs);
     },
 
     elementProps: {
@@ -57,6 +77,12 @@ export function useListening(recording: AudioRef | null, playsAtOnce: boolean) {
       onPlay({ currentTarget }: MediaEvent) {
         pauseOthers(currentTarget);
         setPlaying(true);
+      },
+      onLoadedMetadata({ currentTarget }: MediaEvent) {
+        if (startAtMs.current > 0) currentTarget.currentTime = startAtMs.current / 1000;
+      },
+      onEnded() {
+        if (recordings[part + 1]) playPart(part + 1);
       },
       onPause() {
         stopAtMs.current = Infinity;

@@ -1,53 +1,29 @@
 import type { Marking, ReviewItem } from '@icc/api';
-import { isSameWord, LIMITS, type Correction, type Pin, type RecitedWord } from '@icc/domain';
+import { isSameWord, type Correction, type RecitedWord } from '@icc/domain';
 import { useState } from 'react';
-import { useStore } from 'zustand';
-import { newId } from '../../../platform';
 import { entryOf, type Desk } from '../desk/desk';
 import { useDesk } from '../desk/desk-provider';
 import { keyOf, pendingFor } from '../desk/writes';
-
-const UNMARKED: Marking = { grade: null, isHandedBack: false, text: '', voice: null, pins: [] };
-const UNSAID = { category: 'pronunciation', rule: null, text: '', voice: null } as const;
+import { UNMARKED, useDraft } from './use-draft';
 
 function lastGiven({ outbox }: Desk, item: ReviewItem): Marking {
   const unsent = pendingFor(outbox.items(), entryOf(item)).at(-1);
   return unsent?.type === 'grade' ? unsent.marking : (item.attempt.feedback ?? UNMARKED);
 }
 
-/** What the teacher is saying about one take. It is kept in the browser at every change. */
+/** What the teacher is saying about one take. */
 export function useMarking(item: ReviewItem) {
   const desk = useDesk();
-  const take = entryOf(item);
+
   const [initial] = useState(() => lastGiven(desk, item));
-  const [openPinId, openPin] = useState<string>();
-  const marking = useStore(desk.drafts, (drafts) => drafts[keyOf(take)]) ?? initial;
-
-  // A voice note arrives after the render that began it, so changes start from the store.
-  const latest = () => desk.drafts.getState()[keyOf(take)] ?? initial;
-  const change = (changed: Partial<Marking>) => desk.setDraft(take, { ...latest(), ...changed });
-  const changePin = (id: string, changed: Partial<Pin>) =>
-    change({
-      pins: latest().pins.map((pin) => (pin.id === id ? { ...pin, ...changed, id } : pin)),
-    });
-
-  function addPin(details: Partial<Pin>) {
-    const { pins } = latest();
-    const pin = { ...UNSAID, word: null, atMs: null, ...details, id: newId() };
-    if (pins.length < LIMITS.pins) change({ pins: [...pins, pin] });
-    return pin.id;
-  }
+  const draft = useDraft(keyOf(entryOf(item)), initial);
+  const { marking, latest, addPin, changePin, openPinId, openPin } = draft;
 
   return {
-    marking,
-    change,
-    changePin,
-    openPinId,
-    openPin,
+    ...draft,
     /** Full marks until the teacher says otherwise, so that a plain pass is one key. */
     shownGrade: marking.grade ?? item.autoScore ?? item.exercise.points,
     addGeneralPin: () => openPin(addPin({})),
-    removePin: (id: string) => change({ pins: latest().pins.filter((pin) => pin.id !== id) }),
 
     pinWord: (word: RecitedWord, atMs: number | null) =>
       openPin(marking.pins.find((pin) => isSameWord(word, pin.word))?.id ?? addPin({ word, atMs })),

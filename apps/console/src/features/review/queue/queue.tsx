@@ -1,5 +1,5 @@
 import type { QueueEntry } from '@icc/api';
-import { recordingIn } from '@icc/domain';
+import { recordingsIn } from '@icc/domain';
 import { Button } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { CheckCheck } from 'lucide-react';
@@ -25,7 +25,7 @@ const useItem = ({ attemptId }: QueueEntry) =>
   );
 
 function LoadAhead({ entry }: { entry: QueueEntry }) {
-  useRecordingFile(recordingIn(useItem(entry).data?.item.attempt.answer ?? null));
+  useRecordingFile(recordingsIn(useItem(entry).data?.item.attempt.answer ?? null)[0] ?? null);
   return null;
 }
 

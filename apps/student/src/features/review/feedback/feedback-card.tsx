@@ -1,5 +1,5 @@
 import type { Feedback } from '@icc/api';
-import { isFilled, recordingIn, type AnswerOf, type PublishedExercise } from '@icc/domain';
+import { isFilled, recordingsIn, type AnswerOf, type PublishedExercise } from '@icc/domain';
 import { RADIUS, SPACE } from '@icc/theme';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +38,7 @@ export function FeedbackCard({ exercise, answer, feedback }: FeedbackCardProps) 
           {isFilled(text) && <Text direction="auto">{text}</Text>}
           {voice && <AudioPlayer audio={voice} label={t('voiceReply')} />}
           {pins.length > 0 && (
-            <Pins exercise={exercise} pins={pins} recording={recordingIn(answer)} />
+            <Pins exercise={exercise} pins={pins} recordings={recordingsIn(answer)} />
           )}
         </View>
       )}

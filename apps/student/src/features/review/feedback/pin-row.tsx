@@ -15,17 +15,17 @@ export interface PinPlayer {
 
 interface PinRowProps {
   pin: Pin;
-  recording: AudioRef | null;
+  recordings: AudioRef[];
   /** Pins share the recording, so only the one last tapped shows that it is playing. */
   isChosen: boolean;
   onChoose: () => void;
   ref: Ref<PinPlayer>;
 }
 
-export function PinRow({ pin, recording, isChosen, onChoose, ref }: PinRowProps) {
+export function PinRow({ pin, recordings, isChosen, onChoose, ref }: PinRowProps) {
   const { t } = useTranslation(['review', 'players']);
   const styles = useStyles();
-  const { canPlay, play, speaker } = usePinPlayback(pin, recording);
+  const { canPlay, play, speaker } = usePinPlayback(pin, recordings);
   const { word, category, rule, text } = pin;
   const speaking = isChosen && speaker;
   useImperativeHandle(ref, () => ({ play }));

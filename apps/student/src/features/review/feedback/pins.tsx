@@ -10,11 +10,11 @@ import { PinRow, type PinPlayer } from './pin-row';
 interface PinsProps {
   exercise: PublishedExercise;
   pins: Pin[];
-  recording: AudioRef | null;
+  recordings: AudioRef[];
 }
 
 /** The ayat in which words are pinned, then what the teacher says of each. */
-export function Pins({ exercise, pins, recording }: PinsProps) {
+export function Pins({ exercise, pins, recordings }: PinsProps) {
   const { t } = useTranslation('review');
   const styles = useStyles();
   const players = useRef(new Map<string, PinPlayer | null>());
@@ -61,7 +61,7 @@ export function Pins({ exercise, pins, recording }: PinsProps) {
           key={pin.id}
           ref={(player) => void players.current.set(pin.id, player)}
           pin={pin}
-          recording={recording}
+          recordings={recordings}
           isChosen={pin.id === chosenId}
           onChoose={() => choose(pin)}
         />

@@ -1,0 +1,44 @@
+.days {
+  flex-wrap: nowrap;
+  overflow-x: auto;
+}
+
+.student {
+  display: grid;
+  gap: 0.25rem 0.5rem;
+  padding: 0.5rem;
+}
+
+.student + .student {
+  border-top: 1px solid var(--icc-line);
+}
+
+.cell {
+  display: flex;
+  flex-direction: column;
+  align-items: start;
+  justify-content: center;
+  gap: 2px;
+  min-height: 3.5rem;
+  padding: 0.5rem 0.75rem;
+  border-radius: var(--mantine-radius-md);
+  text-align: start;
+}
+
+button.cell:enabled:hover {
+  background: var(--icc-sunken);
+}
+
+.cell:disabled {
+  cursor: default;
+}
+
+.across {
+  grid-column: 1 / -1;
+}
+
+@media (width >= 48em) {
+  .student {
+    grid-template-columns: minmax(0, 1.3fr) repeat(3, minmax(0, 1fr));
+  }
+}

@@ -1,0 +1,41 @@
+import { citationOf, cite, linesOf, type Passage, type Pin, type RecitedWord } from '@icc/domain';
+import { Button, Divider } from '@mantine/core';
+import { AudioLines, Play } from 'lucide-react';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../../i18n';
+import { TappableLines } from './recited-words';
+import type { Listening } from './use-listening';
+import { useRecordingFile } from './use-recording-file';
+
+interface RecitedPartsProps {
+  parts: Passage[][];
+  listening: Listening;
+  pins: Pin[];
+  onPin: (word: RecitedWord) => void;
+}
+
+/** A memorised portion, whose recordings play one after another. */
+export function RecitedParts({ parts, listening, ...pinning }: RecitedPartsProps) {
+  const { t } = useTranslation('review');
+  const language = useLanguage();
+  const lines = useMemo(() => parts.map(linesOf), [parts]);
+  useRecordingFile(listening.nextRecording);
+
+  return parts.map((passages, part) => (
+    <div key={part}>
+      <Divider
+        label={
+          <Button
+            variant={part === listening.part ? 'light' : 'subtle'}
+            leftSection={part === listening.part ? <AudioLines size={16} /> : <Play size={16} />}
+            onClick={() => listening.playPart(part)}
+          >
+            {cite(passages.map(citationOf), language)}
+          </Button>
+        }
+      />
+      <TappableLines {...pinning} isQuran label={t('pinHelp')} lines={lines[part] ?? []} />
+    </div>
+  ));
+}

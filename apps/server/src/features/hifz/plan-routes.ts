@@ -1,0 +1,123 @@
+import { dateIn, dayOf, isSamePortion } from '@icc/domain';
+import { changeKnown, pagesNeeded, planWeek } from '@icc/hifz';
+import { sql } from 'kysely';
+import { studentsOfClass } from '../../platform/audiences';
+import { now } from '../../platform/database/columns';
+import { forTeacher } from '../../platform/routes';
+import { membersOf } from '../classes/membership';
+import { announceClass, runningClass } from '../classes/taught-class';
+import { ensureAyat, ensurePortion, theMushaf } from './mushaf';
+import {
+  announceHifz,
+  asTeacherOf,
+  ensurePlanned,
+  hifzClassOf,
+  lastPlannedDate,
+  lockRecords,
+  recordsOf,
+  replanned,
+} from './record';
+
+const routes = forTeacher.hifz;
+
+export const setHifz = routes.setHifz.handler(async ({ context, input }) => {
+  const { db, teacher } = context;
+  const { id } = await runningClass(db, teacher, input.classId);
+  await db
+    .updateTable('class')
+    .set({ hasHifz: input.isOn, hifzEndedAt: input.isOn ? null : now })
+    .where('id', '=', id)
+    .where('hasHifz', '!=', input.isOn)
+    .execute();
+  await announceClass(context, id, await studentsOfClass(db, id));
+  return {};
+});
+
+const UNPLANNED = { plan: null, pagesNeeded: 0, confirmedUntil: null, portions: [] };
+
+export const hifzClass = routes.hifzClass.handler(async ({ context: { db, teacher }, input }) => {
+  const taught = await hifzClassOf(db, teacher, input.classId);
+  const { timeZone } = await db
+    .selectFrom('institute')
+    .where('id', '=', teacher.instituteId)
+    .select('timeZone')
+    .executeTakeFirstOrThrow();
+  const members = await membersOf(db, taught.id)
+    .innerJoin('user', 'user.id', 'membership.userId')
+    .orderBy('displayName')
+    .select(['user.id', 'displayName'])
+    .execute();
+  const ids = members.map(({ id }) => id);
+  const records = await recordsOf(db, teacher.instituteId, ids).execute();
+  const [mushaf, today] = [await theMushaf(), dateIn(timeZone)];
+
+  const students = members.map((member) => {
+    const record = records.find(({ userId }) => userId === member.id);
+    if (!record) return { ...member, ...UNPLANNED };
+    return {
+      ...record,
+      ...member,
+      pagesNeeded: pagesNeeded(mushaf, record.cards, record.plan),
+      portions: planWeek(mushaf, record, today),
+    };
+  });
+  return { class: taught, today, students };
+});
+
+export const confirmPortions = routes.confirmPortions.handler(async ({ context, input }) => {
+  const { db, teacher } = context;
+  const { id: classId } = await hifzClassOf(db, teacher, input.classId);
+  const studentIds = await studentsOfClass(db, classId);
+  await db.transaction().execute(async (trx) => {
+    const weeks = [];
+    for (const record of await lockRecords(trx, teacher.instituteId, studentIds)) {
+      const confirmedUntil = lastPlannedDate(record);
+      const { id, portions } = await replanned({ ...record, confirmedUntil });
+      weeks.push({ id, confirmedUntil, portions });
+    }
+    await sql`
+      update "hifzRecord" set "confirmedUntil" = week."confirmedUntil", portions = week.portions
+      from jsonb_populate_recordset(null::"hifzRecord", ${JSON.stringify(weeks)}) as week
+      where "hifzRecord".id = week.id`.execute(trx);
+  });
+  await announceHifz(context, classId, studentIds);
+  return {};
+});
+
+export const saveHifzPlan = routes.saveHifzPlan.handler(({ context, input }) =>
+  asTeacherOf(context, input, async (trx, lock) => {
+    const { studentId, plan, known } = input;
+    const { sura, aya } = plan.start;
+    await ensureAyat('plan.start', [{ sura, from: aya, to: aya }]);
+    await ensureAyat('known', [...known.before, ...known.after]);
+    await trx
+      .insertInto('hifzRecord')
+      .values({ userId: studentId, instituteId: context.teacher.instituteId, plan })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+
+    const record = await lock();
+    const day = dayOf(dateIn(record.timeZone));
+    return {
+      ...record,
+      plan,
+      cards: changeKnown(await theMushaf(), record.cards, { ...known, day }),
+      portions: record.portions.filter(({ isSent, rating }) => isSent || rating),
+    };
+  }),
+);
+
+export const adjustPortion = routes.adjustPortion.handler(({ context, input }) =>
+  asTeacherOf(context, input, async (_trx, lock) => {
+    const { date, kind, ranges } = input;
+    const record = await lock();
+    ensurePlanned(record, date);
+    await ensurePortion('ranges', ranges ?? []);
+    const others = record.adjustments.filter((each) => !isSamePortion(each, input));
+    return {
+      ...record,
+      adjustments: ranges ? [...others, { date, kind, ranges }] : others,
+      portions: record.portions.filter((each) => !isSamePortion(each, input)),
+    };
+  }),
+);

@@ -1,0 +1,119 @@
+import { refusal } from '@icc/api';
+import { dateIn, dateOf, dayOf, DAYS_PLANNED, isSamePortion, type Portion } from '@icc/domain';
+import { planWeek } from '@icc/hifz';
+import { sql, type InferResult } from 'kysely';
+import { teachersOfClass } from '../../platform/audiences';
+import type { Teacher } from '../../platform/caller';
+import { anyOf } from '../../platform/database/columns';
+import type { Database } from '../../platform/database/connect';
+import { found } from '../../platform/routes';
+import type { Services } from '../../platform/services';
+import { membersOf } from '../classes/membership';
+import { runningClass } from '../classes/taught-class';
+import { theMushaf } from './mushaf';
+
+export interface Member {
+  classId: string;
+  studentId: string;
+}
+
+const watchedKeys = sql<number[]>`array(
+  select distinct "wordKey" from slip where "recordId" = "hifzRecord".id and "isWatched" order by 1
+)`;
+
+/** Check first that the caller may reach these students. */
+export const recordsOf = (db: Database, instituteId: string, studentIds: string[]) =>
+  db
+    .selectFrom('hifzRecord')
+    .innerJoin('institute', 'institute.id', 'hifzRecord.instituteId')
+    .where('hifzRecord.instituteId', '=', instituteId)
+    .where('hifzRecord.userId', '=', anyOf(studentIds))
+    .orderBy('hifzRecord.id')
+    .selectAll('hifzRecord')
+    .select(['institute.timeZone', watchedKeys.as('watched')]);
+
+export type HifzRecord = InferResult<ReturnType<typeof recordsOf>>[number];
+
+export const lockRecords = (trx: Database, instituteId: string, studentIds: string[]) =>
+  recordsOf(trx, instituteId, studentIds).forNoKeyUpdate('hifzRecord').execute();
+
+export const withPortion = (
+  record: HifzRecord,
+  named: Record<'date' | 'kind', string | null>,
+  change: (portion: Portion) => Portion,
+): HifzRecord => ({
+  ...record,
+  portions: record.portions.map((each) => (isSamePortion(each, named) ? change(each) : each)),
+});
+
+export const lastPlannedDate = ({ timeZone }: HifzRecord) =>
+  dateOf(dayOf(dateIn(timeZone)) + DAYS_PLANNED - 1);
+
+export function ensurePlanned(record: HifzRecord, date: string) {
+  if (date > lastPlannedDate(record))
+    throw refusal('INVALID_INPUT', { path: 'date', rule: 'planned' });
+}
+
+/** Plans the confirmed days again, from the record as it now stands. */
+export async function replanned(record: HifzRecord): Promise<HifzRecord> {
+  const today = dateIn(record.timeZone);
+  const week = planWeek(await theMushaf(), record, today);
+  return {
+    ...record,
+    portions: week.filter(({ date }) => date <= (record.confirmedUntil ?? '')),
+    adjustments: record.adjustments.filter(({ date }) => date >= today),
+  };
+}
+
+export async function saveRecord(trx: Database, changed: HifzRecord) {
+  const { watched } = await trx
+    .selectFrom('hifzRecord')
+    .where('id', '=', changed.id)
+    .select(watchedKeys.as('watched'))
+    .executeTakeFirstOrThrow();
+  const { id, plan, confirmedUntil, ...record } = await replanned({ ...changed, watched });
+  await trx
+    .updateTable('hifzRecord')
+    .set({
+      plan,
+      confirmedUntil,
+      cards: JSON.stringify(record.cards),
+      portions: JSON.stringify(record.portions),
+      adjustments: JSON.stringify(record.adjustments),
+    })
+    .where('id', '=', id)
+    .execute();
+}
+
+export async function announceHifz({ db, bus }: Services, classId: string, studentIds: string[]) {
+  bus.announce([...(await teachersOfClass(db, classId)), ...studentIds], { topic: 'hifz' });
+}
+
+/** The record lives on after a class ends, and is then no longer its teachers' to see. */
+export async function hifzClassOf(db: Database, teacher: Teacher, classId: string) {
+  const taught = await runningClass(db, teacher, classId);
+  return found(taught.hasHifz ? taught : null);
+}
+
+async function ensureMember(db: Database, { classId, studentId }: Member) {
+  const member = membersOf(db, classId).where('userId', '=', studentId).select('userId');
+  found(await member.executeTakeFirst());
+}
+
+/** One change by a teacher of the student's present class. */
+export async function asTeacherOf(
+  context: Services & { teacher: Teacher },
+  member: Member,
+  change: (trx: Database, lock: () => Promise<HifzRecord>) => Promise<HifzRecord>,
+) {
+  const { db, teacher } = context;
+  await hifzClassOf(db, teacher, member.classId);
+  await ensureMember(db, member);
+  await db.transaction().execute(async (trx) => {
+    const lock = async () =>
+      found((await lockRecords(trx, teacher.instituteId, [member.studentId]))[0]);
+    await saveRecord(trx, await change(trx, lock));
+  });
+  await announceHifz(context, member.classId, [member.studentId]);
+  return {};
+}

@@ -1,0 +1,76 @@
+import type { InferType } from 'yup';
+import { splitWords } from '../arabic';
+import { citationSchema, type Citation, type Passage } from '../content/passage';
+import { directionOf, type Language } from '../languages';
+
+export const ayaRangeSchema = citationSchema.pick(['sura', 'from', 'to']);
+export type AyaRange = InferType<typeof ayaRangeSchema>;
+
+/** An aya as one number: 2255 for 2:255. They sort as the mushaf does, with a gap after each sura. */
+export const ayaKey = (sura: number, aya: number) => sura * 1000 + aya;
+export const suraOf = (key: number) => Math.floor(key / 1000);
+
+export const wordKey = (word: { sura: number | null; aya: number | null; position: number }) =>
+  ayaKey(word.sura ?? 0, word.aya ?? 0) * 1000 + word.position;
+export const ayaOf = (word: number) => Math.floor(word / 1000);
+
+export const holds = ({ sura, from, to }: AyaRange, key: number) =>
+  key >= ayaKey(sura, from) && key <= ayaKey(sura, to);
+
+export const ayatIn = (ranges: readonly AyaRange[]): number[] =>
+  ranges.flatMap(({ sura, from, to }) =>
+    Array.from({ length: to - from + 1 }, (_, place) => ayaKey(sura, from + place)),
+  );
+
+/** Keeps their order. */
+export function rangesOf(ayat: readonly number[]): AyaRange[] {
+  const ranges: AyaRange[] = [];
+  for (const key of ayat) {
+    const last = ranges.at(-1);
+    if (last && key === ayaKey(last.sura, last.to + 1)) last.to++;
+    else ranges.push({ sura: suraOf(key), from: key % 1000, to: key % 1000 });
+  }
+  return ranges;
+}
+
+/** Cuts the cited ayat out of a longer text. */
+export const quote = (citations: readonly Citation[], text: readonly Passage[]): Passage[] =>
+  citations.map(({ sura, suraName, from, to }) => ({
+    sura,
+    suraName,
+    ayat: text
+      .flatMap((passage) => (passage.sura === sura ? passage.ayat : []))
+      .filter(({ number }) => number >= from && number <= to),
+  }));
+
+export const suraNameIn = (language: Language, name: Citation['suraName']) =>
+  name[directionOf(language) === 'rtl' ? 'arabic' : 'latin'];
+
+/** As in "Al-Mulk 1–12 · Al-Qalam 4". Of more than three, it names the first and the last. */
+export function cite(citations: readonly Citation[], language: Language): string {
+  const names = citations.map(
+    ({ suraName, from, to }) =>
+      `${suraNameIn(language, suraName)} ${from === to ? from : `${from}–${to}`}`,
+  );
+  return names.length > 3 ? `${names[0]} … ${names.at(-1)}` : names.join(' · ');
+}
+
+/** A little over a page, which a slow reciter finishes within a recording's three minutes. */
+const WORDS_IN_A_TAKE = 150;
+
+/** Cuts passages between ayat, into parts that each fit one recording. */
+export function splitForRecording(passages: readonly Passage[]): Passage[][] {
+  const parts: Passage[][] = [];
+  let room = 0;
+  for (const passage of passages) {
+    for (const aya of passage.ayat) {
+      const words = splitWords(aya.text).length;
+      const opensPart = words > room;
+      if (opensPart) parts.push([]);
+      if (opensPart || aya === passage.ayat[0]) parts.at(-1)?.push({ ...passage, ayat: [] });
+      parts.at(-1)?.at(-1)?.ayat.push(aya);
+      room = (opensPart ? WORDS_IN_A_TAKE : room) - words;
+    }
+  }
+  return parts;
+}

@@ -1,0 +1,108 @@
+import { ayaKey, ayatIn, holds, rangesOf } from '@icc/domain';
+import type { AyaRange, PortionKind, Rating } from '@icc/domain';
+import { declared, heard, joined, learnt, slipped, type Card } from './card';
+import type { Mushaf } from './mushaf';
+
+export type { Card };
+
+export const firstAya = ({ sura, from }: AyaRange) => ayaKey(sura, from);
+export const inMushafOrder = (a: AyaRange, b: AyaRange) => firstAya(a) - firstAya(b);
+
+export const knownRanges = (cards: Card[]) => rangesOf(ayatIn(cards));
+
+const overlap = (a: AyaRange, b: AyaRange) => a.sura === b.sura && a.from <= b.to && b.from <= a.to;
+
+/** A card that lies across the edge of a range is cut there. */
+function separate(cards: Card[], ranges: AyaRange[]) {
+  const chosen = new Set(ayatIn(ranges));
+  const touched = new Set(cards.filter((card) => ranges.some((range) => overlap(card, range))));
+  const pieces = (isInside: boolean) =>
+    [...touched].flatMap((card) =>
+      rangesOf(ayatIn([card]).filter((key) => chosen.has(key) === isInside)).map((range) => ({
+        ...card,
+        ...range,
+      })),
+    );
+  const untouched = cards.filter((card) => !touched.has(card));
+  return { inside: pieces(true), outside: [...untouched, ...pieces(false)] };
+}
+
+function without(ranges: AyaRange[], others: AyaRange[]) {
+  const dropped = new Set(ayatIn(others));
+  return [...new Set(ayatIn(ranges))].filter((key) => !dropped.has(key)).sort((a, b) => a - b);
+}
+
+function pageByPage({ pageOf }: Mushaf, ayat: number[]) {
+  const pages = new Map<number, number[]>();
+  for (const key of ayat) pages.set(pageOf(key), [...(pages.get(pageOf(key)) ?? []), key]);
+  return [...pages.values()].flatMap(rangesOf);
+}
+
+/** Applies only the difference, so a sabaq that was passed while the form was open stays. */
+export function changeKnown(
+  mushaf: Mushaf,
+  cards: Card[],
+  { before, after, day }: { before: AyaRange[]; after: AyaRange[]; day: number },
+): Card[] {
+  const { outside } = separate(cards, rangesOf(without(before, after)));
+  const added = pageByPage(mushaf, without(after, [...before, ...cards]));
+  return [...outside, ...added.map((range) => declared(range, day))].sort(inMushafOrder);
+}
+
+/** A page that was learnt in several lessons is revised as one, once it is old. */
+function joinNeighbours({ pageOf }: Mushaf, cards: Card[]) {
+  const pages: Card[] = [];
+  for (const card of cards) {
+    const last = pages.at(-1);
+    const follows = last?.sura === card.sura && last.to + 1 === card.from;
+    if (follows && pageOf(firstAya(last)) === pageOf(firstAya(card))) {
+      pages.splice(-1, 1, joined(last, card));
+    } else pages.push(card);
+  }
+  return pages;
+}
+
+export interface Recitation {
+  day: number;
+  ranges: AyaRange[];
+  /** The aya of each slip. */
+  slips: number[];
+  /** Both are null for a recitation in a lesson or a homework, of which only the slips count. */
+  kind: PortionKind | null;
+  rating: Rating | null;
+}
+
+/** The cards after a teacher has heard this. Only a sabaq that passes adds to them. */
+export function recite(mushaf: Mushaf, cards: Card[], recitation: Recitation): Card[] {
+  const { day, ranges, slips, kind, rating } = recitation;
+  const slipsIn = (range: AyaRange) => slips.filter((key) => holds(range, key)).length;
+  if (!rating) return cards.map((card) => (slipsIn(card) > 0 ? slipped(card, day) : card));
+
+  const { inside, outside } = separate(cards, ranges);
+  const revised = kind === 'manzil' ? joinNeighbours(mushaf, inside) : inside;
+  const added = kind === 'sabaq' && rating !== 'repeat' ? without(ranges, inside) : [];
+  return [
+    ...outside,
+    ...revised.map((card) => heard(card, day, rating, slipsIn(card))),
+    ...pageByPage(mushaf, added).map((range) => learnt(range, day, rating, slipsIn(range))),
+  ].sort(inMushafOrder);
+}
+
+/** What one hearing did to the cards. */
+export interface MemoryChange {
+  removed: Card[];
+  added: Card[];
+}
+
+const isSame = (a: Card, b: Card) =>
+  firstAya(a) === firstAya(b) && a.to === b.to && a.dueOn === b.dueOn && a.heardOn === b.heardOn;
+
+/** Takes a change back, except on passages that have been heard again since. */
+export function revert(cards: Card[], { removed, added }: MemoryChange): Card[] {
+  const movedOn = added.filter((made) => !cards.some((card) => isSame(card, made)));
+  const isLost = (card: Card) => movedOn.some((other) => overlap(card, other));
+  const lost = removed.filter(isLost);
+  const stays = (card: Card) =>
+    !added.some((made) => isSame(card, made)) || lost.some((other) => overlap(card, other));
+  return [...cards.filter(stays), ...removed.filter((card) => !isLost(card))].sort(inMushafOrder);
+}
