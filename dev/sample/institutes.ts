@@ -14,6 +14,7 @@ export interface SampleClass {
   name: string;
   course: SampleCourse;
   students: Student[];
+  memorises?: boolean;
 }
 
 export interface SampleInstitute {
@@ -49,6 +50,7 @@ export const INSTITUTES: SampleInstitute[] = [
       {
         name: 'Sunday Quran circle',
         course: suras,
+        memorises: true,
         students: [STUDENT, ...CLASSMATES.slice(1, 11)],
       },
       { name: 'Wednesday club', course: numbers, students: CLASSMATES.slice(0, 4) },

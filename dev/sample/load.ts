@@ -6,6 +6,7 @@ import { signUpStudent } from '../people';
 import type { Inbox } from '../stand-ins/inbox';
 import { enrolFamily } from './family';
 import { askForDrafts } from './drafts';
+import { memorise } from './hifz';
 import { giveHomework } from './homework';
 import { INSTITUTES } from './institutes';
 import { converse } from './messages';
@@ -42,6 +43,7 @@ async function load(services: Services, inbox: Inbox) {
   for (const [first] of opened) if (first) await planLiveClasses(first.teacher, first.id);
   for (const open of opened.flat()) await fillQueue(services.db, open, students);
   await askForDrafts(services, opened[0]?.[0]);
+  for (const open of opened.flat()) if (open.memorises) await memorise(open);
 }
 
 /** No transaction can span many requests, so this empty table stands while a load is unfinished. */

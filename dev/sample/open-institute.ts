@@ -9,7 +9,7 @@ import { gatherMaterials, uploadDrawing, type Materials } from './materials';
 async function openClass(
   teacher: Client,
   materials: Materials,
-  { name, course, students }: SampleClass,
+  { name, course, students, memorises }: SampleClass,
 ) {
   const { lessons, ...details } = course;
   const { id: courseId } = await teacher.api.courses.createCourse(details);
@@ -18,7 +18,7 @@ async function openClass(
     revisionIds.push((await publishLesson(teacher, courseId, write(materials))).revisionId);
   }
   const created = await teacher.api.classes.createClass({ courseId, name });
-  return { ...created, name, teacher, courseId, revisionIds, students };
+  return { ...created, name, teacher, courseId, revisionIds, students, memorises };
 }
 
 export type OpenClass = Awaited<ReturnType<typeof openClass>>;

@@ -44,6 +44,7 @@ export const homeCard = (joined) => ({
   completedCount: 0,
   liveSessions: [],
   dueHomework: [],
+  hifz: null,
   nextLesson: { id: 'alif', title: lessons[0].title },
 });
 

@@ -44,7 +44,7 @@ export const LIMITS = {
   savedCorrections: 30,
   ayaRanges: 300,
   recitationParts: 120,
-  passagesPerPart: 150,
+  passagesPerPart: 40,
   newLines: 75,
   revisionPages: 100,
 

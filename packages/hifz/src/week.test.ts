@@ -27,6 +27,11 @@ test('the mushaf has 6,236 ayat in 30 juz, and the aya of debt fills its page', 
   expect(mushaf.sizeOf({ sura: 2, from: 282, to: 282 })).toBe(PAGE);
 });
 
+test('only suras that follow one another are cited as a run', () => {
+  const ranges = [{ sura: 2, from: 6, to: 6 }, ...mushaf.wholeSuras.slice(-3)].map(mushaf.cited);
+  expect(cite(ranges, 'en')).toMatch(/^Al-Baqara\s6 · Al-Ikhlas\s1\W+4 … An-Nas\s1\W+6$/);
+});
+
 test('from an-Nas, the suras come in reverse and their ayat forward', () => {
   const ayat = sabaqAyat({ start: { sura: 79, aya: 40 }, newLines: 10 });
   const expected = [
@@ -71,7 +76,10 @@ test('the manzil runs on unbroken from day to day', () => {
 test('a page with slips returns the next day, and then sooner than its neighbours', () => {
   const manzil = { kind: 'manzil', ranges: [AL_BAQARA], rating: 'good' };
   const cards = recite(mushaf, knowing([AL_BAQARA], day), { ...manzil, day, slips: [2255, 2255] });
-  const [next] = weekOf({ plan: { newLines: 0, revisionPages: 3 }, cards, watched: [2255003] }, dateOf(day + 1));
+  const [next] = weekOf(
+    { plan: { newLines: 0, revisionPages: 3 }, cards, watched: [2255003] },
+    dateOf(day + 1),
+  );
   expect(next.watched).toEqual([2255003]);
 
   const mended = recite(mushaf, cards, { ...manzil, day: day + 1, slips: [] });

@@ -46,13 +46,24 @@ export const quote = (citations: readonly Citation[], text: readonly Passage[]):
 export const suraNameIn = (language: Language, name: Citation['suraName']) =>
   name[directionOf(language) === 'rtl' ? 'arabic' : 'latin'];
 
-/** As in "Al-Mulk 1–12 · Al-Qalam 4". Of more than three, it names the first and the last. */
+const RUNS_NAMED = 3;
+
+/** As in "Al-Baqara 6–16 · Al-Fil 1–5 … An-Nas 1–6", where the dots stand for the suras between. */
 export function cite(citations: readonly Citation[], language: Language): string {
-  const names = citations.map(
-    ({ suraName, from, to }) =>
-      `${suraNameIn(language, suraName)} ${from === to ? from : `${from}–${to}`}`,
+  const runs: string[][] = [];
+  citations.forEach(({ sura, suraName, from, to }, place) => {
+    const runsOn = from === 1 && Math.abs(sura - (citations[place - 1]?.sura ?? sura)) === 1;
+    if (!runsOn) runs.push([]);
+    // The word joiner keeps a line from breaking between the numbers.
+    const ayat = from === to ? from : `${from}–\u2060${to}`;
+    runs.at(-1)?.push(`${suraNameIn(language, suraName)}\u00a0${ayat}`);
+  });
+  const named = runs
+    .slice(0, RUNS_NAMED)
+    .flatMap((run) => (run.length > 2 ? `${run[0]} … ${run.at(-1)}` : run));
+  return [...named, ...(runs.length > RUNS_NAMED ? [`+${runs.length - RUNS_NAMED}`] : [])].join(
+    ' · ',
   );
-  return names.length > 3 ? `${names[0]} … ${names.at(-1)}` : names.join(' · ');
 }
 
 /** A little over a page, which a slow reciter finishes within a recording's three minutes. */

@@ -16,31 +16,17 @@ const keyOf = (text: string) => searchKey(toWesternDigits(text));
 export const inAnySpelling: OptionsFilter<number> = ({ options, search }) =>
   options.filter((option) => 'label' in option && keyOf(option.label).includes(keyOf(search)));
 
-interface RangePickerProps {
+interface RangeSelectProps {
   range: AyaRange | undefined;
   isOneAya?: boolean;
-  onPick: (passage: Passage) => void;
+  isBusy?: boolean;
+  onChange: (range: AyaRange) => void;
 }
 
-export function RangePicker({ range: stored, isOneAya, onPick }: RangePickerProps) {
+export function RangeSelect({ range, isOneAya, isBusy, onChange: pick }: RangeSelectProps) {
   const { t } = useTranslation(['editors', 'common']);
-  const { quran } = useQueries();
-  const list = useQuery(quran.suras.queryOptions({ staleTime: Infinity }));
-  // The scope runs picks one after another, so the last one made is the one that stays.
-  const {
-    mutate: pick,
-    isPending,
-    variables,
-  } = useMutation(
-    quran.passage.mutationOptions({
-      scope: { id: 'passage' },
-      onSuccess: ({ passage }) => onPick(passage),
-      onError: notifyError,
-    }),
-  );
-
+  const list = useQuery(useQueries().quran.suras.queryOptions({ staleTime: Infinity }));
   const suras = list.data?.suras ?? [];
-  const range = isPending ? variables : stored;
   const lengthOf = (sura?: number) => suras.find(({ number }) => number === sura)?.ayaCount ?? 0;
   const searching = { searchable: true, selectFirstOptionOnChange: true, filter: inAnySpelling };
 
@@ -67,7 +53,7 @@ export function RangePicker({ range: stored, isOneAya, onPick }: RangePickerProp
         placeholder={t('quran.suraHelp')}
         nothingFoundMessage={t('quran.noSura')}
         flex="3 1 14rem"
-        rightSection={isPending || list.isPending ? <Loader size="xs" /> : undefined}
+        rightSection={isBusy || list.isPending ? <Loader size="xs" /> : undefined}
         data={suras.map(({ number, name }) => ({
           value: number,
           label: `${number}. ${name.latin} · ${name.arabic}`,
@@ -101,4 +87,22 @@ export function RangePicker({ range: stored, isOneAya, onPick }: RangePickerProp
       )}
     </Group>
   );
+}
+
+interface RangePickerProps {
+  range: AyaRange | undefined;
+  onPick: (passage: Passage) => void;
+}
+
+/** Also fetches the text of the chosen ayat. */
+export function RangePicker({ range, onPick }: RangePickerProps) {
+  // The scope runs picks one after another, so the last one made is the one that stays.
+  const { mutate, isPending, variables } = useMutation(
+    useQueries().quran.passage.mutationOptions({
+      scope: { id: 'passage' },
+      onSuccess: ({ passage }) => onPick(passage),
+      onError: notifyError,
+    }),
+  );
+  return <RangeSelect range={isPending ? variables : range} isBusy={isPending} onChange={mutate} />;
 }

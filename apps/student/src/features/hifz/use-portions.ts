@@ -21,11 +21,14 @@ export function usePortions(classId: string) {
   const begun = Object.values(useBegun().values).flatMap((each) =>
     each?.classId === classId ? each.portion : [],
   );
-  const given = (hifz?.portions ?? []).map(
-    (portion) => begun.find((each) => isSamePortion(each, portion)) ?? portion,
-  );
+  const given = (hifz?.portions ?? []).map((portion) => ({
+    ...(begun.find((each) => isSamePortion(each, portion)) ?? portion),
+    rating: portion.rating,
+  }));
 
-  const portions = [...new Set([...given, ...begun])].map((portion): ShownPortion => {
+  const dropped = begun.filter((portion) => !given.some((each) => isSamePortion(each, portion)));
+
+  const portions = [...given, ...dropped].map((portion): ShownPortion => {
     const unsent = pending.filter(
       ({ type, payload }) =>
         type === 'submitPortion' && payload.classId === classId && isSamePortion(payload, portion),

@@ -16,7 +16,7 @@ import { draftKeyOf, isWaiting, useHearings } from './use-hearings';
 const hasMore = ({ portions }: HifzStudent) => portions.some(isWaiting);
 
 const bringIntoView = (chip: HTMLElement | null) =>
-  void chip?.scrollIntoView({ block: 'nearest', inline: 'center' });
+  void chip?.scrollIntoView({ block: 'start', inline: 'center' });
 
 /** So that a network lost in the classroom stops nothing. */
 function LoadAhead({ portion }: { portion: Portion }) {
@@ -64,17 +64,7 @@ function Circle(hifzClass: HifzClass) {
   ));
 
   return (
-    <Page
-      title={t('hear.title')}
-      back={{ to: `/classes/${classId}/hifz`, label: t('title') }}
-      actions={
-        <Switch
-          label={t('hear.staysOn')}
-          checked={staysOn}
-          onChange={({ currentTarget }) => setStaysOn(currentTarget.checked)}
-        />
-      }
-    >
+    <Page title={t('hear.title')} back={{ to: `/classes/${classId}/hifz`, label: t('title') }}>
       <Stack gap="sm">
         <RefusedWrites />
         <ScrollArea scrollbars="x" scrollbarSize={4}>
@@ -96,6 +86,12 @@ function Circle(hifzClass: HifzClass) {
         ) : (
           <EmptyState icon={CheckCheck} title={t('hear.done')} message={t('hear.doneHelp')} />
         )}
+        <Switch
+          mt="sm"
+          label={t('hear.staysOn')}
+          checked={staysOn}
+          onChange={({ currentTarget }) => setStaysOn(currentTarget.checked)}
+        />
       </Stack>
     </Page>
   );

@@ -1,10 +1,10 @@
 import type { Inputs, Outputs } from '@icc/api';
-import { citationOf, HIFZ_DIRECTIONS, type HifzPlan } from '@icc/domain';
+import { HIFZ_DIRECTIONS, type HifzPlan } from '@icc/domain';
 import { Fieldset, Group, SegmentedControl, Stack } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RangePicker } from '../../../editors/quran/range-picker';
+import { RangeSelect } from '../../../editors/quran/range-picker';
 import { useClient, useQueries } from '../../../platform';
 import { Form, Loaded, useServerForm } from '../../../ui';
 import { KnownInput } from './known-input';
@@ -54,12 +54,10 @@ function Fields({
             value={direction}
             onChange={(chosen) => form.setValues({ direction: chosen, start: OPENINGS[chosen] })}
           />
-          <RangePicker
+          <RangeSelect
             isOneAya
             range={{ sura: start.sura, from: start.aya, to: start.aya }}
-            onPick={(passage) =>
-              form.setField('start', { sura: passage.sura, aya: citationOf(passage).from })
-            }
+            onChange={({ sura, from }) => form.setField('start', { sura, aya: from })}
           />
         </Stack>
       </Fieldset>

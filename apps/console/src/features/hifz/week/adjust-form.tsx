@@ -3,7 +3,7 @@ import { ayatIn, citationOf, rangesOf, type AyaRange } from '@icc/domain';
 import { ActionIcon, Box, Button, Group, Menu } from '@mantine/core';
 import { Plus, RotateCcw, X } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { RangePicker } from '../../../editors/quran/range-picker';
+import { RangeSelect } from '../../../editors/quran/range-picker';
 import { useClient } from '../../../platform';
 import { Form, notifyError, useServerForm, useWrite } from '../../../ui';
 import { useFetchJuz } from '../use-text';
@@ -40,7 +40,7 @@ export function AdjustForm({ portion, ranges, onDone }: AdjustFormProps) {
       {form.values.rows.map((range, place) => (
         <Group key={place} gap="xs" align="end" wrap="nowrap">
           <Box flex={1}>
-            <RangePicker range={range} onPick={(passage) => replace(place, citationOf(passage))} />
+            <RangeSelect range={range} onChange={(chosen) => replace(place, chosen)} />
           </Box>
           <ActionIcon aria-label={t('adjust.remove')} onClick={() => replace(place)}>
             <X size={18} />

@@ -5,7 +5,7 @@
 
 .student {
   display: grid;
-  gap: 0.25rem 0.5rem;
+  column-gap: 0.5rem;
   padding: 0.5rem;
 }
 
@@ -17,7 +17,6 @@
   display: flex;
   flex-direction: column;
   align-items: start;
-  justify-content: center;
   gap: 2px;
   min-height: 3.5rem;
   padding: 0.5rem 0.75rem;
@@ -39,6 +38,6 @@ button.cell:enabled:hover {
 
 @media (width >= 48em) {
   .student {
-    grid-template-columns: minmax(0, 1.3fr) repeat(3, minmax(0, 1fr));
+    grid-template-columns: minmax(0, 4fr) minmax(0, 3fr) minmax(0, 4fr) minmax(0, 5fr);
   }
 }

@@ -29,6 +29,7 @@ export function RecitedParts({ parts, listening, ...pinning }: RecitedPartsProps
           <Button
             variant={part === listening.part ? 'light' : 'subtle'}
             leftSection={part === listening.part ? <AudioLines size={16} /> : <Play size={16} />}
+            aria-current={part === listening.part}
             onClick={() => listening.playPart(part)}
           >
             {cite(passages.map(citationOf), language)}

@@ -31,6 +31,7 @@ function JuzStar({
     >
       <View>
         <Khatam
+          size={46}
           label={String(number)}
           look={worst ? begun : 'outlined'}
           tone={worst ? 'primary' : 'muted'}

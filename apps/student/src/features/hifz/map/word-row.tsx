@@ -15,7 +15,7 @@ export function WordRow({ watched }: { watched: Outputs['hifz']['hifzMap']['word
   return (
     <Column>
       <View role="group" aria-label={place} style={styles.row}>
-        <Text variant="quran" size={26}>
+        <Text variant="quran" size={26} align="center" style={styles.word}>
           {word}
         </Text>
         <View style={styles.words}>
@@ -40,5 +40,6 @@ const useStyles = makeStyles(({ colours }) => ({
     borderTopWidth: 1,
     borderColor: colours.line,
   },
+  word: { minWidth: 96 },
   words: { flex: 1 },
 }));

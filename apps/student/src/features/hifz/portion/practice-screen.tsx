@@ -1,4 +1,4 @@
-import { cite, linesOf, type Passage } from '@icc/domain';
+import { linesOf, type Passage } from '@icc/domain';
 import { SPACE } from '@icc/theme';
 import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
@@ -8,7 +8,6 @@ import Mic from 'lucide-react-native/icons/mic';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useLanguage } from '../../../i18n';
 import { ActionBar } from '../../../players';
 import { Button, Column, goBack, Header, IconButton, List, Screen, Text } from '../../../ui';
 import { ToggleChip } from '../../../ui/media/toggle-chip';
@@ -32,7 +31,6 @@ type Row = ReturnType<typeof rowsOf>[number];
 
 function Practice({ classId, portion, passages }: OpenPortion) {
   const { t } = useTranslation('hifz');
-  const language = useLanguage();
   const list = useRef<FlashListRef<Row>>(null);
   const rows = useMemo(() => rowsOf(passages), [passages]);
   const lengths = rows.map(({ words }) => words.length);
@@ -88,13 +86,7 @@ function Practice({ classId, portion, passages }: OpenPortion) {
     </Column>
   );
 
-  const header = (
-    <Header
-      overline={t(`kind.${portion.kind}`)}
-      title={cite(portion.ranges, language)}
-      onBack={() => goBack('/')}
-    />
-  );
+  const header = <Header title={t(`kind.${portion.kind}`)} onBack={() => goBack('/')} />;
   return (
     <Screen ground="surface" scroll={false} header={header} footer={footer}>
       <List

@@ -1,11 +1,10 @@
-import { citationOf, cite, recordingsIn, splitForRecording } from '@icc/domain';
+import { citationOf, recordingsIn, splitForRecording } from '@icc/domain';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../../i18n';
 import { useStudent } from '../../../offline';
 import { RecitationInParts } from '../../../players/recorder/in-parts';
 import { Button, goBack, Header, Notice, Screen, showToast } from '../../../ui';
@@ -16,7 +15,6 @@ import { PortionGate, type OpenPortion } from './portion-gate';
 
 function Recording({ classId, portion: { unsent, ...portion }, passages }: OpenPortion) {
   const { t } = useTranslation(['hifz', 'work']);
-  const language = useLanguage();
   const { outbox } = useStudent();
   const { kept, values, isUnsaved } = useBegun();
   const isRecording = useIsRecording();
@@ -39,13 +37,7 @@ function Recording({ classId, portion: { unsent, ...portion }, passages }: OpenP
     },
   });
 
-  const header = (
-    <Header
-      overline={t(`kind.${portion.kind}`)}
-      title={cite(portion.ranges, language)}
-      onClose={() => goBack(path)}
-    />
-  );
+  const header = <Header title={t(`kind.${portion.kind}`)} onClose={() => goBack(path)} />;
   const footer = (
     <>
       {(isUnsaved || send.isError) && <Notice tone="wrong" message={t('work:notSaved')} />}
