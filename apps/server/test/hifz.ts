@@ -69,10 +69,13 @@ export async function recordingOf(room, portion) {
 
 /** For the access scene. */
 export async function hifzInputs(room) {
-  const [sabaq, manzil] = await portionsOf(await withHifz(room));
-  const [member, { classId }] = [memberOf(room), room];
+  const [member, { classId }, { hifz }] = [memberOf(room), room, room.teacher.api];
+  await hifz.setHifz({ classId, isOn: true });
+  await hifz.saveHifzPlan(planningOf(room));
+  const { students } = await hifz.hifzClass({ classId });
+  const [sabaq, manzil] = students.flatMap(({ portions }) => portions);
   const heard = hearingOf(room, sabaq, 'good', [await slipIn(room, sabaq)]);
-  await room.teacher.api.hifz.hearPortion(heard);
+  await hifz.hearPortion(heard);
   return {
     setHifz: { classId, isOn: false },
     hifzClass: { classId },
