@@ -6,6 +6,7 @@ export type ProblemCode =
   | 'emptyHomework'
   | 'noDueTime'
   | 'inTest'
+  | 'inHomework'
   | 'noText'
   | 'noImage'
   | 'noAudio'

@@ -13,6 +13,7 @@ import { anyOf } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import { forTeacher } from '../../platform/routes';
 import { ensureCurrent } from '../../platform/versions';
+import { alreadyInHomework } from '../homework/apart-from-tests';
 import { completeUnder } from '../progress/completion';
 import { isVerified } from '../quran/text';
 import { announceCourse } from './announce';
@@ -30,9 +31,13 @@ export async function passageProblems(items: (Block | Exercise)[]) {
   return problems;
 }
 
-async function ensurePublishable(draft: LessonDraft) {
+async function ensurePublishable(tx: Database, courseId: string, draft: LessonDraft) {
   const items = [...draft.blocks, ...draft.exercises];
-  const problems = [...lessonProblems(draft), ...(await passageProblems(items))];
+  const problems = [
+    ...lessonProblems(draft),
+    ...(await passageProblems(items)),
+    ...(await alreadyInHomework(tx, courseId, draft.exercises)),
+  ];
   if (problems.length > 0) throw refusal('NOT_PUBLISHABLE', { problems });
 }
 
@@ -88,7 +93,7 @@ export async function publishVersion(
   const { courseId, draft, state, revisionId: current } = ensureCurrent(stored, input);
   if (current && state === 'published') return { courseId, revisionId: current };
 
-  await ensurePublishable(draft);
+  await ensurePublishable(tx, courseId, draft);
   const revisionId = await storeRevision(tx, lessonId, draft);
   await tx.updateTable('lesson').set({ revisionId }).where('id', '=', lessonId).execute();
   await tx

@@ -1,6 +1,5 @@
 import { refusal, type Inputs } from '@icc/api';
-import { homeworkProblems, mediaIdsIn, type HomeworkDraft, type Problem } from '@icc/domain';
-import { sql } from 'kysely';
+import { homeworkProblems, mediaIdsIn, type HomeworkDraft } from '@icc/domain';
 import type { Teacher } from '../../platform/caller';
 import { anyOf } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
@@ -9,27 +8,9 @@ import { draftState } from '../courses/columns';
 import { reviseExercises } from '../courses/exercise-revisions';
 import { passageProblems } from '../courses/publish';
 import { notify } from '../notifications/notify';
+import { alreadyInTests } from './apart-from-tests';
 import { assign, assigneeIds } from './assignments';
 import { oneHomework } from './drafts';
-
-/** A picked exercise keeps its id, by which it is known in a test, whether published or drafted. */
-async function testProblems(tx: Database, courseId: string, { exercises }: HomeworkDraft) {
-  const { rows } = await sql<{ id: string }>`
-    select tested.id
-    from lesson, lateral (
-      select "exerciseId"::text as id
-      from "lessonExercise"
-      join "exerciseRevision" on "exerciseRevision".id = "exerciseRevisionId"
-      where "lessonRevisionId" = lesson."revisionId" and "isTest"
-      union
-      select jsonb_path_query(draft, '$.exercises[*] ? (@.isTest == true).id') #>> '{}'
-      from "lessonDraft"
-      where "lessonId" = lesson.id
-    ) as tested
-    where lesson."courseId" = ${courseId} and tested.id = any(${exercises.map(({ id }) => id)})
-  `.execute(tx);
-  return rows.map(({ id }): Problem => ({ code: 'inTest', targetId: id }));
-}
 
 async function publishDraft(
   tx: Database,
@@ -41,7 +22,7 @@ async function publishDraft(
   const problems = [
     ...homeworkProblems(draft),
     ...(await passageProblems(exercises)),
-    ...(await testProblems(tx, courseId, draft)),
+    ...(await alreadyInTests(tx, courseId, exercises)),
   ];
   if (problems.length > 0) throw refusal('NOT_PUBLISHABLE', { problems });
 

@@ -13,7 +13,7 @@ import {
   wholeClass,
   withHomework,
 } from '../../../test/homework';
-import { RIGHT, testQuestion, withLesson } from '../../../test/lessons';
+import { republish, RIGHT, testQuestion, withLesson } from '../../../test/lessons';
 import { refusedWith, startWorld } from '../../../test/world';
 
 const world = await startWorld();
@@ -126,6 +126,21 @@ describe('a homework', () => {
     expect(await setWith(tested)).toBe('INVALID_INPUT');
     expect(await setWith({ ...tested, isTest: false })).toBe('NOT_PUBLISHABLE');
     expect(await setWith(question())).toBeUndefined();
+  });
+
+  test('keeps its exercises out of tests, even once it is deleted', async () => {
+    const picked = question();
+    const lesson = await withLesson(await world.newClassroom(), { exercises: [picked] });
+    const { teacher, lessonId, homeworkId, draft } = await withHomework(lesson, {
+      exercises: [picked],
+    });
+    await teacher.api.homework.archiveHomework({ homeworkId, archived: true });
+    const publishWith = (...exercises) => republish(teacher, lessonId, { ...draft, exercises });
+
+    await expect(publishWith({ ...picked, isTest: true })).rejects.toMatchObject({
+      data: { problems: [{ code: 'inHomework', targetId: picked.id }] },
+    });
+    expect(await refusedWith(publishWith(picked, testQuestion()))).toBeUndefined();
   });
 
   test.each([

@@ -1,4 +1,4 @@
-import { blockProblems, exerciseProblems, type ProblemCode } from '@icc/domain';
+import { blockProblems, exerciseProblems, type Problem, type ProblemCode } from '@icc/domain';
 import { NavLink } from '@mantine/core';
 import { ChevronRight, CircleAlert } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
@@ -7,12 +7,14 @@ import { isLesson, problemsOf } from './draft/draft';
 import { useDraft } from './draft/draft-provider';
 
 interface ProblemListProps {
+  /** Those that only the server can find. */
+  reported: Problem[];
   /** Null stands for the draft as a whole. */
   onOpen: (id: string | null) => void;
 }
 
 /** Each thing that stops publishing, in the order of the page, and leading to its place. */
-export function ProblemList({ onOpen }: ProblemListProps) {
+export function ProblemList({ reported, onOpen }: ProblemListProps) {
   const draft = useDraft((state) => state.draft);
   const { t } = useTranslation(['lesson', 'editors']);
 
@@ -35,9 +37,10 @@ export function ProblemList({ onOpen }: ProblemListProps) {
   const itemRows = sections.flatMap((section) =>
     itemsIn(draft, section).map((item, index) => {
       const place = (name: string) => `${t(`sections.${section}`)} · ${index + 1}. ${name}`;
+      const more = reported.flatMap(({ code, targetId }) => (targetId === item.id ? code : []));
       return 'prompt' in item
-        ? row(item.id, place(t(`editors:kinds.${item.kind}`)), exerciseProblems(item))
-        : row(item.id, place(t(`blocks.${item.kind}`)), blockProblems(item));
+        ? row(item.id, place(t(`editors:kinds.${item.kind}`)), [...exerciseProblems(item), ...more])
+        : row(item.id, place(t(`blocks.${item.kind}`)), [...blockProblems(item), ...more]);
     }),
   );
 

@@ -1,3 +1,5 @@
+import { refusalOf } from '@icc/api';
+import type { Problem } from '@icc/domain';
 import { Button, Modal } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { memo, useState } from 'react';
@@ -19,18 +21,31 @@ export const PublishButton = memo(function PublishButton(props: PublishButtonPro
   const { label, isPublished, onPublish } = props;
   const { t } = useTranslation('lesson');
   const store = useDraftStore();
-  const publish = useWrite(async () => onPublish());
   const [opened, dialog] = useDisclosure();
   /** Where to go once the dialog has closed and let go of the focus. */
   const [destination, setDestination] = useState<{ id: string | null }>();
+  const [reported, setReported] = useState<Problem[]>([]);
   const { select, showProblems } = store.getState();
 
-  function check() {
-    if (problemsOf(store.getState().draft).length === 0) return publish.mutate();
+  function listProblems(fromServer: Problem[]) {
+    setReported(fromServer);
     setDestination(undefined);
     showProblems();
     dialog.open();
   }
+
+  const publish = useWrite(async () => {
+    try {
+      await onPublish();
+    } catch (error) {
+      const problems = refusalOf(error)?.data.problems;
+      if (!problems) throw error;
+      listProblems(problems);
+    }
+  });
+
+  const check = () =>
+    problemsOf(store.getState().draft).length === 0 ? publish.mutate() : listProblems([]);
 
   function leaveFor(id: string | null) {
     select(null);
@@ -55,7 +70,7 @@ export const PublishButton = memo(function PublishButton(props: PublishButtonPro
         onClose={dialog.close}
         onExitTransitionEnd={arrive}
       >
-        <ProblemList onOpen={leaveFor} />
+        <ProblemList reported={reported} onOpen={leaveFor} />
       </Modal>
     </>
   );
