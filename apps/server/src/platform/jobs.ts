@@ -57,7 +57,8 @@ export function runJobs(pgPool: Pool, services: Services, jobs: Job[]) {
     ({ name, perform }: Job): Task =>
     (id, { job }) =>
       perform(services, String(id)).catch(async (err: unknown) => {
-        if (await wasCancelled(services.db, job.id)) return;
+        // One that the schedule started never had a key to lose.
+        if (job.key && (await wasCancelled(services.db, job.id))) return;
         services.log.warn({ err, job: name }, 'A job failed, and will be tried again');
         throw err;
       });

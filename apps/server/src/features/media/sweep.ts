@@ -1,29 +1,12 @@
 import { sql } from 'kysely';
 import { fromNow } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
+import { foreignKeys, isUnreferenced } from '../../platform/database/foreign-keys';
 import { defineJob } from '../../platform/jobs';
 import { discardUnusedFile } from './stored-files';
 
 /** Long enough for a teacher's undo, or for an edit that waits in an offline browser. */
 const LONG_AGO = fromNow('-30 days');
-
-/** The institutes' files to which no foreign key points. The catalogue knows every such key. */
-export async function unusedMedia(db: Database) {
-  const { rows: keys } = await sql<{ table: string; column: string }>`
-    select relname as table, attname as column
-    from pg_constraint
-    join pg_class on pg_class.oid = conrelid
-    join pg_attribute on (attrelid, attnum) = (conrelid, conkey[1])
-    where confrelid = 'media'::regclass`.execute(db);
-
-  const unreferenced = keys.map(
-    ({ table, column }) =>
-      sql`not exists (select from ${sql.id(table)} where ${sql.id(table, column)} = media.id)`,
-  );
-  return {
-    isUnused: sql<boolean>`media."instituteId" is not null and ${sql.join(unreferenced, sql` and `)}`,
-  };
-}
 
 export const sweepFiles = defineJob(
   'sweepFiles',
@@ -38,14 +21,15 @@ export const sweepFiles = defineJob(
         .where(sql<boolean>`strpos(draft::text, "mediaId"::text) = 0`)
         .execute();
 
-      const { isUnused } = await unusedMedia(tx);
       const removed = await tx
         .deleteFrom('media')
         .where('createdAt', '<', LONG_AGO)
-        .where(isUnused)
+        .where('instituteId', 'is not', null)
+        .where(isUnreferenced('media', await foreignKeys(tx)))
         .returning('fileKey')
         .execute();
-      for (const { fileKey } of removed) await discardUnusedFile.enqueue(tx, fileKey);
+      const fileKeys = removed.map(({ fileKey }) => fileKey);
+      await discardUnusedFile.enqueue(tx, fileKeys, { priority: 1 });
     }),
   { schedule: '43 2 * * *' },
 );
