@@ -35,6 +35,8 @@ create table membership (
   status membership_status not null default 'active',
   "joinedAt" timestamptz not null default now(),
   "endedAt" timestamptz,
+  -- They had left already when a teacher removed them.
+  "hadLeft" boolean not null default false,
   primary key ("userId", "classId"),
   check ((status = 'active') = ("endedAt" is null))
 );
@@ -55,8 +57,10 @@ create table "voiceNoteRecipient" (
   "mediaId" uuid not null references media on delete cascade,
   "classId" uuid not null references class,
   "studentId" uuid,
+  -- The mark that it came with, if any.
+  "feedbackId" uuid,
   foreign key ("studentId", "classId") references membership on delete cascade
 );
-create unique index on "voiceNoteRecipient" ("mediaId", "classId", coalesce("studentId", "classId"));
+create unique index on "voiceNoteRecipient" ("mediaId", "classId", coalesce("feedbackId", "studentId", "classId"));
 create index on "voiceNoteRecipient" ("studentId");
 `;

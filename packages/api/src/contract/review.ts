@@ -23,6 +23,8 @@ const reviewItemSchema = markedItemSchema.shape({
   /** The points that it earns without a teacher; null for the kinds that need one. */
   autoScore: number().defined().nullable(),
   afterClosing: flag(),
+  /** Part of a sitting or hand-in that doesn't count. */
+  isSurplus: flag(),
 });
 export type ReviewItem = InferType<typeof reviewItemSchema>;
 

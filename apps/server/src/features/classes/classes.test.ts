@@ -55,6 +55,19 @@ test('a removed student comes back only when the teacher readmits them', async (
   expect(await homeOf(student)).toHaveLength(1);
 });
 
+test('undoing the removal of a student who had left does not put them back in the class', async () => {
+  const { teacher, student, studentId, classId, code } = await world.newClassroom();
+  await student.api.classes.leaveClass({ studentId, classId });
+  for (const removed of [true, true, false]) {
+    await teacher.api.classes.removeStudent({ classId, studentId, removed });
+  }
+
+  expect((await teacher.api.classes.roster({ classId })).students).toMatchObject([
+    { status: 'left' },
+  ]);
+  expect(await join(student, code)).toMatchObject({ alreadyJoined: false });
+});
+
 test('leaving hides the class, and the teacher keeps the attempts', async () => {
   const room = await withLesson(await world.newClassroom(), { exercises: [testQuestion()] });
   const { student, studentId, classId, code } = room;

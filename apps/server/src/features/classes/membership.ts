@@ -33,3 +33,31 @@ export async function leave(db: Database, classId: string, userId: string): Prom
     .executeTakeFirst();
   return numUpdatedRows > 0;
 }
+
+/** No code lets them in from then on. */
+export async function remove(db: Database, classId: string, userId: string): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('membership')
+    .set((eb) => ({
+      status: 'removed',
+      hadLeft: eb('status', '=', 'left').$castTo<boolean>(),
+      endedAt: eb.fn.coalesce('endedAt', now),
+    }))
+    .where((eb) => eb.and({ classId, userId }))
+    .where('status', '!=', 'removed')
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
+/** A student who had left comes back by a code, never by the teacher's say. */
+export const undoRemoval = (db: Database, classId: string, userId: string): Promise<boolean> =>
+  db.transaction().execute(async (tx) => {
+    const pardoned = await tx
+      .updateTable('membership')
+      .set({ status: 'left' })
+      .where((eb) => eb.and({ classId, userId, status: 'removed' }))
+      .returning('hadLeft')
+      .executeTakeFirst();
+    if (pardoned && !pardoned.hadLeft) await admit(tx, classId, userId);
+    return pardoned !== undefined;
+  });

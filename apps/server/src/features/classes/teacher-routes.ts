@@ -1,10 +1,11 @@
 import { taughtClasses, taughtStudents } from '../../platform/access';
 import { studentsOfClass } from '../../platform/audiences';
-import { isoTime, now } from '../../platform/database/columns';
+import { isoTime } from '../../platform/database/columns';
 import { forTeacher } from '../../platform/routes';
 import { addClass } from './add-class';
 import { issueClassCode, revokeClassCode } from './codes';
 import { taughtClassJson } from './columns';
+import { remove, undoRemoval } from './membership';
 import { announceClass, taughtClass } from './taught-class';
 
 const routes = forTeacher.classes;
@@ -73,20 +74,7 @@ export const revokeCode = routes.revokeCode.handler(async ({ context, input }) =
 export const removeStudent = routes.removeStudent.handler(async ({ context, input }) => {
   const { db, teacher } = context;
   const { id } = await taughtClass(db, teacher, input.classId);
-  const member = db
-    .updateTable('membership')
-    .where('classId', '=', id)
-    .where('userId', '=', input.studentId);
-
-  // A student who chose to leave comes back by a code, never by the teacher's say.
-  const update = input.removed
-    ? member.set((eb) => ({ status: 'removed', endedAt: eb.fn.coalesce('endedAt', now) }))
-    : member.set({ status: 'active', endedAt: null }).where('status', '=', 'removed');
-  const changed = await update.returning('userId').execute();
-  await announceClass(
-    context,
-    id,
-    changed.map(({ userId }) => userId),
-  );
+  const hasChanged = await (input.removed ? remove : undoRemoval)(db, id, input.studentId);
+  if (hasChanged) await announceClass(context, id, [input.studentId]);
   return {};
 });

@@ -31,7 +31,8 @@ const { mediaId } = await upload(student, 'recording', 'microphone.wav', await n
 const { body: recording } = await download(student, mediaId);
 
 const [{ attempt }] = (await workOf(room)).practice;
-const mistaken = await grade(teacher, attempt, { grade: 0, text: 'Slower, Zaynab.' });
+const voice = await upload(teacher, 'voiceNote', 'tones.mp3');
+const mistaken = await grade(teacher, attempt, { grade: 0, text: 'Slower, Zaynab.', voice });
 await grade(teacher, mistaken, { grade: 1, text: 'Beautifully read.' });
 
 const linkOf = async ({ api, password }) =>
@@ -78,4 +79,8 @@ test('needs the password, and its link ends with the session', async () => {
   const link = await linkOf(classmate);
   await classmate.session.end();
   expect((await fetch(link)).status).toBe(401);
+});
+
+test('leaves out the voice of a mark that was changed', async () => {
+  expect(Object.keys((await dataOf(student)).files).join()).not.toContain(voice.mediaId);
 });

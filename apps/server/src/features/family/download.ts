@@ -4,8 +4,8 @@ import type { FastifyInstance } from 'fastify';
 import { callerOf, type Caller } from '../../platform/caller';
 import type { RateLimit } from '../../platform/rate-limits';
 import type { Services } from '../../platform/services';
-import { belongingsOf, filesOf } from '../accounts/belongings';
-import { ownRecords, referredRecords } from './records';
+import { belongingsOf } from '../accounts/belongings';
+import { ownFiles, ownRecords, referredRecords } from './records';
 
 const DATA_PATH = `${API_PATH}/account/data.zip`;
 const LINK_MS = 5 * 60_000;
@@ -33,7 +33,7 @@ async function* entriesFor({ db, files }: Services, { userIds, accountId }: Call
     }
   }
 
-  for (const { id, purpose, type, fileKey, createdAt } of await filesOf(db, userIds).execute()) {
+  for (const { id, purpose, type, fileKey, createdAt } of await ownFiles(db, userIds)) {
     const extension = extensionOf(type) ?? type.replace(/.*\//, '');
     yield {
       name: `${purpose}s/${id}.${extension}`,

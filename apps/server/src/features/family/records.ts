@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
+import { anyOf } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import { parentsOf, unionOf, type Row, type Rows } from '../../platform/database/foreign-keys';
 import type { DB } from '../../platform/database/tables';
-import type { Belongings } from '../accounts/belongings';
+import { filesOf, type Belongings } from '../accounts/belongings';
+import { isStillSent } from '../media/voice-notes';
 
 /** Credentials, and `parts`, whose verdicts give away the key of a test that can be sat again. */
 const WITHHELD = ['passwordHash', 'pinHash', 'generation', 'token', 'fileKey', 'parts', 'key'];
@@ -42,4 +44,16 @@ export async function* referredRecords(db: Database, { keys, tables }: Belonging
     );
     yield { table, rows };
   }
+}
+
+/** Their recordings, and the voice notes that were not taken back. */
+export function ownFiles(db: Database, userIds: string[]) {
+  const notes = db
+    .selectFrom('voiceNoteRecipient as recipient')
+    .where('recipient.studentId', '=', anyOf(userIds))
+    .where(isStillSent)
+    .select('mediaId');
+  return filesOf(db, userIds)
+    .where((eb) => eb('purpose', '=', 'recording').or('id', 'in', notes))
+    .execute();
 }

@@ -6,6 +6,7 @@ import { anyOf, exists } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import { prepare, type Operand } from '../../platform/database/prepare';
 import { namesRecording } from '../work/recordings';
+import { isStillSent } from './voice-notes';
 
 const THIS_FILE = sql.ref<string>('media.id');
 
@@ -52,6 +53,7 @@ const joinedClassesSentIt = (db: Database, studentId: Operand) =>
     .innerJoin('class as sentIn', 'sentIn.courseId', 'course.id')
     .innerJoin('voiceNoteRecipient as recipient', 'recipient.classId', 'sentIn.id')
     .where('recipient.mediaId', '=', THIS_FILE)
+    .where(isStillSent)
     .where(sql<boolean>`coalesce(recipient."studentId" = ${studentId}, "sentIn".id = class.id)`);
 
 /** The voice on a word to watch follows the record, to any class of the institute. */

@@ -1,4 +1,5 @@
 import { refusal } from '@icc/api';
+import { sql } from 'kysely';
 import type { Teacher } from '../../platform/caller';
 import { anyOf } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
@@ -40,13 +41,18 @@ export async function sendVoiceNotes(
   db: Database,
   teacher: Teacher,
   mediaIds: string[],
-  { classId, studentId }: Recipient,
+  { classId, studentId, feedbackId }: Recipient & { feedbackId?: string },
 ) {
   if (mediaIds.length === 0) return;
   await ensureVoiceNotes(db, teacher, mediaIds, { classId, studentId });
   await db
     .insertInto('voiceNoteRecipient')
-    .values(mediaIds.map((mediaId) => ({ mediaId, classId, studentId })))
+    .values(mediaIds.map((mediaId) => ({ mediaId, classId, studentId, feedbackId })))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
+
+/** Of the query's `recipient`. A mark that was undone or changed may have been meant for a classmate. */
+export const isStillSent = sql<boolean>`not exists (
+  select from feedback where feedback.id = recipient."feedbackId" and feedback."withdrawnAt" is not null
+)`;

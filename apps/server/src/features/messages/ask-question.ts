@@ -1,12 +1,11 @@
 import type { Inputs, MessageTag } from '@icc/api';
-import { sql } from 'kysely';
 import { everJoinedClasses } from '../../platform/access';
 import { countOf } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import type { RateLimit } from '../../platform/rate-limits';
 import { forStudent, found } from '../../platform/routes';
 import { revisionContent } from '../courses/revisions';
-import { closingTime, finishTime } from '../work/intake';
+import { closingTime, finishTime, takesWork } from '../work/intake';
 import { announceMessage, storeMessage } from './send';
 import { ownHistory } from './student-routes';
 
@@ -15,14 +14,13 @@ type Question = Inputs['messages']['askQuestion'];
 /** The outbox holds on to any more, and sends them afterwards. */
 const QUESTIONS: RateLimit = { name: 'question', times: 60, minutes: 10 };
 
-const closedAt = closingTime();
-
-/** A question that was written before the student left is still taken, for 60 days. */
+/** An offline phone knows nothing of a move or the term's end, so only a removal stops new questions. */
 const classTakingQuestion = (db: Database, question: Question) =>
   everJoinedClasses(db, question.studentId)
     .where('class.id', '=', question.classId)
-    .where(
-      sql<boolean>`(${closedAt} >= greatest(${finishTime(question)}, now() - interval '60 days')) is not false`,
+    .where(takesWork(closingTime()))
+    .where((eb) =>
+      eb('membership.status', '!=', 'removed').or('membership.endedAt', '>=', finishTime(question)),
     )
     .select('class.courseId')
     .executeTakeFirst();

@@ -122,14 +122,14 @@ test('each side hears of the other at once', async () => {
   await student.hears({ topic: 'messages' });
 });
 
-test('after leaving, only a question that was written beforehand is taken', async () => {
+test('after a removal, only a question that was written beforehand is taken', async () => {
   const room = await world.newClassroom();
-  await room.student.api.classes.leaveClass(addressOf(room));
+  await room.teacher.api.classes.removeStudent({ ...addressOf(room), removed: true });
 
   const queued = questionOf(room, 'An hour ago', { sentAt: 3_600_000 });
   expect(await room.student.api.messages.askQuestion(queued)).toEqual({ history: null });
   for (const send of [ask, reply]) expect(await refusedWith(send(room, 'Now'))).toBe('NOT_FOUND');
   expect((await room.teacher.api.messages.inbox({})).threads).toMatchObject([
-    { student: { status: 'left' }, latest: { body: 'An hour ago' } },
+    { student: { status: 'removed' }, latest: { body: 'An hour ago' } },
   ]);
 });

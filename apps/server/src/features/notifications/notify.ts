@@ -23,11 +23,21 @@ interface Notice extends Omit<Notification, 'studentId'> {
   studentIds?: readonly string[];
   /** How long it is worth delivering to a phone that is switched off. */
   ttlMinutes?: number;
+  /** When the work that it answers arrived. A push from before then was about other work. */
+  receivedAt?: Date;
 }
 
 /** Pass the transaction of the cause, so that both happen or neither does. */
 export async function notify(tx: Database, notice: Notice) {
-  const { studentIds, kind, classId, subjectId, ttlMinutes = THREE_DAYS } = notice;
+  const {
+    studentIds,
+    kind,
+    classId,
+    subjectId,
+    ttlMinutes = THREE_DAYS,
+    receivedAt = null,
+  } = notice;
+  const quietFrom = sql<Date>`greatest(${fromNow(`${-QUIET_MINUTES[kind]} minutes`)}, ${receivedAt})`;
   const batchId = randomUUID();
   const members = tx
     .selectFrom('membership')
@@ -53,7 +63,7 @@ export async function notify(tx: Database, notice: Notice) {
           conflict
             .columns(['userId', 'kind', 'subjectId'])
             .doUpdateSet({ classId, raisedAt: now })
-            .where('notification.raisedAt', '<', fromNow(`${-QUIET_MINUTES[kind]} minutes`)),
+            .where('notification.raisedAt', '<', quietFrom),
         )
         .returning(['id', 'userId']),
     )

@@ -58,3 +58,17 @@ export const earlierTakes = sql<PastTake[] | null>`case when attempt.take > 1 th
     order by take desc limit ${sql.lit(EARLIER_TAKES_SHOWN)}
   ) as past
 ) end`;
+
+/**
+ * The class in which its student now finds the query's `attempt`. After a move or a new term, that
+ * is another of the same course. Null once they have left the course.
+ */
+export const presentClassId = sql<string | null>`(
+  select present.id
+  from class as "doneIn"
+  join class as present on present."courseId" = "doneIn"."courseId"
+  join membership as seat on seat."classId" = present.id
+  where "doneIn".id = attempt."classId" and seat."userId" = attempt."userId" and seat."endedAt" is null
+  order by present."archivedAt" is not null, present.id <> "doneIn".id, seat."joinedAt" desc
+  limit 1
+)`;

@@ -1,6 +1,6 @@
 import type { CorrectedItem, CorrectionRow, Inputs } from '@icc/api';
 import { outcomeOf } from '@icc/domain';
-import { sql, type InferResult } from 'kysely';
+import { sql, type InferResult, type RawBuilder } from 'kysely';
 import { joinedClasses } from '../../platform/access';
 import { isoTime, now } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
@@ -16,7 +16,7 @@ import {
 import { asStudentMaySee } from '../work/corrected-test';
 import { attemptSource } from '../work/source';
 import { triesLeft } from '../work/submissions';
-import { teacherName } from './columns';
+import { presentClassId, teacherName } from './columns';
 import { PAGE_SIZE, placeOf, rowAt, toPage } from './paging';
 
 const routes = forStudent.review;
@@ -24,7 +24,7 @@ const routes = forStudent.review;
 const MOST_ON_HOME = 3;
 
 /** The feedback on each answer as it now stands. What was handed back goes once it is redone. */
-const feedbackFor = (db: Database, studentId: Operand) =>
+const feedbackFor = (db: Database, studentId: Operand, classId: RawBuilder<string>) =>
   attemptsWithExercises(db)
     .innerJoin('feedback', 'feedback.attemptId', 'attempt.id')
     .whereRef('feedback.take', '=', 'attempt.take')
@@ -33,7 +33,7 @@ const feedbackFor = (db: Database, studentId: Operand) =>
     .where(sql<boolean>`not (feedback."isHandedBack" and attempt."isReplaced")`)
     .orderBy('feedback.createdAt', 'desc')
     .orderBy('feedback.id', 'desc')
-    .select(['feedback.id as feedbackId', 'feedback.attemptId', 'attempt.classId'])
+    .select(['feedback.id as feedbackId', 'feedback.attemptId', classId.as('classId')])
     .select(['points', 'earned', 'outOf', 'attempt.grade', 'attempt.status'])
     .select((eb) => [
       attemptSource.as('source'),
@@ -51,18 +51,20 @@ export const toCorrectionRow = (
   outcome: outcomeOf(toScoredItem(row)),
 });
 
-/** Inside a query over `membership`: what is unseen or to be done again. Null where nothing is. */
+/** For a `membership` and its `class`: what is unseen, or can be done again. Null where nothing is. */
 export function correctionsOnHome(db: Database) {
-  const rows = feedbackFor(db, sql.ref<string>('membership.userId'))
-    .where('attempt.classId', '=', sql.ref<string>('membership.classId'))
+  const classId = sql.ref<string>('membership.classId');
+  const rows = feedbackFor(db, sql.ref<string>('membership.userId'), classId)
     .where(sql<boolean>`(feedback."seenAt" is null or feedback."isHandedBack")`)
+    .where(sql<boolean>`(feedback."seenAt" is null or class."archivedAt" is null)`)
+    .where(presentClassId, '=', classId)
     .limit(sql.lit(MOST_ON_HOME));
   return sql<InferResult<typeof rows> | null>`(select json_agg(fresh) from ${rows} as fresh)`;
 }
 
 export const corrections = routes.corrections.handler(async ({ context: { db }, input }) => {
-  const newest = feedbackFor(db, input.studentId)
-    .where('attempt.classId', 'in', joinedClasses(db, input.studentId).select('class.id'))
+  const newest = feedbackFor(db, input.studentId, presentClassId.$notNull())
+    .where(presentClassId, 'in', joinedClasses(db, input.studentId).select('class.id'))
     .limit(PAGE_SIZE + 1);
   const page = input.after
     ? newest.where(sql<boolean>`(feedback."createdAt", feedback.id) < ${rowAt(input.after)}`)

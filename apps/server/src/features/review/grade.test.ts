@@ -173,3 +173,42 @@ test('a voice note reaches only its student, and both takes stay audible to the 
   expect(await waitingFor(teacher)).toMatchObject([{ take: 2, answer: { recording } }]);
   expect((await download(teacher, first.mediaId)).status).toBe(200);
 });
+
+test('a voice can be heard only while a mark that carries it stands', async () => {
+  const { room, teacher, attempts } = await satTest([essay(), essay()], [WRITTEN, WRITTEN]);
+  const voice = await upload(teacher, 'voiceNote', 'tones.mp3');
+  const hears = async () => (await download(room.student, voice.mediaId)).status === 200;
+  const undo = ({ id, feedback }) =>
+    teacher.api.review.undoGrade({ attemptId: id, id: feedback.id });
+  const first = await grade(teacher, attempts[0], { grade: 1, voice });
+  await undo(await grade(teacher, attempts[1], { grade: 1, voice }));
+  expect(await hears()).toBe(true);
+
+  const changed = await grade(teacher, first, { grade: 2 });
+  expect(await hears()).toBe(false);
+  await undo(changed);
+  expect(await hears()).toBe(true);
+});
+
+test('the mark on a redo is news at once, and a second mark on older work is not', async () => {
+  const { room, teacher, attempts } = await satTest([essay(), essay()], [WRITTEN, WRITTEN]);
+  const told = world.db.selectFrom('notification').where('userId', '=', room.studentId);
+  const lastTold = async () =>
+    (await told.select('raisedAt').executeTakeFirst()).raisedAt.getTime();
+  await grade(teacher, attempts[0], { isHandedBack: true });
+  const first = await lastTold();
+
+  const { item } = await room.student.api.review.redoAttempt(redoOf(room, attempts[0], WRITTEN));
+  await grade(teacher, attempts[1], { grade: 2 });
+  expect(await lastTold()).toBe(first);
+  await grade(teacher, item.attempt, { grade: 2 });
+  expect(await lastTold()).toBeGreaterThan(first);
+});
+
+test("an answer from a sitting that doesn't count says so to its marker", async () => {
+  const { room, teacher } = await satTest([essay()], [WRITTEN]);
+  await sitTest(room, [WRITTEN]);
+  const isSurplus = async ({ id }) =>
+    (await teacher.api.review.reviewItem({ attemptId: id })).item.isSurplus;
+  expect(await Promise.all((await waitingFor(teacher)).map(isSurplus))).toEqual([false, true]);
+});

@@ -85,9 +85,9 @@ async function grade(trx: Database, teacher: Teacher, attempt: LockedAttempt, gr
   if (take !== attempt.take || basedOn !== (replaced?.id ?? null)) throw refusal('STALE_VERSION');
   ensureMark(attempt, marking);
   await ensureWordsRecited(trx, attemptId, marking.pins);
-  await sendVoiceNotes(trx, teacher, mediaIdsIn(marking), attempt);
+  await sendVoiceNotes(trx, teacher, mediaIdsIn(marking), { ...attempt, feedbackId: id });
 
-  const { studentId, classId, source } = attempt;
+  const { studentId, presentClassId: classId, source, receivedAt } = attempt;
   const people = { studentId, teacherId: teacher.id };
   const pins = JSON.stringify(marking.pins);
   await trx
@@ -95,7 +95,8 @@ async function grade(trx: Database, teacher: Teacher, attempt: LockedAttempt, gr
     .values({ ...marking, ...people, id, attemptId, take, pins, replacesId: basedOn })
     .execute();
   await setMark(trx, attempt, marking);
-  await notify(trx, { kind: 'graded', classId, subjectId: source.id, studentIds: [studentId] });
+  const about = { subjectId: source.id, studentIds: [studentId], receivedAt };
+  if (classId) await notify(trx, { kind: 'graded', classId, ...about });
 }
 
 async function undo(trx: Database, attempt: LockedAttempt, id: string) {

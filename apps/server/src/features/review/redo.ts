@@ -7,7 +7,7 @@ import type { Database } from '../../platform/database/connect';
 import { forStudent, found } from '../../platform/routes';
 import { exerciseRevisionJson } from '../courses/exercise-revisions';
 import { markedColumns } from '../work/attempts';
-import { announceWork, closingTime, finishTime } from '../work/intake';
+import { announceWork, closingTime, finishTime, takesWork } from '../work/intake';
 import { attachRecordings } from '../work/recordings';
 import { flagReplacedTakes } from '../work/replaced-takes';
 import { findCorrectedItem } from './corrections';
@@ -17,18 +17,21 @@ type Redo = Inputs['review']['redoAttempt'];
 
 const closedAt = closingTime();
 
-const lockOwnAttempt = (trx: Database, { studentId, attemptId }: Redo) =>
+/** It may be sent from a later class of the course, and still goes to the teacher who asked for it. */
+const lockOwnAttempt = (trx: Database, { studentId, classId, attemptId }: Redo) =>
   everJoinedClasses(trx, studentId)
-    .innerJoin('attempt', 'attempt.classId', 'class.id')
+    .innerJoin('class as doneIn', 'doneIn.courseId', 'course.id')
+    .innerJoin('attempt', 'attempt.classId', 'doneIn.id')
     .innerJoin('exerciseRevision', 'exerciseRevision.id', 'attempt.exerciseRevisionId')
+    .where('class.id', '=', classId)
     .where('attempt.id', '=', attemptId)
     .where('attempt.userId', '=', studentId)
-    .where(sql<boolean>`(${closedAt} >= now() - interval '60 days') is not false`)
+    .where(takesWork(closedAt))
     .forNoKeyUpdate('attempt')
     .select(['attempt.classId', 'class.courseId', 'attempt.submissionId'])
     .select(['attempt.take', 'attempt.answer', 'attempt.recordingIds'])
     .select(exerciseRevisionJson.as('exercise'))
-    .select(sql<boolean>`${closedAt} is not null`.as('afterClosing'))
+    .select(sql<boolean>`${closedAt} is not null or "doneIn".id <> class.id`.as('afterClosing'))
     .executeTakeFirst();
 
 /** One that was since withdrawn counts too: the child may have done the work offline meanwhile. */

@@ -1,13 +1,14 @@
 import type { ReviewItem } from '@icc/api';
 import { taughtClasses } from '../../platform/access';
 import type { Teacher } from '../../platform/caller';
-import { isoTime } from '../../platform/database/columns';
+import { exists, isoTime } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import { prepare, type Operand } from '../../platform/database/prepare';
 import { forTeacher, found } from '../../platform/routes';
 import { exerciseRevisionJson } from '../courses/exercise-revisions';
 import { ATTEMPT_COLUMNS, toAttempt, toMarkedItem } from '../work/attempts';
 import { attemptSource } from '../work/source';
+import { presentClassId } from './columns';
 
 const taughtAttempt = (db: Database, teacherId: Operand, attemptId: Operand) =>
   taughtClasses(db, teacherId)
@@ -20,6 +21,7 @@ export const lockTaughtAttempt = async (trx: Database, teacher: Teacher, attempt
   found(
     await taughtAttempt(trx, teacher.id, attemptId)
       .forNoKeyUpdate('attempt')
+      .select(['attempt.receivedAt', presentClassId.as('presentClassId')])
       .select(['attempt.id', 'attempt.userId as studentId', 'attempt.classId', 'class.courseId'])
       .select(['attempt.submissionId', 'attempt.take', 'attempt.earned', 'points'])
       .select(['class.hasHifz', 'exerciseRevision.portionId', attemptSource.as('source')])
@@ -38,6 +40,12 @@ const itemRows = prepare<{ teacherId: string; attemptId: string }>()((db, arg) =
       exerciseRevisionJson.as('exercise'),
       attemptSource.as('source'),
       isoTime(eb.ref('attempt.receivedAt')).as('receivedAt'),
+      exists(
+        eb
+          .selectFrom('submission')
+          .whereRef('submission.id', '=', 'attempt.submissionId')
+          .where('isSurplus', 'is', true),
+      ).as('isSurplus'),
     ]),
 );
 

@@ -91,6 +91,16 @@ describe('removing a teacher', () => {
     expect(await Promise.all([teacher, owner, colleague].map(sees))).toEqual([false, false, true]);
   });
 
+  test('gives an owner who takes over no class that still has a teacher', async () => {
+    const { owner, teacher, colleague, courseId, classId, sees } = await school();
+    await teacher.api.staff.setClassTeacher({ classId, teacherId: colleague.id, teaches: true });
+    const { id } = await teacher.api.classes.createClass({ courseId, name: 'Sunday' });
+    await owner.api.staff.removeTeacher({ teacherId: teacher.id, successorId: owner.id });
+
+    expect((await owner.api.classes.classes()).classes).toMatchObject([{ id }]);
+    expect(await sees(owner)).toBe(false);
+  });
+
   test("leaves their children's profiles, and another institute's invitation", async () => {
     const { owner, colleague } = await school();
     const parent = await world.newStudent();

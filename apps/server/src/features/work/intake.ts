@@ -22,8 +22,10 @@ export const closingTime = (...columns: string[]) =>
   sql`least(${sql.join(['membership.endedAt', 'class.archivedAt', 'course.archivedAt', ...columns].map((name) => sql.ref(name)))})`;
 
 /** A phone can be offline for weeks, so what was published before closing takes work for 60 days. */
-export const takesWork = (closedAt: Expression<unknown>, publishedAt: string) =>
-  sql<boolean>`(${closedAt} >= greatest(${sql.ref(publishedAt)}, now() - interval '60 days')) is not false`;
+export function takesWork(closedAt: Expression<unknown>, publishedAt?: string) {
+  const published = publishedAt ? sql.ref(publishedAt) : sql`null`;
+  return sql<boolean>`(${closedAt} >= greatest(${published}, now() - interval '60 days')) is not false`;
+}
 
 export const deliveryColumns = (closedAt: Expression<unknown>) =>
   [

@@ -31,6 +31,7 @@ export function WhoseWork({ item }: { item: ReviewItem }) {
             <bdi>{item.studentName}</bdi>
           </Title>
           {attempt.take > 1 && <Badge color="gray">{t('take', { number: attempt.take })}</Badge>}
+          {item.isSurplus && <Badge color="awaiting">{t('progress:work.surplus')}</Badge>}
           {item.afterClosing && <Badge color="awaiting">{t('progress:work.late')}</Badge>}
           {attempt.feedback && (
             <FeedbackBadge feedback={attempt.feedback} points={exercise.points} />
