@@ -43,7 +43,7 @@ test('journey hifz: slips heard in person and by recording reach the map and the
     await desk.getByRole('menuitem', { name: 'Turn on memorisation' }).click();
     await press(desk, 'Plan for Maryam');
     await desk.getByRole('combobox', { name: 'Suras' }).fill('78');
-    await desk.getByRole('option', { name: /^78/ }).click();
+    await desk.getByRole('option', { name: /An-Naba/ }).click();
     await desk.getByRole('heading', { name: 'Plan for Maryam' }).click();
     await press(desk, 'Save');
     await expect(desk.getByRole('dialog')).toBeHidden();
