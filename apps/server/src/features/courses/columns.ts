@@ -21,4 +21,4 @@ export const draftState = sql<DraftState>`
 
 /** Rows that the list leaves out, as when a colleague has just added one, go last. */
 export const positionIn = (ids: string[]) =>
-  sql<number>`coalesce(array_position(${ids}::uuid[], id), position + ${ids.length})`;
+  sql<number>`coalesce(array_position(${ids}::uuid[], id), greatest(position, ${ids.length + 1}))`;

@@ -48,6 +48,11 @@ function Practice({ lesson, practice, exercise }: PracticeProps) {
     },
   });
 
+  const notice = isArchived ? (
+    <ArchivedNotice />
+  ) : (
+    submit.isError && <Notice tone="wrong" message={t('notSaved')} />
+  );
   const number = practice.indexOf(exercise) + 1;
   const next = practice[number];
   const close = () => goBack(pathOf(lesson));
@@ -76,10 +81,8 @@ function Practice({ lesson, practice, exercise }: PracticeProps) {
           <Feedback marked={shown.marked} isUnsent={shown.unsent.length > 0}>
             <DeliveryAction unsent={shown.unsent} />
           </Feedback>
-        ) : isArchived ? (
-          <ArchivedNotice />
         ) : (
-          submit.isError && <Notice tone="wrong" message={t('notSaved')} />
+          notice
         )
       }
       onChange={(answer) => void drafts.set(revisionId, { answer })}
