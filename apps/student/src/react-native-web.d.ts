@@ -7,6 +7,9 @@ declare module 'react-native' {
     dir?: 'ltr' | 'rtl';
     onKeyDown?: (event: KeyboardEvent) => void;
   }
+  interface ViewStyle {
+    touchAction?: 'none' | 'pan-y';
+  }
   interface SwitchProps {
     activeThumbColor?: string;
   }

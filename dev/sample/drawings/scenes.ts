@@ -1,4 +1,4 @@
-import { letterShape } from '@icc/domain';
+import { letterOutline } from '@icc/domain/letter-outline';
 import { repeat, star, svg } from './svg';
 
 const waves = (y: number, fill: string) =>
@@ -6,7 +6,7 @@ const waves = (y: number, fill: string) =>
 
 /** From right to left. */
 const afloat = (letter: string, place: number) =>
-  `<path d="${letterShape(letter, 'isolated').outline}" fill="#0f5d56" transform="translate(${262 - place * 150} 4) scale(0.8)"/>`;
+  `<path d="${letterOutline(letter, 'isolated')}" fill="#0f5d56" transform="translate(${262 - place * 150} 4) scale(0.8)"/>`;
 
 export const boats = svg(
   480,

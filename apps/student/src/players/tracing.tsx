@@ -6,10 +6,10 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { Path } from 'react-native-svg';
+import { useReducedMotion } from '../device/motion';
 import { Button, Text, useAnnouncement, useTheme } from '../ui';
 import type { PlayerProps } from './player';
+import { Guide } from './tracing/guide';
 import { Ink } from './tracing/ink';
 import { letterWindow } from './tracing/letter-window';
 import { MissingParts } from './tracing/missing-parts';
@@ -65,7 +65,7 @@ export function TracingPlayer(props: PlayerProps<'tracing'>) {
         onTouch={endReplay}
         onStroke={(stroke) => onChange({ strokes: [...strokes, stroke] })}
       >
-        <Path d={shape.outline} fill={colours.line} stroke={colours.outline} strokeWidth={0.8} />
+        <Guide letter={question.letter} form={question.form} />
         {showsModel ? (
           <ModelReplay model={question.model} onEnd={endReplay} />
         ) : (

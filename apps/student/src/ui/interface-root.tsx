@@ -1,7 +1,7 @@
 import { directionOf } from '@icc/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureRoot } from '../device/gestures';
 import { useLanguage } from '../i18n';
 import { Directed } from './direction';
 import { ThemeProvider } from './theme';
@@ -12,13 +12,13 @@ export function InterfaceRoot({ children }: { children: ReactNode }) {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const language = useLanguage();
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <ThemeProvider scheme={scheme}>
         <Directed direction={directionOf(language)} style={styles.root}>
           <InterfaceLanguage value={language}>{children}</InterfaceLanguage>
         </Directed>
       </ThemeProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -1,16 +1,12 @@
-import { MOTION_MS, RADIUS } from '@icc/theme';
+import { RADIUS } from '@icc/theme';
 import { View } from 'react-native';
-import { FadeInUp, FadeOutUp } from 'react-native-reanimated';
-import { toast, Toaster } from 'sonner-native';
+import { raiseToast } from '../device/toaster';
 import { Column } from './column';
 import type { Tone } from './ink';
 import { Notice } from './notice';
 import { makeStyles } from './theme';
 
-const ANIMATION = {
-  enter: FadeInUp.duration(MOTION_MS.calm),
-  exit: FadeOutUp.duration(MOTION_MS.quick),
-};
+export { Toasts } from '../device/toaster';
 
 function Toast({ message, tone }: { message: string; tone: Tone }) {
   const styles = useStyles();
@@ -25,11 +21,7 @@ function Toast({ message, tone }: { message: string; tone: Tone }) {
 
 /** A passing message. Whatever the student must act on belongs in the page instead. */
 export function showToast(message: string, tone: Tone = 'muted') {
-  toast.custom(<Toast message={message} tone={tone} />, { id: message });
-}
-
-export function Toasts() {
-  return <Toaster position="top-center" animation={ANIMATION} />;
+  raiseToast(message, <Toast message={message} tone={tone} />);
 }
 
 const useStyles = makeStyles(({ colours }) => ({

@@ -3,8 +3,6 @@ import shapes from './letter-shapes.json' with { type: 'json' };
 import type { Stroke } from './stroke';
 
 export interface LetterShape {
-  /** An SVG path of the letter, dots included. */
-  outline: string;
   /** Centre lines. Their order and direction are not those of a pen. */
   strokes: Stroke[];
   /** The centre of each dot, as `[x, y]`. */
@@ -15,5 +13,5 @@ export interface LetterShape {
 export function letterShape(letter: string, form: LetterForm): LetterShape {
   const written = writtenForm({ letter, form });
   const found = shapes.find((shape) => shape.letter === letter && shape.form === written);
-  return found ?? { outline: '', strokes: [], dots: [] };
+  return found ?? { strokes: [], dots: [] };
 }

@@ -1,4 +1,5 @@
-import { ALPHABET, letterShape, type LetterForm } from '@icc/domain';
+import { ALPHABET, type LetterForm } from '@icc/domain';
+import { letterOutline } from '@icc/domain/letter-outline';
 import { Button, Group, Input } from '@mantine/core';
 import { Eraser } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +40,7 @@ export function TracingEditor({ content: { question }, edit }: EditorProps<'trac
             <Group align="end" mt="xs">
               <TracePad
                 label={t('tracing.model')}
-                outline={letterShape(question.letter, question.form).outline}
+                outline={letterOutline(question.letter, question.form)}
                 strokes={question.model}
                 onStroke={(stroke) => editModel((strokes) => [...strokes, stroke])}
               />

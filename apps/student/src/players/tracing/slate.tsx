@@ -2,9 +2,9 @@ import { compactStroke, type Stroke } from '@icc/domain';
 import { RADIUS } from '@icc/theme';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 import { createStore, useStore, type StoreApi } from 'zustand';
+import { DrawingView } from '../../device/gestures';
 import { makeStyles } from '../../ui';
 import { Ink } from './ink';
 import type { LetterWindow } from './letter-window';
@@ -51,43 +51,35 @@ export function Slate({
     );
   }
 
-  // With no distance to wait for, it wins over the page's scrolling. A tap never makes it active,
-  // so a stroke runs from `onBegin` to `onFinalize`.
-  const drawing = Gesture.Pan()
-    .withTestId('trace')
-    .enabled(canDraw)
-    .runOnJS(true)
-    .minDistance(0)
-    .maxPointers(1)
-    .onBegin((touch) => {
-      onTouch();
-      drawTo(touch);
-    })
-    .onUpdate(drawTo)
-    .onFinalize(() => {
-      const stroke = compactStroke(pen.getState());
-      if (stroke.length > 0) onStroke(stroke);
-      pen.setState([], true);
-    });
+  function lift() {
+    const stroke = compactStroke(pen.getState());
+    if (stroke.length > 0) onStroke(stroke);
+    pen.setState([], true);
+  }
 
   return (
-    <GestureDetector gesture={drawing} touchAction={canDraw ? 'none' : 'auto'}>
-      <View
-        accessible
-        role="img"
-        aria-label={label}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={[styles.slate, { maxWidth }]}
-      >
-        <View style={styles.paper} />
-        <View style={styles.drawing}>
-          <Svg width="100%" height="100%" viewBox={`${left} ${top} ${side} ${side}`}>
-            {children}
-            <WetInk pen={pen} colour={inkColour} />
-          </Svg>
-        </View>
+    <DrawingView
+      canDraw={canDraw}
+      onDown={(touch) => {
+        onTouch();
+        drawTo(touch);
+      }}
+      onMove={drawTo}
+      onLift={lift}
+      accessible
+      role="img"
+      aria-label={label}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={[styles.slate, { maxWidth }]}
+    >
+      <View style={styles.paper} />
+      <View style={styles.drawing}>
+        <Svg width="100%" height="100%" viewBox={`${left} ${top} ${side} ${side}`}>
+          {children}
+          <WetInk pen={pen} colour={inkColour} />
+        </Svg>
       </View>
-    </GestureDetector>
+    </DrawingView>
   );
 }
 

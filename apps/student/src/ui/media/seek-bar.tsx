@@ -2,7 +2,7 @@ import { RADIUS, SIZE } from '@icc/theme';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { SlidingView } from '../../device/gestures';
 import { useDirection } from '../direction';
 import { Text } from '../text';
 import { makeStyles } from '../theme';
@@ -34,18 +34,6 @@ export function SeekBar({ positionMs, durationMs, onSeek }: SeekBarProps) {
     return within((isRtl ? 1 - share : share) * durationMs);
   }
 
-  const drag = Gesture.Pan()
-    .withTestId('seek')
-    .runOnJS(true)
-    .activeOffsetX([-4, 4])
-    .failOffsetY([-12, 12])
-    .onUpdate(({ x }) => setDraggedMs(positionAt(x)))
-    .onEnd(({ x }) => onSeek(positionAt(x)))
-    .onFinalize(() => setDraggedMs(null));
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .onStart(({ x }) => onSeek(positionAt(x)));
-
   const onKeyDown: ViewProps['onKeyDown'] = (event) => {
     const rightwards = isRtl ? -stepMs : stepMs;
     const moves: Record<string, number> = {
@@ -65,31 +53,32 @@ export function SeekBar({ positionMs, durationMs, onSeek }: SeekBarProps) {
   const [position, duration] = [clockTime(shownMs), clockLength(durationMs)];
   return (
     <View style={styles.row}>
-      <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
-        <View
-          accessible
-          // iOS makes nothing of `role="slider"`.
-          accessibilityRole="adjustable"
-          aria-label={t('position')}
-          aria-valuemin={0}
-          aria-valuemax={Math.round(durationMs)}
-          aria-valuenow={Math.round(shownMs)}
-          aria-valuetext={t('timeOf', { position, duration })}
-          accessibilityActions={ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            onSeek(within(shownMs + (nativeEvent.actionName === 'increment' ? stepMs : -stepMs)))
-          }
-          tabIndex={0}
-          onKeyDown={onKeyDown}
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-          style={styles.slider}
-        >
-          <View style={styles.track} />
-          <View style={[styles.played, { flexGrow: shownMs }]} />
-          <View style={styles.thumb} />
-          <View style={{ flexGrow: durationMs - shownMs }} />
-        </View>
-      </GestureDetector>
+      <SlidingView
+        accessible
+        // iOS makes nothing of `role="slider"`.
+        accessibilityRole="adjustable"
+        aria-label={t('position')}
+        aria-valuemin={0}
+        aria-valuemax={Math.round(durationMs)}
+        aria-valuenow={Math.round(shownMs)}
+        aria-valuetext={t('timeOf', { position, duration })}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onSeek(within(shownMs + (nativeEvent.actionName === 'increment' ? stepMs : -stepMs)))
+        }
+        tabIndex={0}
+        onKeyDown={onKeyDown}
+        onSlide={({ x }) => setDraggedMs(positionAt(x))}
+        onPick={({ x }) => onSeek(positionAt(x))}
+        onLift={() => setDraggedMs(null)}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={styles.slider}
+      >
+        <View style={styles.track} />
+        <View style={[styles.played, { flexGrow: shownMs }]} />
+        <View style={styles.thumb} />
+        <View style={{ flexGrow: durationMs - shownMs }} />
+      </SlidingView>
       <Text aria-hidden variant="caption" tone="muted" align="end" style={styles.time}>
         {shownMs > 0 ? position : duration}
       </Text>

@@ -1,8 +1,8 @@
-import { MOTION_MS, RADIUS, SPACE } from '@icc/theme';
+import { RADIUS, SPACE } from '@icc/theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { FadingIn } from '../../../device/motion';
 import { OUTCOME_LOOKS, Slips, type MarkedAnswer } from '../../../players';
 import { Icon, Text, tonesOf, useAnnouncement, useTheme } from '../../../ui';
 
@@ -24,11 +24,7 @@ export function Feedback({ marked: { outcome, parts }, isUnsent, children }: Fee
   useAnnouncement(title);
 
   return (
-    <Animated.View
-      role="status"
-      entering={FadeIn.duration(MOTION_MS.quick)}
-      style={[styles.feedback, { backgroundColor }]}
-    >
+    <FadingIn role="status" style={[styles.feedback, { backgroundColor }]}>
       <View style={styles.line}>
         <Icon icon={icon} size={26} tone={tone} />
         <Text variant="heading" tone={tone} style={styles.title}>
@@ -37,7 +33,7 @@ export function Feedback({ marked: { outcome, parts }, isUnsent, children }: Fee
         {children}
       </View>
       <Slips parts={parts} most={MOST_SLIPS} />
-    </Animated.View>
+    </FadingIn>
   );
 }
 
