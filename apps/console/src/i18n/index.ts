@@ -19,15 +19,40 @@ const BUNDLES: Record<Language, () => Promise<{ strings: Record<string, object> 
   ur: () => import('./ur'),
 };
 
+/** What the sign-in page, the sidebar and the Overview say. The rest comes with the next page. */
+const FIRST_WORDS = import.meta.glob<object>('./*/{common,accounts,institute,classes,live}.json', {
+  import: 'default',
+});
+
+const chosen = localStorage.getItem(STORAGE_KEY);
+let shown = preferredLanguage(chosen ? [chosen] : navigator.languages);
+let needsAllWords = false;
+
+async function loadFirstWords(language: Language) {
+  const loads = Object.entries(FIRST_WORDS).map(async ([path, load]) => {
+    const [folder, namespace] = path.match(/\w+/g) ?? [];
+    if (folder === language && namespace)
+      i18next.addResourceBundle(language, namespace, await load());
+  });
+  await Promise.all(loads);
+}
+
+export async function loadAllWords(language = shown) {
+  needsAllWords = true;
+  const { strings } = await BUNDLES[language]();
+  for (const [namespace, bundle] of Object.entries(strings)) {
+    i18next.addResourceBundle(language, namespace, bundle);
+  }
+}
+
 /** Keeps a name from reordering the sentence around it, where the two may differ in direction. */
 const isolate = (value: string) =>
   i18next.dir() === 'rtl' || hasArabic(String(value)) ? `\u2068${value}\u2069` : value;
 
 export async function setLanguage(language: Language) {
-  const { strings } = await BUNDLES[language]();
-  for (const [namespace, bundle] of Object.entries(strings)) {
-    i18next.addResourceBundle(language, namespace, bundle);
-  }
+  await loadFirstWords(language);
+  if (needsAllWords) await loadAllWords(language);
+  shown = language;
   await i18next.changeLanguage(language);
   document.documentElement.lang = language;
   document.documentElement.dir = directionOf(language);
@@ -41,8 +66,7 @@ export async function startI18n() {
     fallbackLng: false,
     interpolation: { escape: isolate },
   });
-  const chosen = localStorage.getItem(STORAGE_KEY);
-  await setLanguage(preferredLanguage(chosen ? [chosen] : navigator.languages));
+  await setLanguage(shown);
 }
 
 export const useLanguage = (): Language => preferredLanguage([useTranslation().i18n.language]);

@@ -1,10 +1,10 @@
 import { passwordSchema, refusal, REFUSALS, UnreachableError } from '@icc/api';
 import { LANGUAGES } from '@icc/domain';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
-import { setLanguage, startI18n } from '../i18n';
+import { loadAllWords, setLanguage, startI18n } from '../i18n';
 import { errorMessage, problemWith } from './error-message';
 
-beforeAll(startI18n);
+beforeAll(() => startI18n().then(loadAllWords));
 beforeEach(() => setLanguage('en'));
 
 test.each(LANGUAGES)('every refusal has words in %s', async (language) => {

@@ -1,19 +1,23 @@
 import { CONSOLE_PATH } from '@icc/api';
 import type { ComponentType } from 'react';
 import { createBrowserRouter } from 'react-router';
+import { loadAllWords } from '../i18n';
 import { LoadingState, NotFoundState } from '../ui';
 import { Crash } from './crash';
 import { Root } from './root';
 import { SignedIn } from './signed-in';
 
 /** A page's code is fetched when it is first opened, which may be with no network. */
-const page = (path: string, load: () => Promise<ComponentType>) => ({
+const firstPage = (path: string, load: () => Promise<ComponentType>) => ({
   path,
   lazy: async () => ({ Component: await load().catch(() => Crash) }),
 });
 
+const page: typeof firstPage = (path, load) =>
+  firstPage(path, async () => (await Promise.all([load(), loadAllWords()]))[0]);
+
 const teacherPages = [
-  page('', async () => (await import('../features/institute/overview-page')).OverviewPage),
+  firstPage('', async () => (await import('../features/institute/overview-page')).OverviewPage),
   page('review', async () => (await import('../features/review/review-page')).ReviewPage),
   page(
     'review/attempts/:attemptId',

@@ -1,9 +1,12 @@
 import { lazy, Suspense, useState } from 'react';
+import { loadAllWords } from '../../i18n';
 import { notifyError } from '../../ui';
 
-const loadPanel = async () => ({
-  default: (await import('./panel/assistant-panel')).AssistantPanel,
-});
+async function loadPanel() {
+  const [panel] = await Promise.all([import('./panel/assistant-panel'), loadAllWords()]);
+  return { default: panel.AssistantPanel };
+}
+
 const AssistantPanel = lazy(loadPanel);
 
 /** The panel's code comes when it is first opened. It then stays, so that closing it stops nothing. */
