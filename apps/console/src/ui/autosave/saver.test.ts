@@ -15,7 +15,11 @@ function openTab(server, remote = {}) {
 }
 
 const pass = (seconds) => vi.advanceTimersByTimeAsync(seconds * 1000);
-const closeEveryTab = () => vi.clearAllTimers();
+
+function closeEveryTab() {
+  window.dispatchEvent(new Event('pagehide'));
+  vi.clearAllTimers();
+}
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => {
@@ -34,6 +38,18 @@ test('a burst of typing is saved once, and leaves no copy in the browser', async
   expect(server).toMatchObject({ stored: { value: 'alif' }, requests: 1 });
   expect(tab.state().status).toBe('saved');
   expect(localStorage).toHaveLength(0);
+});
+
+test('a burst of typing is copied to the browser once, before it is sent', async () => {
+  const server = versionedServer('');
+  const tab = openTab(server);
+  const writes = vi.spyOn(Storage.prototype, 'setItem');
+  ['a', 'al', 'alif'].forEach((text) => tab.edit(text));
+
+  await pass(0.5);
+  expect(writes).toHaveBeenCalledOnce();
+  expect(server.requests).toBe(0);
+  expect(openTab(server).state().value).toBe('alif');
 });
 
 test('on a slow network one save is in flight, and the last words still arrive', async () => {

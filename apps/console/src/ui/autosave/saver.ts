@@ -130,7 +130,7 @@ export function createSaver<T>(stored: Versioned<T>, firstRemote: Remote<T>, cop
   function edit(value: T) {
     const { status } = getState();
     setState({ value, status: status === 'conflict' || status === 'offline' ? status : 'saving' });
-    keepCopy();
+    copy.writeSoon({ value, basedOn });
     saveIn(SAVE_EVERY_MS);
   }
 

@@ -9,8 +9,12 @@ export interface UnsavedCopy<T> {
   /** Takes over the oldest text that another tab left unsaved. */
   recover(): Unsaved<T> | null;
   write(unsaved: Unsaved<T>): void;
+  /** For typing: a long lesson takes too long to write out at every key. */
+  writeSoon(unsaved: Unsaved<T>): void;
   clear(): void;
 }
+
+const SOON_MS = 300;
 
 const prefixOf = (key: string) => `icc:console:unsaved:${key}:`;
 
@@ -25,6 +29,22 @@ export function unsavedCopy<T>(storage: Storage, key: string): UnsavedCopy<T> {
   const prefix = prefixOf(key);
   const own = `${prefix}${Date.now()}:${newId()}`;
 
+  let waiting: Unsaved<T> | undefined;
+
+  function write(unsaved: Unsaved<T>) {
+    waiting = undefined;
+    try {
+      storage.setItem(own, JSON.stringify(unsaved));
+    } catch {
+      // Full storage must not stop the save itself, and closing the tab still asks first.
+    }
+  }
+
+  function writeWaiting() {
+    window.removeEventListener('pagehide', writeWaiting);
+    if (waiting) write(waiting);
+  }
+
   return {
     recover() {
       const [oldest] = Object.keys(storage)
@@ -36,13 +56,15 @@ export function unsavedCopy<T>(storage: Storage, key: string): UnsavedCopy<T> {
       storage.setItem(own, text);
       return JSON.parse(text) as Unsaved<T>;
     },
-    write(unsaved) {
-      try {
-        storage.setItem(own, JSON.stringify(unsaved));
-      } catch {
-        // Full storage must not stop the save itself, and closing the tab still asks first.
-      }
+    write,
+    writeSoon(unsaved) {
+      if (!waiting) setTimeout(writeWaiting, SOON_MS);
+      waiting = unsaved;
+      window.addEventListener('pagehide', writeWaiting);
     },
-    clear: () => storage.removeItem(own),
+    clear() {
+      waiting = undefined;
+      storage.removeItem(own);
+    },
   };
 }
