@@ -13,6 +13,9 @@ import { VoiceNote } from './voice-note';
 
 export const REPLY = 'reply';
 
+/** The browser sizes it. Mantine's autosize would lay out the page again for each answer. */
+const GROWING = { input: { fieldSizing: 'content', minHeight: '3lh', maxHeight: '9lh' } } as const;
+
 const stepFor = (points: number) => (points > 5 ? 1 : points > 1 ? 0.5 : 0.25);
 
 /** The next whole step up or down, which an automatic mark may lie between. */
@@ -74,9 +77,7 @@ export function ReplyPanel({ item, inHand, voice, textRef }: ReplyPanelProps) {
         ref={textRef}
         // Escape leaves the field, and not a dialog around it.
         data-mantine-stop-propagation
-        autosize
-        minRows={2}
-        maxRows={8}
+        styles={GROWING}
         label={t('reply')}
         dir={textDirection(marking.text) ?? undefined}
         maxLength={LIMITS.feedbackText}

@@ -1,14 +1,16 @@
 import { useComputedColorScheme } from '@mantine/core';
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import WaveSurfer from 'wavesurfer.js';
 
 /** It only draws and seeks. The element plays, so listening never waits for this code. */
 export function Waveform({ media }: { media: HTMLAudioElement }) {
   const ref = useRef<HTMLDivElement>(null);
   const scheme = useComputedColorScheme();
+  // Drawing takes several frames, so the rest of the answer is shown first.
+  const isDue = useDeferredValue(true, false);
 
   useEffect(() => {
-    if (!ref.current) return;
+    if (!ref.current || !isDue) return;
     const tokens = getComputedStyle(ref.current);
     const surfer = WaveSurfer.create({
       container: ref.current,
@@ -25,7 +27,7 @@ export function Waveform({ media }: { media: HTMLAudioElement }) {
       progressColor: tokens.getPropertyValue('--icc-primary-text'),
     });
     return () => surfer.destroy();
-  }, [media, scheme]);
+  }, [media, scheme, isDue]);
 
   return <div ref={ref} />;
 }

@@ -3,7 +3,7 @@ import { recordingsIn } from '@icc/domain';
 import { Button } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { CheckCheck } from 'lucide-react';
-import { useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useQueries } from '../../../platform';
@@ -29,7 +29,10 @@ function LoadAhead({ entry }: { entry: QueueEntry }) {
   return null;
 }
 
-function OpenEntry({ entry, ...marker }: { entry: QueueEntry } & Omit<MarkerProps, 'item'>) {
+type OpenEntryProps = { entry: QueueEntry } & Omit<MarkerProps, 'item'>;
+
+/** The queue draws again at each step of a mark's way to the server, and the marker need not. */
+const OpenEntry = memo(function OpenEntry({ entry, ...marker }: OpenEntryProps) {
   return (
     <Loaded query={useItem(entry)}>
       {({ item }) => (
@@ -37,7 +40,7 @@ function OpenEntry({ entry, ...marker }: { entry: QueueEntry } & Omit<MarkerProp
       )}
     </Loaded>
   );
-}
+});
 
 export function Queue({ filters }: { filters: QueueFilters }) {
   const { t } = useTranslation('review');
@@ -46,19 +49,32 @@ export function Queue({ filters }: { filters: QueueFilters }) {
   const last = useStore(desk.given, (given) => given.at(-1));
   const [isUnderWay, setUnderWay] = useState(false);
 
-  const undo = () => void desk.undo().then((entry) => entry && open(entry), notifyError);
+  const undo = useCallback(
+    () => void desk.undo().then((entry) => entry && open(entry), notifyError),
+    [desk, open],
+  );
   useKeys({ KeyU: undo, KeyN: ahead.length > 0 ? skip : undefined });
 
-  function goOn() {
+  const goOn = useCallback(() => {
     setUnderWay(true);
     open(undefined);
     window.scrollTo({ top: 0 });
-  }
+  }, [open]);
 
-  const undoButton = last && (
-    <Button variant="subtle" color="gray" px="xs" rightSection={<KeyCap>U</KeyCap>} onClick={undo}>
-      {t('undo', { name: last.entry.studentName })}
-    </Button>
+  const undoButton = useMemo(
+    () =>
+      last && (
+        <Button
+          variant="subtle"
+          color="gray"
+          px="xs"
+          rightSection={<KeyCap>U</KeyCap>}
+          onClick={undo}
+        >
+          {t('undo', { name: last.entry.studentName })}
+        </Button>
+      ),
+    [last, t, undo],
   );
 
   if (!current) {

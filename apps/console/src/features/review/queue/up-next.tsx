@@ -1,5 +1,6 @@
 import type { QueueEntry } from '@icc/api';
 import { Button, Group, ScrollArea, Text } from '@mantine/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyCap } from '../keys';
 
@@ -10,6 +11,24 @@ interface UpNextProps {
   onOpen: (entry: QueueEntry) => void;
   onSkip: () => void;
 }
+
+type WaitingProps = { entry: QueueEntry } & Pick<UpNextProps, 'onOpen'>;
+
+const Waiting = memo(function Waiting({ entry, onOpen }: WaitingProps) {
+  return (
+    <Button
+      variant="light"
+      color="gray"
+      radius="xl"
+      px="sm"
+      fw={400}
+      flex="none"
+      onClick={() => onOpen(entry)}
+    >
+      <bdi>{entry.studentName}</bdi>
+    </Button>
+  );
+});
 
 export function UpNext({ entries, onOpen, onSkip }: UpNextProps) {
   const { t } = useTranslation('review');
@@ -23,18 +42,7 @@ export function UpNext({ entries, onOpen, onSkip }: UpNextProps) {
       <ScrollArea flex={1} scrollbars="x" scrollbarSize={4}>
         <Group gap={6} wrap="nowrap" p={4}>
           {entries.slice(0, MOST_SHOWN).map((entry) => (
-            <Button
-              key={entry.attemptId}
-              variant="light"
-              color="gray"
-              radius="xl"
-              px="sm"
-              fw={400}
-              flex="none"
-              onClick={() => onOpen(entry)}
-            >
-              <bdi>{entry.studentName}</bdi>
-            </Button>
+            <Waiting key={entry.attemptId} entry={entry} onOpen={onOpen} />
           ))}
         </Group>
       </ScrollArea>
