@@ -1,6 +1,6 @@
 import { ValidationError, type Lazy, type Schema } from 'yup';
+import { doubtfulPaths } from './doubtful-paths';
 import { keepDeclared } from './keep-declared';
-import { isPlainlyValid } from './plainly-valid';
 
 export type Validator<T> = Schema<T> | Lazy<T>;
 
@@ -17,10 +17,13 @@ export type Parsed<T> = { ok: true; value: T } | { ok: false; violation: Violati
 export function parse<T>(schema: Validator<T>, input: unknown): Parsed<T>;
 export function parse(schema: Validator<unknown>, input: unknown): Parsed<unknown> {
   const value = keepDeclared(schema, input);
-  if (isPlainlyValid(schema, value)) return { ok: true, value };
   try {
-    const options = { strict: true, disableStackTrace: true };
-    return { ok: true, value: schema.validateSync(value, options) };
+    const options = { strict: true, recursive: false, disableStackTrace: true };
+    for (const path of doubtfulPaths(schema, value)) {
+      if (path) schema.validateSyncAt(path, value, options);
+      else schema.validateSync(value, options);
+    }
+    return { ok: true, value };
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     const { path = '', type: rule = 'invalid', params } = error;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { number, ref, string } from 'yup';
 import { samples } from '../../test/samples';
-import { filledText, flag, KINDS, kinds, record, text } from '..';
+import { filledText, flag, KINDS, keepDeclared, kinds, parse, record, text } from '..';
 import { isPlainlyValid } from './plainly-valid';
 
 const passesYup = (schema, value) => schema.isValidSync(value, { strict: true });
@@ -21,7 +21,7 @@ test('the answers of every kind but tracing take the short cut', () => {
   expect(slow).toEqual(['tracing']);
 });
 
-test('it never passes what yup refuses', () => {
+test('it never passes what yup refuses, and parsing agrees with yup', () => {
   const valid = KINDS.flatMap((kind) => [
     [kinds[kind].answer, samples[kind].right],
     [kinds[kind].question, samples[kind].exercise.question],
@@ -51,6 +51,7 @@ test('it never passes what yup refuses', () => {
       ([schema, value], turns, odd) => {
         const changed = withPart(value, turns, odd);
         expect(isPlainlyValid(schema, changed) && !passesYup(schema, changed)).toBe(false);
+        expect(parse(schema, changed).ok).toBe(passesYup(schema, keepDeclared(schema, changed)));
       },
     ),
     { numRuns: 3_000 },
@@ -77,4 +78,5 @@ test.each([
   ],
 ])('%s is left to yup', (_title, schema, value) => {
   expect([isPlainlyValid(schema, value), passesYup(schema, value)]).toEqual([false, false]);
+  expect(parse(schema, value).ok).toBe(false);
 });
