@@ -3,6 +3,7 @@ import { build } from 'esbuild';
 await build({
   entryPoints: {
     main: 'main.ts',
+    'marking-worker': 'src/features/work/marking/marking-worker.ts',
     'media-worker': 'src/features/media/worker/media-worker.ts',
   },
   outdir: 'dist',

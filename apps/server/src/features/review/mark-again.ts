@@ -1,8 +1,8 @@
-import { markAnswer } from '@icc/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connect';
 import { defineJob } from '../../platform/jobs';
 import { exerciseRevisionJson } from '../courses/exercise-revisions';
+import { markInTurn } from '../work/marking/mark-in-turn';
 import { rescore } from './rescore';
 
 /** Only the automatic mark's columns are written, so a teacher's grade stays above it. */
@@ -27,10 +27,11 @@ async function raiseMarks(trx: Database, exerciseRevisionId: string) {
     .select(exerciseRevisionJson.as('exercise'))
     .executeTakeFirstOrThrow();
 
-  const raised = imperfect.flatMap(({ answer, ...attempt }) => {
-    const mark = markAnswer(exercise, answer);
-    return mark && mark.earned !== attempt.earned ? { ...attempt, ...mark } : [];
-  });
+  const raised = [];
+  for (const { answer, ...attempt } of imperfect) {
+    const mark = await markInTurn(exercise, answer);
+    if (mark && mark.earned !== attempt.earned) raised.push({ ...attempt, ...mark });
+  }
   await sql`
     update attempt set earned = raised.earned, parts = raised.parts
     from jsonb_to_recordset(${JSON.stringify(raised)}) as raised (id uuid, earned integer, parts jsonb)

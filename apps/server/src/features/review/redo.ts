@@ -52,7 +52,7 @@ async function redo(trx: Database, sent: Redo) {
   const { id, attemptId, take } = sent;
   const attempt = found(await lockOwnAttempt(trx, sent));
   const { withdrawnAt } = found(await handingBack(trx, sent));
-  const marked = { ...markedColumns(attempt.exercise, sent.answer), take };
+  const marked = { ...(await markedColumns(attempt.exercise, sent.answer)), take };
 
   const isSurplus = take <= attempt.take;
   const { answer, recordingIds, take: pastTake } = isSurplus ? marked : attempt;

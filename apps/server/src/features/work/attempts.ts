@@ -1,7 +1,6 @@
 import { refusal, type Attempt, type MarkedItem } from '@icc/api';
 import {
   itemScore,
-  markAnswer,
   mediaIdsIn,
   outcomeOf,
   parseAnswer,
@@ -13,6 +12,7 @@ import type { Operand } from '../../platform/database/prepare';
 import type { AttemptStatus } from '../../platform/database/tables';
 import type { ExerciseRevision } from '../courses/exercise-revisions';
 import { attemptFeedback, earlierTakes } from '../review/columns';
+import { markInTurn } from './marking/mark-in-turn';
 
 function checked({ kind }: ExerciseRevision, given: unknown): AnswerOf {
   const parsed = parseAnswer(kind, given);
@@ -21,9 +21,9 @@ function checked({ kind }: ExerciseRevision, given: unknown): AnswerOf {
 }
 
 /** Checks and marks what a device sent, as the columns of its attempt. */
-export function markedColumns(exercise: ExerciseRevision, given: unknown) {
+export async function markedColumns(exercise: ExerciseRevision, given: unknown) {
   const answer = given === null ? null : checked(exercise, given);
-  const auto = markAnswer(exercise, answer);
+  const auto = await markInTurn(exercise, answer);
   const named = auto ? [] : mediaIdsIn(answer);
   const recordingIds = named.length > 0 ? named : null;
   const unmarked = recordingIds ? 'draft' : 'awaitingReview';

@@ -26,15 +26,17 @@ interface Paper extends Delivery {
 }
 
 /** Marks every question, answered or not. */
-function markAll(questions: ExerciseRevision[], answers: Sent['answers']) {
+async function markAll(questions: ExerciseRevision[], answers: Sent['answers']) {
   const given = new Map(answers.map((item) => [item.exerciseRevisionId, item.answer]));
   if (questions.filter(({ revisionId }) => given.has(revisionId)).length < answers.length) {
     throw refusal('INVALID_INPUT', { path: 'answers', rule: 'oneForEachQuestion' });
   }
-  return questions.map((exercise) => ({
-    points: exercise.points,
-    ...markedColumns(exercise, given.get(exercise.revisionId) ?? null),
-  }));
+  const attempts = [];
+  for (const exercise of questions) {
+    const columns = await markedColumns(exercise, given.get(exercise.revisionId) ?? null);
+    attempts.push({ ...columns, points: exercise.points });
+  }
+  return attempts;
 }
 
 /**
@@ -63,7 +65,7 @@ export function withAttempts(
 
 /** Gives nothing for a submission that was stored before. */
 async function markAndStore(services: Services, sent: Sent, paper: Paper) {
-  const attempts = markAll(paper.questions, sent.answers);
+  const attempts = await markAll(paper.questions, sent.answers);
   const marked = {
     ...testScore(attempts.map(toScoredItem)),
     id: sent.id,

@@ -20,7 +20,7 @@ export const submitAttempt = forStudent.work.submitAttempt.handler(async ({ cont
   const intake = await intakeForPractice(db, input);
 
   if (intake) {
-    const marked = markedColumns(intake.exercise, input.answer);
+    const marked = await markedColumns(intake.exercise, input.answer);
     // Each step can be repeated, and the device repeats them all unless it hears of success.
     await recordViews(db, { ...intake, revisionIds: [], blockIds: [] });
     await db

@@ -2,12 +2,13 @@ import { readsTheSame } from '../../arabic';
 import type { Item } from '../../content/cue';
 import { isFilled, localise, type Reader } from '../../content/localised';
 import { LANGUAGES } from '../../languages';
+import { remembering } from '../../remembering';
 
 export const findById = <T extends { id: string }>(items: readonly T[], id?: string) =>
   items.find((item) => item.id === id);
 
 /** A stub of line at either end shows a letter's form, so عـ and ـع are different items. */
-const stubsOf = (text: string) => [/^\s*ـ/.test(text), /ـ\p{M}*\s*$/u.test(text)].join();
+const stubsOf = remembering((text) => [/^\s*ـ/.test(text), /ـ\p{M}*\s*$/u.test(text)].join());
 
 const lookAlike = (a: string, b: string) => stubsOf(a) === stubsOf(b) && readsTheSame(a, b);
 

@@ -1,0 +1,52 @@
+import { availableParallelism } from 'node:os';
+import { setImmediate } from 'node:timers/promises';
+import { isAutoMarked, markAnswer, type AnswerOf, type AutoMark, type Exercise } from '@icc/domain';
+import { Piscina } from 'piscina';
+
+// Up to these sizes, even a mark that is made to be slow takes only some milliseconds.
+const SHORT_ANSWER = 600;
+const SHORT_EXERCISE = 2_000;
+
+const TURN_MS = 5;
+
+const threads = new Piscina<Parameters<typeof markAnswer>, AutoMark | null>({
+  filename: new URL('./marking-worker.js', import.meta.url).href,
+  name: 'mark',
+  minThreads: 0,
+  maxThreads: Math.min(4, Math.ceil(availableParallelism() / 2)),
+  idleTimeout: 5 * 60_000,
+  resourceLimits: { maxOldGenerationSizeMb: 256 },
+});
+// A thread that dies between tasks is replaced, and must not end the process.
+threads.on('error', () => undefined);
+
+/** Its characters, with one for each number. */
+function sizeOf(value: unknown): number {
+  if (typeof value === 'string') return value.length;
+  if (typeof value !== 'object' || value === null) return 1;
+  const parts: unknown[] = Array.isArray(value) ? value : Object.values(value);
+  return parts.reduce<number>((sum, part) => sum + sizeOf(part), 0);
+}
+
+const isLong = ({ question, key }: Exercise, answer: AnswerOf) =>
+  sizeOf(answer) > SHORT_ANSWER || sizeOf([question, key]) > SHORT_EXERCISE;
+
+let spentMs = 0;
+
+/**
+ * `markAnswer`, without holding up other requests: a long answer is marked on another thread, and a
+ * run of short ones gives way every few milliseconds. Await each mark before asking for the next.
+ */
+export async function markInTurn(exercise: Exercise, answer: AnswerOf | null) {
+  if (answer && isAutoMarked(exercise.kind) && isLong(exercise, answer)) {
+    return threads.run([exercise, answer]);
+  }
+  if (spentMs > TURN_MS) {
+    spentMs = 0;
+    await setImmediate();
+  }
+  const start = performance.now();
+  const mark = markAnswer(exercise, answer);
+  spentMs += performance.now() - start;
+  return mark;
+}

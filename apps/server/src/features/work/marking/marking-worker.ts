@@ -1,0 +1,3 @@
+import { markAnswer } from '@icc/domain';
+
+export const mark = (task: Parameters<typeof markAnswer>) => markAnswer(...task);
