@@ -3,6 +3,7 @@ import { sql, type Expression } from 'kysely';
 import type { Pool } from 'pg';
 import { now } from './database/columns';
 import type { Database } from './database/connect';
+import { keepRunning } from './keep-running';
 import type { Services } from './services';
 
 /** A job carries the id of a row and nothing else, so it does nothing once that row is gone. */
@@ -63,14 +64,19 @@ export function runJobs(pgPool: Pool, services: Services, jobs: Job[]) {
         throw err;
       });
 
-  return run({
-    pgPool,
-    concurrency: 4,
-    noHandleSignals: true,
-    parsedCronItems: parseCronItems(
-      all.flatMap(({ name, schedule }) => (schedule ? { task: name, match: schedule } : [])),
-    ),
-    logger: new Logger(() => () => undefined),
-    taskList: Object.fromEntries(all.map((job) => [job.name, taskOf(job)])),
-  });
+  const newRunner = () =>
+    run({
+      pgPool,
+      concurrency: 4,
+      noHandleSignals: true,
+      // Only in batches is the record of a job's end tried again. Otherwise a connection that drops at
+      // that moment ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+      parsedCronItems: parseCronItems(
+        all.flatMap(({ name, schedule }) => (schedule ? { task: name, match: schedule } : [])),
+      ),
+      logger: new Logger(() => () => undefined),
+      taskList: Object.fromEntries(all.map((job) => [job.name, taskOf(job)])),
+    });
+  return keepRunning(newRunner, services.log);
 }
