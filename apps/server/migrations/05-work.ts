@@ -17,7 +17,10 @@ create table submission (
 create index on submission ("userId", "classId");
 
 create table attempt (
-  id uuid primary key default gen_random_uuid(),
+  -- It starts with the time, so a test's answers share one page of the index instead of twenty.
+  id uuid primary key default overlay(
+    gen_random_uuid()::text placing to_hex(date_part('epoch', now())::bigint) from 1
+  )::uuid,
   "userId" uuid not null,
   "classId" uuid not null,
   "exerciseRevisionId" uuid not null references "exerciseRevision",

@@ -1,6 +1,7 @@
 export const review = /* sql */ `
 create index "reviewQueue" on attempt ("classId", "receivedAt", id) include ("exerciseRevisionId")
   where status = 'awaitingReview' and not "isReplaced";
+create index "toMarkAgain" on attempt ("exerciseRevisionId") where earned < "outOf";
 
 -- A row's content never changes. A new mark withdraws the old one, and an undo brings it back.
 create table feedback (

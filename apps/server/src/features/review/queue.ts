@@ -28,11 +28,13 @@ interface Asked {
 /** Each class gives its own oldest page, so the cost doesn't grow with the queue. */
 const queuePage = prepare<Asked>()((db, arg) => {
   const [homeworkId, kind] = [sql`${arg('homeworkId')}::uuid`, sql`${arg('kind')}::text`];
-  const isAskedFor = sql<boolean>`(${homeworkId} is null and ${kind} is null or (
-    select (${homeworkId} is null or "homeworkId" = ${homeworkId})
-      and (${kind} is null or kind = ${kind})
-    from "exerciseRevision" where id = attempt."exerciseRevisionId"
-  ))`;
+  const isAskedFor = sql<boolean>`
+    (${homeworkId} is null or attempt."exerciseRevisionId" = any(array(
+      select id from "exerciseRevision" where "homeworkId" = ${homeworkId}
+    )))
+    and (${kind} is null or ${kind} = (
+      select kind from "exerciseRevision" where id = attempt."exerciseRevisionId"
+    ))`;
 
   const oldestOfClass = waitingInClass(db)
     .where(sql<boolean>`(attempt."receivedAt", attempt.id) > ${rowAt(arg('after'))}`)

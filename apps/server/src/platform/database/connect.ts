@@ -27,8 +27,9 @@ export function connect(databaseUrl: string, onError: (error: Error) => void) {
     connectionString: databaseUrl,
     connectionTimeoutMillis: 20_000,
     idleTimeoutMillis: 60_000,
-    // Compiling a query to machine code costs far more than any of ours takes to run.
-    options: '-c jit=off',
+    // Compiling a query to machine code costs far more than any of ours takes to run. The default
+    // price of a random page is a spinning disk's, at which whole tables are read for one row.
+    options: '-c jit=off -c random_page_cost=1.1',
   });
   // Without listeners, a dropped connection would end the process.
   pool.on('error', () => undefined).on('connect', (client) => client.on('error', onError));

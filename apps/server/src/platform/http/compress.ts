@@ -4,6 +4,9 @@ import type { onSendHookHandler } from 'fastify';
 /** Anything shorter travels in one packet as it is. */
 const WORTH_ZIPPING = 1_200;
 
+/** Chunks this small come from Node's pool of buffers. */
+const QUICKLY = { level: constants.Z_BEST_SPEED, chunkSize: 4_000 };
+
 const TAKES_GZIP = /\bgzip\b(?!\s*;\s*q=0[.0]*\s*(,|$))/i;
 
 /**
@@ -17,5 +20,5 @@ export const compressReads: onSendHookHandler = (request, reply, payload, done) 
     return done(null, payload);
 
   reply.header('content-encoding', 'gzip');
-  done(null, gzipSync(payload, { level: constants.Z_BEST_SPEED }));
+  done(null, gzipSync(payload, QUICKLY));
 };
