@@ -86,6 +86,7 @@ export async function startProduction(settings = {}, options = {}) {
     server,
     log: server.log,
     inbox: smtp.inbox,
+    mailOutage: smtp.outage,
     ...createCast(url, smtp.inbox, inviter),
     admin: (...args) => promisify(execFile)('npm', ['run', 'admin', '--', ...args], { env }),
 

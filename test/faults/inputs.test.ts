@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import { exerciseSchema, KINDS, kinds } from '@icc/domain';
+import fc from 'fast-check';
+import { beforeEach, expect, inject, test } from 'vitest';
+import { newScene } from '../../apps/server/test/access-scene';
+import * as lessons from '../../apps/server/test/lessons';
+import { restorePoint } from '../../apps/server/test/restore-point';
+import { startWorld } from '../../apps/server/test/world';
+import { rightAnswer } from '../../dev/lessons/answers';
+import { samples } from '../../packages/domain/test/samples';
+import { variantsOf } from './inputs/odd-values';
+import { routeNamed, routes, send } from './inputs/requests';
+
+const { attemptOf, draftOf, openLesson, sampleExercise, withLesson } = lessons;
+
+const SEED = 1;
+
+const world = await startWorld();
+const { room, inputs, outsiders } = await newScene(world);
+const { student, teacher, lessonId } = room;
+const institute = await teacher.api.institute.institute();
+const restore = await restorePoint(world.db);
+beforeEach(restore);
+
+/** Serves the routes that aim at nobody's rows, and so aren't in the scene. */
+const ANY_INPUT = {
+  ...{ ...institute, version: randomUUID(), basedOn: [institute.version] },
+  ...{ email: student.email, password: student.password, displayName: 'Maryam', language: 'en' },
+  ...{ app: 'student', delivery: 'body', refreshToken: student.tokens.refreshToken },
+  ...{ purpose: 'signIn', code: '123456', token: 'a.b', title: { en: 'Reading' }, description: {} },
+};
+
+function someVariantsOf(schema, value) {
+  const all = [...variantsOf(schema, value, SEED)];
+  const length = Math.min(all.length, inject('variantsPerInput'));
+  const some = fc.shuffledSubarray(all, { minLength: length, maxLength: length });
+  return fc.sample(some, { seed: SEED, numRuns: 1 })[0];
+}
+
+/** Whether the request succeeded. Any refusal will do, but never a fault of the server's. */
+async function attempt(person, route, input, { path, odd, isPastLimit } = {}) {
+  const { status } = await send(world.url, route, input, await person.session.accessToken());
+  const asked = `${route.name} with ${path} = ${JSON.stringify(odd)?.slice(0, 60)}`;
+  expect.soft(status, asked).toBeLessThan(500);
+  if (isPastLimit) expect.soft([400, 413, 414, 431], asked).toContain(status);
+  return status === 200;
+}
+
+async function rightfulCaller(route, input) {
+  for (const person of [student, teacher, ...outsiders.map((outsider) => outsider.person)]) {
+    if (await attempt(person, route, input)) return person;
+  }
+  return route.path.startsWith('/students/') ? student : teacher;
+}
+
+test.each(routes.filter(({ schema }) => schema))('$name survives odd inputs', async (route) => {
+  const valid = inputs[route.name] ?? ANY_INPUT;
+  const person = await rightfulCaller(route, valid);
+  await restore();
+  for (const variant of someVariantsOf(route.schema, valid)) {
+    const hasSucceeded = await attempt(person, route, variant.input, variant);
+    if (hasSucceeded && route.method !== 'GET') await restore();
+  }
+});
+
+const answer = (where, exercise, given, variant) =>
+  attempt(student, routeNamed('submitAttempt'), attemptOf(where, exercise, given), variant);
+
+test.each(KINDS)('an odd %s is refused, or else published and marked', async (kind) => {
+  let { version } = await teacher.api.courses.lessonDraft({ lessonId });
+  for (const variant of someVariantsOf(exerciseSchema, sampleExercise(kind))) {
+    const draft = draftOf({ exercises: [variant.input] });
+    const save = { lessonId, draft, version: randomUUID(), basedOn: [version] };
+    if (!(await attempt(teacher, routeNamed('saveLessonDraft'), save, variant))) continue;
+    ({ version } = save);
+    if (!(await attempt(teacher, routeNamed('publishLesson'), { lessonId, version }, variant)))
+      continue;
+
+    const [exercise] = (await openLesson(room)).exercises;
+    await answer(room, exercise, rightAnswer(exercise) ?? samples[kind].right, variant);
+  }
+});
+
+test.each(KINDS)('an odd answer to a %s is refused or marked', async (kind) => {
+  const where = await withLesson(room, { exercises: [sampleExercise(kind)] });
+  const [exercise] = (await openLesson(where)).exercises;
+  const right = rightAnswer(exercise) ?? samples[kind].right;
+  expect(await answer(where, exercise, right)).toBe(true);
+  for (const variant of someVariantsOf(kinds[kind].answer, right)) {
+    await answer(where, exercise, variant.input, variant);
+  }
+});
