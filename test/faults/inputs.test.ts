@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { exerciseSchema, KINDS, kinds } from '@icc/domain';
 import fc from 'fast-check';
-import { beforeEach, expect, inject, test } from 'vitest';
+import { beforeEach, describe, expect, inject, test } from 'vitest';
 import { newScene } from '../../apps/server/test/access-scene';
 import * as lessons from '../../apps/server/test/lessons';
+import { upload } from '../../apps/server/test/media';
 import { restorePoint } from '../../apps/server/test/restore-point';
 import { startWorld } from '../../apps/server/test/world';
 import { rightAnswer } from '../../dev/lessons/answers';
-import { samples } from '../../packages/domain/test/samples';
-import { variantsOf } from './inputs/odd-values';
+import { samples, SOUND } from '../../packages/domain/test/samples';
+import { mixUpsOf, variantsOf } from './inputs/odd-values';
 import { routeNamed, routes, send } from './inputs/requests';
 
 const { attemptOf, draftOf, openLesson, sampleExercise, withLesson } = lessons;
@@ -19,6 +20,7 @@ const world = await startWorld();
 const { room, inputs, outsiders } = await newScene(world);
 const { student, teacher, lessonId } = room;
 const institute = await teacher.api.institute.institute();
+const sound = await upload(teacher, 'lessonAudio', 'tones.mp3');
 const restore = await restorePoint(world.db);
 beforeEach(restore);
 
@@ -30,12 +32,13 @@ const ANY_INPUT = {
   ...{ purpose: 'signIn', code: '123456', token: 'a.b', title: { en: 'Reading' }, description: {} },
 };
 
-function someVariantsOf(schema, value) {
-  const all = [...variantsOf(schema, value, SEED)];
+function someOf(all) {
   const length = Math.min(all.length, inject('variantsPerInput'));
   const some = fc.shuffledSubarray(all, { minLength: length, maxLength: length });
   return fc.sample(some, { seed: SEED, numRuns: 1 })[0];
 }
+
+const someVariantsOf = (schema, value) => someOf([...variantsOf(schema, value, SEED)]);
 
 /** Whether the request succeeded. Any refusal will do, but never a fault of the server's. */
 async function attempt(person, route, input, { path, odd, isPastLimit } = {}) {
@@ -53,22 +56,35 @@ async function rightfulCaller(route, input) {
   return route.path.startsWith('/students/') ? student : teacher;
 }
 
-test.each(routes.filter(({ schema }) => schema))('$name survives odd inputs', async (route) => {
+describe.each(routes.filter(({ schema }) => schema))('$name', (route) => {
   const valid = inputs[route.name] ?? ANY_INPUT;
-  const person = await rightfulCaller(route, valid);
-  await restore();
-  for (const variant of someVariantsOf(route.schema, valid)) {
-    const hasSucceeded = await attempt(person, route, variant.input, variant);
-    if (hasSucceeded && route.method !== 'GET') await restore();
+
+  async function survives(variants) {
+    const person = await rightfulCaller(route, valid);
+    await restore();
+    for (const variant of variants) {
+      const copies = Array.from({ length: variant.copies ?? 1 }, () =>
+        attempt(person, route, variant.input, variant),
+      );
+      if ((await Promise.all(copies)).includes(true) && route.method !== 'GET') await restore();
+    }
   }
+
+  test('survives odd values', () => survives(someVariantsOf(route.schema, valid)));
+
+  test('survives a race with itself, and the ids of other things', () =>
+    survives([{ input: valid, copies: 4 }, ...someOf(mixUpsOf(valid, inputs))]));
 });
+
+const publishable = (kind) =>
+  JSON.parse(JSON.stringify(sampleExercise(kind)).replaceAll(SOUND.mediaId, sound.mediaId));
 
 const answer = (where, exercise, given, variant) =>
   attempt(student, routeNamed('submitAttempt'), attemptOf(where, exercise, given), variant);
 
 test.each(KINDS)('an odd %s is refused, or else published and marked', async (kind) => {
   let { version } = await teacher.api.courses.lessonDraft({ lessonId });
-  for (const variant of someVariantsOf(exerciseSchema, sampleExercise(kind))) {
+  for (const variant of someVariantsOf(exerciseSchema, publishable(kind))) {
     const draft = draftOf({ exercises: [variant.input] });
     const save = { lessonId, draft, version: randomUUID(), basedOn: [version] };
     if (!(await attempt(teacher, routeNamed('saveLessonDraft'), save, variant))) continue;
@@ -77,12 +93,13 @@ test.each(KINDS)('an odd %s is refused, or else published and marked', async (ki
       continue;
 
     const [exercise] = (await openLesson(room)).exercises;
+    if (exercise.isTest) continue;
     await answer(room, exercise, rightAnswer(exercise) ?? samples[kind].right, variant);
   }
 });
 
 test.each(KINDS)('an odd answer to a %s is refused or marked', async (kind) => {
-  const where = await withLesson(room, { exercises: [sampleExercise(kind)] });
+  const where = await withLesson(room, { exercises: [publishable(kind)] });
   const [exercise] = (await openLesson(where)).exercises;
   const right = rightAnswer(exercise) ?? samples[kind].right;
   expect(await answer(where, exercise, right)).toBe(true);

@@ -41,7 +41,7 @@ function oddTexts(schema, seed) {
   const pattern = limitOf(schema, 'matches', 'regex');
   if (pattern) {
     const [drawn] = fc.sample(fc.stringMatching(pattern), { seed, numRuns: 1 });
-    return [drawn, drawn.replace(/^\d+(?=_)/, '9'.repeat(16)).toUpperCase(), `${drawn}\n`, ''];
+    return [drawn, drawn.replace(/^\d+(?=_)/, '9'.repeat(16)), `${drawn}\n`, ''];
   }
   const max = limitOf(schema, 'max');
   if (!max) return [...ODD_TEXTS, ...ODD_TIMES, filling('2', 100_000)];
@@ -88,3 +88,15 @@ export function* variantsOf(declared, value, seed, path = '') {
     }
   }
 }
+
+const idsIn = (value) => [...new Set(JSON.stringify(value).match(/\w{8}(-\w{4}){3}-\w{12}/g))];
+
+/** Copies of a valid input, each with one of its ids swapped for one that `others` names. */
+export const mixUpsOf = (valid, others) =>
+  idsIn(valid).flatMap((id) =>
+    idsIn(others).map((odd) => ({
+      path: new RegExp(`(\\w+)\\W+${id}`).exec(JSON.stringify(valid))[1],
+      odd,
+      input: JSON.parse(JSON.stringify(valid).replace(id, odd)),
+    })),
+  );
