@@ -8,6 +8,7 @@ import { upload } from '../../apps/server/test/media';
 import { restorePoint } from '../../apps/server/test/restore-point';
 import { startWorld } from '../../apps/server/test/world';
 import { rightAnswer } from '../../dev/lessons/answers';
+import { scriptedDrafter } from '../../dev/stand-ins/models';
 import { samples, SOUND } from '../../packages/domain/test/samples';
 import { mixUpsOf, variantsOf } from './inputs/odd-values';
 import { routeNamed, routes, send } from './inputs/requests';
@@ -16,8 +17,11 @@ const { attemptOf, draftOf, openLesson, sampleExercise, withLesson } = lessons;
 
 const SEED = 1;
 
-const world = await startWorld();
-const { room, inputs, outsiders } = await newScene(world);
+const world = await startWorld({
+  drafter: scriptedDrafter,
+  transcriber: { transcribe: async () => ({ text: 'No class today' }) },
+});
+const { room, inputs, owner } = await newScene(world);
 const { student, teacher, lessonId } = room;
 const institute = await teacher.api.institute.institute();
 const sound = await upload(teacher, 'lessonAudio', 'tones.mp3');
@@ -42,18 +46,21 @@ const someVariantsOf = (schema, value) => someOf([...variantsOf(schema, value, S
 
 /** Whether the request succeeded. Any refusal will do, but never a fault of the server's. */
 async function attempt(person, route, input, { path, odd, isPastLimit } = {}) {
-  const { status } = await send(world.url, route, input, await person.session.accessToken());
+  const { status, text } = await send(world.url, route, input, await person.session.accessToken());
   const asked = `${route.name} with ${path} = ${JSON.stringify(odd)?.slice(0, 60)}`;
   expect.soft(status, asked).toBeLessThan(500);
+  // A stream has sent its status before it can fail.
+  expect.soft(text, asked).not.toContain('INTERNAL_SERVER_ERROR');
   if (isPastLimit) expect.soft([400, 413, 414, 431], asked).toContain(status);
   return status === 200;
 }
 
 async function rightfulCaller(route, input) {
-  for (const person of [student, teacher, ...outsiders.map((outsider) => outsider.person)]) {
+  for (const person of [student, teacher, owner]) {
     if (await attempt(person, route, input)) return person;
   }
-  return route.path.startsWith('/students/') ? student : teacher;
+  expect(Object.keys(inputs), "the scene's input is refused to everyone").not.toContain(route.name);
+  return teacher;
 }
 
 describe.each(routes.filter(({ schema }) => schema))('$name', (route) => {

@@ -26,7 +26,7 @@ const intakeFor = (db: Database, { studentId, classId }: Sent) =>
 async function store(trx: Database, sent: Sent, afterClosing: boolean) {
   const { id, studentId: userId, classId, date, kind } = sent;
   const exercise = portionExercise(id, await Promise.all(sent.parts.map(passagesOf)));
-  const marked = markedColumns(exercise, sent.answer);
+  const marked = await markedColumns(exercise, sent.answer);
   if (!marked.recordingIds) throw refusal('INVALID_INPUT', { path: 'answer', rule: 'required' });
 
   const whole = rangesOf(ayatIn(sent.parts.flat())).map((await theMushaf()).cited);
