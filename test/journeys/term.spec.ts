@@ -131,6 +131,7 @@ test("journey term: from inviting a teacher and importing a quiz to the reports 
     await expect(desk.getByRole('status').filter({ hasText: /^Saved$/ })).toBeVisible();
     await desk.reload();
 
+    await press(desk, 'Print the whole class (3)');
     await desk.emulateMedia({ media: 'print' });
     await expect(desk.getByRole('article')).toHaveText([
       /Bulletin.*=1\+1/,

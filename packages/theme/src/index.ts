@@ -1,4 +1,5 @@
 export * from './colours';
+export * from './font-that-draws';
 export * from './fonts';
 export * from './ornament';
 export * from './theme';

@@ -6,4 +6,4 @@ import styles from './printed.module.css';
 export const Printed = ({ children }: { children: ReactNode }) =>
   createPortal(<div className={styles.paper}>{children}</div>, document.body);
 
-export const print = () => void document.fonts.ready.then(() => window.print());
+export const print = () => document.fonts.ready.then(() => window.print());

@@ -1,8 +1,8 @@
 import type { Language } from '@icc/domain';
-import { FONTS, type Theme } from '@icc/theme';
+import { FONTS, type Theme, fontThatDraws } from '@icc/theme';
 import { createContext, use } from 'react';
 import { usePreferences } from '../device/preferences';
-import { CORRECTIONS, fontThatDraws } from './font-fit';
+import { CORRECTIONS } from './font-fit';
 import { useTheme } from './theme';
 import { useFont } from './use-font';
 import { useIsTablet } from './use-is-tablet';

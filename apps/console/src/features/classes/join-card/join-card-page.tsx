@@ -30,7 +30,7 @@ function JoinCard({ taught, code }: { taught: TaughtClass; code: string }) {
             <Radio value="1" label={t('card.poster')} mt="xs" />
             <Radio value="4" label={t('card.slips')} mt="sm" />
           </Radio.Group>
-          <Button leftSection={<Printer size={18} />} onClick={print}>
+          <Button leftSection={<Printer size={18} />} onClick={() => void print()}>
             {t('card.print')}
           </Button>
         </Panel>

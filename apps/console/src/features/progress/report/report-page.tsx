@@ -1,5 +1,5 @@
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@icc/domain';
-import { Button, Group, NativeSelect, Paper, Radio, Stack } from '@mantine/core';
+import { Button, Group, NativeSelect, Paper, Stack } from '@mantine/core';
 import { useSetState } from '@mantine/hooks';
 import { useQuery } from '@tanstack/react-query';
 import { Printer, UserPlus } from 'lucide-react';
@@ -8,18 +8,19 @@ import { useTranslation } from 'react-i18next';
 import { useSearchParams } from 'react-router';
 import { useQueries, useRouteId } from '../../../platform';
 import { EmptyState, Loaded, Page, Panel, useStudentSearch } from '../../../ui';
-import { print, Printed } from '../../../ui/printed';
+import { Printed } from '../../../ui/printed';
 import type { ClassRecord } from '../table';
 import { InDaylight } from './in-daylight';
 import { RemarkField } from './remark-field';
 import { Report } from './report';
 import { StudentStepper } from './student-stepper';
+import { usePrinting } from './use-printing';
 
 function Reports({ record }: { record: ClassRecord }) {
   const { t } = useTranslation(['progress', 'classes']);
   const askedFor = useSearchParams()[0].get('student');
   const [studentId, setStudentId] = useState(askedFor);
-  const [scope, setScope] = useState(askedFor ? 'one' : 'all');
+  const { isWholeClass, printing } = usePrinting();
   const [language, setLanguage] = useState<Language>();
   // What is typed is printed, even before it is saved.
   const [typed, setTyped] = useSetState<Record<string, string>>({});
@@ -50,7 +51,7 @@ function Reports({ record }: { record: ClassRecord }) {
           <StudentStepper students={students} value={shown.id} onChange={setStudentId} />
           <RemarkField key={shown.id} classId={record.class.id} student={shown} onType={setTyped} />
         </Panel>
-        <Panel title={t('classes:card.paper')}>
+        <Panel title={t('classes:card.paper')} help={t('report.pdf')}>
           <NativeSelect
             label={t('report.language')}
             data={[
@@ -60,13 +61,19 @@ function Reports({ record }: { record: ClassRecord }) {
             value={language ?? ''}
             onChange={({ target }) => setLanguage(LANGUAGES.find((code) => code === target.value))}
           />
-          <Radio.Group label={t('report.scope')} value={scope} onChange={setScope}>
-            <Radio value="one" label={t('report.one')} mt="xs" />
-            <Radio value="all" label={t('report.all', { total: students.length })} mt="sm" />
-          </Radio.Group>
-          <Button leftSection={<Printer size={18} />} onClick={print}>
-            {t('report.print')}
-          </Button>
+          <Stack gap="xs">
+            {[false, true].map((whole) => (
+              <Button
+                key={String(whole)}
+                variant={whole === !askedFor ? 'filled' : 'default'}
+                leftSection={<Printer size={18} />}
+                loading={printing.isPending && printing.variables === whole}
+                onClick={() => printing.mutate(whole)}
+              >
+                {whole ? t('report.all', { total: students.length }) : t('report.one')}
+              </Button>
+            ))}
+          </Stack>
         </Panel>
       </Stack>
 
@@ -74,7 +81,7 @@ function Reports({ record }: { record: ClassRecord }) {
         <InDaylight>{reportOf(shown)}</InDaylight>
       </Paper>
       <Printed>
-        <InDaylight>{(scope === 'all' ? students : [shown]).map(reportOf)}</InDaylight>
+        <InDaylight>{(isWholeClass ? students : [shown]).map(reportOf)}</InDaylight>
       </Printed>
     </Group>
   );

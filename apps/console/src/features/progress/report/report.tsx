@@ -6,6 +6,7 @@ import { InstituteLogo } from '../../institute/institute-logo';
 import { figuresOf } from '../figures';
 import { AttendancePart, HomeworkPart, LessonsPart, Part, type PartProps } from './parts';
 import styles from './report.module.css';
+import { useReportFonts } from './use-report-fonts';
 import { REPORT_WORDS } from './words';
 
 /** One student's term, for their family. It says nothing of anyone else. */
@@ -14,10 +15,11 @@ export const Report = memo(function Report({ remark, ...term }: PartProps & { re
   const { course, name: className } = record.class;
   const institute = useInstitute();
   const formats = useFormats(language);
+  const fonts = useReportFonts(student.displayName + remark, language);
   const words = REPORT_WORDS[language];
 
   return (
-    <article lang={language} dir={directionOf(language)} className={styles.report}>
+    <article lang={language} dir={directionOf(language)} className={styles.report} style={fonts}>
       <Cover className={styles.cover}>
         <div className={styles.institute}>
           <InstituteLogo />

@@ -1,4 +1,4 @@
-import { fontThatDraws } from './font-fit';
+import { fontThatDraws } from './font-that-draws';
 
 test.each([
   ['plain Arabic', 'الدرس ٣: سُورَة', 'tajawal', 'ar', 'tajawal'],
