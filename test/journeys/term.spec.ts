@@ -131,7 +131,10 @@ test("journey term: from inviting a teacher and importing a quiz to the reports 
     await expect(desk.getByRole('status').filter({ hasText: /^Saved$/ })).toBeVisible();
     await desk.reload();
 
+    // No test can answer the browser's own dialog, so the PDF is made without it.
+    await desk.evaluate(() => void (window.print = () => (window.wasPrinted = true)));
     await press(desk, 'Print the whole class (3)');
+    await desk.waitForFunction(() => window.wasPrinted);
     await desk.emulateMedia({ media: 'print' });
     await expect(desk.getByRole('article')).toHaveText([
       /Bulletin.*=1\+1/,

@@ -14,6 +14,14 @@ create table "hifzRecord" (
   unique ("userId", "instituteId")
 );
 
+-- What was memorised when a class was archived, for that term's reports.
+create table "hifzAtTermEnd" (
+  "recordId" uuid references "hifzRecord" on delete cascade,
+  "classId" uuid references class,
+  cards jsonb not null,
+  primary key ("recordId", "classId")
+);
+
 -- A portion that was sent as a recording. It owns the exercise that the recording answers.
 create table "sentPortion" (
   id uuid primary key,

@@ -1,4 +1,22 @@
 import { randomUUID } from 'node:crypto';
+import { sampleExercise } from './lessons';
+
+/** A sentence with one gap, `b`, that takes بيت. */
+export const gap = (isTest) =>
+  sampleExercise('fillBlanks', {
+    isTest,
+    question: {
+      pieces: [
+        { id: 'a', text: 'هذا ' },
+        { id: 'b', text: null },
+      ],
+    },
+    key: {
+      rules: { vowels: 'ignored', spelling: 'exact' },
+      fields: [{ id: 'b', accepted: ['بيت'] }],
+    },
+  });
+export const typed = (text) => ({ fields: [{ id: 'b', text }] });
 
 export const correctionOf = (details = {}) => ({
   id: randomUUID(),

@@ -26,7 +26,7 @@ const readsByTopic = (queries: Queries): Record<Topic, { key(): QueryKey }[]> =>
   course: [queries.courses, queries.classes, queries.progress],
   messages: [queries.messages],
   homework: [queries.homework, queries.progress],
-  hifz: [queries.hifz],
+  hifz: [queries.hifz, queries.progress.classRecord],
   progress: [queries.review, queries.hifz, queries.progress, queries.homework, queries.work],
 });
 

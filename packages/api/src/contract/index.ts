@@ -54,6 +54,12 @@ export * from './live-fields';
 export type { DueHomework, HandIn, Recipient, TaughtHomework } from './homework';
 export * from './shapes';
 export { yupSchemaOf } from './standard-schema';
-export { remarkSchema, type QuestionResult, type StudentRecord, type WrongAnswer } from './reports';
+export {
+  remarkSchema,
+  type HifzSummary,
+  type QuestionResult,
+  type StudentRecord,
+  type WrongAnswer,
+} from './reports';
 export type { History, Message, MessageTag } from './messages';
 export { notificationSchema, type Notification, type NotificationKind } from './notifications';

@@ -42,12 +42,22 @@ const tableRowSchema = memberSchema.shape({
 
 export const remarkSchema = text(LIMITS.remark);
 
+const hifzSummarySchema = record({
+  ayat: count(),
+  suras: count(),
+  weakAyat: count(),
+  /** The percentage memorised of each. */
+  juz: rows(count()),
+});
+export type HifzSummary = InferType<typeof hifzSummarySchema>;
+
 const studentRecordSchema = tableRowSchema.shape({
   language: languageSchema,
   joinedAt: timestamp(),
   /** One for each homework, and one for each session; null where it didn't concern them. */
   homework: mixed<HomeworkCell[]>().required(),
   attendance: mixed<(AttendanceMark | null)[]>().required(),
+  hifz: hifzSummarySchema.nullable(),
   remark: record({ text: remarkSchema, version: uuid() }),
 });
 export type StudentRecord = InferType<typeof studentRecordSchema>;

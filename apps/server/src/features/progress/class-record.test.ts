@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { takeRegister } from '../../../../../dev/registers';
+import { planningOf, withHifz } from '../../../test/hifz';
 import { handIn, inDays, withHomework } from '../../../test/homework';
 import { RIGHT, sitTest, testQuestion, withLesson, workOf, WRONG } from '../../../test/lessons';
 import { refusedWith, startWorld } from '../../../test/world';
@@ -132,4 +133,17 @@ test('of two remarks written at once, one is kept and the other is told', async 
   );
   expect(refusals).toContain('STALE_VERSION');
   expect((await remark()).text).toBe(texts[refusals.indexOf(undefined)]);
+});
+
+test('memorisation is summed up, and an archived class keeps it as it stood', async () => {
+  const autumn = await withHifz(await world.newClassroom());
+  const { teacher, classId, courseId } = autumn;
+  const next = { classId, courseId, name: 'Spring', archive: true };
+  const spring = { ...autumn, classId: (await teacher.api.terms.startNextTerm(next)).id };
+  await teacher.api.hifz.saveHifzPlan(planningOf(spring, {}, [{ sura: 79, from: 1, to: 20 }]));
+  const summaryIn = async (room) => (await recordOf(room)).students[0].hifz;
+
+  const juz = [...Array(29).fill(0), 7];
+  expect(await summaryIn(autumn)).toEqual({ ayat: 40, suras: 1, weakAyat: 0, juz });
+  expect(await summaryIn(spring)).toMatchObject({ ayat: 60, suras: 1 });
 });

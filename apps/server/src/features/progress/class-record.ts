@@ -3,6 +3,7 @@ import { isoTime } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import { forTeacher, found } from '../../platform/routes';
 import { teacherNames } from '../classes/columns';
+import { hifzSummaries } from '../hifz/summary';
 import { dueAt } from '../homework/columns';
 import { mark } from '../live/register';
 import { attendanceOfClass, homeworkCell, homeworkOfClass } from './duties';
@@ -55,6 +56,7 @@ export const classRecord = forTeacher.progress.classRecord.handler(
     const homework = await homeworkColumns(db, input);
     const sessions = await sessionColumns(db, input);
     const members = await particulars(db, input);
+    const hifz = await hifzSummaries(db, input.classId, [...members.keys()]);
 
     const students = table.students.flatMap((row) => {
       const member = members.get(row.id);
@@ -62,6 +64,7 @@ export const classRecord = forTeacher.progress.classRecord.handler(
       return {
         ...row,
         ...member,
+        hifz: hifz.get(row.id) ?? null,
         homework: homework.map((column) => column.byStudent[row.id] ?? null),
         attendance: sessions.map((column) => column.byStudent[row.id] ?? null),
       };

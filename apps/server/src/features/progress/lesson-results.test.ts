@@ -5,12 +5,12 @@ import {
   openLesson,
   republish,
   RIGHT,
-  sampleExercise,
   sitTest,
   testQuestion,
   withLesson,
   WRONG,
 } from '../../../test/lessons';
+import { gap, typed } from '../../../test/review';
 import { startWorld } from '../../../test/world';
 
 const world = await startWorld();
@@ -21,23 +21,10 @@ const questionsOf = async ({ teacher, classId, lessonId }) =>
   (await teacher.api.progress.lessonResults({ classId, lessonId, language: 'en' })).questions;
 
 test('the commonest wrong answer comes first, and accepting it marks the class again', async () => {
-  const gap = sampleExercise('fillBlanks', {
-    isTest: true,
-    question: {
-      pieces: [
-        { id: 'a', text: 'هذا ' },
-        { id: 'b', text: null },
-      ],
-    },
-    key: {
-      rules: { vowels: 'ignored', spelling: 'exact' },
-      fields: [{ id: 'b', accepted: ['بيت'] }],
-    },
-  });
-  const room = await withLesson(await world.newClassroom(), { exercises: [gap] });
+  const room = await withLesson(await world.newClassroom(), { exercises: [gap(true)] });
   for (const text of ['قلم', 'منزل', ' منزل ', 'بيت', null]) {
     const student = await world.newSibling(room.student, { code: room.code });
-    await sitTest({ ...room, student }, [text && { fields: [{ id: 'b', text }] }]);
+    await sitTest({ ...room, student }, [text && typed(text)]);
   }
 
   const [{ tally, wrongAnswers }] = await questionsOf(room);

@@ -1,25 +1,9 @@
 import { expect, test } from 'vitest';
-import { attemptOf, openLesson, sampleExercise, sitTest, withLesson } from '../../../test/lessons';
-import { correctedTest, grade } from '../../../test/review';
+import { attemptOf, openLesson, sitTest, withLesson } from '../../../test/lessons';
+import { correctedTest, gap, grade, typed } from '../../../test/review';
 import { startWorld } from '../../../test/world';
 
 const world = await startWorld();
-
-const gap = (isTest) =>
-  sampleExercise('fillBlanks', {
-    isTest,
-    question: {
-      pieces: [
-        { id: 'a', text: 'هذا ' },
-        { id: 'b', text: null },
-      ],
-    },
-    key: {
-      rules: { vowels: 'ignored', spelling: 'exact' },
-      fields: [{ id: 'b', accepted: ['بيت'] }],
-    },
-  });
-const typed = (text) => ({ fields: [{ id: 'b', text }] });
 
 const accept = ({ teacher }, { id, take }) =>
   teacher.api.review.acceptAnswer({ attemptId: id, take, partId: 'b' });

@@ -2,6 +2,7 @@ import { studentsOfClass } from '../../platform/audiences';
 import { now } from '../../platform/database/columns';
 import type { Services } from '../../platform/services';
 import { announceClass } from '../classes/taught-class';
+import { keepRecordsAtTermEnd } from '../hifz/summary';
 import { end } from '../live/open-and-end';
 import { announceTimetable } from '../live/sessions';
 
@@ -9,6 +10,7 @@ import { announceTimetable } from '../live/sessions';
 export async function archive(services: Services, classId: string) {
   const { db } = services;
   const openSession = await db.transaction().execute(async (tx) => {
+    await keepRecordsAtTermEnd(tx, classId);
     await tx
       .updateTable('class')
       .set({ archivedAt: now })

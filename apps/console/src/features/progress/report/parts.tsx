@@ -2,6 +2,7 @@ import { ATTENDANCE_MARKS, finalScore, localise, totalsOf, type Language } from 
 import type { ReactNode } from 'react';
 import { useFormats } from '../../../platform';
 import { Khatam } from '../../../ui';
+import { HIFZ_FIGURES, JuzStrip } from '../juz-strip';
 import { standingOf, STARS } from '../standing';
 import type { TermProps } from '../table';
 import styles from './report.module.css';
@@ -107,5 +108,25 @@ export function AttendancePart({ student, language }: PartProps) {
         </p>
       </Part>
     )
+  );
+}
+
+export function MemorisationPart(term: PartProps) {
+  const { words, formats } = useWording(term);
+  const { hifz } = term.student;
+  if (!hifz) return null;
+
+  return (
+    <Part title={words.hifz.title}>
+      <p className={styles.counts}>
+        {HIFZ_FIGURES.map((name) => (
+          <Figure key={name} label={words.hifz[name]} value={hifz[name]} />
+        ))}
+      </p>
+      <JuzStrip
+        percents={hifz.juz}
+        describe={(juz, percent) => `${juz}: ${formats.percent(percent)}`}
+      />
+    </Part>
   );
 }

@@ -150,3 +150,9 @@
   padding-top: 0.3em;
   border-top: 1px solid var(--icc-outline);
 }
+
+@media print, (width >= 48em) {
+  .report {
+    --juz-in-row: 30;
+  }
+}

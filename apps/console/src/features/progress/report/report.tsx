@@ -4,7 +4,14 @@ import { useFormats, useInstitute } from '../../../platform';
 import { Cover } from '../../../ui';
 import { InstituteLogo } from '../../institute/institute-logo';
 import { figuresOf } from '../figures';
-import { AttendancePart, HomeworkPart, LessonsPart, Part, type PartProps } from './parts';
+import {
+  AttendancePart,
+  HomeworkPart,
+  LessonsPart,
+  MemorisationPart,
+  Part,
+  type PartProps,
+} from './parts';
 import styles from './report.module.css';
 import { useReportFonts } from './use-report-fonts';
 import { REPORT_WORDS } from './words';
@@ -49,6 +56,7 @@ export const Report = memo(function Report({ remark, ...term }: PartProps & { re
         ))}
       </dl>
 
+      <MemorisationPart {...term} />
       <LessonsPart {...term} />
       <HomeworkPart {...term} />
       <AttendancePart {...term} />

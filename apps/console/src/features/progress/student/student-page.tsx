@@ -12,6 +12,7 @@ import { Attendance } from './attendance';
 import { Figures } from './figures';
 import { Homework } from './homework';
 import { Lessons } from './lessons';
+import { Memorisation } from './memorisation';
 
 function StudentTerm(term: TermProps) {
   const { t } = useTranslation(['progress', 'classes']);
@@ -64,6 +65,7 @@ function StudentTerm(term: TermProps) {
       <SimpleGrid cols={{ base: 1, lg: 2 }} spacing="lg" verticalSpacing="lg">
         <Lessons {...term} />
         <Stack gap="lg">
+          <Memorisation {...term} />
           <Homework {...term} />
           <Attendance {...term} />
         </Stack>
