@@ -46,8 +46,6 @@ export async function outsidersOf(world, { teacher, courseId, classId, code }) {
     newColleague('Sunday'),
     world.newClassroom(),
   ]);
-  // Or their first reordering of any list would number their own course.
-  await elsewhere.teacher.api.courses.reorderCourses({ courseIds: [elsewhere.courseId] });
   await leaver.api.classes.leaveClass({ studentId: leaver.id, classId });
   await world.db.updateTable('user').set({ isOwner: true }).where('id', '=', owner.id).execute();
 
