@@ -57,10 +57,10 @@ create table "voiceNoteRecipient" (
   "mediaId" uuid not null references media on delete cascade,
   "classId" uuid not null references class,
   "studentId" uuid,
-  -- The mark that it came with, if any.
-  "feedbackId" uuid,
+  -- The feedback or hearing that it came with, if any.
+  "markId" uuid,
   foreign key ("studentId", "classId") references membership on delete cascade
 );
-create unique index on "voiceNoteRecipient" ("mediaId", "classId", coalesce("feedbackId", "studentId", "classId"));
+create unique index on "voiceNoteRecipient" ("mediaId", "classId", coalesce("markId", "studentId", "classId"));
 create index on "voiceNoteRecipient" ("studentId");
 `;

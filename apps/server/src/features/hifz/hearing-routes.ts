@@ -24,7 +24,7 @@ export const hearPortion = routes.hearPortion.handler(({ context, input }) =>
       throw refusal('INVALID_INPUT', { path: 'pins', rule: 'recitedWord' });
     }
     const record = await confirmedFor(await lock(), input.date);
-    await sendVoiceNotes(trx, teacher, mediaIdsIn(input.pins), input);
+    await sendVoiceNotes(trx, teacher, mediaIdsIn(input.pins), { ...input, markId: input.id });
     const how = { teacherId: teacher.id, attemptId: null, recitedAt: finishTime(input) };
     return addHearing(trx, record, { ...input, ...how });
   }),
@@ -39,6 +39,11 @@ export const undoHearing = routes.undoHearing.handler(({ context, input }) =>
       .where('attemptId', 'is', null)
       .select('id')
       .executeTakeFirst();
-    return hearing ? removeHearing(trx, record, hearing.id) : record;
+    if (!hearing) return record;
+    await trx
+      .deleteFrom('voiceNoteRecipient')
+      .where((eb) => eb.and({ studentId: input.studentId, markId: hearing.id }))
+      .execute();
+    return removeHearing(trx, record, hearing.id);
   }),
 );

@@ -95,6 +95,17 @@ describe('hearing', () => {
     expect(await portionsOf(room)).toEqual(before);
   });
 
+  test('that is undone takes back its voice notes', async () => {
+    const room = await newRoom();
+    const voice = await upload(room.teacher, 'voiceNote', 'tones.mp3');
+    const hearing = hearingOf(room, room.sabaq, 'good', [
+      await slipIn(room, room.sabaq, { voice }),
+    ]);
+    await room.hifz.hearPortion(hearing);
+    await room.hifz.undoHearing(hearing);
+    expect((await download(room.student, voice.mediaId)).status).toBe(404);
+  });
+
   test('a word is watched until it has been right three times', async () => {
     const room = await newRoom();
     const hear = (...how) => room.hifz.hearPortion(hearingOf(room, room.manzil, ...how));

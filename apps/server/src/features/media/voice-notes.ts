@@ -41,18 +41,18 @@ export async function sendVoiceNotes(
   db: Database,
   teacher: Teacher,
   mediaIds: string[],
-  { classId, studentId, feedbackId }: Recipient & { feedbackId?: string },
+  { classId, studentId, markId }: Recipient & { markId?: string },
 ) {
   if (mediaIds.length === 0) return;
   await ensureVoiceNotes(db, teacher, mediaIds, { classId, studentId });
   await db
     .insertInto('voiceNoteRecipient')
-    .values(mediaIds.map((mediaId) => ({ mediaId, classId, studentId, feedbackId })))
+    .values(mediaIds.map((mediaId) => ({ mediaId, classId, studentId, markId })))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
 
 /** Of the query's `recipient`. A mark that was undone or changed may have been meant for a classmate. */
 export const isStillSent = sql<boolean>`not exists (
-  select from feedback where feedback.id = recipient."feedbackId" and feedback."withdrawnAt" is not null
+  select from feedback where feedback.id = recipient."markId" and feedback."withdrawnAt" is not null
 )`;

@@ -85,7 +85,7 @@ async function grade(trx: Database, teacher: Teacher, attempt: LockedAttempt, gr
   if (take !== attempt.take || basedOn !== (replaced?.id ?? null)) throw refusal('STALE_VERSION');
   ensureMark(attempt, marking);
   await ensureWordsRecited(trx, attemptId, marking.pins);
-  await sendVoiceNotes(trx, teacher, mediaIdsIn(marking), { ...attempt, feedbackId: id });
+  await sendVoiceNotes(trx, teacher, mediaIdsIn(marking), { ...attempt, markId: id });
 
   const { studentId, presentClassId: classId, source, receivedAt } = attempt;
   const people = { studentId, teacherId: teacher.id };
