@@ -77,5 +77,3 @@ export async function startServer(options: ServerOptions) {
     },
   };
 }
-
-export type Server = Awaited<ReturnType<typeof startServer>>;

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Database } from './database/connect';
 
 // The users whose devices should hear of a change.
@@ -21,6 +22,11 @@ export const teachersOfInstitute = (db: Database, instituteId: string) =>
 
 export const teachersOfClass = (db: Database, classId: string) =>
   idsOf(db.selectFrom('classTeacher').where('classId', '=', classId).select('teacherId as id'));
+
+/** The same, for the query's `class`. */
+export const classTeacherIds = sql<string[]>`array(
+  select "teacherId" from "classTeacher" where "classId" = class.id
+)`;
 
 export const studentsOfClass = (db: Database, classId: string) =>
   idsOf(members(db).where('class.id', '=', classId));

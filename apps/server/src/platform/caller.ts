@@ -75,3 +75,10 @@ export async function authenticate(services: Services, credential = ''): Promise
   if (!caller) throw refusal('UNAUTHORIZED');
   return caller;
 }
+
+/** Every request from the student app names its student, who must be of the signed-in account. */
+export function ownStudent({ role, userIds }: Caller, studentId: unknown): string {
+  const own = userIds.find((id) => id === studentId);
+  if (role !== 'student' || !own) throw refusal('NOT_FOUND');
+  return own;
+}

@@ -3,7 +3,7 @@ import { isRecord } from '@icc/domain';
 import { implement } from '@orpc/server';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Expression } from 'kysely';
-import { authenticate } from './caller';
+import { authenticate, ownStudent } from './caller';
 import { countOf } from './database/columns';
 import type { Database } from './database/connect';
 import type { Services } from './services';
@@ -33,8 +33,7 @@ export const forTeacher = forAnyone.use(async ({ context, next }) => {
 /** The input's `studentId` must be one of the signed-in account's students. */
 export const forStudent = forAnyone.use(async ({ context, next }, input) => {
   const caller = await callerIn(context);
-  const isOwn = isRecord(input) && caller.userIds.some((id) => id === input.studentId);
-  if (caller.role !== 'student' || !isOwn) throw refusal('NOT_FOUND');
+  ownStudent(caller, isRecord(input) && input.studentId);
   return next({ context: { caller } });
 });
 

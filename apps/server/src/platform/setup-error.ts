@@ -24,7 +24,7 @@ const ADVICE: Record<string, string> = {
 };
 
 /** One sentence on what to do about a failure to start; undefined where the cause is a bug. */
-export function adviceFor(error: unknown): string | undefined {
+function adviceFor(error: unknown): string | undefined {
   if (error instanceof SetupError) return error.message;
   if (!(error instanceof Error)) return undefined;
   // pg gives no code for a missing password, a silent host or a missing socket file.

@@ -28,7 +28,7 @@ import {
 
 // The parts that more than one feature's replies are made of.
 
-export const instituteLookSchema = record({
+const instituteLookSchema = record({
   id: uuid(),
   name: nameSchema,
   brand: brandSchema,
@@ -44,22 +44,18 @@ export const courseSchema = record({
 });
 export type Course = InferType<typeof courseSchema>;
 
+const classFields = { id: uuid(), name: nameSchema, course: courseSchema, isArchived: flag() };
+
 /** A class as its student sees it. */
 export const joinedClassSchema = record({
-  id: uuid(),
-  name: nameSchema,
-  course: courseSchema,
-  isArchived: flag(),
+  ...classFields,
   institute: instituteLookSchema,
 });
 export type JoinedClass = InferType<typeof joinedClassSchema>;
 
 /** A class as its teacher sees it. */
 export const taughtClassSchema = record({
-  id: uuid(),
-  name: nameSchema,
-  course: courseSchema,
-  isArchived: flag(),
+  ...classFields,
   hasHifz: flag(),
   /** Null once revoked. */
   code: string().defined().nullable(),
@@ -73,7 +69,7 @@ export const memberSchema = record({
   status: oneOf(['active', 'left', 'removed']),
 });
 
-export const testScoreSchema = record({ percent: integer(0, 100).nullable(), isFinal: flag() });
+const testScoreSchema = record({ percent: integer(0, 100).nullable(), isFinal: flag() });
 
 /** One student's standing in one lesson. */
 export const lessonProgressSchema = record({

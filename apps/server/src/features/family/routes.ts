@@ -1,6 +1,6 @@
 import { refusal } from '@icc/api';
 import { LIMITS } from '@icc/domain';
-import type { Caller } from '../../platform/caller';
+import { ownStudent, type Caller } from '../../platform/caller';
 import { anyOf } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import { ensureRoom, forAccount } from '../../platform/routes';
@@ -8,7 +8,6 @@ import type { Services } from '../../platform/services';
 import { eraseUsers } from '../accounts/erase';
 import { confirmPassword } from '../accounts/passwords';
 import { describeAccount } from '../accounts/profiles';
-import { ownStudent } from '../media/readable';
 import { dataPath } from './download';
 
 const routes = forAccount.family;

@@ -2,7 +2,7 @@ import { refusal } from '@icc/api';
 import { arePinnedIn, linesOf, mediaIdsIn } from '@icc/domain';
 import { forTeacher } from '../../platform/routes';
 import { sendVoiceNotes } from '../media/voice-notes';
-import { finishTime } from '../work/intake';
+import { finishTime } from '../work/delivery';
 import { addHearing, removeHearing } from './hearing';
 import { ensurePortion, passagesOf } from './mushaf';
 import { asTeacherOf, ensurePlanned, replanned, type HifzRecord } from './record';

@@ -3,8 +3,9 @@ import { asSent, ayatIn, cite, LANGUAGES, portionExercise, rangesOf } from '@icc
 import { everJoinedClasses } from '../../platform/access';
 import type { Database } from '../../platform/database/connect';
 import { forStudent, found } from '../../platform/routes';
+import { announceWork } from '../work/announce';
 import { markedColumns } from '../work/attempts';
-import { announceWork, closingTime, deliveryColumns, finishTime, takesWork } from '../work/intake';
+import { closingTime, deliveryColumns, finishTime, takesWork } from '../work/delivery';
 import { attachRecordings } from '../work/recordings';
 import { ensurePortion, passagesOf, theMushaf } from './mushaf';
 import { lockRecords, saveRecord, withPortion } from './record';

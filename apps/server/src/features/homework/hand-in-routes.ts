@@ -5,15 +5,17 @@ import { taughtHomework, taughtStudents } from '../../platform/access';
 import type { Teacher } from '../../platform/caller';
 import { exists, isoTime } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
+import { pageOf } from '../../platform/paging';
 import { forTeacher, found } from '../../platform/routes';
 import { receivedColumns, withItems } from '../work/submissions';
 import { taughtClassIds } from './assignments';
 import { countedHandIn, isLate } from './columns';
 import { editableHomework, oneHomework } from './drafts';
-import { PAGE_SIZE, pageOf } from './page';
 import { rollOf, taughtColumns } from './roll';
 
 const routes = forTeacher.homework;
+
+const PAGE_SIZE = 50;
 
 export const homeworkList = routes.homeworkList.handler(
   async ({ context: { db, teacher }, input: { after } }) => {
@@ -28,7 +30,7 @@ export const homeworkList = routes.homeworkList.handler(
         .select(['homework.createdAt', 'homework.id']);
       page = page.where(sql<boolean>`(homework."createdAt", homework.id) < ${last}`);
     }
-    const { rows, next } = pageOf(await page.execute());
+    const { rows, next } = pageOf(await page.execute(), PAGE_SIZE, 'id');
     return { homework: rows, next };
   },
 );
@@ -62,7 +64,7 @@ export const handIns = routes.handIns.handler(async ({ context: { db, teacher },
       .select([...taughtColumns(teacher), reminded.as('remindedAt')])
       .executeTakeFirst(),
   );
-  const { rows, next } = pageOf(await studentsOf(db, teacher, input));
+  const { rows, next } = pageOf(await studentsOf(db, teacher, input), PAGE_SIZE, 'id');
   return { homework, remindedAt, students: rows, next };
 });
 

@@ -4,12 +4,12 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { isSetToMember, joinedClasses, openHomework } from '../../platform/access';
 import { exists } from '../../platform/database/columns';
 import { prepare } from '../../platform/database/prepare';
+import { pageOf } from '../../platform/paging';
 import { forStudent, found } from '../../platform/routes';
 import { joinedClassJson } from '../classes/columns';
 import { toMarkedItem } from '../work/attempts';
 import { itemsOfSubmissions } from '../work/submissions';
 import { countedHandIn, dueAt, dueColumns, exercisesJson, handInsBy, isToDo } from './columns';
-import { pageOf } from './page';
 
 const routes = forStudent.homework;
 
@@ -52,7 +52,7 @@ export const homeworkForUser = routes.homeworkForUser.handler(
   async ({ context: { db }, input }) => {
     const [row] = await (input.after ? laterPage : firstPage)(db, input);
     const { classes, homework } = found(row);
-    const { rows, next } = pageOf(homework, PHONE_PAGE);
+    const { rows, next } = pageOf(homework, PHONE_PAGE, 'id');
     return { classes: classes.map((row) => row.class), homework: rows, next };
   },
 );

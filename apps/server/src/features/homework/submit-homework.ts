@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { everJoinedClasses } from '../../platform/access';
 import { prepare } from '../../platform/database/prepare';
 import { forStudent } from '../../platform/routes';
-import { closingTime, deliveryColumns, takesWork, type Delivery } from '../work/intake';
+import { closingTime, deliveryColumns, takesWork, type Delivery } from '../work/delivery';
 import { receiveSubmission, withAttempts, type MarkedSubmission } from '../work/receive-submission';
 import { exercisesJson } from './columns';
 

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { anyOf, countOf, isoTime, now } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import type { Operand } from '../../platform/database/prepare';
+import { pageOf } from '../../platform/paging';
 import { forTeacher, found } from '../../platform/routes';
 import { taughtClass } from '../classes/taught-class';
 import { mark, recordedMark, registers } from './register';
@@ -37,8 +38,8 @@ export const heldSessions = routes.heldSessions.handler(
         countOf(students.where(mark, 'in', ['present', 'late'])).as('attendedCount'),
       ])
       .execute();
-    const sessions = rows.slice(0, PAGE);
-    return { sessions, next: rows.length > PAGE ? found(sessions.at(-1)).id : null };
+    const { rows: sessions, next } = pageOf(rows, PAGE, 'id');
+    return { sessions, next };
   },
 );
 

@@ -1,7 +1,6 @@
-import { refusal } from '@icc/api';
 import { sql } from 'kysely';
 import { joinedClasses, openHomework, taughtClasses } from '../../platform/access';
-import type { Caller } from '../../platform/caller';
+import { ownStudent, type Caller } from '../../platform/caller';
 import { anyOf, exists } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import { prepare, type Operand } from '../../platform/database/prepare';
@@ -87,12 +86,6 @@ const readByStudent = prepare<{ ids: string[]; id: string }>()((db, arg) =>
     ]),
   ),
 );
-
-/** Every request from the student app names its student, who must be of the signed-in account. */
-export function ownStudent({ role, userIds }: Caller, studentId = ''): string {
-  if (role !== 'student' || !userIds.includes(studentId)) throw refusal('NOT_FOUND');
-  return studentId;
-}
 
 export interface Reader {
   caller: Caller;

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { extensionOf, MEDIA_PURPOSES, refusal } from '@icc/api';
 import type { Insertable } from 'kysely';
-import { authenticate, type Caller } from '../../platform/caller';
+import { authenticate, ownStudent, type Caller } from '../../platform/caller';
 import { fromNow } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import type { Media } from '../../platform/database/tables';
@@ -12,7 +12,6 @@ import { convertSound } from './convert-sound';
 import { examine } from './examine';
 import { fitForPhones } from './images';
 import { declaredUpload, incomingFile, type DeclaredUpload, type MediaRequest } from './incoming';
-import { ownStudent } from './readable';
 import { contentOf, storeFile } from './stored-files';
 
 const RECORDINGS = { name: 'recordings', times: 500, minutes: 60 };
@@ -27,7 +26,7 @@ async function claimOf(db: Database, caller: Caller, upload: DeclaredUpload): Pr
     const authorId = purpose === 'voiceNote' ? teacher.id : null;
     return { id, purpose, instituteId: teacher.instituteId, studentId: null, authorId };
   }
-  const attempt = await awaitedRecording(db, [ownStudent(caller, upload.studentId)], id);
+  const attempt = await awaitedRecording(db, ownStudent(caller, upload.studentId), id);
   return { id, purpose, instituteId: null, studentId: found(attempt).studentId, authorId: null };
 }
 

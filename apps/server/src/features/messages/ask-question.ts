@@ -5,7 +5,7 @@ import type { Database } from '../../platform/database/connect';
 import type { RateLimit } from '../../platform/rate-limits';
 import { forStudent, found } from '../../platform/routes';
 import { revisionContent } from '../courses/revisions';
-import { closingTime, finishTime, takesWork } from '../work/intake';
+import { closingTime, finishTime, takesWork } from '../work/delivery';
 import { announceMessage, storeMessage } from './send';
 import { ownHistory } from './student-routes';
 

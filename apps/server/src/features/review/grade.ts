@@ -1,7 +1,6 @@
 import { refusal, type Inputs, type Marking } from '@icc/api';
 import { arePinnedIn, mediaIdsIn, recitedLines, type Pin } from '@icc/domain';
 import { sql } from 'kysely';
-import { teachersOfClass } from '../../platform/audiences';
 import type { Teacher } from '../../platform/caller';
 import { now } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
@@ -12,8 +11,8 @@ import { exerciseRevisionJson } from '../courses/exercise-revisions';
 import { followMark } from '../hifz/follow-mark';
 import { sendVoiceNotes } from '../media/voice-notes';
 import { notify } from '../notifications/notify';
+import { announceWorkInClass } from '../work/announce';
 import { attemptsWithExercises } from '../work/attempts';
-import { announceWork } from '../work/intake';
 import { hasItsRecordings } from '../work/recordings';
 import { rescore } from './rescore';
 import { itemToReview, lockTaughtAttempt, type LockedAttempt } from './review-item';
@@ -127,7 +126,7 @@ async function changeMark(
     if (locked.hasHifz || locked.portionId) await followMark(trx, teacher, locked);
     return locked;
   });
-  announceWork(context, { ...attempt, teacherIds: await teachersOfClass(db, attempt.classId) });
+  await announceWorkInClass(context, attempt);
   return itemToReview(db, teacher, attemptId);
 }
 

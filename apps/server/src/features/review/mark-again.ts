@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { classTeacherIds } from '../../platform/audiences';
 import type { Database } from '../../platform/database/connect';
 import { defineJob } from '../../platform/jobs';
 import { exerciseRevisionJson } from '../courses/exercise-revisions';
@@ -15,11 +16,7 @@ async function raiseMarks(trx: Database, exerciseRevisionId: string) {
     .orderBy('attempt.id')
     .forNoKeyUpdate('attempt')
     .select(['attempt.id', 'userId', 'courseId', 'submissionId', 'answer', 'earned'])
-    .select(
-      sql<string[]>`array(select "teacherId" from "classTeacher" where "classId" = class.id)`.as(
-        'teacherIds',
-      ),
-    )
+    .select(classTeacherIds.as('teacherIds'))
     .execute();
   const { exercise } = await trx
     .selectFrom('exerciseRevision')

@@ -1,5 +1,6 @@
 import { sql, type Expression } from 'kysely';
 import type { Operand } from '../../platform/database/prepare';
+import { pageOf } from '../../platform/paging';
 
 export const PAGE_SIZE = 20;
 
@@ -13,8 +14,5 @@ export const rowAt = (place: Operand) => sql`(
   split_part(${place}, '_', 2)::uuid
 )`;
 
-/** Takes one row more than a page, which shows that there is another. */
-export const toPage = <Row extends { place: string }>(rows: Row[]) => ({
-  rows: rows.slice(0, PAGE_SIZE),
-  next: rows.length > PAGE_SIZE ? (rows[PAGE_SIZE - 1]?.place ?? null) : null,
-});
+export const toPage = <Row extends { place: string }>(rows: Row[]) =>
+  pageOf(rows, PAGE_SIZE, 'place');

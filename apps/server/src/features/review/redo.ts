@@ -1,13 +1,13 @@
 import type { Inputs } from '@icc/api';
 import { sql } from 'kysely';
 import { everJoinedClasses } from '../../platform/access';
-import { teachersOfClass } from '../../platform/audiences';
 import { now } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import { forStudent, found } from '../../platform/routes';
 import { exerciseRevisionJson } from '../courses/exercise-revisions';
+import { announceWorkInClass } from '../work/announce';
 import { markedColumns } from '../work/attempts';
-import { announceWork, closingTime, finishTime, takesWork } from '../work/intake';
+import { closingTime, finishTime, takesWork } from '../work/delivery';
 import { attachRecordings } from '../work/recordings';
 import { flagReplacedTakes } from '../work/replaced-takes';
 import { findCorrectedItem } from './corrections';
@@ -89,6 +89,6 @@ export const redoAttempt = forStudent.review.redoAttempt.handler(async ({ contex
 
   await flagReplacedTakes(db, { studentId, exerciseRevisionId: exercise.revisionId });
   await attachRecordings(context, studentId);
-  announceWork(context, { studentId, courseId, teacherIds: await teachersOfClass(db, classId) });
+  await announceWorkInClass(context, { studentId, classId, courseId });
   return { item: (await findCorrectedItem(db, input)) ?? null };
 });

@@ -5,8 +5,9 @@ import { isDuplicate, type Database } from '../../platform/database/connect';
 import { found } from '../../platform/routes';
 import type { Services } from '../../platform/services';
 import type { ExerciseRevision } from '../courses/exercise-revisions';
+import { announceWork } from './announce';
 import { markedColumns, toScoredItem } from './attempts';
-import { announceWork, finishTime, type Delivery } from './intake';
+import { finishTime, type Delivery } from './delivery';
 import { attachRecordings } from './recordings';
 import { submissionColumns } from './submissions';
 

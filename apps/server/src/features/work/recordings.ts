@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
-import { teachersOfClass } from '../../platform/audiences';
 import type { Database } from '../../platform/database/connect';
 import type { Operand } from '../../platform/database/prepare';
 import type { Services } from '../../platform/services';
-import { announceWork } from './intake';
+import { announceWorkInClass } from './announce';
 
 /** Whether the attempt names this recording, in its latest take or an earlier one. */
 export const namesRecording = (recordingId: Operand) => sql<boolean>`attempt.id = any(array(
@@ -12,13 +11,13 @@ export const namesRecording = (recordingId: Operand) => sql<boolean>`attempt.id 
   select past."attemptId" from "pastTake" as past where past."recordingIds" @> array[${recordingId}::uuid]
 ))`;
 
-/** The attempt, by one of these students, that has named this recording. */
-export const awaitedRecording = (db: Database, studentIds: string[], recordingId: string) =>
+/** The student's attempt that has named this recording. */
+export const awaitedRecording = (db: Database, studentId: string, recordingId: string) =>
   db
     .selectFrom('attempt')
     .where(namesRecording(recordingId))
-    .where('userId', 'in', studentIds)
-    .select(['userId as studentId', 'classId'])
+    .where('userId', '=', studentId)
+    .select('userId as studentId')
     .executeTakeFirst();
 
 /** Only the student's own files count, so naming someone else's gains nothing. */
@@ -42,7 +41,5 @@ export async function attachRecordings(services: Services, studentId: string): P
     .returning(['attempt.classId', 'class.courseId'])
     .execute();
 
-  for (const { classId, courseId } of attached) {
-    announceWork(services, { studentId, courseId, teacherIds: await teachersOfClass(db, classId) });
-  }
+  for (const work of attached) await announceWorkInClass(services, { ...work, studentId });
 }

@@ -2,15 +2,14 @@ import type { Inputs } from '@icc/api';
 import { LIMITS } from '@icc/domain';
 import { sql } from 'kysely';
 import { taughtStudents } from '../../platform/access';
-import { teachersOfClass } from '../../platform/audiences';
 import type { Teacher } from '../../platform/caller';
 import type { Database } from '../../platform/database/connect';
 import { forTeacher, found } from '../../platform/routes';
 import { courseJson } from '../courses/columns';
 import { exerciseRevisionJson } from '../courses/exercise-revisions';
 import { isKnownHere } from '../progress/parting';
+import { announceWorkInClass } from './announce';
 import { ATTEMPT_COLUMNS, latestPractice, toMarkedItem } from './attempts';
-import { announceWork } from './intake';
 import { receivedColumns, triesLeft, withItems } from './submissions';
 
 type Cell = Inputs['work']['studentWork'];
@@ -88,6 +87,6 @@ export const reopenTest = forTeacher.work.reopenTest.handler(async ({ context, i
     .where('userId', '=', studentId)
     .where('lessonId', '=', lessonId)
     .execute();
-  announceWork(context, { studentId, courseId, teacherIds: await teachersOfClass(db, classId) });
+  await announceWorkInClass(context, { studentId, classId, courseId });
   return {};
 });

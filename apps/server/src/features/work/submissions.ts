@@ -30,7 +30,7 @@ export const triesLeft = sql<number>`
   greatest("lessonRevision".tries + coalesce(progress."extraTries" - progress.sittings, 0), 0)`;
 
 /** Where an attempt's question came in its `submission`. */
-export const askedPosition = sql<number>`coalesce(
+const askedPosition = sql<number>`coalesce(
   (
     select position from "lessonExercise" as asked
     where asked."lessonRevisionId" = submission."lessonRevisionId"

@@ -1,8 +1,10 @@
 import type { Database } from '../../platform/database/connect';
 import { forStudent, found } from '../../platform/routes';
 import { recordViews } from '../progress/record-views';
+import { announceWork } from './announce';
 import { ATTEMPT_COLUMNS, attemptsWithExercises, markedColumns, toAttempt } from './attempts';
-import { announceWork, finishTime, intakeForPractice } from './intake';
+import { finishTime } from './delivery';
+import { intakeForPractice } from './intake';
 import { attachRecordings } from './recordings';
 import { flagReplacedTakes } from './replaced-takes';
 
