@@ -6,7 +6,7 @@ import { scrubbed } from './scrub';
 const INTEGRATIONS = ['ReactNativeErrorHandlers', 'RewriteFrames', 'Dedupe'];
 
 export function sentryReporter(app: App): CrashReporter {
-  const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
+  const dsn = String(process.env.EXPO_PUBLIC_SENTRY_DSN ?? '');
   if (!dsn) return () => undefined;
 
   Sentry.init({

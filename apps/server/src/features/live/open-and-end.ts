@@ -8,7 +8,6 @@ import { defineJob, type Job } from '../../platform/jobs';
 import { found } from '../../platform/routes';
 import type { Services } from '../../platform/services';
 import { runningClass } from '../classes/taught-class';
-import { taughtClass } from '../classes/taught-class';
 import { notify } from '../notifications/notify';
 import { announceRoom, announceTimetable, isAwaited } from './sessions';
 

@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import { fromNow } from '../../platform/database/columns';
-import type { Database } from '../../platform/database/connect';
 import { foreignKeys, isUnreferenced } from '../../platform/database/foreign-keys';
 import { defineJob } from '../../platform/jobs';
 import { discardUnusedFile } from './stored-files';

@@ -2,7 +2,7 @@ import type { Marking, QueueEntry, ReviewItem } from '@icc/api';
 import { mediaIdsIn, type Correction } from '@icc/domain';
 import { createStore } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { newId, type Services } from '../../../platform';
+import type { Services } from '../../../platform';
 import { openDelivery } from './delivery';
 import { keyOf, pendingFor, type Take } from './writes';
 

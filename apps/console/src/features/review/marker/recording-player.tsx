@@ -24,6 +24,7 @@ export function RecordingPlayer({ recording, listening, pins }: RecordingPlayerP
   const { element, attach, speed, isLooping, isPlaying, startMs, elementProps } = listening;
   const [positionMs, setPositionMs] = useState(0);
   const audioRef = useRef<HTMLAudioElement>(null);
+  const loaded = isPlaying ? 'playing' : 'paused';
   const unloaded = isError ? 'failed' : 'loading';
 
   const load = useCallback(
@@ -55,7 +56,7 @@ export function RecordingPlayer({ recording, listening, pins }: RecordingPlayerP
       )}
       <Group gap="sm" wrap="nowrap" dir="ltr">
         <PlayToggle
-          status={file ? (isPlaying ? 'playing' : 'paused') : unloaded}
+          status={file ? loaded : unloaded}
           label={t('media:player.play')}
           onClick={isError ? () => void refetch() : listening.toggle}
         />

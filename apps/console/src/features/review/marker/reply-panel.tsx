@@ -16,7 +16,10 @@ export const REPLY = 'reply';
 /** The browser sizes it. Mantine's autosize would lay out the page again for each answer. */
 const GROWING = { input: { fieldSizing: 'content', minHeight: '3lh', maxHeight: '9lh' } } as const;
 
-const stepFor = (points: number) => (points > 5 ? 1 : points > 1 ? 0.5 : 0.25);
+function stepFor(points: number) {
+  if (points > 5) return 1;
+  return points > 1 ? 0.5 : 0.25;
+}
 
 /** The next whole step up or down, which an automatic mark may lie between. */
 export function steppedGrade(grade: number, direction: 1 | -1, points: number) {
