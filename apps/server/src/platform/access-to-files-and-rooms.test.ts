@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { mediaPath } from '@icc/api';
+import { mediaIdsIn } from '@icc/domain';
 import { describe, expect, test } from 'vitest';
+import { hearingOf, portionsOf, recordingOf, slipIn, withHifz } from '../../test/hifz';
 import { withHomework } from '../../test/homework';
 import { withLesson } from '../../test/lessons';
 import { enter, presentTicket } from '../../test/live';
@@ -35,12 +37,27 @@ async function wearLogo(logo) {
 const inLesson = (audio) =>
   withLesson(room, { blocks: [{ id: randomUUID(), kind: 'audio', audio, caption: {} }] });
 
-const recording = await upload(student, 'recording', 'tones.mp3', await nameRecording(room));
+async function recorded(id) {
+  await upload(student, 'recording', 'tones.mp3', { id, studentId: student.id });
+  return { purpose: 'recording', file: 'tones.mp3', id };
+}
+
+const recording = await recorded((await nameRecording(room)).id);
 const [recited] = await waitingFor(teacher);
+
+const [sabaq, manzil] = await portionsOf(await withHifz(room));
+const portion = await recordingOf(room, manzil);
+await student.api.hifz.submitPortion(portion);
+const onSlip = async (voice) =>
+  teacher.api.hifz.hearPortion(
+    hearingOf(room, sabaq, 'good', [await slipIn(room, sabaq, { voice })]),
+  );
 
 /** Each with those who may have it, besides the student and their teacher. */
 const files = [
-  ['a recording', [], { purpose: 'recording', file: 'tones.mp3', id: recording.mediaId }],
+  ['a recording', [], recording],
+  ["a portion's last take", [], await recorded(mediaIdsIn(portion).at(-1))],
+  ['the voice on a slip', [], await sent('voiceNote', onSlip)],
   [
     'a spoken mark',
     [],

@@ -25,6 +25,7 @@ export function gradebookRows(record: ClassRecord, language: Language, t: TFunct
   const homeworkCell = (cell: HomeworkCell = null) =>
     cell && (finalScore(cell) ?? t(cell[2] ? 'standing.awaiting' : `handIn.${cell[0]}`));
 
+  const memorised: Column = [t('hifz.ayat'), ({ hifz }) => hifz?.ayat ?? null];
   const columns: Column[] = [
     [t('student'), ({ displayName }) => displayName],
     [t('gradebook.status'), ({ status }) => t(`gradebook.${status}`)],
@@ -38,6 +39,7 @@ export function gradebookRows(record: ClassRecord, language: Language, t: TFunct
       t(`gradebook.${mark}`),
       (_student, { attendance }) => attendance[mark],
     ]),
+    ...(record.class.hasHifz ? [memorised] : []),
     ...record.lessons.map(({ title }, at): Column => [
       `${at + 1}. ${localise(title, reader)}`,
       ({ cells }) => lessonCell(cells[at]),
