@@ -1,4 +1,4 @@
-const MOST_TEXTS = 20_000;
+const MOST_TEXTS = 5_000;
 const MOST_CHARACTERS = 400_000;
 
 /** A class is marked against the same few texts over and over. Callers must not change a result. */

@@ -74,8 +74,7 @@ export async function setHomework(
   await assign(tx, teacher, homework, recipients);
 
   const added = (await assigneeIds(tx, homeworkId)).filter((id) => !before.has(id));
-  for (const { classId } of recipients) {
-    await notify(tx, { kind: 'homework', classId, subjectId: homeworkId, studentIds: added });
-  }
+  const classId = recipients.map((recipient) => recipient.classId);
+  await notify(tx, { kind: 'homework', classId, subjectId: homeworkId, studentIds: added });
   return [...before, ...added];
 }

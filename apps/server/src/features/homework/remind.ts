@@ -25,9 +25,7 @@ export const remind = forTeacher.homework.remind.handler(
         .where(isToDo)
         .execute();
       const studentIds = students.map(({ userId }) => userId);
-      for (const classId of classIds) {
-        await notify(tx, { kind: 'reminder', classId, subjectId: homeworkId, studentIds });
-      }
+      await notify(tx, { kind: 'reminder', classId: classIds, subjectId: homeworkId, studentIds });
       return { reminded: students.length };
     }),
 );

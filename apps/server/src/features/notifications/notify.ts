@@ -18,7 +18,9 @@ const QUIET_MINUTES: Record<NotificationKind, number> = {
 
 const THREE_DAYS = 3 * 24 * 60;
 
-interface Notice extends Omit<Notification, 'studentId'> {
+interface Notice extends Omit<Notification, 'studentId' | 'classId'> {
+  /** A student who is in several of them is told once. */
+  classId: string | string[];
   /** Everyone in the class, when left out. Only its present members are ever told. */
   studentIds?: readonly string[];
   /** How long it is worth delivering to a phone that is switched off. */
@@ -41,9 +43,10 @@ export async function notify(tx: Database, notice: Notice) {
   const batchId = randomUUID();
   const members = tx
     .selectFrom('membership')
-    .where('classId', '=', classId)
+    .where('classId', '=', anyOf([classId].flat()))
     .where('endedAt', 'is', null)
     .$call((all) => (studentIds ? all.where('userId', '=', anyOf(studentIds)) : all))
+    .distinctOn('userId')
     // Two calls at once then lock their rows in the same order.
     .orderBy('userId')
     .select([
@@ -62,7 +65,7 @@ export async function notify(tx: Database, notice: Notice) {
         .onConflict((conflict) =>
           conflict
             .columns(['userId', 'kind', 'subjectId'])
-            .doUpdateSet({ classId, raisedAt: now })
+            .doUpdateSet((eb) => ({ classId: eb.ref('excluded.classId'), raisedAt: now }))
             .where('notification.raisedAt', '<', quietFrom),
         )
         .returning(['id', 'userId']),
