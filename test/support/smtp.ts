@@ -8,6 +8,12 @@ import { createInbox } from '../../dev/stand-ins/inbox';
 export async function startSmtp(options = {}) {
   const inbox = createInbox();
   const outage = { isDown: false, refusals: 0 };
+
+  async function deliver(stream, { rcptTo }) {
+    const mail = await PostalMime.parse(await buffer(stream));
+    for (const { address } of rcptTo) await inbox.mailer.send({ ...mail, to: address });
+  }
+
   const smtp = new SMTPServer({
     authOptional: true,
     disableReverseLookup: true,
@@ -16,11 +22,7 @@ export async function startSmtp(options = {}) {
       if (outage.isDown) outage.refusals += 1;
       done(outage.isDown ? new Error('Out of service') : undefined);
     },
-    async onData(stream, { envelope }, done) {
-      const mail = await PostalMime.parse(await buffer(stream));
-      for (const { address } of envelope.rcptTo) await inbox.mailer.send({ ...mail, to: address });
-      done();
-    },
+    onData: (stream, { envelope }, done) => deliver(stream, envelope).then(done, done),
     ...options,
   });
   // A sender may be killed halfway through a mail.
