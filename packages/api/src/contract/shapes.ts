@@ -69,7 +69,12 @@ export const memberSchema = record({
   status: oneOf(['active', 'left', 'removed']),
 });
 
-const testScoreSchema = record({ percent: integer(0, 100).nullable(), isFinal: flag() });
+const testScoreSchema = record({
+  percent: integer(0, 100).nullable(),
+  isFinal: flag(),
+  /** Sent only while an answer waits to be done again. */
+  isHandedBack: flag().optional(),
+});
 
 /** One student's standing in one lesson. */
 export const lessonProgressSchema = record({

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../platform';
 import { Khatam } from '../../ui';
+import { UnfinishedBadge } from './unfinished-badge';
 
 /** A longer wait between finishing and arriving means that the test was sat offline. */
 const PROMPT_MS = 5 * 60_000;
@@ -42,11 +43,7 @@ export function SittingSummary({ sitting, showsBothTimes = false, badge }: Sitti
             <Text fw={700}>{t('work.tally', { right, total: items.length })}</Text>
           )}
           {badge}
-          {!score.isFinal && (
-            <Badge color="awaiting" leftSection={<Hourglass size={12} />}>
-              {t('standing.awaiting')}
-            </Badge>
-          )}
+          {!score.isFinal && <UnfinishedBadge score={score} />}
         </Group>
         <Text size="sm" c="dimmed">
           {t('work.finished', { time: formats.dateTime(finishedAt) })}

@@ -1,6 +1,7 @@
 import type { ProgressCell } from '@icc/domain';
 import { sql, type Expression } from 'kysely';
 import type { Operand } from '../../platform/database/prepare';
+import { hasItemIn } from '../work/submissions';
 import { isKnownHere, partedAt } from './parting';
 
 /** One list for each field, which PostgreSQL builds far faster than one for each cell. */
@@ -9,7 +10,7 @@ interface StoredCells {
   places: (number | null)[];
   areCompleted: boolean[];
   scores: (number | null)[];
-  areFinal: boolean[];
+  areAwaiting: boolean[];
   /** Since they last started or finished one of these lessons. */
   quietDays: number | null;
 }
@@ -23,12 +24,16 @@ const gathered = (cells: Expression<unknown>) => sql`(
     'places', json_agg(place),
     'areCompleted', json_agg("isCompleted"),
     'scores', json_agg(score),
-    'areFinal', json_agg("isFinal"),
+    'areAwaiting', json_agg("isAwaiting"),
     'quietDays', ${daysSince(sql`max("movedAt") filter (where place is not null)`)}
   )
-  from (${cells} offset 0) as cell (place, "isCompleted", score, "isFinal", "movedAt")
+  from (${cells} offset 0) as cell (place, "isCompleted", score, "isAwaiting", "movedAt")
   having count(*) > 0
 )`;
+
+/** Work that was handed back waits for the student instead. */
+const awaitsMark = (isFinal: string, submissionId: string) => sql`
+  ${sql.ref(isFinal)} is false and ${hasItemIn(submissionId, ['draft', 'awaitingReview'])}`;
 
 /** Those of the query's `membership` in its `class`. */
 export function storedCells(lessonIds: Operand<string[]>) {
@@ -36,7 +41,12 @@ export function storedCells(lessonIds: Operand<string[]>) {
   const ofMember = sql`progress."userId" = membership."userId"`;
 
   const current = sql`
-    select ${column}, "completedAt" is not null, score, "isFinal", coalesce("completedAt", "startedAt")
+    select
+      ${column},
+      "completedAt" is not null,
+      score,
+      ${awaitsMark('isFinal', 'progress.submissionId')},
+      coalesce("completedAt", "startedAt")
     from progress where ${ofMember}`;
 
   const atParting = sql`
@@ -44,7 +54,7 @@ export function storedCells(lessonIds: Operand<string[]>) {
       ${column},
       ("completedAt" <= greatest(${partedAt}, sitting."receivedAt")) is true,
       sitting.score,
-      sitting."isFinal" is not false,
+      ${awaitsMark('sitting.isFinal', 'sitting.id')},
       ${partedAt}
     from progress
     left join lateral (
@@ -69,7 +79,7 @@ export function toCells(stored: StoredCells | null, lessonCount: number): Progre
   const cells = Array<ProgressCell>(lessonCount).fill(null);
   stored?.places.forEach((place, at) => {
     const status = stored.areCompleted[at] ? 'completed' : 'inProgress';
-    if (place) cells[place - 1] = [status, stored.scores[at] ?? null, !stored.areFinal[at]];
+    if (place) cells[place - 1] = [status, stored.scores[at] ?? null, !!stored.areAwaiting[at]];
   });
   return cells;
 }

@@ -1,6 +1,7 @@
 import type { LessonProgress } from '@icc/api';
 import { lessonStanding, type Localised } from '@icc/domain';
 import { sql } from 'kysely';
+import { hasItemIn } from '../work/submissions';
 
 /** Inside a query over `membership` and `course`: the published lessons, and that member's progress. */
 const memberLessons = sql`
@@ -20,7 +21,7 @@ type LessonFacts = [
   wasCompleted: boolean,
   testSubmitted: boolean,
   percent: number | null,
-  isFinal: boolean,
+  marking: 'final' | 'awaiting' | 'handedBack',
 ];
 
 export const lessonFacts = sql<LessonFacts[]>`(
@@ -37,21 +38,30 @@ export const lessonFacts = sql<LessonFacts[]>`(
     "completedAt" is not null,
     "submissionId" is not null,
     score,
-    "isFinal" is true
+    case
+      when "isFinal" is not false then 'final'
+      when ${hasItemIn('progress.submissionId', ['handedBack'])} then 'handedBack'
+      else 'awaiting'
+    end
   ) order by lesson.position), '[]')
   from ${memberLessons}
 )`;
 
 export function toLessonProgress(facts: LessonFacts): LessonProgress {
-  const [id, title, totalBlocks, hasTest, viewed, wasCompleted, testSubmitted, percent, isFinal] =
+  const [id, title, totalBlocks, hasTest, viewed, wasCompleted, testSubmitted, percent, marking] =
     facts;
   const counts = { completedBlocks: viewed ?? 0, totalBlocks, hasTest };
+  const score = {
+    percent,
+    isFinal: marking === 'final',
+    ...(marking === 'handedBack' && { isHandedBack: true }),
+  };
   return {
     id,
     title,
     ...counts,
     ...lessonStanding({ ...counts, started: viewed !== null, wasCompleted, testSubmitted }),
-    score: testSubmitted ? { percent, isFinal } : null,
+    score: testSubmitted ? score : null,
   };
 }
 

@@ -42,7 +42,7 @@ async function satTest(exercises, answers) {
   return { room, teacher: room.teacher, attempts, read, scores };
 }
 
-const twice = (percent, isFinal) => Array(2).fill({ percent, isFinal });
+const twice = (percent, isFinal, more) => Array(2).fill({ percent, isFinal, ...more });
 
 test('a score is final with its last mark, even when all the marks arrive at once', async () => {
   const { room, teacher, attempts, scores } = await satTest(
@@ -114,7 +114,9 @@ test("a test's answer can be redone only once handed back, and its key is hidden
   expect(await refusedWith(redoAttempt(redo))).toBe('NOT_FOUND');
 
   await grade(teacher, attempts[0], { isHandedBack: true, text: 'Read it slowly' });
-  expect(await scores()).toEqual(twice(null, false));
+  expect(await scores()).toEqual(twice(null, false, { isHandedBack: true }));
+  const { students } = await teacher.api.progress.progressTable({ classId: room.classId });
+  expect(students[0].cells, 'no mark is awaited').toEqual([['completed', null, false]]);
   for (const item of [(await read()).items[0], await correctedItem(room, attempts[0])]) {
     expect(item).toMatchObject({ exercise: { key: null }, attempt: { outcome: 'handedBack' } });
   }

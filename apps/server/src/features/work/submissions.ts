@@ -1,21 +1,30 @@
+import type { Submission } from '@icc/api';
 import { expressionBuilder, sql } from 'kysely';
-import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { anyOf, isoTime } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
-import type { DB } from '../../platform/database/tables';
+import type { AttemptStatus, DB } from '../../platform/database/tables';
 import { exerciseRevisionJson } from '../courses/exercise-revisions';
 import { ATTEMPT_COLUMNS, attemptsWithExercises, toMarkedItem } from './attempts';
 
 const eb = expressionBuilder<DB, 'submission'>();
 
+export const hasItemIn = (submissionId: string, statuses: AttemptStatus[]) => sql<boolean>`exists (
+  select from attempt as item
+  where item."submissionId" = ${sql.ref(submissionId)}
+    and item.status in (${sql.join(statuses.map((status) => sql.lit(status)))})
+)`;
+
+const score = sql<Submission['score']>`
+  case when not submission."isFinal" and ${hasItemIn('submission.id', ['handedBack'])}
+    then json_build_object('percent', submission.score, 'isFinal', false, 'isHandedBack', true)
+    else json_build_object('percent', submission.score, 'isFinal', submission."isFinal")
+  end`;
+
 export const submissionColumns = [
   eb.ref('submission.id').as('id'),
   eb.ref('submission.isSurplus').as('isSurplus'),
   isoTime(eb.ref('submission.finishedAt')).as('finishedAt'),
-  jsonBuildObject({
-    percent: eb.ref('submission.score'),
-    isFinal: eb.ref('submission.isFinal'),
-  }).as('score'),
+  score.as('score'),
 ] as const;
 
 /** What a teacher sees besides. */

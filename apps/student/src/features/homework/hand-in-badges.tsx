@@ -2,8 +2,8 @@ import type { HandIn } from '@icc/api';
 import Check from 'lucide-react-native/icons/check';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { useTranslation } from 'react-i18next';
-import { OutcomeBadge } from '../../players';
 import { Badge } from '../../ui';
+import { UnfinishedBadge } from '../progress/unfinished-badge';
 
 export function LateBadge() {
   const { t } = useTranslation('homework');
@@ -16,11 +16,8 @@ export function HandInBadges({ handIn: { score, isLate } }: { handIn: HandIn }) 
   const label = percent === null ? t('handedIn') : t('common:percent', { percent });
   return (
     <>
-      {isFinal ? (
-        <Badge tone="primary" icon={Check} label={label} />
-      ) : (
-        <OutcomeBadge outcome="awaiting" />
-      )}
+      {isFinal && <Badge tone="primary" icon={Check} label={label} />}
+      <UnfinishedBadge score={score} />
       {isLate && <LateBadge />}
     </>
   );

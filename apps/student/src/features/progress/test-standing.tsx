@@ -1,9 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
 import type { ShownLesson } from '../../offline';
 import { Badge } from '../../ui';
+import { UnfinishedBadge } from './unfinished-badge';
 
 /** A lesson's latest test score, or what stands between the student and it. */
 export function TestStanding({ lesson: { score, unsent } }: { lesson: ShownLesson }) {
@@ -16,9 +16,7 @@ export function TestStanding({ lesson: { score, unsent } }: { lesson: ShownLesso
       {typeof score?.percent === 'number' && (
         <Badge label={t(score.isFinal ? 'score' : 'scoreSoFar', { percent: score.percent })} />
       )}
-      {score?.isFinal === false && (
-        <Badge tone="awaiting" icon={Clock} label={t('awaitingTeacher')} />
-      )}
+      {score && <UnfinishedBadge score={score} />}
       {unsent === 'refused' && <Badge tone="wrong" icon={CircleAlert} label={t('notSent')} />}
     </>
   );

@@ -56,12 +56,12 @@ function Redo({ item: { exercise, attempt }, classId }: { item: CorrectedItem; c
         />
       }
     >
+      <TeachersFeedback exercise={exercise} attempt={attempt} offersRedo={false} />
       <ExerciseView
         exercise={exercise}
         answer={answer}
         onChange={(changed) => void drafts.set(attemptId, { answer: changed })}
       />
-      <TeachersFeedback exercise={exercise} attempt={attempt} offersRedo={false} />
     </ExercisePage>
   );
 }

@@ -1,9 +1,10 @@
 import type { HandIn, Outputs } from '@icc/api';
 import { Badge, Group } from '@mantine/core';
-import { Check, ClockAlert, Hourglass } from 'lucide-react';
+import { Check, ClockAlert } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../platform';
 import { initialOf, Khatam, Row } from '../../../ui';
+import { UnfinishedBadge } from '../../progress/unfinished-badge';
 
 export function LateBadge() {
   const { t } = useTranslation('homework');
@@ -15,7 +16,7 @@ export function LateBadge() {
 }
 
 export function HandInBadges({ score, isLate }: Pick<HandIn, 'score' | 'isLate'>) {
-  const { t } = useTranslation(['homework', 'progress']);
+  const { t } = useTranslation('homework');
   const formats = useFormats();
   return (
     <Group gap="xs">
@@ -25,9 +26,7 @@ export function HandInBadges({ score, isLate }: Pick<HandIn, 'score' | 'isLate'>
           {score.percent === null ? t('handedIn') : formats.percent(score.percent)}
         </Badge>
       ) : (
-        <Badge color="awaiting" leftSection={<Hourglass size={12} />}>
-          {t('progress:standing.awaiting')}
-        </Badge>
+        <UnfinishedBadge score={score} />
       )}
     </Group>
   );

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { usePendingWork, type Lesson } from '../../../offline';
-import { OutcomeBadge } from '../../../players';
 import { Badge, Button } from '../../../ui';
 import { ArchivedNotice } from '../../classes/archived';
+import { UnfinishedBadge } from '../../progress/unfinished-badge';
 import { DeliveryBadge } from '../../work/delivery';
 import { pathOf } from '../../work/lesson-gate';
 import { Countdown } from '../../work/sitting/countdown';
@@ -56,7 +56,7 @@ export function LessonTest({ lesson, questions }: { lesson: Lesson; questions: n
           })}
         />
       )}
-      {score?.isFinal === false && <OutcomeBadge outcome="awaiting" />}
+      {score && <UnfinishedBadge score={score} />}
       <DeliveryBadge unsent={[...queued, ...uploadsOf(latestId, pending)]} />
     </>
   );

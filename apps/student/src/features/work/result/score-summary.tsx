@@ -4,17 +4,19 @@ import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { OutcomeBadge } from '../../../players';
 import { Khatam, Text } from '../../../ui';
+import { UnfinishedBadge } from '../../progress/unfinished-badge';
 
 interface ScoreSummaryProps extends Pick<Submission, 'score'> {
   /** The heading while there is no score. */
   unscored: string;
 }
 
-export function ScoreSummary({ score: { percent, isFinal }, unscored }: ScoreSummaryProps) {
+export function ScoreSummary({ score, unscored }: ScoreSummaryProps) {
+  const { percent, isFinal, isHandedBack } = score;
   const { t } = useTranslation(['work', 'common']);
   const scored = isFinal ? 'result.score' : 'result.scoreSoFar';
+  const unfinished = isHandedBack ? 'result.handedBack' : 'result.notFinal';
 
   return (
     <View style={styles.summary}>
@@ -32,9 +34,9 @@ export function ScoreSummary({ score: { percent, isFinal }, unscored }: ScoreSum
       <Text role="heading" variant="title" align="center">
         {percent === null ? unscored : t(scored)}
       </Text>
-      {!isFinal && <OutcomeBadge outcome="awaiting" />}
+      <UnfinishedBadge score={score} />
       <Text tone="muted" align="center">
-        {t(isFinal ? 'result.final' : 'result.notFinal')}
+        {t(isFinal ? 'result.final' : unfinished)}
       </Text>
     </View>
   );
