@@ -1,7 +1,8 @@
 import { SPACE } from '@icc/theme';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Screen } from '../ui';
+import { Dock } from './dock';
 import { ArabicKeyboard } from './keyboard/arabic-keyboard';
 import { activeField, useKeyboard } from './keyboard/keyboard-store';
 import { KeyboardToggle } from './keyboard/keyboard-toggle';
@@ -45,6 +46,7 @@ export function ExercisePage({
 }: ExercisePageProps) {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
+  const [docked, dock] = useState<ReactNode>(null);
   const typedIn = useKeyboard(({ isChosen, active }) => isChosen && active);
   useEffect(() => scrollToField(scroller.current, content.current), [typedIn]);
 
@@ -56,6 +58,7 @@ export function ExercisePage({
   );
   const footer = (
     <>
+      {docked}
       {notice}
       <ArabicKeyboard />
       <ActionBar start={start}>{action}</ActionBar>
@@ -69,7 +72,7 @@ export function ExercisePage({
         onLayout={() => scrollToField(scroller.current, content.current)}
         style={styles.content}
       >
-        {children}
+        <Dock value={dock}>{children}</Dock>
       </View>
     </Screen>
   );

@@ -75,7 +75,7 @@ export function LevelMeter({ recorder }: { recorder: RecorderMachine }) {
 }
 
 const useStyles = makeStyles(({ colours }) => ({
-  // As tall as the player that takes its place, so that the button under both never moves.
+  // As tall as the player that takes its place, so that nothing moves.
   meter: {
     flexDirection: 'row',
     alignItems: 'center',

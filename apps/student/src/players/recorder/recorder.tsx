@@ -3,14 +3,18 @@ import { SIZE, SPACE } from '@icc/theme';
 import Mic from 'lucide-react-native/icons/mic';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Text } from '../../ui';
 import { AudioPlayer, KeepAwake, RoundButton, StopIcon, useMediaSource } from '../../ui/media';
+import { Docked } from '../dock';
 import { LevelMeter } from './level-meter';
 import { createRecorder } from './recorder-machine';
 import { RecorderNotice } from './recorder-notice';
 import { Step } from './step';
+
+/** As a share of the screen, which large text would otherwise overflow. */
+const TALLEST_NOTICE = 0.4;
 
 interface RecorderProps {
   answer: { recording: AudioRef } | null;
@@ -21,6 +25,7 @@ interface RecorderProps {
 function OpenRecorder({ answer, onChange }: RecorderProps) {
   const { t } = useTranslation('media', { keyPrefix: 'recorder' });
   const { keepTake, dropTake } = useMediaSource();
+  const { height } = useWindowDimensions();
   const [recorder] = useState(createRecorder);
   const phase = useStore(recorder.store, (state) => state.phase);
   const note = useStore(recorder.store, (state) => state.note);
@@ -41,16 +46,31 @@ function OpenRecorder({ answer, onChange }: RecorderProps) {
   const take = isLive ? undefined : answer?.recording;
   const action = isLive ? t('stop') : t(take ? 'recordAgain' : 'record');
 
+  // Docked, so that a long text or the teacher's corrections can be read while recording.
   return (
-    <View style={styles.recorder}>
+    <Docked>
       {isLive && <KeepAwake />}
-      <Step title={t(take ? 'take' : 'yourTurn')}>
-        {take && <AudioPlayer audio={take} label={t('take')} />}
-        {!take && !note && <LevelMeter recorder={recorder} />}
-        {/* Under the button, it would be off a small screen. */}
-        {note && <RecorderNotice note={note} onSaveAgain={() => void recorder.saveAgain()} />}
-      </Step>
-      <View style={styles.action}>
+      {note && (
+        <ScrollView style={{ maxHeight: height * TALLEST_NOTICE }}>
+          <RecorderNotice note={note} onSaveAgain={() => void recorder.saveAgain()} />
+        </ScrollView>
+      )}
+      <View style={styles.row}>
+        <Text variant="caption" bold tone="muted" style={styles.wide}>
+          {t(take ? 'take' : 'yourTurn')}
+        </Text>
+        <Text aria-hidden variant="caption" bold align="center" style={styles.action}>
+          {action}
+        </Text>
+      </View>
+      <View style={styles.row}>
+        <View style={styles.wide}>
+          {take ? (
+            <AudioPlayer audio={take} label={t('take')} />
+          ) : (
+            <LevelMeter recorder={recorder} />
+          )}
+        </View>
         <RoundButton
           label={action}
           icon={isLive ? StopIcon : Mic}
@@ -59,11 +79,8 @@ function OpenRecorder({ answer, onChange }: RecorderProps) {
           isLoading={phase === 'starting' || phase === 'saving'}
           onPress={() => void (isLive ? recorder.stop() : start())}
         />
-        <Text aria-hidden variant="label" align="center">
-          {action}
-        </Text>
       </View>
-    </View>
+    </Docked>
   );
 }
 
@@ -80,6 +97,7 @@ export function Recorder(props: RecorderProps) {
 }
 
 const styles = StyleSheet.create({
-  recorder: { gap: SPACE.md },
-  action: { alignItems: 'center', gap: SPACE.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  wide: { flex: 1 },
+  action: { minWidth: SIZE.recordButton, maxWidth: '50%' },
 });
