@@ -82,3 +82,18 @@
   line-height: 1.5rem;
   text-align: center;
 }
+
+/* On a small laptop, every section and the account still fit without scrolling. */
+@media (height < 47rem) and (pointer: fine) {
+  .institute {
+    grid-template-columns: auto 1fr;
+    align-items: center;
+    padding: 1rem;
+    font-size: var(--mantine-font-size-md);
+  }
+
+  .assistant,
+  .section {
+    min-height: 2.5rem;
+  }
+}

@@ -49,7 +49,7 @@ export const suraNameIn = (language: Language, name: Citation['suraName']) =>
 const RUNS_NAMED = 3;
 
 /** As in "Al-Baqara 6–16 · Al-Fil 1–5 … An-Nas 1–6", where the dots stand for the suras between. */
-export function cite(citations: readonly Citation[], language: Language): string {
+export function cite(citations: readonly Citation[], language: Language, between = ' · '): string {
   const runs: string[][] = [];
   citations.forEach(({ sura, suraName, from, to }, place) => {
     const runsOn = from === 1 && Math.abs(sura - (citations[place - 1]?.sura ?? sura)) === 1;
@@ -62,7 +62,7 @@ export function cite(citations: readonly Citation[], language: Language): string
     .slice(0, RUNS_NAMED)
     .flatMap((run) => (run.length > 2 ? `${run[0]} … ${run.at(-1)}` : run));
   return [...named, ...(runs.length > RUNS_NAMED ? [`+${runs.length - RUNS_NAMED}`] : [])].join(
-    ' · ',
+    between,
   );
 }
 

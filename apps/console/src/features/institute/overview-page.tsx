@@ -7,6 +7,7 @@ import { ClassCards } from '../classes/class-cards';
 import { CourseLinks } from '../courses/course-links';
 import { OpenNowButton } from '../live/open-now';
 import { Checklist } from './checklist';
+import { WaitingWork } from './waiting-work';
 
 export function OverviewPage() {
   const { t } = useTranslation(['institute', 'common']);
@@ -32,6 +33,7 @@ export function OverviewPage() {
           firstClassId={classesQuery.data?.classes[0]?.id}
         />
       )}
+      <WaitingWork />
       {checklist.class && (
         <Stack component="section" gap="sm">
           <Title order={2} size="h3">

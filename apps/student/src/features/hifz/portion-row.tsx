@@ -48,7 +48,7 @@ export function PortionRow({ classId, portion }: { classId: string; portion: Sho
           <Text variant="caption" tone="muted">
             {`${t(`kind.${portion.kind}`)} · ${t(unit, { count })}`}
           </Text>
-          <Text variant="label">{cite(portion.ranges, language)}</Text>
+          <Text variant="label">{cite(portion.ranges, language, '\n')}</Text>
         </View>
         <PortionBadge portion={portion} />
       </View>

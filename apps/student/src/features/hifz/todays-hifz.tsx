@@ -1,12 +1,13 @@
-import { RADIUS, SPACE } from '@icc/theme';
+import { SPACE } from '@icc/theme';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { HomeClass } from '../../offline';
-import { Button, Column, makeStyles, Text } from '../../ui';
+import { Button, makeStyles, Text } from '../../ui';
 import { ClassLook } from '../classes/class-look';
+import { HomeSection } from '../classes/home-section';
 import { PortionRow } from './portion-row';
 import { usePortions } from './use-portions';
 
@@ -16,37 +17,30 @@ function Today({ classId }: { classId: string }) {
   const { portions, today } = usePortions(classId);
   const todays = portions.filter(({ date }) => date === today);
   return (
-    <Column style={styles.column}>
-      <View style={styles.card}>
-        <View style={styles.heading}>
-          <Text role="heading" variant="heading">
-            {t('todays')}
-          </Text>
-          {todays.length === 0 && (
-            <Text tone="muted">
-              {t(portions.some(({ date }) => date > today) ? 'dayOff' : 'notSet')}
-            </Text>
-          )}
-        </View>
-        {todays.map((portion) => (
-          <PortionRow key={portion.kind} classId={classId} portion={portion} />
-        ))}
-        <View style={styles.links}>
-          <Button
-            variant="plain"
-            icon={CalendarDays}
-            label={t('week')}
-            onPress={() => router.push(`/classes/${classId}/hifz`)}
-          />
-          <Button
-            variant="plain"
-            icon={LayoutGrid}
-            label={t('map.title')}
-            onPress={() => router.push(`/classes/${classId}/hifz/map`)}
-          />
-        </View>
+    <HomeSection title={t('todays')}>
+      {todays.length === 0 && (
+        <Text tone="muted" style={styles.none}>
+          {t(portions.some(({ date }) => date > today) ? 'dayOff' : 'notSet')}
+        </Text>
+      )}
+      {todays.map((portion) => (
+        <PortionRow key={portion.kind} classId={classId} portion={portion} />
+      ))}
+      <View style={styles.links}>
+        <Button
+          variant="plain"
+          icon={CalendarDays}
+          label={t('week')}
+          onPress={() => router.push(`/classes/${classId}/hifz`)}
+        />
+        <Button
+          variant="plain"
+          icon={LayoutGrid}
+          label={t('map.title')}
+          onPress={() => router.push(`/classes/${classId}/hifz/map`)}
+        />
       </View>
-    </Column>
+    </HomeSection>
   );
 }
 
@@ -65,15 +59,7 @@ export const TodaysHifz = ({ classes }: { classes: HomeClass[] }) =>
     ));
 
 const useStyles = makeStyles(({ colours }) => ({
-  column: { paddingVertical: SPACE.sm },
-  card: {
-    paddingHorizontal: SPACE.md,
-    borderWidth: 1,
-    borderColor: colours.line,
-    borderRadius: RADIUS.lg,
-    backgroundColor: colours.surface,
-  },
-  heading: { paddingVertical: 12 },
+  none: { paddingBottom: 12 },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

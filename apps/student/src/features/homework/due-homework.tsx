@@ -1,19 +1,15 @@
-import { RADIUS, SPACE } from '@icc/theme';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { usePendingWork, type HomeClass } from '../../offline';
-import { Button, Column, makeStyles, Text } from '../../ui';
 import { ClassLook } from '../classes/class-look';
+import { HomeSection, ROWS_ON_HOME } from '../classes/home-section';
 import { HomeworkRow } from './homework-row';
 import { byDueTime, queuedHandIns } from './pending';
 
-/** More would push the classes off a small phone. */
-const MOST_SHOWN = 3;
+const openAll = () => router.navigate('/homework');
 
 export function DueHomework({ classes }: { classes: HomeClass[] }) {
   const { t } = useTranslation('homework');
-  const styles = useStyles();
   const pending = usePendingWork();
   const due = classes
     .flatMap((joined) => joined.dueHomework.map((homework) => ({ ...homework, joined })))
@@ -24,39 +20,15 @@ export function DueHomework({ classes }: { classes: HomeClass[] }) {
   if (due.length === 0) return null;
 
   return (
-    <Column style={styles.column}>
-      <View style={styles.card}>
-        <Text role="heading" variant="heading" style={styles.heading}>
-          {t('title')}
-        </Text>
-        {due.slice(0, MOST_SHOWN).map(({ joined, ...homework }) => (
-          <ClassLook key={homework.id} of={joined}>
-            <HomeworkRow
-              homework={homework}
-              className={classes.length > 1 ? joined.name : undefined}
-            />
-          </ClassLook>
-        ))}
-        {due.length > MOST_SHOWN && (
-          <Button
-            variant="plain"
-            label={t('seeAll')}
-            onPress={() => router.navigate('/homework')}
+    <HomeSection title={t('title')} onSeeAll={due.length > ROWS_ON_HOME ? openAll : undefined}>
+      {due.slice(0, ROWS_ON_HOME).map(({ joined, ...homework }) => (
+        <ClassLook key={homework.id} of={joined}>
+          <HomeworkRow
+            homework={homework}
+            className={classes.length > 1 ? joined.name : undefined}
           />
-        )}
-      </View>
-    </Column>
+        </ClassLook>
+      ))}
+    </HomeSection>
   );
 }
-
-const useStyles = makeStyles(({ colours }) => ({
-  column: { paddingVertical: SPACE.sm },
-  card: {
-    paddingHorizontal: SPACE.md,
-    borderWidth: 1,
-    borderColor: colours.line,
-    borderRadius: RADIUS.lg,
-    backgroundColor: colours.surface,
-  },
-  heading: { paddingVertical: 12 },
-}));

@@ -2,11 +2,12 @@ import type { DueHomework, HandIn } from '@icc/api';
 import { SPACE } from '@icc/theme';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePendingWork } from '../../offline';
-import { Khatam, makeStyles, Tappable, Text, useLocalise } from '../../ui';
+import { Icon, Khatam, makeStyles, Tappable, Text, useLocalise } from '../../ui';
 import { DeliveryBadge } from '../work/delivery';
 import { uploadsOf } from '../work/standing';
 import { useSitting } from '../work/work-in-hand';
@@ -59,6 +60,7 @@ export function HomeworkRow({ homework, className }: HomeworkRowProps) {
           <DueLine dueAt={dueAt} />
         )}
       </View>
+      <Icon icon={ChevronRight} size={20} tone="muted" />
     </Tappable>
   );
 }

@@ -25,7 +25,7 @@ function Plate({ image: { mediaId, width, height }, size, meanwhile }: PlateProp
       <Image
         source={{ uri: address, cacheKey: mediaId }}
         cachePolicy="memory"
-        alt=""
+        accessibilityLabel=""
         contentFit="contain"
         onError={onError}
         style={styles.image}

@@ -2,13 +2,12 @@ import { SPACE } from '@icc/theme';
 import { router } from 'expo-router';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { correctionsAfter, usePendingWork, type HomeClass } from '../../offline';
-import { Button, Column, Text } from '../../ui';
+import { Button } from '../../ui';
 import { ClassLook } from '../classes/class-look';
+import { HomeSection, ROWS_ON_HOME } from '../classes/home-section';
 import { CorrectionLink, needsAttention } from './correction-link';
-
-const MOST_SHOWN = 3;
 
 const openAll = () => router.push('/corrections');
 
@@ -24,19 +23,13 @@ export function NewCorrections({ classes }: { classes: HomeClass[] }) {
   if (rows.length === 0) return null;
 
   return (
-    <Column style={styles.section}>
-      <View style={styles.heading}>
-        <Text role="heading" variant="heading" style={styles.title}>
-          {t('title')}
-        </Text>
-        <Button variant="plain" label={t('seeAll')} onPress={openAll} />
-      </View>
-      {rows.slice(0, MOST_SHOWN).map((row) => (
+    <HomeSection title={t('title')} onSeeAll={openAll}>
+      {rows.slice(0, ROWS_ON_HOME).map((row) => (
         <ClassLook key={row.feedbackId} of={classes.find(({ id }) => id === row.classId)}>
           <CorrectionLink row={row} />
         </ClassLook>
       ))}
-    </Column>
+    </HomeSection>
   );
 }
 
@@ -53,9 +46,4 @@ export function CorrectionsButton() {
   );
 }
 
-const styles = StyleSheet.create({
-  section: { paddingBottom: SPACE.sm },
-  heading: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
-  all: { marginTop: SPACE.sm },
-});
+const styles = StyleSheet.create({ all: { marginTop: SPACE.sm } });

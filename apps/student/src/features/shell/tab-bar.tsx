@@ -52,11 +52,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             </View>
             <Text
               variant="caption"
-              size={13}
+              size={12}
               align="center"
               bold={isCurrent}
               tone={tone}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.2}
             >
               {t(label)}
             </Text>
@@ -72,12 +72,13 @@ const useStyles = makeStyles(({ colours }) => ({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   rail: { gap: SPACE.sm, borderEndWidth: 1 },
   tab: { alignItems: 'center', gap: 2, paddingTop: SPACE.sm, paddingBottom: 6 },
-  inBar: { flex: 1 },
+  // Each takes its word's width and an equal share of the rest, so five long words never meet.
+  inBar: { flexGrow: 1, flexShrink: 1 },
   inRail: { width: 96 },
   // Android squares the corners of a background that arrives later, unless the view clips.
   pill: {
     overflow: 'hidden',
-    paddingHorizontal: 18,
+    paddingHorizontal: SPACE.md,
     paddingVertical: 5,
     borderRadius: RADIUS.round,
   },

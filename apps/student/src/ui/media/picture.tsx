@@ -54,7 +54,7 @@ function OnePicture({ image, label }: PictureProps) {
           // Links change while the file doesn't, and copies on disk belong to their student.
           source={{ uri: address, cacheKey: image.mediaId }}
           cachePolicy="memory"
-          alt=""
+          accessibilityLabel=""
           contentFit="contain"
           transition={MOTION_MS.quick}
           onLoad={() => setIsDrawn(true)}

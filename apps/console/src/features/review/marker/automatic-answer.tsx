@@ -15,7 +15,7 @@ export function AutomaticAnswer({ item }: { item: ReviewItem }) {
 
   return (
     <>
-      <Box h="min(26rem, 55dvh)" mx="-1rem">
+      <Box h="min(32rem, 55dvh)" mx="-1rem">
         <StudentPreview frame="plain" scene={scene} courseLanguage={courseLanguage} />
       </Box>
       {acceptableParts(exercise, attempt).map(({ partId, text }) => (

@@ -54,7 +54,8 @@ export function Filters() {
           key={name + value}
           aria-label={t(`filters.label.${name}`)}
           flex="1 1 9rem"
-          w="11rem"
+          w="13rem"
+          styles={{ input: { textOverflow: 'ellipsis' } }}
           data={[...labels].map(([id, label]) => ({ value: id, label }))}
           value={value}
           onChange={(chosen) => choose(name, chosen)}

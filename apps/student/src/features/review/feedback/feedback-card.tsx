@@ -50,11 +50,12 @@ const useStyles = makeStyles(({ colours }) => ({
   card: { overflow: 'hidden', borderWidth: 1, borderColor: colours.line, borderRadius: RADIUS.md },
   head: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACE.sm,
     padding: 12,
     backgroundColor: colours.primary.tint,
   },
-  name: { flex: 1 },
+  name: { flexGrow: 1, maxWidth: '88%' },
   reply: { gap: 12, padding: 12 },
 }));
