@@ -9,7 +9,7 @@ import { useWaitingCount } from './waiting';
 export function ReviewPage() {
   const { t } = useTranslation('review');
   const filters = useFilters();
-  const count = useWaitingCount();
+  const count = useWaitingCount(filters);
   const subtitle = (
     <>
       {t('waiting', { count })} <SendingStatus />

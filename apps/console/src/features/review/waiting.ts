@@ -7,4 +7,16 @@ export const useWaitingGroups = () =>
 export const totalOf = (groups: { waiting: number }[]) =>
   groups.reduce((sum, { waiting }) => sum + waiting, 0);
 
-export const useWaitingCount = () => totalOf(useWaitingGroups());
+export const useWaitingCount = ({
+  classId,
+  homeworkId,
+  kind,
+}: Record<string, string | undefined> = {}) =>
+  totalOf(
+    useWaitingGroups().filter(
+      (group) =>
+        (!classId || group.classId === classId) &&
+        (!homeworkId || group.homework?.id === homeworkId) &&
+        (!kind || group.kind === kind),
+    ),
+  );
