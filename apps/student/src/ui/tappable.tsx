@@ -10,14 +10,15 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
   ref?: Ref<View>;
 }
 
-/** react-native-web lets Space press only buttons, though it should choose a radio or a tab too. */
-const pressOnSpace = Platform.select<ViewProps['onKeyDown']>({
-  web(event) {
-    if (event.nativeEvent.key !== ' ' || !(event.target instanceof HTMLElement)) return;
-    event.preventDefault();
-    event.target.click();
-  },
-});
+/** react-native-web presses no link on Enter, and nothing but a button on Space. */
+const pressOn = (key: string) =>
+  Platform.select<ViewProps['onKeyDown']>({
+    web(event) {
+      if (event.nativeEvent.key !== key || !(event.target instanceof HTMLElement)) return;
+      event.preventDefault();
+      event.target.click();
+    },
+  });
 
 /** The base of everything that can be pressed. It has a role, and shows the press. */
 export function Tappable({ label, role = 'button', style, ...props }: TappableProps) {
@@ -25,7 +26,7 @@ export function Tappable({ label, role = 'button', style, ...props }: TappablePr
     <Pressable
       role={role}
       aria-label={label}
-      onKeyDown={role === 'button' || role === 'link' ? undefined : pressOnSpace}
+      onKeyDown={role === 'button' ? undefined : pressOn(role === 'link' ? 'Enter' : ' ')}
       {...props}
       style={({ pressed, hovered }) => [
         style,
