@@ -1,6 +1,6 @@
 import type { InferType } from 'yup';
 import { splitWords } from '../arabic';
-import { citationSchema, type Citation, type Passage } from '../content/passage';
+import { citationSchema, type Aya, type Citation, type Passage } from '../content/passage';
 import { directionOf, type Language } from '../languages';
 
 export const ayaRangeSchema = citationSchema.pick(['sura', 'from', 'to']);
@@ -69,18 +69,32 @@ export function cite(citations: readonly Citation[], language: Language, between
 /** A little over a page, which a slow reciter finishes within a recording's three minutes. */
 const WORDS_IN_A_TAKE = 150;
 
-/** Cuts passages between ayat, into parts that each fit one recording. */
-export function splitForRecording(passages: readonly Passage[]): Passage[][] {
-  const parts: Passage[][] = [];
+/** The ayat that open a part, where no part has more than so many words. */
+function openings(wordCounts: Map<Aya, number>, most: number): Set<Aya> {
+  const opening = new Set<Aya>();
   let room = 0;
+  for (const [aya, words] of wordCounts) {
+    if (words > room) opening.add(aya);
+    room = (words > room ? most : room) - words;
+  }
+  return opening;
+}
+
+/** Cuts passages between ayat into the fewest parts that each fit a recording, and evens them out. */
+export function splitForRecording(passages: readonly Passage[]): Passage[][] {
+  const ayat = passages.flatMap((passage) => passage.ayat);
+  const wordCounts = new Map(ayat.map((aya) => [aya, splitWords(aya.text).length]));
+  let most = WORDS_IN_A_TAKE;
+  const fewest = openings(wordCounts, most).size;
+  while (most > 1 && openings(wordCounts, most - 1).size === fewest) most--;
+  const opening = openings(wordCounts, most);
+
+  const parts: Passage[][] = [];
   for (const passage of passages) {
     for (const aya of passage.ayat) {
-      const words = splitWords(aya.text).length;
-      const opensPart = words > room;
-      if (opensPart) parts.push([]);
-      if (opensPart || aya === passage.ayat[0]) parts.at(-1)?.push({ ...passage, ayat: [] });
+      if (opening.has(aya)) parts.push([]);
+      if (opening.has(aya) || aya === passage.ayat[0]) parts.at(-1)?.push({ ...passage, ayat: [] });
       parts.at(-1)?.at(-1)?.ayat.push(aya);
-      room = (opensPart ? WORDS_IN_A_TAKE : room) - words;
     }
   }
   return parts;

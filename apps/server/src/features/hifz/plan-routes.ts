@@ -1,5 +1,6 @@
+import type { HifzStudent } from '@icc/api';
 import { dateIn, dayOf, isSamePortion } from '@icc/domain';
-import { changeKnown, pagesNeeded, planWeek } from '@icc/hifz';
+import { changeKnown, pagesNeeded } from '@icc/hifz';
 import { sql } from 'kysely';
 import { studentsOfClass } from '../../platform/audiences';
 import { now } from '../../platform/database/columns';
@@ -16,6 +17,7 @@ import {
   lockRecords,
   recordsOf,
   replanned,
+  weekOf,
 } from './record';
 
 const routes = forTeacher.hifz;
@@ -49,19 +51,22 @@ export const hifzClass = routes.hifzClass.handler(async ({ context: { db, teache
     .execute();
   const ids = members.map(({ id }) => id);
   const records = await recordsOf(db, teacher.instituteId, ids).execute();
-  const [mushaf, today] = [await theMushaf(), dateIn(timeZone)];
+  const mushaf = await theMushaf();
 
-  const students = members.map((member) => {
-    const record = records.find(({ userId }) => userId === member.id);
-    if (!record) return { ...member, ...UNPLANNED };
-    return {
+  const planned = new Map<string, Omit<HifzStudent, 'displayName'>>();
+  for (const record of records) {
+    const isConfirmed = record.confirmedUntil === lastPlannedDate(record);
+    planned.set(record.userId, {
       ...record,
-      ...member,
       pagesNeeded: pagesNeeded(mushaf, record.cards, record.plan),
-      portions: planWeek(mushaf, record, today),
-    };
-  });
-  return { class: taught, today, students };
+      portions: isConfirmed ? record.portions : await weekOf(record),
+    });
+  }
+  const students = members.map((member) => ({
+    ...(planned.get(member.id) ?? UNPLANNED),
+    ...member,
+  }));
+  return { class: taught, today: dateIn(timeZone), students };
 });
 
 export const confirmPortions = routes.confirmPortions.handler(async ({ context, input }) => {

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { refusal } from '@icc/api';
 import { dateIn, dateOf, dayOf, DAYS_PLANNED, isSamePortion, type Portion } from '@icc/domain';
 import { planWeek } from '@icc/hifz';
@@ -54,10 +55,16 @@ export function ensurePlanned(record: HifzRecord, date: string) {
     throw refusal('INVALID_INPUT', { path: 'date', rule: 'planned' });
 }
 
+/** It takes milliseconds, so other requests get a turn between the students of a class. */
+export async function weekOf(record: HifzRecord) {
+  await setImmediate();
+  return planWeek(await theMushaf(), record, dateIn(record.timeZone));
+}
+
 /** Plans the confirmed days again, from the record as it now stands. */
 export async function replanned(record: HifzRecord): Promise<HifzRecord> {
   const today = dateIn(record.timeZone);
-  const week = planWeek(await theMushaf(), record, today);
+  const week = await weekOf(record);
   return {
     ...record,
     portions: week.filter(({ date }) => date <= (record.confirmedUntil ?? '')),

@@ -1,5 +1,5 @@
 import { citationOf, cite, linesOf, type Passage, type Pin, type RecitedWord } from '@icc/domain';
-import { Button, Divider } from '@mantine/core';
+import { Box, Button, Divider } from '@mantine/core';
 import { AudioLines, Play } from 'lucide-react';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,7 @@ export function RecitedParts({ parts, listening, ...pinning }: RecitedPartsProps
   const lines = useMemo(() => parts.map(linesOf), [parts]);
   useRecordingFile(listening.nextRecording);
 
-  return parts.map((passages, part) => (
+  const sections = parts.map((passages, part) => (
     <div key={part}>
       <Divider
         label={
@@ -39,4 +39,11 @@ export function RecitedParts({ parts, listening, ...pinning }: RecitedPartsProps
       <TappableLines {...pinning} isQuran label={t('pinHelp')} lines={lines[part] ?? []} />
     </div>
   ));
+
+  // It scrolls by itself, or a whole juz would lie between a word and its correction.
+  return (
+    <Box mah="55dvh" style={{ overflowY: 'auto' }}>
+      {sections}
+    </Box>
+  );
 }
