@@ -53,6 +53,12 @@ test('journey media: a recording, a photo and a video go from the console to the
     await button(app, 'Play').click();
     await expect.poll(position, { intervals: [50] }).toBeGreaterThan(middle + 200);
     expect(servedTypes).toContain('audio/mp4');
+
+    await expect(button(app, 'Play')).toBeVisible();
+    await bar.tap();
+    await expect.poll(position).toBeCloseTo(middle, -3);
+    await bar.dragTo(button(app, 'Play'));
+    await expect.poll(position).toBe(0);
   });
 
   await test.step('the photo, taken sideways, stands upright', async () => {
