@@ -61,7 +61,7 @@ function Workplace({ teacher }: { teacher: Teacher }) {
   return (
     <Loaded query={query}>
       {(institute) => (
-        <TeacherContext value={teacher}>
+        <TeacherContext key={teacher.id} value={teacher}>
           <InstituteContext value={institute}>
             <Suspense fallback={<LoadingState />}>
               <Shell />

@@ -104,3 +104,14 @@ test("a slow refresh doesn't undo a sign-out", async () => {
   await expect(phone.session.accessToken()).rejects.toMatchObject({ code: 'SESSION_ENDED' });
   expect(phone.stored.token).toBeNull();
 });
+
+test('a request is never sent in the name of someone who has since signed in on another tab', async () => {
+  const reached = vi.fn(() => ours(200, { account }));
+  const colleague = { ...tokens('theirs'), account: { ...account, id: 'b' } };
+  const tab = await phoneWith((request) => (isRefresh(request) ? ours(200, colleague) : reached()));
+  await tab.session.begin({ ...tokens('mine'), expiresInSeconds: 0 });
+
+  await expect(tab.api.accounts.me()).rejects.toMatchObject({ code: 'SESSION_ENDED' });
+  expect(reached).not.toHaveBeenCalled();
+  expect(tab.onAccount).toHaveBeenLastCalledWith(colleague.account, false);
+});

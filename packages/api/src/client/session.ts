@@ -26,7 +26,7 @@ export function createSession(auth: Api['accounts'], options: SessionOptions) {
   const { app, tokenStore, onAccount } = options;
   const device = { app, delivery: tokenStore ? 'body' : 'cookie' } as const;
 
-  let access: { token: string; renewAt: number } | undefined;
+  let access: { token: string; accountId: string; renewAt: number } | undefined;
   let refreshing: Promise<string> | undefined;
   // Counts sign-ins and sign-outs, so that a slow refresh can't bring back the session before one.
   let epoch = 0;
@@ -35,13 +35,19 @@ export function createSession(auth: Api['accounts'], options: SessionOptions) {
 
   async function keep(tokens: Tokens | null, isDeleted = false) {
     await tokenStore?.write(tokens?.refreshToken ?? null);
-    const lifetime = (tokens?.expiresInSeconds ?? 0) * 1000 - RENEW_EARLY_MS;
-    access = tokens ? { token: tokens.accessToken, renewAt: Date.now() + lifetime } : undefined;
+    access = tokens
+      ? {
+          token: tokens.accessToken,
+          accountId: tokens.account.id,
+          renewAt: Date.now() + tokens.expiresInSeconds * 1000 - RENEW_EARLY_MS,
+        }
+      : undefined;
     onAccount?.(tokens?.account ?? null, isDeleted);
   }
 
   async function refresh() {
     const startedIn = epoch;
+    const askedFor = access?.accountId;
     try {
       const tokens = await auth.refresh(await held());
       if (startedIn === epoch) await keep(tokens);
@@ -50,7 +56,8 @@ export function createSession(auth: Api['accounts'], options: SessionOptions) {
       if (refused?.code !== 'SESSION_ENDED') throw error;
       if (startedIn === epoch) await keep(null, refused.data.isDeleted);
     }
-    if (!access) throw refusal('SESSION_ENDED');
+    // Another tab may have signed someone else in, and what waits here must not go in their name.
+    if (!access || (askedFor && askedFor !== access.accountId)) throw refusal('SESSION_ENDED');
     return access.token;
   }
 
@@ -71,12 +78,14 @@ export function createSession(auth: Api['accounts'], options: SessionOptions) {
       return refreshing;
     },
 
-    /** Signs this device out at once. It rejects if the server could not be told as well. */
+    /** Signs this device out at once. If the server could not be told, it rejects: call it again. */
     async end() {
-      const session = await held();
-      epoch += 1;
-      await keep(null);
-      await auth.signOut(session);
+      const endedIn = ++epoch;
+      access = undefined;
+      onAccount?.(null, false);
+      // Only the token names the session, so it is held until the server has heard.
+      await auth.signOut(await held());
+      if (endedIn === epoch) await tokenStore?.write(null);
     },
   };
 }

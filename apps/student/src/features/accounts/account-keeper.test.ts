@@ -62,7 +62,22 @@ test('a sign-out made offline is repeated at the next start, once', async () => 
   server.isReachable = true;
   await start().then(settle);
   await start().then(settle);
-  expect(namesOf(server)).toEqual(['signOut']);
+  expect(server.calls).toMatchObject([
+    { name: 'signOut', input: { refreshToken: 'refresh-maryam' } },
+  ]);
+});
+
+test('a sign-out made offline never ends the session of whoever has signed in since', async () => {
+  const server = scriptServer(repliesFor());
+  const [tab, otherTab] = [await start(), await start()];
+  await tab.signIn(tokensFor(maryam));
+  server.isReachable = false;
+  await tab.signOut();
+
+  server.isReachable = true;
+  await otherTab.signIn(tokensFor({ ...maryam, id: 'yusuf' }));
+  await tab.repeatSignOut();
+  expect(server.calls).toEqual([]);
 });
 
 test("a language chosen at Welcome replaces the account's", async () => {

@@ -31,6 +31,7 @@ export function createAccountKeeper(serverUrl: string) {
   const saved = openStore<Remembered>('device');
   const state = createStore(() => ({ ...SIGNED_OUT, isRestored: false }));
   let restoring: Promise<void> | undefined;
+  let confirming: Promise<void> | undefined;
   let chosenAtWelcome: Language | undefined;
 
   const client = createClient({
@@ -39,7 +40,7 @@ export function createAccountKeeper(serverUrl: string) {
     tokenStore: refreshTokenStore,
     onAccount(account, isDeleted) {
       const ending = isDeleted ? 'deleted' : 'refused';
-      // A browser's cookie outlives a sign-out made offline, and must not sign anyone back in.
+      // The refresh token outlives a sign-out made offline, and must not sign anyone back in.
       if (state.getState().account) void remember({ account, ending: account ? null : ending });
     },
   });
@@ -69,9 +70,19 @@ export function createAccountKeeper(serverUrl: string) {
     ]);
   }
 
-  async function confirmSignOut() {
-    await client.session.end();
-    if (state.getState().ending === 'unconfirmed') await remember(SIGNED_OUT);
+  function confirmSignOut() {
+    confirming ??= client.session
+      .end()
+      .then(() => (state.getState().ending === 'unconfirmed' ? remember(SIGNED_OUT) : undefined))
+      .catch(ignore)
+      .finally(() => (confirming = undefined));
+    return confirming;
+  }
+
+  /** It goes by the disk, where another tab's later sign-in would show. */
+  async function repeatSignOut() {
+    const remembered = await saved.get('account').catch(ignore);
+    if (remembered?.ending === 'unconfirmed') await confirmSignOut();
   }
 
   async function restore() {
@@ -81,7 +92,7 @@ export function createAccountKeeper(serverUrl: string) {
       restoreClock(),
     ]);
     state.setState(remembered ?? SIGNED_OUT);
-    if (remembered?.ending === 'unconfirmed') confirmSignOut().catch(ignore);
+    if (remembered?.ending === 'unconfirmed') void confirmSignOut();
     await showLanguage(language ?? preferredLanguage(getLocales().map((l) => l.languageTag)));
   }
 
@@ -99,6 +110,7 @@ export function createAccountKeeper(serverUrl: string) {
     studentOf: students.get,
     accept,
     updateProfile,
+    repeatSignOut,
 
     restore: () =>
       (restoring ??= restore()
@@ -130,7 +142,7 @@ export function createAccountKeeper(serverUrl: string) {
 
     async signOut() {
       const cleared = remember({ account: null, ending: 'unconfirmed' });
-      await Promise.all([cleared, confirmSignOut().catch(ignore)]);
+      await Promise.all([cleared, confirmSignOut()]);
     },
 
     /** It needs no session, and also clears the work that an earlier sign-out left here. */

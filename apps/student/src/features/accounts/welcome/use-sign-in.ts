@@ -22,6 +22,8 @@ export function useSignIn<Values extends FieldValues>(
   const keeper = useAccountKeeper();
 
   async function signIn(values: Values) {
+    // A new session's token takes the place of the one that could still end the old session.
+    await keeper.repeatSignOut();
     await keeper.signIn(await request(values, keeper.client));
     typedEmail.setState('');
   }
