@@ -1,3 +1,4 @@
+import { oneAtATime } from './one-at-a-time';
 import type { Delivery, Entry, Item, Label, OutboxStorage } from './types';
 
 const UNTRIED: Delivery = { status: 'waiting', failures: 0 };
@@ -5,19 +6,13 @@ const UNTRIED: Delivery = { status: 'waiting', failures: 0 };
 /** The stored entries, mirrored in memory with how far each one's delivery has got. */
 export function createLedger<Write extends object>(storage: OutboxStorage<Write>) {
   let items: readonly Item<Write>[] = [];
-  let lastTurn: Promise<unknown> = Promise.resolve();
+  // A slow read must not undo a write that came after it.
+  const inTurn = oneAtATime();
   const listeners = new Set<() => void>();
 
   function publish(next: readonly Item<Write>[]) {
     items = next;
     for (const listener of listeners) listener();
-  }
-
-  /** One at a time, so that a slow read can't undo a write that came after it. */
-  function inTurn(work: () => Promise<void>): Promise<void> {
-    const turn = lastTurn.then(work);
-    lastTurn = turn.catch(() => undefined);
-    return turn;
   }
 
   async function load() {

@@ -139,3 +139,16 @@ test('a tab sends what another left, and the other does not send it again', asyn
   await pass(60_000);
   expect([arrived, outbox.items()]).toEqual([['answer'], []]);
 });
+
+test('a series keeps its order through failures, and goes on past a refusal', async () => {
+  const { outbox, fates, arrived } = await open({ first: 'unanswered' });
+  for (const name of ['first', 'second', 'third']) await outbox.add({ name, series: 'thread' });
+  await outbox.add({ name: 'answer' });
+  await pass(60_000);
+  expect(arrived).toEqual(['answer']);
+
+  fates.first = 'refused';
+  await pass(60_000);
+  expect(arrived).toEqual(['answer', 'second', 'third']);
+  expect(outbox.items()).toMatchObject([{ name: 'first', status: 'refused' }]);
+});

@@ -4,13 +4,20 @@ import type { Item, Label, OutboxOptions } from './types';
 
 /** A durable queue of writes. Each is sent at least once, and none is ever discarded. */
 export function createOutbox<Write extends object>(options: OutboxOptions<Write>) {
-  const { storage, newId, send, classify, laneOf = () => 'main' } = options;
+  const { storage, newId, send, classify, seriesOf, laneOf = () => 'main' } = options;
   const ledger = createLedger(storage);
   const backoff = createBackoff(tryAgain);
   const busyLanes = new Set<string>();
   /** Entries that failed and now wait for the backoff, while those behind them go on. */
   const resting = new Set<string>();
   let isRunning = false;
+
+  function isNextInSeries(item: Item<Write>) {
+    const series = seriesOf?.(item);
+    const isInLine = (each: Item<Write>) =>
+      each.status !== 'refused' && seriesOf?.(each) === series;
+    return series === undefined || ledger.items().find(isInLine)?.id === item.id;
+  }
 
   function sendWhatIsReady() {
     const unsent = new Set(ledger.items().map(({ id }) => id));
@@ -20,7 +27,8 @@ export function createOutbox<Write extends object>(options: OutboxOptions<Write>
       const isReady =
         item.status === 'waiting' &&
         !resting.has(item.id) &&
-        !item.after.some((id) => unsent.has(id));
+        !item.after.some((id) => unsent.has(id)) &&
+        isNextInSeries(item);
       if (isRunning && isReady && !busyLanes.has(laneOf(item))) void deliver(item);
     }
   }

@@ -46,4 +46,6 @@ export interface OutboxOptions<Write> {
   classify: (error: unknown) => Failure;
   /** Each lane sends one entry at a time, beside the others, so a slow upload delays no answer. */
   laneOf?: (write: Write) => string;
+  /** Entries of one series arrive in order. Unlike with `after`, a refused one holds none back. */
+  seriesOf?: (write: Write) => string | undefined;
 }

@@ -28,6 +28,7 @@ export function createDevice(send) {
       send: whileAlive(send),
       classify: (error) => error.message,
       laneOf: ({ lane = 'answers' }) => lane,
+      seriesOf: ({ series }) => series,
     });
 
     function kill() {

@@ -22,6 +22,7 @@ export function openStudent(client: Client, id: string): Student {
       newId: randomUUID,
       send: (entry) => send(entry, student),
       laneOf: ({ type }) => SENDERS[type].lane,
+      seriesOf: ({ type, payload }) => (type === 'askQuestion' ? payload.classId : undefined),
       classify: failureOf,
     }),
   };

@@ -1,18 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
-import { useStudent, type PendingWrite, type Student, type Write } from '../../offline';
-import { createKept, type Kept } from '../work/kept';
+import type { PendingWrite, Write } from '../../offline';
+import { useWorkInHand } from '../work/work-in-hand';
 
 export type Topic = Omit<Write<'askQuestion'>['payload'], 'body'>;
-
-const opened = new WeakMap<Student, Kept<string>>();
-
-function draftsOf(student: Student) {
-  const drafts = opened.get(student) ?? createKept(student.store<string>('questions'));
-  opened.set(student, drafts);
-  return drafts;
-}
 
 export const unsentQuestions = (pending: readonly PendingWrite[], classId: string) =>
   pending.flatMap((write) =>
@@ -21,9 +13,7 @@ export const unsentQuestions = (pending: readonly PendingWrite[], classId: strin
 
 /** A question being written. Each keystroke is kept on the device until the outbox has it. */
 export function useQuestion(topic: Topic, onAsked?: (id: string) => void) {
-  const student = useStudent();
-  const { outbox } = student;
-  const drafts = draftsOf(student);
+  const { outbox, questions: drafts } = useWorkInHand();
   const key = [topic.classId, topic.tag?.lessonId, topic.tag?.exercise?.id].join();
   const text = useStore(drafts.state, ({ values }) => values[key] ?? '');
   const isAsking = useRef(false);
@@ -31,11 +21,7 @@ export function useQuestion(topic: Topic, onAsked?: (id: string) => void) {
 
   const { mutate, isError } = useMutation({
     async mutationFn(body: string) {
-      // A conversation arrives in the order in which it was written.
-      const after = unsentQuestions(outbox.items(), topic.classId)
-        .filter(({ status }) => status !== 'refused')
-        .map(({ id }) => id);
-      const id = await outbox.add({ type: 'askQuestion', payload: { ...topic, body } }, { after });
+      const id = await outbox.add({ type: 'askQuestion', payload: { ...topic, body } });
       if (drafts.get(key)?.trim() === body) await drafts.set(key, undefined);
       onAsked?.(id);
     },

@@ -1,3 +1,4 @@
+import { localeOf } from '@icc/domain';
 import { useMemo } from 'react';
 import { useLanguage } from '../../i18n';
 
@@ -8,8 +9,7 @@ export function useTimes() {
   const language = useLanguage();
   return useMemo(() => {
     function formatAs(options: Intl.DateTimeFormatOptions) {
-      const locale = language === 'en' ? 'en-GB' : `${language}-u-nu-latn`;
-      const formatter = new Intl.DateTimeFormat(locale, options);
+      const formatter = new Intl.DateTimeFormat(localeOf(language), options);
       return (time: string) => formatter.format(new Date(time));
     }
     const clock = formatAs({ hour: 'numeric', minute: '2-digit' });

@@ -1,4 +1,5 @@
 import type { Client } from '@icc/api';
+import { oneAtATime } from '@icc/outbox';
 import type { NotificationPermission, Notifications } from '@icc/ports';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
@@ -18,14 +19,8 @@ interface PushState {
 
 export const usePushState = create<PushState>(() => ({ permission: null, isServerReady: true }));
 
-let lastTurn: Promise<unknown> = Promise.resolve();
-
 /** Closing the system's question foregrounds the app, whose renewal must not undo the answer. */
-function inTurn(work: () => Promise<void>) {
-  const turn = lastTurn.then(work);
-  lastTurn = turn.catch(() => undefined);
-  return turn;
-}
+const inTurn = oneAtATime();
 
 async function tellServer({ device, client }: Link, isOn: boolean) {
   const permission = await device.permission();

@@ -1,3 +1,4 @@
+import { oneAtATime } from '@icc/outbox';
 import { createStore } from 'zustand';
 import type { Store } from '../../device/store';
 
@@ -17,15 +18,12 @@ export function createKept<T>(store: Store<T>) {
   }));
   const unwritten = new Set<string>();
   const get = (key: string) => state.getState().values[key];
-  let lastTurn = Promise.resolve(true);
-
-  function inTurn(work: () => Promise<void>): Promise<boolean> {
-    lastTurn = lastTurn.then(work).then(
+  const inTurn = oneAtATime();
+  const succeeds = (work: () => Promise<void>) =>
+    inTurn(work).then(
       () => true,
       () => false,
     );
-    return lastTurn;
-  }
 
   async function write() {
     for (const key of [...unwritten]) {
@@ -50,14 +48,14 @@ export function createKept<T>(store: Store<T>) {
     async set(key: string, value: T | undefined): Promise<boolean> {
       unwritten.add(key);
       state.setState(({ values }) => ({ values: { ...values, [key]: value } }));
-      const isWritten = await inTurn(write);
+      const isWritten = await succeeds(write);
       state.setState({ isUnsaved: !isWritten });
       return isWritten;
     },
 
     /** Shows a new value only once the device has it, and leaves an existing one alone. */
     async add(key: string, value: T) {
-      const isWritten = await inTurn(async () => {
+      const isWritten = await succeeds(async () => {
         await write();
         if ((await store.get(key)) === undefined) await store.set(key, value);
         await read();
@@ -67,7 +65,7 @@ export function createKept<T>(store: Store<T>) {
 
     /** Takes in what an earlier run, or another tab, has written. False if it could not be read. */
     async load(): Promise<boolean> {
-      const isRead = await inTurn(read);
+      const isRead = await succeeds(read);
       state.setState({ isLoaded: true });
       return isRead;
     },

@@ -17,6 +17,7 @@ function workOf(student: Student): WorkInHand {
   const work: WorkInHand = opened.get(student) ?? {
     drafts: sharedBetweenTabs(student.store('drafts')),
     sittings: sharedBetweenTabs(student.store('sittings')),
+    questions: sharedBetweenTabs(student.store('questions')),
     outbox: student.outbox,
   };
   opened.set(student, work);

@@ -37,6 +37,8 @@ export interface WorkInHand {
   drafts: Kept<Draft>;
   /** By lesson or homework. */
   sittings: Kept<Sitting>;
+  /** For the teacher, by what they are about. */
+  questions: Kept<string>;
   outbox: Student['outbox'];
 }
 
