@@ -21,7 +21,10 @@ interface Payloads {
   /** `blockIds` holds every block of the lesson viewed so far, and so gives its progress. */
   viewBlocks: LessonWork<Inputs['progress']['viewBlocks']>;
   /** `tag` is for showing the question while it waits. Asking is no work on the lesson. */
-  askQuestion: Pick<Inputs['messages']['askQuestion'], 'classId' | 'body' | 'lessonRevisionId'> & {
+  askQuestion: Pick<
+    Inputs['messages']['askQuestion'],
+    'classId' | 'body' | 'lessonRevisionId' | 'homeworkRevisionId'
+  > & {
     tag?: Omit<MessageTag, 'number'>;
     lessonId?: never;
   };

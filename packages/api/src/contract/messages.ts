@@ -7,8 +7,10 @@ import { input, output } from './standard-schema';
 
 /** What a question is about, numbered and titled as it was when the question arrived. */
 const tagSchema = record({
-  lessonId: uuid(),
-  number: count(),
+  type: oneOf(['lesson', 'homework']),
+  id: uuid(),
+  /** A homework has none. */
+  number: count().nullable(),
   title: titleSchema,
   exercise: record({ id: uuid(), number: count() }).nullable(),
 });
@@ -62,6 +64,7 @@ const forStudents = {
         id: uuid(),
         body: filledText(LIMITS.message),
         lessonRevisionId: uuid().optional(),
+        homeworkRevisionId: uuid().optional(),
         exerciseId: uuid().optional(),
         finishedAt: count(),
         sentAt: count(),

@@ -1,13 +1,12 @@
-import type { Inputs, MessageTag } from '@icc/api';
+import type { Inputs } from '@icc/api';
 import { everJoinedClasses } from '../../platform/access';
-import { countOf } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import type { RateLimit } from '../../platform/rate-limits';
 import { forStudent, found } from '../../platform/routes';
-import { revisionContent } from '../courses/revisions';
 import { closingTime, finishTime, takesWork } from '../work/delivery';
 import { announceMessage, storeMessage } from './send';
 import { ownHistory } from './student-routes';
+import { tagOf } from './tags';
 
 type Question = Inputs['messages']['askQuestion'];
 
@@ -24,38 +23,6 @@ const classTakingQuestion = (db: Database, question: Question) =>
     )
     .select('class.courseId')
     .executeTakeFirst();
-
-async function tagOf(db: Database, courseId: string, question: Question) {
-  const { lessonRevisionId, exerciseId } = question;
-  if (!lessonRevisionId) return null;
-
-  const lesson = await db
-    .selectFrom('lessonRevision')
-    .innerJoin('lesson', 'lesson.id', 'lessonRevision.lessonId')
-    .where('lessonRevision.id', '=', lessonRevisionId)
-    .where('lesson.courseId', '=', courseId)
-    .select((eb) => [
-      'lesson.id',
-      'lessonRevision.title',
-      countOf(
-        eb
-          .selectFrom('lesson as earlier')
-          .where('earlier.courseId', '=', courseId)
-          .whereRef('earlier.position', '<', 'lesson.position')
-          .where('earlier.revisionId', 'is not', null)
-          .where('earlier.archivedAt', 'is', null),
-      ).as('earlier'),
-    ])
-    .executeTakeFirst();
-  const { id, title, earlier } = found(lesson);
-
-  const { exercises } = await revisionContent(db, lessonRevisionId);
-  const index = exercises
-    .filter(({ isTest }) => !isTest)
-    .findIndex((each) => each.id === exerciseId);
-  const exercise = exerciseId && index >= 0 ? { id: exerciseId, number: index + 1 } : null;
-  return { lessonId: id, number: earlier + 1, title, exercise } satisfies MessageTag;
-}
 
 export const askQuestion = forStudent.messages.askQuestion.handler(async ({ context, input }) => {
   const { db, rateLimits } = context;

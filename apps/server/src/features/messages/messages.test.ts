@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { openHomework, withHomework } from '../../../test/homework';
 import { testQuestion, textBlock, withLesson } from '../../../test/lessons';
 import { download, upload } from '../../../test/media';
 import { announce, ask, questionOf, reply } from '../../../test/messages';
@@ -33,13 +34,30 @@ test("a question is tagged with its lesson's number and title, and its exercise"
 
   const { messages } = await room.teacher.api.messages.classThread(addressOf(room));
   expect(messages[0].tag).toEqual({
-    lessonId: room.lessonId,
+    type: 'lesson',
+    id: room.lessonId,
     number: 2,
     title: room.draft.title,
     exercise: { id: exercises[2].id, number: 2 },
   });
   const elsewhere = ask(await world.newClassroom(), 'And?', { lessonRevisionId: room.revisionId });
   expect(await refusedWith(elsewhere)).toBe('NOT_FOUND');
+});
+
+test('a question is tagged with a homework only if it was set to that student', async () => {
+  const classroom = await world.newClassroom();
+  const classmate = await withClassmate(classroom);
+  const recipients = [{ classId: classroom.classId, studentIds: [classroom.student.id] }];
+  const room = await withHomework(classroom, {}, recipients);
+  const { id, revisionId, title, exercises } = await openHomework(room);
+  const about = { homeworkRevisionId: revisionId, exerciseId: exercises[0].id };
+
+  await ask(room, 'Why?', about);
+
+  const exercise = { id: exercises[0].id, number: 1 };
+  const [{ tag }] = (await threadOf(room)).messages;
+  expect(tag).toEqual({ type: 'homework', id, number: null, title, exercise });
+  expect(await refusedWith(ask(classmate, 'And me?', about))).toBe('NOT_FOUND');
 });
 
 test('a thread is private, and an announcement is stored once and shown in each', async () => {

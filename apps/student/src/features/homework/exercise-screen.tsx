@@ -1,8 +1,10 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useCachedQuery, useStudent } from '../../offline';
 import { goBack, Notice } from '../../ui';
 import { stopMedia } from '../../ui/media';
+import { AskTeacher } from '../messages/ask-teacher';
 import { Feedback } from '../work/practice/feedback';
 import { PracticeView } from '../work/practice/practice-view';
 import { draftKey } from '../work/sitting/sitting';
@@ -17,6 +19,8 @@ export function HomeworkExerciseScreen() {
   const { drafts } = useWorkInHand();
   const { values, isUnsaved } = useStore(drafts.state);
   const sitting = useSitting(homeworkId);
+  const { reads } = useStudent();
+  const homework = useCachedQuery(reads.homework(classId, homeworkId), { passive: true }).data;
   if (!useLoadWork()) return null;
 
   const path = `/classes/${classId}/homework/${homeworkId}` as const;
@@ -37,6 +41,7 @@ export function HomeworkExerciseScreen() {
       countsFirstAnswer
       {...{ exercise, number, answer, marked }}
       total={sitting.exercises.length}
+      help={homework && <AskTeacher about={homework} exercise={{ id: exercise.id, number }} />}
       feedback={
         <>
           {isUnsaved && <Notice tone="wrong" message={t('notSaved')} />}

@@ -4,6 +4,7 @@ import { useCachedQuery, usePendingWork, useStudent } from '../../offline';
 import { goBack, Header, PendingState, Screen, SyncTag } from '../../ui';
 import { ArchivedNotice } from '../classes/archived';
 import { useKeepMedia } from '../media';
+import { AskTeacher } from '../messages/ask-teacher';
 import { Queued } from '../work/result/on-its-way';
 import { useLoadWork, useSitting } from '../work/work-in-hand';
 import { Brief } from './brief';
@@ -21,9 +22,13 @@ export function HomeworkScreen() {
   const isBegun = useSitting(homeworkId) !== undefined;
   useKeepMedia(classId, homework);
 
-  const header = (
-    <Header title={t('one')} end={<SyncTag read={read} />} onBack={() => goBack('/homework')} />
+  const tools = (
+    <>
+      <SyncTag read={read} />
+      {homework && <AskTeacher about={homework} />}
+    </>
   );
+  const header = <Header title={t('one')} end={tools} onBack={() => goBack('/homework')} />;
 
   if (homework?.handIn) {
     return (

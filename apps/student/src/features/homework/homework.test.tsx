@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { launchApp, rememberAccount } from '../../../test/app';
 import { homeCard, repliesFor, saturday } from '../../../test/family';
 import { practised } from '../../../test/lessons';
-import { tap } from '../../../test/play';
+import { tap, type } from '../../../test/play';
 import { refuse, scriptServer } from '../../../test/server';
 import { withEdits } from './sitting';
 
@@ -75,6 +75,23 @@ test('an accepted hand-in still shows its score if the network drops at once', a
   await screen.findByText('Your score');
   await restart(DETAIL);
   expect(await screen.findByText('Handed in late')).toBeOnTheScreen();
+});
+
+test('a question asked from a homework names it and the exercise', async () => {
+  const askQuestion = jest.fn(() => ({ history: null }));
+  scriptServer({ ...repliesFor(), homework: () => homework, askQuestion });
+  await rememberAccount();
+  await launchApp(DETAIL);
+  await tap('button', 'Start');
+  await screen.findByText('1 of 2');
+  await tap('button', 'Ask teacher');
+  await type('Your question', 'Which dots?');
+  await tap('button', 'Send');
+
+  await screen.findByText(/Question sent/);
+  expect(askQuestion.mock.calls).toMatchObject([
+    [{ body: 'Which dots?', homeworkRevisionId: 'dots-1', exerciseId: 'trueFalse' }],
+  ]);
 });
 
 test("a teacher's edit reaches a homework in progress, unless it would cost an answer", () => {

@@ -4,28 +4,33 @@ import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Lesson } from '../../offline';
+import type { Homework, Lesson } from '../../offline';
 import { Button, IconButton, makeStyles } from '../../ui';
 import { AskSheet } from './ask-sheet';
+import type { Topic } from './use-question';
 
 interface AskTeacherProps {
-  lesson: Lesson;
+  about: Lesson | Homework;
   exercise?: MessageTag['exercise'];
 }
 
-/** Floats over a lesson. On an exercise, whose action is pinned there, it sits in the header. */
-export function AskTeacher({ lesson, exercise = null }: AskTeacherProps) {
+function topicOf({ about, exercise = null }: AskTeacherProps): Topic {
+  const { id, title, revisionId } = about;
+  const classId = about.class.id;
+  return 'dueAt' in about
+    ? { classId, homeworkRevisionId: revisionId, tag: { type: 'homework', id, title, exercise } }
+    : { classId, lessonRevisionId: revisionId, tag: { type: 'lesson', id, title, exercise } };
+}
+
+/** Floats over a lesson. Other screens have their own action pinned there, so it is in the header. */
+export function AskTeacher(props: AskTeacherProps) {
   const { t } = useTranslation('messages');
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [isOpen, setOpen] = useState(false);
-  if (lesson.class.isArchived) return null;
+  if (props.about.class.isArchived) return null;
 
-  const topic = {
-    classId: lesson.class.id,
-    lessonRevisionId: lesson.revisionId,
-    tag: { lessonId: lesson.id, title: lesson.title, exercise },
-  };
+  const topic = topicOf(props);
   const opener = {
     icon: MessageCircleQuestionMark,
     label: t('ask.title'),
@@ -34,7 +39,7 @@ export function AskTeacher({ lesson, exercise = null }: AskTeacherProps) {
 
   return (
     <>
-      {exercise ? (
+      {props.exercise || topic.homeworkRevisionId ? (
         <IconButton {...opener} style={styles.inHeader} />
       ) : (
         <Button

@@ -12,9 +12,9 @@ import type { Line } from './lines';
 import { TagLine, type Tag } from './tag-line';
 import type { Times } from './use-times';
 
-function openTag(classId: string, { lessonId, exercise }: Tag) {
-  const lesson = `/classes/${classId}/lessons/${lessonId}`;
-  router.push(exercise ? `${lesson}/exercises/${exercise.id}` : lesson);
+function openTag(classId: string, { type, id, exercise }: Tag) {
+  const path = `/classes/${classId}/${type === 'lesson' ? 'lessons' : 'homework'}/${id}`;
+  router.push(exercise ? `${path}/exercises/${exercise.id}` : path);
 }
 
 export function Bubble({ line, classId, times }: { line: Line; classId: string; times: Times }) {

@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useLocalise } from '../../ui';
 import type { Topic } from './use-question';
 
-export type Tag = NonNullable<Topic['tag']> & { number?: number };
+export type Tag = NonNullable<Topic['tag']> & { number?: number | null };
 
-/** The lesson and exercise that a question is about. The server adds the lesson's number. */
-export function TagLine({ tag: { number, title, exercise } }: { tag: Tag }) {
-  const { t } = useTranslation('messages');
+/** What a question is about. The server adds a lesson's number. */
+export function TagLine({ tag: { type, number, title, exercise } }: { tag: Tag }) {
+  const { t } = useTranslation(['messages', 'homework']);
   const place = [
+    type === 'homework' && t('homework:one'),
     number && t('tag.lesson', { number }),
     exercise && t('tag.exercise', { number: exercise.number }),
   ].filter(Boolean);

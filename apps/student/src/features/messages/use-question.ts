@@ -14,7 +14,7 @@ export const unsentQuestions = (pending: readonly PendingWrite[], classId: strin
 /** A question being written. Each keystroke is kept on the device until the outbox has it. */
 export function useQuestion(topic: Topic, onAsked?: (id: string) => void) {
   const { outbox, questions: drafts } = useWorkInHand();
-  const key = [topic.classId, topic.tag?.lessonId, topic.tag?.exercise?.id].join();
+  const key = [topic.classId, topic.tag?.id, topic.tag?.exercise?.id].join();
   const text = useStore(drafts.state, ({ values }) => values[key] ?? '');
   const isAsking = useRef(false);
   useEffect(() => void drafts.load(), [drafts]);

@@ -59,7 +59,7 @@ function OpenLesson({ lesson, read }: { lesson: Lesson; read: Read<Lesson> }) {
       lesson={lesson}
       percentRead={percent}
       ending={ending}
-      floating={<AskTeacher lesson={lesson} />}
+      floating={<AskTeacher about={lesson} />}
       tag={<SyncTag read={read} />}
       onBack={leave}
       onView={viewed.onView}

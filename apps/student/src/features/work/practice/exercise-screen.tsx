@@ -65,7 +65,7 @@ function Practice({ lesson, practice, exercise }: PracticeProps) {
       isReadOnly={isArchived}
       answer={draft?.answer ?? null}
       marked={shown?.marked ?? null}
-      help={<AskTeacher lesson={lesson} exercise={{ id: exercise.id, number }} />}
+      help={<AskTeacher about={lesson} exercise={{ id: exercise.id, number }} />}
       review={
         // It stays in view during another try, until that is sent.
         reviewed?.take === saved?.take &&
