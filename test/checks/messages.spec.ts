@@ -34,11 +34,14 @@ test('check 8: a question asked in lesson 3 reaches the console tagged with less
     await press(desk, 'Record a voice message');
     await expect(desk.getByRole('button', { name: 'Stop' })).toBeVisible();
     await desk.waitForTimeout(1_500);
+    const isUpload = (url) => url.searchParams.get('purpose') === 'voiceNote';
+    await desk.route(isUpload, (route) => route.abort());
     await desk.getByRole('button', { name: 'Stop' }).click();
-    await desk.route('**/students/*/messages', (route) => route.abort(), { times: 1 });
     await press(desk, 'Send');
     await expect(desk.getByText('Not sent. Your message is still here.')).toBeVisible();
+    desk.once('dialog', (leaving) => leaving.accept());
     await desk.reload();
+    await desk.unroute(isUpload);
     await press(desk, 'Send');
 
     await expect(shown(app, 'Two, above it.')).toBeVisible();

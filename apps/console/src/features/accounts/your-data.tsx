@@ -8,6 +8,7 @@ import { Link } from 'react-router';
 import { useClient, useQueries, useSession, useTeacher } from '../../platform';
 import { DialogButton, Form, Loaded, Notice, notify, Panel, useServerForm } from '../../ui';
 import { forgetUnsavedCopies } from '../../ui/autosave/unsaved-copy';
+import { useDesk } from '../review/desk/desk-provider';
 import { needsSuccessor, SuccessorField, type Leaving } from '../staff/successor-field';
 import { ConfirmPasswordForm } from './confirm-password-form';
 import { PasswordField } from './fields';
@@ -15,6 +16,7 @@ import { PasswordField } from './fields';
 function DeletionForm({ leaver, staff, onCancel }: Leaving & { onCancel: () => void }) {
   const { t } = useTranslation('staff');
   const { auth, session } = useClient();
+  const desk = useDesk();
   const form = useServerForm({
     initialValues: { successorId: '', password: '' },
     schemas: {
@@ -30,7 +32,7 @@ function DeletionForm({ leaver, staff, onCancel }: Leaving & { onCancel: () => v
       });
       forgetUnsavedCopies(localStorage, leaver.id);
       useSession.setState({ account: null, wasCutShort: false });
-      await Promise.allSettled([session.end()]);
+      await Promise.allSettled([session.end(), desk.forget()]);
       notify(t('deletion.done'));
     },
   });

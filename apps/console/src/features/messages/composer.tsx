@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { errorMessage, useServices } from '../../platform';
 import { Notice } from '../../ui';
+import { useDesk } from '../review/desk/desk-provider';
 import { useDraft, type Address } from './drafts';
 import { MessageFields } from './message-fields';
 import styles from './messages.module.css';
@@ -11,14 +12,17 @@ export function Composer({ address, onSent }: { address: Address; onSent: () => 
   const { classId, studentId } = address;
   const { t } = useTranslation('messages');
   const { client, queries, queryClient } = useServices();
-  const { draft, change, clear } = useDraft(address);
+  const desk = useDesk();
+  const { draft, latest, change, clear } = useDraft(address);
 
   const send = useMutation({
     async mutationFn() {
+      const message = latest();
+      await desk.voicesUploaded(message);
       await (studentId
-        ? client.api.messages.sendReply({ ...draft, classId, studentId })
-        : client.api.messages.sendAnnouncement({ ...draft, classId }));
-      clear(draft);
+        ? client.api.messages.sendReply({ ...message, classId, studentId })
+        : client.api.messages.sendAnnouncement({ ...message, classId }));
+      clear(message);
       await queryClient.invalidateQueries({ queryKey: queries.messages.key() });
     },
     onSuccess: onSent,

@@ -1,7 +1,7 @@
-import type { Message } from '@icc/api';
-import { create } from 'zustand';
-import { persist } from 'zustand/middleware';
-import { newId, useTeacher } from '../../platform';
+import { useStore } from 'zustand';
+import { newId } from '../../platform';
+import type { MessageDraft } from '../review/desk/desk';
+import { useDesk } from '../review/desk/desk-provider';
 
 export interface Address {
   classId: string;
@@ -9,34 +9,23 @@ export interface Address {
   studentId?: string;
 }
 
-type Draft = Pick<Message, 'id' | 'body' | 'voice'>;
-type Drafts = Record<string, Draft | undefined>;
-
-const BLANK: Draft = { id: '', body: '', voice: null };
-const STORAGE_KEY = 'icc:console:unsent-messages';
-
-const useDrafts = create<{ drafts: Drafts }>()(
-  persist(() => ({ drafts: {} }), { name: STORAGE_KEY }),
-);
-
-// Otherwise this tab's next keystroke would write over what another tab has typed.
-window.addEventListener('storage', ({ key }) => {
-  if (key === STORAGE_KEY) void useDrafts.persist.rehydrate();
-});
+const BLANK: MessageDraft = { id: '', body: '', voice: null };
 
 /** What is being written to a thread. It outlasts a failure, a change of page and a reload. */
 export function useDraft({ classId, studentId }: Address) {
-  const key = [useTeacher().id, classId, studentId].join();
-  const update = (next: (held: Draft) => Draft | undefined) =>
-    useDrafts.setState(({ drafts }) => ({
-      drafts: { ...drafts, [key]: next(drafts[key] ?? BLANK) },
-    }));
+  const { messages } = useDesk();
+  const key = [classId, studentId].join();
+  const latest = () => messages.getState()[key] ?? BLANK;
 
   return {
-    draft: useDrafts(({ drafts }) => drafts[key] ?? BLANK),
+    draft: useStore(messages, (drafts) => drafts[key] ?? BLANK),
+    /** It has a recording that was kept after the last render. */
+    latest,
     /** The id names the content: sending it twice is harmless, and an edit is never a repeat. */
-    change: (change: Partial<Draft>) =>
-      void update((held) => ({ ...held, ...change, id: newId() })),
-    clear: (sent: Draft) => void update((held) => (held.id === sent.id ? undefined : held)),
+    change: (change: Partial<MessageDraft>) =>
+      void messages.setState({ [key]: { ...latest(), ...change, id: newId() } }),
+    clear: (sent: MessageDraft) => {
+      if (latest().id === sent.id) messages.setState({ [key]: undefined });
+    },
   };
 }

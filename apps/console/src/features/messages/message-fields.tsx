@@ -5,14 +5,10 @@ import { getHotkeyHandler } from '@mantine/hooks';
 import { Mic, Trash2 } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n';
-import {
-  AudioPlayer,
-  MicrophoneProblem,
-  UploadStatus,
-  useRecorder,
-  useUpload,
-} from '../../ui/media';
+import { AudioPlayer, MicrophoneProblem } from '../../ui/media';
 import { RecordingBar } from '../../ui/media/recording/recording-bar';
+import { useDesk } from '../review/desk/desk-provider';
+import { useVoice } from '../review/marker/use-voice';
 
 type Content = Pick<Message, 'body' | 'voice'>;
 
@@ -28,24 +24,23 @@ interface MessageFieldsProps {
 export function MessageFields({ label, value, onChange, onSend, isSending }: MessageFieldsProps) {
   const { t } = useTranslation('messages');
   const language = useLanguage();
-  const recorder = useRecorder();
-  const { uploads, start } = useUpload('voiceNote', t('voice'));
-
-  const isSpeaking = recorder.recording !== null || uploads.length > 0;
+  const desk = useDesk();
+  const { recorder, toggle, finish } = useVoice();
+  const isSpeaking = recorder.recording !== null;
   const isReady = !isSpeaking && (value.body.trim() !== '' || value.voice !== null);
-  const submit = () => isReady && !isSending && onSend?.();
+
+  function submit() {
+    if (isReady && !isSending) void finish().then((isKept) => isKept && onSend?.());
+  }
 
   return (
     <>
       <MicrophoneProblem problem={recorder.problem} />
       {recorder.recording && <RecordingBar recorder={recorder} />}
-      {uploads.map((upload) => (
-        <UploadStatus key={upload.id} upload={upload} />
-      ))}
       {value.voice && (
         <Group role="group" aria-label={t('voice')} gap="xs" wrap="nowrap">
           <Box flex={1}>
-            <AudioPlayer audio={value.voice} />
+            <AudioPlayer audio={value.voice} localUrl={desk.voiceUrl(value.voice.mediaId)} />
           </Box>
           <ActionIcon aria-label={t('removeVoice')} onClick={() => onChange({ voice: null })}>
             <Trash2 size={18} />
@@ -72,7 +67,7 @@ export function MessageFields({ label, value, onChange, onSend, isSending }: Mes
           aria-label={t('record')}
           loading={recorder.isStarting}
           disabled={isSpeaking || value.voice !== null}
-          onClick={() => recorder.start((take) => start(take, (voice) => onChange({ voice })))}
+          onClick={() => toggle('message', (voice) => onChange({ voice }))}
         >
           <Mic size={20} />
         </ActionIcon>

@@ -4,6 +4,7 @@ import { useNavigate } from 'react-router';
 import type { Edit } from '../../../editors';
 import { useServices } from '../../../platform';
 import { notify, useAutosave } from '../../../ui';
+import { useDesk } from '../../review/desk/desk-provider';
 
 export type StoredDraft = Outputs['assistant']['assistantDraft'];
 
@@ -29,6 +30,7 @@ function placeOf(content: DraftContent, createdId: string | null) {
 export function useOpenDraft(draftId: string, stored: StoredDraft) {
   const { t } = useTranslation('assistant');
   const { client, queries, queryClient } = useServices();
+  const desk = useDesk();
   const navigate = useNavigate();
   const api = client.api.assistant;
   const queryKey = queries.assistant.assistantDraft.queryKey({ input: { draftId } });
@@ -38,8 +40,10 @@ export function useOpenDraft(draftId: string, stored: StoredDraft) {
   const autosave = useAutosave<DraftContent>({
     key: `draft:${draftId}`,
     stored: versioned(stored),
-    save: async (content, versions) =>
-      remember(await api.saveDraft({ draftId, content, ...versions })),
+    save: async (content, versions) => {
+      await desk.voicesUploaded(content);
+      remember(await api.saveDraft({ draftId, content, ...versions }));
+    },
     load: async () => versioned(await api.assistantDraft({ draftId })),
     onSaved: ({ version, value }) => remember({ version, content: value }),
   });

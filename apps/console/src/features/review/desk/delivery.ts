@@ -1,4 +1,4 @@
-import { failureOf, type HifzStudent, type ReviewItem } from '@icc/api';
+import { failureOf, refusal, UnreachableError, type HifzStudent, type ReviewItem } from '@icc/api';
 import { isSamePortion, type Rating } from '@icc/domain';
 import { createOutbox, type Entry } from '@icc/outbox';
 import { newId, type Services } from '../../../platform';
@@ -73,5 +73,23 @@ export function openDelivery({ client, queries, queryClient }: Services, teacher
     classify: failureOf,
     laneOf: ({ type }) => (type === 'uploadVoice' ? 'uploads' : 'marks'),
   });
-  return { outbox, marked };
+
+  /** Resolves once the server has a recording. It rejects when a try fails, and the outbox goes on. */
+  const uploaded = (mediaId: string) =>
+    new Promise<void>((resolve, reject) => {
+      const find = () => outbox.items().find(({ id }) => id === mediaId);
+      const before = find();
+      if (!before) return resolve();
+
+      const stopWatching = outbox.subscribe(() => {
+        const upload = find();
+        if (upload?.failures === before.failures) return;
+        stopWatching();
+        if (!upload) return resolve();
+        reject(upload.status === 'refused' ? refusal('UNSUPPORTED_FILE') : new UnreachableError());
+      });
+      outbox.retry(mediaId);
+    });
+
+  return { outbox, marked, uploaded };
 }

@@ -1,10 +1,12 @@
-import type { Marking, QueueEntry, ReviewItem } from '@icc/api';
+import type { Marking, Message, QueueEntry, ReviewItem } from '@icc/api';
 import { mediaIdsIn, type Correction } from '@icc/domain';
 import { createStore } from 'zustand';
-import { persist } from 'zustand/middleware';
 import type { Services } from '../../../platform';
 import { openDelivery } from './delivery';
+import { keptDrafts } from './kept-drafts';
 import { keyOf, pendingFor, type Take } from './writes';
+
+export type MessageDraft = Pick<Message, 'id' | 'body' | 'voice'>;
 
 interface Given {
   entry: QueueEntry;
@@ -19,15 +21,12 @@ export const entryOf = (item: ReviewItem): QueueEntry => ({
   take: item.attempt.take,
 });
 
-/** A teacher's marking that is in hand or on its way. Nothing here waits for the network. */
+/** A teacher's marks and messages that are in hand or on their way, all kept in the browser. */
 export function openDesk(services: Services, teacherId: string) {
-  const { outbox, marked } = openDelivery(services, teacherId);
+  const { outbox, marked, uploaded } = openDelivery(services, teacherId);
   const given = createStore<Given[]>(() => []);
-  const drafts = createStore(
-    persist((): Record<string, Marking | undefined> => ({}), {
-      name: `icc:console:${teacherId}:markings`,
-    }),
-  );
+  const drafts = keptDrafts<Marking>(teacherId, 'markings');
+  const messages = keptDrafts<MessageDraft>(teacherId, 'messages');
   const ownFeedbackIds = new Set<string>();
   const voiceUrls = new Map<string, string>();
 
@@ -51,6 +50,7 @@ export function openDesk(services: Services, teacherId: string) {
     given,
     drafts,
     setDraft,
+    messages,
     ownFeedbackIds,
 
     isMarked(take: Take) {
@@ -62,6 +62,16 @@ export function openDesk(services: Services, teacherId: string) {
       const mediaId = await outbox.add({ type: 'uploadVoice', file });
       voiceUrls.set(mediaId, URL.createObjectURL(file));
       return mediaId;
+    },
+
+    /** The server takes nothing that names a recording which it lacks. */
+    voicesUploaded: (content: unknown) => Promise.all(mediaIdsIn(content).map(uploaded)),
+
+    /** For a teacher whose account is deleted. */
+    async forget() {
+      drafts.persist.clearStorage();
+      messages.persist.clearStorage();
+      await Promise.all(outbox.items().map(({ id }) => outbox.withdraw(id)));
     },
 
     /** This browser's own copy, which plays before the server has one. */

@@ -36,7 +36,7 @@ export function useVoice() {
     take.current = begun;
   }
 
-  /** Ends a recording, and resolves once it is part of the marking; to false if it was lost. */
+  /** Ends a recording, and resolves once it is kept; to false if it was lost. */
   async function finish() {
     const { hasBegun, kept } = take.current;
     take.current.hasBegun = false;
@@ -44,7 +44,12 @@ export function useVoice() {
     return !hasBegun || kept;
   }
 
-  return { recorder, target, toggle, finish };
+  function discard() {
+    take.current.hasBegun = false;
+    recorder.discard();
+  }
+
+  return { recorder: { ...recorder, discard }, target, toggle, finish };
 }
 
 export type Voice = ReturnType<typeof useVoice>;
