@@ -11,6 +11,7 @@ const atRest = () => ({
   /** What the user says to the permission prompt. */
   prompt: async () => 'granted',
   isBusy: false,
+  canFinish: true,
   decibels: -20,
   mode: {},
   players: [] as AudioPlayer[],
@@ -76,6 +77,8 @@ class AudioRecorder extends SharedObject {
     disk.set(this.uri, (this.getStatus().durationMillis * this.options.bitRate) / 8000);
     this.state = 'stopped';
     this.recordedMs = 0;
+    if (isIos && !audio.canFinish) throw new Error('Failed to stop.');
+    return isIos ? undefined : { url: audio.canFinish ? this.uri : undefined };
   }
   interrupt() {
     if (!this.isRecording || this.isReleased) return;

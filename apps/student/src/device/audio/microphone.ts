@@ -1,3 +1,4 @@
+import { isRecord } from '@icc/domain';
 import {
   AudioModule,
   AudioQuality,
@@ -22,6 +23,9 @@ const MONO_AAC: RecordingOptions = {
   ios: { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.HIGH },
   web: {},
 };
+
+/** Android doesn't reject when it can't finish a file, as on a full disk. It only names none. */
+const isUnfinished = (outcome: unknown) => isRecord(outcome) && !outcome.url;
 
 const isAllowed = async () =>
   (await getRecordingPermissionsAsync()).granted ||
@@ -61,8 +65,9 @@ export const startRecording: StartRecording = async () => {
     soFar: () => null,
     async stop() {
       const { uri } = recorder;
-      await recorder.stop().finally(release);
-      return uri ? { address: uri, extension: 'm4a', discard: () => new File(uri).delete() } : null;
+      const hasFailed = await recorder.stop().then(isUnfinished).finally(release);
+      if (!uri || hasFailed) return null;
+      return { address: uri, extension: 'm4a', discard: () => new File(uri).delete() };
     },
   };
 };

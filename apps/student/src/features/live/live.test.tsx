@@ -7,7 +7,9 @@ import { Dimensions, StatusBar, Text } from 'react-native';
 import { scriptProvider, scriptRoom } from '../../../../../packages/live/test/scripted-room';
 import { launchApp, rememberAccount } from '../../../test/app';
 import { repliesFor } from '../../../test/family';
+import { audio } from '../../../test/mocks/expo-audio';
 import { scriptServer } from '../../../test/server';
+import { setAudioMode } from '../../device/audio/audio-mode';
 
 jest.mock('expo-calendar/legacy', () => ({
   createEventInCalendarAsync: jest.fn(),
@@ -95,6 +97,16 @@ test('only the student opens their microphone, and a refusal leads to Settings',
 
   act(() => calls[0].link.onTrouble('microphoneRefused'));
   expect(screen.getByRole('button', { name: /settings/i })).toBeOnTheScreen();
+});
+
+test("a sound played during a class leaves the call's audio mode alone", async () => {
+  await joinClass();
+  await setAudioMode('playback');
+  expect(audio.mode).toEqual({});
+
+  await press('Leave the live class');
+  await setAudioMode('playback');
+  expect(audio.mode).toMatchObject({ allowsRecording: false });
 });
 
 test('on its side the room keeps its call and the screen awake, and leaving gives both back', async () => {

@@ -71,6 +71,19 @@ test('a take is mono AAC at 64 kbit/s, and is in the document folder before it i
   expect(audio.mode.allowsRecording).toBe(false);
 });
 
+test('a take whose file could not be finished is reported, and the earlier one stands', async () => {
+  const { answers } = await setUp();
+  await recordFor(2_000);
+  await press('Stop');
+  audio.canFinish = false;
+  await recordFor(3_000, 'Record again');
+  await press('Stop');
+
+  expect(screen.getByText(/The microphone didn't work/)).toBeOnTheScreen();
+  expect(answers).toHaveLength(1);
+  expect(disk.has(takePath(answers[0]))).toBe(true);
+});
+
 test('recording again replaces the answer and removes the earlier take', async () => {
   const { answers } = await setUp();
   await recordFor(1_000);

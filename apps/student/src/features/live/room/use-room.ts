@@ -3,6 +3,7 @@ import type { LiveRoomProvider } from '@icc/ports';
 import NetInfo from '@react-native-community/netinfo';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { leaveModeToCall } from '../../../device/audio/audio-mode';
 import { useStudent } from '../../../offline';
 
 /** Stays in the room for as long as the screen is mounted. */
@@ -14,6 +15,8 @@ export function useRoom(provider: LiveRoomProvider, sessionId: string) {
       fetchTicket: (signal) => client.api.live.studentTicket({ studentId, sessionId }, { signal }),
     }),
   );
+
+  useEffect(() => leaveModeToCall(), []);
 
   useEffect(() => {
     room.join();
