@@ -93,7 +93,7 @@ test("our server's word that the session has ended signs the device out", async 
   const phone = await phoneWith(() => refuse('SESSION_ENDED'));
   await expect(phone.api.accounts.me()).rejects.toMatchObject({ code: 'SESSION_ENDED' });
   expect(phone.stored.token).toBeNull();
-  expect(phone.onAccount).toHaveBeenCalledWith(null);
+  expect(phone.onAccount).toHaveBeenCalledWith(null, false);
 });
 
 test("a slow refresh doesn't undo a sign-out", async () => {
