@@ -104,7 +104,7 @@ test("a sound played during a class leaves the call's audio mode alone", async (
   await setAudioMode('playback');
   expect(audio.mode).toEqual({});
 
-  await press('Leave the live class');
+  screen.unmount();
   await setAudioMode('playback');
   expect(audio.mode).toMatchObject({ allowsRecording: false });
 });
