@@ -19,7 +19,7 @@ const WaitingRow = ({ icon: Icon, ...row }: RowProps & { icon: LucideIcon }) => 
 
 /** The sidebar has these counts too, but on a small screen it is folded away. */
 export function WaitingWork() {
-  const { t } = useTranslation(['institute', 'common', 'review', 'messages']);
+  const { t } = useTranslation(['institute', 'common']);
   const count = useWaitingCount();
   const unread = useUnreadThreads();
   if (!count && !unread) return null;
@@ -31,7 +31,7 @@ export function WaitingWork() {
           icon={Headphones}
           to="/review"
           title={t('common:nav.review')}
-          facts={[t('review:waiting', { count })]}
+          facts={[t('common:count.waiting', { count })]}
         />
       )}
       {!!unread && (
@@ -39,7 +39,7 @@ export function WaitingWork() {
           icon={MessageCircle}
           to="/messages"
           title={t('common:nav.messages')}
-          facts={[t('messages:unread', { unread })]}
+          facts={[t('common:count.unread', { unread })]}
         />
       )}
     </Rows>

@@ -12,7 +12,7 @@ export function InboxEntry({
   thread: Outputs['messages']['inbox']['threads'][number];
 }) {
   const { classId, className, student, latest, unread } = thread;
-  const { t } = useTranslation('messages');
+  const { t } = useTranslation(['messages', 'common']);
   const words = latest.body || t('voice');
 
   return (
@@ -39,7 +39,7 @@ export function InboxEntry({
           {unread > 0 && (
             <Badge variant="filled" flex="none">
               <span aria-hidden>{unread}</span>
-              <VisuallyHidden>{t('unread', { unread })}</VisuallyHidden>
+              <VisuallyHidden>{t('common:count.unread', { unread })}</VisuallyHidden>
             </Badge>
           )}
         </Group>

@@ -7,12 +7,12 @@ import { RefusedWrites, SendingStatus } from './unsent';
 import { useWaitingCount } from './waiting';
 
 export function ReviewPage() {
-  const { t } = useTranslation('review');
+  const { t } = useTranslation(['review', 'common']);
   const filters = useFilters();
   const count = useWaitingCount(filters);
   const subtitle = (
     <>
-      {t('waiting', { count })} <SendingStatus />
+      {t('common:count.waiting', { count })} <SendingStatus />
     </>
   );
 
