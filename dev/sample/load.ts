@@ -17,7 +17,7 @@ import { addStaff } from './staff';
 import { fillQueue } from './review';
 import { study } from './study';
 
-async function load(services: Services, inbox: Inbox) {
+export async function loadSample(services: Services, inbox: Inbox) {
   const opened = await Promise.all(
     INSTITUTES.map((institute) => openInstitute(services, institute)),
   );
@@ -70,6 +70,6 @@ export async function ensureSample(services: Services, inbox: Inbox) {
   if (await db.selectFrom('institute').select('id').executeTakeFirst()) return;
 
   await db.schema.createTable(UNFINISHED).ifNotExists().execute();
-  await load(services, inbox);
+  await loadSample(services, inbox);
   await db.schema.dropTable(UNFINISHED).execute();
 }

@@ -87,6 +87,7 @@ export async function startProduction(settings = {}, options = {}) {
     log: server.log,
     inbox: smtp.inbox,
     mailOutage: smtp.outage,
+    services: { ...inviter, publicUrl: url },
     ...createCast(url, smtp.inbox, inviter),
     admin: (...args) => promisify(execFile)('npm', ['run', 'admin', '--', ...args], { env }),
 
