@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { expectAccessible } from '../support/axe';
 import { signInToConsole } from '../support/console';
 import { expect, test } from '../support/fixtures';
 import { endLiveClass, joinLiveClass, WITH_CAMERA } from '../support/live';
@@ -48,6 +49,7 @@ test('a class is scheduled, held with a recitation, and its attendance corrected
   await press(desk, 'Give Maryam the floor');
   await press(phone, 'Speak');
   await expect(desk.getByText('The class is listening')).toBeVisible();
+  await Promise.all([phone, desk].map((page) => expectAccessible(page, 'live room')));
   await press(desk, 'End the turn');
   await expect(shown(phone, 'Raise my hand')).toBeVisible();
 
