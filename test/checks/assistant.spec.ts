@@ -1,4 +1,5 @@
 import { openAssistant, test } from '../support/assistant';
+import { expectAccessible } from '../support/axe';
 import { goTo, signInToConsole } from '../support/console';
 import { DESKTOP, expect, test as withNoModel } from '../support/fixtures';
 import { openTab, press, shown, signIn } from '../support/student-app';
@@ -52,6 +53,7 @@ for (const { type, words, seen, time, tab } of DRAFTS) {
 
     await openAssistant(desk);
     await panel.getByRole('link', { name: words }).click();
+    await expectAccessible(desk, 'draft');
     await press(desk, 'Approve');
     const approval = desk.getByRole('dialog', { name: /this/ });
     await expect(approval).toContainText(/Saturday.*1 student/);

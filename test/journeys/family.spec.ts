@@ -1,5 +1,6 @@
 import { sampleExercise, testQuestion, withLesson, workOf } from '../../apps/server/test/lessons';
 import { download } from '../../apps/server/test/media';
+import { expectAccessible } from '../support/axe';
 import { signInToConsole } from '../support/console';
 import { DESKTOP, expect, PHONE, test } from '../support/fixtures';
 import {
@@ -61,6 +62,7 @@ test('journey family: two children work offline on one phone, and each is marked
 
     await openTab(phone, 'Profile');
     await press(phone, 'Set a PIN');
+    await expectAccessible(phone, 'PIN pad');
     await enterPin(phone);
     await enterPin(phone);
     await expect(phone.getByRole('button', { name: 'Change my PIN' })).toBeVisible();
@@ -76,6 +78,7 @@ test('journey family: two children work offline on one phone, and each is marked
 
     await phone.goto('/');
     await press(phone, 'Back');
+    await expectAccessible(phone, 'who is studying');
     await press(phone, 'Maryam');
     await sitTheTest(phone, 'True');
     await phone.goto('/');
