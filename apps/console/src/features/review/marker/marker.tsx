@@ -1,24 +1,17 @@
 import type { ReviewItem } from '@icc/api';
-import { recordingsIn } from '@icc/domain';
-import { Button, Paper, Stack } from '@mantine/core';
+import { Button, Stack } from '@mantine/core';
 import { Repeat } from 'lucide-react';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, notifyError, WithAside } from '../../../ui';
 import { useDesk } from '../desk/desk-provider';
 import { KeyCap, useKeys } from '../keys';
-import { Answer } from './answer';
-import { EarlierTakes } from './earlier-takes';
 import styles from './marker.module.css';
-import { Pins } from './pins';
 import { REPLY, ReplyPanel, steppedGrade } from './reply-panel';
 import { SavedCorrections } from './saved-corrections';
-import { useListening } from './use-listening';
 import { useMarking } from './use-marking';
 import { useVoice } from './use-voice';
-import { WhoseWork } from './whose-work';
-
-const SEEK_MS = 3_000;
+import { WorkSheet } from './work-sheet';
 
 const takeFocus = (section: HTMLElement | null) => section?.focus({ preventScroll: true });
 
@@ -37,7 +30,6 @@ export function Marker({ item, knownFeedbackId, playsAtOnce, extraAction, onSent
   const desk = useDesk();
   const inHand = useMarking(item);
   const voice = useVoice();
-  const listening = useListening(recordingsIn(item.attempt.answer), playsAtOnce ?? false);
   const [knownId, setKnownId] = useState(knownFeedbackId);
   const textRef = useRef<HTMLTextAreaElement>(null);
   const isSending = useRef(false);
@@ -63,11 +55,6 @@ export function Marker({ item, knownFeedbackId, playsAtOnce, extraAction, onSent
   }
 
   useKeys({
-    Space: listening.toggle,
-    ArrowLeft: () => listening.skip(-SEEK_MS),
-    ArrowRight: () => listening.skip(SEEK_MS),
-    KeyS: listening.nextSpeed,
-    KeyL: listening.toggleLoop,
     ArrowUp: () => change({ grade: steppedGrade(shownGrade, 1, points) }),
     ArrowDown: () => change({ grade: steppedGrade(shownGrade, -1, points) }),
     KeyT: () => textRef.current?.focus(),
@@ -103,12 +90,7 @@ export function Marker({ item, knownFeedbackId, playsAtOnce, extraAction, onSent
         </Notice>
       )}
       <WithAside aside={aside}>
-        <Paper withBorder radius="lg" className={styles.sheet}>
-          <WhoseWork item={item} />
-          <Answer item={item} inHand={inHand} listening={listening} />
-          <Pins inHand={inHand} voice={voice} onHear={listening.playMoment} />
-          <EarlierTakes item={item} />
-        </Paper>
+        <WorkSheet item={item} inHand={inHand} voice={voice} playsAtOnce={playsAtOnce} />
       </WithAside>
       <div className={styles.actions}>
         {extraAction && <div className={styles.extra}>{extraAction}</div>}

@@ -1,18 +1,17 @@
 import type { QueueEntry } from '@icc/api';
 import { recordingsIn } from '@icc/domain';
-import { Button } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { CheckCheck } from 'lucide-react';
 import { memo, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { useQueries } from '../../../platform';
 import { EmptyState, ErrorState, Loaded, LoadingState, notifyError } from '../../../ui';
 import { useDesk } from '../desk/desk-provider';
-import { KeyCap, useKeys } from '../keys';
+import { useKeys } from '../keys';
 import { Marker, type MarkerProps } from '../marker/marker';
 import { useRecordingFile } from '../marker/use-recording-file';
 import type { QueueFilters } from './filters';
+import { UndoButton } from './undo-button';
 import { UpNext } from './up-next';
 import { useQueue } from './use-queue';
 
@@ -46,7 +45,6 @@ export function Queue({ filters }: { filters: QueueFilters }) {
   const { t } = useTranslation('review');
   const desk = useDesk();
   const { query, current, ahead, open, skip } = useQueue(filters);
-  const last = useStore(desk.given, (given) => given.at(-1));
   const [isUnderWay, setUnderWay] = useState(false);
 
   const undo = useCallback(
@@ -61,21 +59,7 @@ export function Queue({ filters }: { filters: QueueFilters }) {
     window.scrollTo({ top: 0 });
   }, [open]);
 
-  const undoButton = useMemo(
-    () =>
-      last && (
-        <Button
-          variant="subtle"
-          color="gray"
-          px="xs"
-          rightSection={<KeyCap>U</KeyCap>}
-          onClick={undo}
-        >
-          {t('undo', { name: last.entry.studentName })}
-        </Button>
-      ),
-    [last, t, undo],
-  );
+  const undoButton = useMemo(() => <UndoButton onUndo={undo} />, [undo]);
 
   if (!current) {
     if (query.isError)
