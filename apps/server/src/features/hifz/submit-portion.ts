@@ -1,7 +1,7 @@
 import { refusal, type Inputs } from '@icc/api';
 import { asSent, ayatIn, cite, LANGUAGES, portionExercise, rangesOf } from '@icc/domain';
 import { everJoinedClasses } from '../../platform/access';
-import type { Database } from '../../platform/database/connect';
+import { isDuplicate, type Database } from '../../platform/database/connect';
 import { forStudent, found } from '../../platform/routes';
 import { announceWork } from '../work/announce';
 import { markedColumns } from '../work/attempts';
@@ -60,12 +60,17 @@ async function store(trx: Database, sent: Sent, afterClosing: boolean) {
   return true;
 }
 
+/** A portion's id also names its exercise and its attempt, and may be that of some other one. */
+function refuseTakenId(error: unknown): never {
+  throw isDuplicate(error) ? refusal('NOT_FOUND') : error;
+}
+
 export const submitPortion = forStudent.hifz.submitPortion.handler(async ({ context, input }) => {
   const intake = found(await intakeFor(context.db, input));
   await context.db.transaction().execute(async (trx) => {
     const record = found((await lockRecords(trx, intake.instituteId, [input.studentId]))[0]);
     await ensurePortion('parts', input.parts.flat());
-    if (!(await store(trx, input, intake.afterClosing))) return;
+    if (!(await store(trx, input, intake.afterClosing).catch(refuseTakenId))) return;
     await saveRecord(trx, withPortion(record, input, asSent));
   });
   await attachRecordings(context, input.studentId);
