@@ -2,7 +2,7 @@ import { act, StrictMode, useEffect } from 'react';
 import { createRoot } from 'react-dom/client';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { versionedServer } from '../../../test/versioned-server';
-import { TeacherContext } from '../../platform';
+import { TeacherContext, useSession } from '../../platform';
 import { useAutosave } from './use-autosave';
 
 vi.stubGlobal('IS_REACT_ACT_ENVIRONMENT', true);
@@ -87,4 +87,22 @@ test('closing the tab asks first only while something is unsaved', async ({ task
   expect(asksBeforeClosing()).toBe(true);
   await pass(1);
   expect(asksBeforeClosing()).toBe(false);
+});
+
+test('an unsaved edit waits for its own teacher while a colleague is signed in', async ({
+  task,
+}) => {
+  const signIn = (id) => useSession.setState({ account: { users: [{ id }] } });
+  const server = versionedServer({ title: '' });
+  const editor = openEditor(task.id, server);
+  act(() => editor.setValue({ title: 'Sukun' }));
+  signIn('yusuf');
+  editor.leave();
+  await pass(30);
+  expect(server.stored.value).toEqual({ title: '' });
+
+  signIn('maryam');
+  openEditor(task.id, server);
+  await pass(2);
+  expect(server.stored.value).toEqual({ title: 'Sukun' });
 });

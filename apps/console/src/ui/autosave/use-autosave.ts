@@ -1,6 +1,7 @@
+import { refusal } from '@icc/api';
 import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
-import { useTeacher } from '../../platform';
+import { useSession, useTeacher } from '../../platform';
 import { openSaver } from './open-saver';
 import type { Remote, Versioned } from './saver';
 
@@ -11,9 +12,20 @@ interface AutosaveOptions<T> extends Remote<T> {
   stored: Versioned<T>;
 }
 
+/** A saver outlives a sign-out, and must not go on in the name of the next teacher to sign in. */
+const onlyAs = <T>(teacherId: string, remote: Remote<T>): Remote<T> => ({
+  ...remote,
+  save: (value, versions) =>
+    useSession.getState().account?.users.some(({ id }) => id !== teacherId)
+      ? Promise.reject(refusal('SESSION_ENDED'))
+      : remote.save(value, versions),
+});
+
 /** State that saves itself as it changes, and on leaving. */
-export function useAutosave<T extends object>({ key, stored, ...remote }: AutosaveOptions<T>) {
-  const saver = openSaver(`${useTeacher().id}:${key}`, stored, remote);
+export function useAutosave<T extends object>({ key, stored, ...calls }: AutosaveOptions<T>) {
+  const teacherId = useTeacher().id;
+  const remote = onlyAs(teacherId, calls);
+  const saver = openSaver(`${teacherId}:${key}`, stored, remote);
   const { store, edit, flush, keepMine, takeTheirs } = saver;
 
   useEffect(() => {
