@@ -3,7 +3,7 @@ import { useDisclosure, useNetwork } from '@mantine/hooks';
 import { WifiOff } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Outlet, useNavigation } from 'react-router';
-import { DeskProvider } from '../features/review/desk/desk-provider';
+import { DeskProvider } from '../features/desk/desk-provider';
 import { useAssistant } from '../features/assistant/use-assistant';
 import { useInstitute } from '../platform';
 import { Cover, Notice } from '../ui';

@@ -8,7 +8,7 @@ import { Link } from 'react-router';
 import { useClient, useQueries, useSession, useTeacher } from '../../platform';
 import { DialogButton, Form, Loaded, Notice, notify, Panel, useServerForm } from '../../ui';
 import { forgetUnsavedCopies } from '../../ui/autosave/unsaved-copy';
-import { useDesk } from '../review/desk/desk-provider';
+import { useDesk } from '../desk/desk-provider';
 import { needsSuccessor, SuccessorField, type Leaving } from '../staff/successor-field';
 import { ConfirmPasswordForm } from './confirm-password-form';
 import { PasswordField } from './fields';

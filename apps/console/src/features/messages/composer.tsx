@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { errorMessage, useServices } from '../../platform';
 import { Notice } from '../../ui';
-import { useDesk } from '../review/desk/desk-provider';
+import { useDesk } from '../desk/desk-provider';
 import { useDraft, type Address } from './drafts';
 import { MessageFields } from './message-fields';
 import styles from './messages.module.css';

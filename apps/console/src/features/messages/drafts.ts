@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { newId } from '../../platform';
-import type { MessageDraft } from '../review/desk/desk';
-import { useDesk } from '../review/desk/desk-provider';
+import type { MessageDraft } from '../desk/desk';
+import { useDesk } from '../desk/desk-provider';
 
 export interface Address {
   classId: string;

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n';
 import { AudioPlayer, MicrophoneProblem } from '../../ui/media';
 import { RecordingBar } from '../../ui/media/recording/recording-bar';
-import { useDesk } from '../review/desk/desk-provider';
+import { useDesk } from '../desk/desk-provider';
 import { useVoice } from '../review/marker/use-voice';
 
 type Content = Pick<Message, 'body' | 'voice'>;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useLocation, useNavigate } from 'react-router';
 import { useQueries, useRouteId } from '../../platform';
 import { Loaded, notifyError, notifyUndo, Page } from '../../ui';
-import { useDesk } from './desk/desk-provider';
+import { useDesk } from '../desk/desk-provider';
 import { Marker } from './marker/marker';
 import { RefusedWrites } from './unsent';
 

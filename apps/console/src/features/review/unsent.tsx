@@ -3,8 +3,8 @@ import { CloudUpload } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import { Notice, notifyError } from '../../ui';
-import { useDesk, usePendingWrites } from './desk/desk-provider';
-import type { PendingWrite } from './desk/writes';
+import { useDesk, usePendingWrites } from '../desk/desk-provider';
+import type { PendingWrite } from '../desk/writes';
 
 export function SendingStatus() {
   const { t } = useTranslation('review');

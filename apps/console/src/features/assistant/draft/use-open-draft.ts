@@ -4,7 +4,7 @@ import { useNavigate } from 'react-router';
 import type { Edit } from '../../../editors';
 import { useServices } from '../../../platform';
 import { notify, useAutosave } from '../../../ui';
-import { useDesk } from '../../review/desk/desk-provider';
+import { useDesk } from '../../desk/desk-provider';
 
 export type StoredDraft = Outputs['assistant']['assistantDraft'];
 

@@ -1,8 +1,8 @@
 import type { HifzStudent } from '@icc/api';
 import { mediaIdsIn, portionsInHand, type Pin, type Portion, type Rating } from '@icc/domain';
 import { useState } from 'react';
-import { useDesk, usePendingWrites } from '../../review/desk/desk-provider';
-import type { Write } from '../../review/desk/writes';
+import { useDesk, usePendingWrites } from '../../desk/desk-provider';
+import type { Write } from '../../desk/writes';
 import { UNMARKED } from '../../review/marker/use-draft';
 import type { HifzClass } from '../use-hifz-class';
 

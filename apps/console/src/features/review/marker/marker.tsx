@@ -4,7 +4,7 @@ import { Repeat } from 'lucide-react';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, notifyError, WithAside } from '../../../ui';
-import { useDesk } from '../desk/desk-provider';
+import { useDesk } from '../../desk/desk-provider';
 import { KeyCap, useKeys } from '../keys';
 import styles from './marker.module.css';
 import { REPLY, ReplyPanel, steppedGrade } from './reply-panel';

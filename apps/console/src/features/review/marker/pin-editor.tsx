@@ -4,7 +4,7 @@ import { Bookmark, BookmarkCheck, ChevronDown } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { newId } from '../../../platform';
 import { notifyError } from '../../../ui';
-import { useDesk } from '../desk/desk-provider';
+import { useDesk } from '../../desk/desk-provider';
 import { useSavedCorrections } from './use-saved-corrections';
 import type { Voice } from './use-voice';
 import { VoiceNote } from './voice-note';

@@ -4,7 +4,7 @@ import { Trash2 } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../../platform';
 import { notifyError, notifyUndo, Panel, useWrite } from '../../../ui';
-import { useDesk } from '../desk/desk-provider';
+import { useDesk } from '../../desk/desk-provider';
 import { KeyCap, useKeys } from '../keys';
 import { CorrectionName } from './correction-name';
 import { useSavedCorrections } from './use-saved-corrections';

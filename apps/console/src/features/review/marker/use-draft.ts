@@ -3,7 +3,7 @@ import { LIMITS, type Pin } from '@icc/domain';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { newId } from '../../../platform';
-import { useDesk } from '../desk/desk-provider';
+import { useDesk } from '../../desk/desk-provider';
 
 export const UNMARKED: Marking = {
   grade: null,

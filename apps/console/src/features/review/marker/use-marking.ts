@@ -1,9 +1,9 @@
 import type { Marking, ReviewItem } from '@icc/api';
 import { isSameWord, type Correction, type RecitedWord } from '@icc/domain';
 import { useState } from 'react';
-import { entryOf, type Desk } from '../desk/desk';
-import { useDesk } from '../desk/desk-provider';
-import { keyOf, pendingFor } from '../desk/writes';
+import { entryOf, type Desk } from '../../desk/desk';
+import { useDesk } from '../../desk/desk-provider';
+import { keyOf, pendingFor } from '../../desk/writes';
 import { UNMARKED, useDraft } from './use-draft';
 
 function lastGiven({ outbox }: Desk, item: ReviewItem): Marking {

@@ -1,7 +1,7 @@
 import type { Correction } from '@icc/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useQueries } from '../../../platform';
-import { usePendingWrites } from '../desk/desk-provider';
+import { usePendingWrites } from '../../desk/desk-provider';
 
 /** Including those still on their way, which can be attached at once. */
 export function useSavedCorrections(): Correction[] {

@@ -2,7 +2,7 @@ import { LIMITS, type AudioRef } from '@icc/domain';
 import { useEffect, useRef, useState } from 'react';
 import { notifyError } from '../../../ui';
 import { useRecorder } from '../../../ui/media';
-import { useDesk } from '../desk/desk-provider';
+import { useDesk } from '../../desk/desk-provider';
 
 /** One microphone for the reply and all its pins. `target` names the one that it is recording. */
 export function useVoice() {

@@ -3,7 +3,7 @@ import { ActionIcon, Box, Button, Group } from '@mantine/core';
 import { Mic, Square, Trash2 } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { AudioPlayer, LevelMeter, MicrophoneProblem } from '../../../ui/media';
-import { useDesk } from '../desk/desk-provider';
+import { useDesk } from '../../desk/desk-provider';
 import { KeyCap } from '../keys';
 import type { Voice } from './use-voice';
 

@@ -6,7 +6,7 @@ import { memo, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useQueries } from '../../../platform';
 import { EmptyState, ErrorState, Loaded, LoadingState, notifyError } from '../../../ui';
-import { useDesk } from '../desk/desk-provider';
+import { useDesk } from '../../desk/desk-provider';
 import { useKeys } from '../keys';
 import { Marker, type MarkerProps } from '../marker/marker';
 import { useRecordingFile } from '../marker/use-recording-file';

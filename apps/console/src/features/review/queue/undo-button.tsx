@@ -1,7 +1,7 @@
 import { Button } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useDesk } from '../desk/desk-provider';
+import { useDesk } from '../../desk/desk-provider';
 import { KeyCap } from '../keys';
 
 export function UndoButton({ onUndo }: { onUndo: () => void }) {

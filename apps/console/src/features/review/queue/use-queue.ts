@@ -2,7 +2,7 @@ import type { QueueEntry } from '@icc/api';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useQueries } from '../../../platform';
-import { useDesk, usePendingWrites } from '../desk/desk-provider';
+import { useDesk, usePendingWrites } from '../../desk/desk-provider';
 import type { QueueFilters } from './filters';
 
 const FEWEST_AHEAD = 6;

@@ -1,7 +1,7 @@
 import { failureOf, refusal, UnreachableError, type HifzStudent, type ReviewItem } from '@icc/api';
 import { isSamePortion, type Rating } from '@icc/domain';
 import { createOutbox, type Entry } from '@icc/outbox';
-import { newId, type Services } from '../../../platform';
+import { newId, type Services } from '../../platform';
 import { outboxStorage } from './storage';
 import { keyOf, type Write } from './writes';
 

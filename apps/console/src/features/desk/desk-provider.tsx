@@ -1,8 +1,8 @@
 import { useWindowEvent } from '@mantine/hooks';
 import { createContext, use, useEffect, useState, useSyncExternalStore } from 'react';
 import type { ReactNode } from 'react';
-import { useServices, useTeacher } from '../../../platform';
-import { notifyError } from '../../../ui';
+import { useServices, useTeacher } from '../../platform';
+import { notifyError } from '../../ui';
 import { openDesk, type Desk } from './desk';
 
 const DeskContext = createContext<Desk | null>(null);

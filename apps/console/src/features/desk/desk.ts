@@ -1,7 +1,7 @@
 import type { Marking, Message, QueueEntry, ReviewItem } from '@icc/api';
 import { mediaIdsIn, type Correction } from '@icc/domain';
 import { createStore } from 'zustand';
-import type { Services } from '../../../platform';
+import type { Services } from '../../platform';
 import { openDelivery } from './delivery';
 import { keptDrafts } from './kept-drafts';
 import { keyOf, pendingFor, type Take } from './writes';
