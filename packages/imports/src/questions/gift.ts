@@ -5,7 +5,7 @@ import { fullyRight, numericContent, splitAnswers, type GiftAnswer } from './gif
 import { formatOf, hideEscapes, plainText } from './gift-text';
 import type { Line, Reading } from './reading';
 
-// gift-pegjs refuses files that Moodle reads, such as any with a bare colon in a question.
+// Read here because gift-pegjs stops on files that Moodle reads.
 
 interface Context {
   notes: Set<Note>;
