@@ -1,6 +1,9 @@
-// Each screen is its address, then the buttons that lead on from there.
+import { STUDENT } from '../../../dev/sample/people';
+import { PHONE } from '../../support/fixtures';
+import { signIn } from '../../support/student-app';
+import { inspect } from './inspect';
 
-export const studentDoors = {
+const studentDoors = {
   welcome: ['/welcome'],
   'sign in': ['/welcome/sign-in', 'Sign in'],
   'sign up': ['/welcome/sign-up'],
@@ -10,7 +13,7 @@ export const studentDoors = {
   'delete account': ['/delete-account'],
 };
 
-export function studentScreens(sample) {
+function studentScreens(sample) {
   const { letterLessons, suraLessons, handedIn, due, handedBack, coming } = sample;
   const letters = `/classes/${sample.letters.id}`;
   const hifz = `/classes/${sample.circle.id}/hifz`;
@@ -48,43 +51,19 @@ export function studentScreens(sample) {
   };
 }
 
-export const exerciseScreens = ({ oneOfEachKind }) =>
+const exerciseScreens = ({ oneOfEachKind }) =>
   Object.fromEntries(oneOfEachKind.map(({ kind, path }) => [kind, [path]]));
 
-export const consoleDoors = { 'sign in': ['/console/'] };
+export async function inspectStudentApp(newBrowser, sample) {
+  async function asStudent(doors, screens) {
+    const app = await newBrowser(PHONE);
+    await inspect(app, doors);
+    await signIn(app, STUDENT);
+    await inspect(app, screens);
+  }
 
-export function consoleScreens(sample) {
-  const { student, letters, letterLessons, suraLessons, handedIn, due, held, handedBack } = sample;
-  const hifz = `/console/classes/${sample.circle.id}/hifz`;
-  const taught = `/console/classes/${letters.id}`;
-  const editor = `/console/lessons/${suraLessons[1].id}`;
-  return {
-    overview: ['/console/'],
-    assistant: ['/console/', 'Assistant'],
-    review: ['/console/review'],
-    'marked answer': [`/console/review/attempts/${handedBack.id}`],
-    'homework list': ['/console/homework'],
-    'hand-ins': [`/console/homework/${handedIn.id}`],
-    'homework editor': [`/console/homework/${due.id}/edit`],
-    thread: [`/console/messages/${letters.id}/${student.id}`],
-    live: ['/console/live'],
-    attendance: [`/console/live/attendance/${held.id}`],
-    courses: ['/console/courses'],
-    course: [`/console/courses/${letters.courseId}`],
-    'lesson editor': [editor],
-    importer: [editor, 'Import test questions'],
-    classes: ['/console/classes'],
-    class: [taught],
-    "a student's work": [taught, /^Adam, /],
-    roster: [`${taught}?tab=students`],
-    'join card': [`${taught}/card`],
-    student: [`${taught}/students/${student.id}`],
-    'missed questions': [`${taught}/lessons/${letterLessons[0].id}`],
-    reports: [`${taught}/reports`],
-    'hifz week': [hifz],
-    hearing: [`${hifz}/hear`],
-    theme: ['/console/theme'],
-    staff: ['/console/staff'],
-    profile: ['/console/profile'],
-  };
+  await Promise.all([
+    asStudent({}, studentScreens(sample)),
+    asStudent(studentDoors, exerciseScreens(sample)),
+  ]);
 }
