@@ -4,20 +4,27 @@ import { shown } from '../../support/student-app';
 
 const FAILED = /No longer available|Page not found|Nothing here|Something went wrong|didn't load/;
 
-/** Each screen is its address, then the buttons that lead on from there. */
+async function take(page, step) {
+  if (typeof step === 'function') return step(page);
+  if (typeof step === 'string' && step.startsWith('/')) {
+    await page.goto(step);
+    return expect(page.getByRole('heading').or(page.getByRole('button')).first()).toBeVisible();
+  }
+  return page.getByRole('button', { name: step }).first().click();
+}
+
+/**
+ * Each screen is the steps that lead to it from the one before: an address, the name of a button,
+ * or a function of the page. Only a screen whose name starts with "failure" may show one.
+ */
 export async function inspect(page, screens) {
-  for (const [name, [path, ...buttons]] of Object.entries(screens)) {
-    await page.goto(path);
-    await expect(
-      page.getByRole('heading').or(page.getByRole('button')).first(),
-      name,
-    ).toBeVisible();
-    for (const button of buttons) await page.getByRole('button', { name: button }).first().click();
-    await expect(page.getByLabel('Loading', { exact: true })).toHaveCount(0);
+  for (const [name, steps] of Object.entries(screens)) {
+    for (const step of steps) await take(page, step);
+    await expect(page.getByLabel('Loading', { exact: true }), name).toHaveCount(0);
     for (const preview of await page.locator('iframe:visible').all()) {
       await expect(shown(preview.contentFrame(), /./).first(), name).toBeVisible();
     }
-    await expect(shown(page, FAILED), name).toHaveCount(0);
+    await expect(shown(page, FAILED), name).toHaveCount(name.startsWith('failure') ? 1 : 0);
     await expectAccessible(page, name);
   }
 }
