@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { recitedLines } from '@icc/domain';
 import { expect, test } from 'vitest';
+import { handIn, openHomework, withHomework } from '../../../test/homework';
 import {
   openLesson,
   RIGHT,
@@ -107,7 +108,7 @@ test.each([
   expect(await waitingFor(teacher)).toHaveLength(1);
 });
 
-test("a test's answer can be redone only once handed back, and its key is hidden meanwhile", async () => {
+test("a test's answer can be redone only once handed back, and is then its teacher's to mark", async () => {
   const { room, teacher, attempts, read, scores } = await satTest([testQuestion()], [WRONG]);
   const { redoAttempt } = room.student.api.review;
   const redo = redoOf(room, attempts[0], RIGHT);
@@ -124,9 +125,11 @@ test("a test's answer can be redone only once handed back, and its key is hidden
   await redoAttempt(redo);
   expect((await redoAttempt(redo)).item.attempt).toMatchObject({
     take: 2,
-    outcome: 'right',
+    outcome: 'awaiting',
     earlier: [{ take: 1, answer: WRONG, feedback: { text: 'Read it slowly' } }],
   });
+  expect(await scores(), 'the key had been shown').toEqual(twice(null, false));
+  await grade(teacher, (await waitingFor(teacher))[0], { grade: 1 });
   expect(await scores()).toEqual(twice(100, true));
   expect(await refusedWith(grade(teacher, attempts[0], { grade: 0 }))).toBe('STALE_VERSION');
 
@@ -135,6 +138,15 @@ test("a test's answer can be redone only once handed back, and its key is hidden
     answer: RIGHT,
     earlier: [{ take: 2, answer: WRONG, feedback: null }, { take: 1 }],
   });
+});
+
+test("a homework's answer that is done again waits for its teacher too", async () => {
+  const room = await withHomework(await world.newClassroom());
+  await handIn(room, [WRONG]);
+  const [{ attempt }] = (await openHomework(room)).items;
+  await grade(room.teacher, attempt, { isHandedBack: true });
+  await room.student.api.review.redoAttempt(redoOf(room, attempt, RIGHT));
+  expect(await waitingFor(room.teacher)).toMatchObject([{ take: 2, answer: RIGHT, score: null }]);
 });
 
 test('a redo that crosses with a change of mind is kept, for the teacher to mark', async () => {

@@ -45,7 +45,6 @@ const handingBack = (trx: Database, { attemptId, take }: Redo) =>
     .select('withdrawnAt')
     .executeTakeFirst();
 
-/** By then the right answer may have been shown, so the teacher decides what it is worth. */
 const FOR_THE_TEACHER = { status: 'awaitingReview', earned: null, outOf: null } as const;
 
 async function redo(trx: Database, sent: Redo) {
@@ -63,12 +62,15 @@ async function redo(trx: Database, sent: Redo) {
     .returning('id')
     .executeTakeFirst();
 
+  // The right answer may have been shown by now, so only a teacher can say what this one is worth.
+  const changesMark = attempt.submissionId !== null || withdrawnAt !== null;
+
   if (isNew && !isSurplus) {
     await trx
       .updateTable('attempt')
       .set({
         ...marked,
-        ...(withdrawnAt && marked.status === 'autoMarked' && FOR_THE_TEACHER),
+        ...(changesMark && marked.status === 'autoMarked' && FOR_THE_TEACHER),
         parts: JSON.stringify(marked.parts),
         grade: null,
         afterClosing: attempt.afterClosing,
