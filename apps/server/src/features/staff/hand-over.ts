@@ -26,20 +26,33 @@ export const classesTaughtAlone = (db: Database, teacherId: string | Expression<
     .having(sql<number>`count(*)`, '=', 1)
     .select('own.classId');
 
-/** Gives the successor whatever would be left with nobody: ownership, and classes taught alone. */
+/** Any other homework is reached through the classes that were given it. */
+const handOverUnsetHomework = (tx: Database, leaverId: string, authorId: string) =>
+  tx
+    .updateTable('homework')
+    .set({ authorId })
+    .where('authorId', '=', leaverId)
+    .where(sql<boolean>`not exists (select from assignment where "homeworkId" = homework.id)`)
+    .execute();
+
+/**
+ * Gives the successor whatever would be left with nobody: ownership, classes taught alone, and
+ * unpublished homework. Where only homework is left and no successor is named, the owner gets it.
+ */
 export async function handOver(
   tx: Database,
   leaver: Pick<Teacher, 'id' | 'instituteId'>,
   successorId: string | undefined,
 ) {
   const colleagues = (await lockStaff(tx, leaver.instituteId)).filter(({ id }) => id !== leaver.id);
-  const needsOwner = !colleagues.some(({ isOwner }) => isOwner);
+  const owner = colleagues.find(({ isOwner }) => isOwner);
   const classes = await classesTaughtAlone(tx, leaver.id).execute();
-  if (!needsOwner && classes.length === 0) return;
-
-  const teacherId = colleagues.find(({ id }) => id === successorId)?.id;
+  const named = colleagues.find(({ id }) => id === successorId);
+  const teacherId = (classes.length > 0 ? named : (named ?? owner))?.id;
   if (!teacherId) throw refusal('HAND_OVER_FIRST');
-  if (needsOwner) {
+
+  await handOverUnsetHomework(tx, leaver.id, teacherId);
+  if (!owner) {
     await tx.updateTable('user').set({ isOwner: true }).where('id', '=', teacherId).execute();
   }
   if (classes.length > 0) {

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { SOCKET_UNAUTHORIZED } from '@icc/api';
 import { describe, expect, test } from 'vitest';
 import { acceptInvitation } from '../../../../../dev/people';
+import { withHomework } from '../../../test/homework';
 import { leftovers } from '../../../test/leftovers';
 import {
   openLesson,
@@ -99,6 +100,20 @@ describe('removing a teacher', () => {
 
     expect((await owner.api.classes.classes()).classes).toMatchObject([{ id }]);
     expect(await sees(owner)).toBe(false);
+  });
+
+  test.each(['the successor', 'the owner'])('leaves unpublished homework to %s', async (heir) => {
+    const { owner, teacher, colleague, ...room } = await school();
+    const { homeworkId } = await withHomework({ ...room, teacher });
+    const { draft } = await teacher.api.homework.homeworkDraft({ homeworkId });
+    const [leaver, successor] = heir === 'the owner' ? [colleague] : [teacher, colleague];
+    const { id } = await leaver.api.homework.createHomework({ courseId: room.courseId, draft });
+    await owner.api.staff.removeTeacher({ teacherId: leaver.id, successorId: successor?.id });
+
+    const open = ({ api }, homeworkId) => refusedWith(api.homework.homeworkDraft({ homeworkId }));
+    expect(await open(successor ?? owner, id)).toBeUndefined();
+    expect(await open(successor ? owner : teacher, id)).toBe('NOT_FOUND');
+    expect(await open(owner, homeworkId)).toBe('NOT_FOUND');
   });
 
   test("leaves their children's profiles, and another institute's invitation", async () => {
