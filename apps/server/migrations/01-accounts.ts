@@ -76,4 +76,10 @@ create table "rateLimit" (
   points integer not null default 0,
   expire bigint
 );
+
+-- The job runners that are known to be alive, and at work on something long.
+create table "busyRunner" (
+  id text primary key,
+  "seenAt" timestamptz not null default now()
+);
 `;

@@ -35,6 +35,8 @@ create table membership (
   status membership_status not null default 'active',
   "joinedAt" timestamptz not null default now(),
   "endedAt" timestamptz,
+  -- From each leaving to the return that followed it.
+  away tstzmultirange not null default '{}',
   -- They had left already when a teacher removed them.
   "hadLeft" boolean not null default false,
   primary key ("userId", "classId"),

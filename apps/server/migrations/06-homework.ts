@@ -18,7 +18,8 @@ create table "homeworkDraft" (
   version uuid not null default gen_random_uuid(),
   title jsonb not null generated always as (draft -> 'title') stored,
   hash bigint not null generated always as (hashtextextended(draft::text, 0)) stored,
-  "publishedHash" bigint
+  "publishedHash" bigint,
+  "updatedAt" timestamptz not null default now()
 );
 
 create table "homeworkRevision" (

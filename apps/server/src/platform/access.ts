@@ -84,15 +84,20 @@ export const ownDrafts = (db: From, teacher: Teacher) =>
     .innerJoin('assistantDraft', 'assistantDraft.courseId', 'course.id')
     .where('assistantDraft.teacherId', '=', teacher.id);
 
-/** Whether `assignment` sets `homework` to `membership`. A newcomer is spared what was due already. */
-export const isSetToMember = sql<boolean>`(
+export const fallsDueAt = sql`greatest(homework."dueAt", assignment."assignedAt")`;
+
+/** Whether `assignment` set `homework` to `membership`, who is spared what fell due in their absence. */
+export const wasSetToMember = sql<boolean>`(
   assignment."homeworkId" = homework.id and assignment."classId" = membership."classId"
-  and assignment."withdrawnAt" is null and homework."archivedAt" is null and membership."endedAt" is null
+  and assignment."withdrawnAt" is null and homework."archivedAt" is null
   and coalesce(
     assignment."studentId" = membership."userId",
-    membership."joinedAt" <= greatest(homework."dueAt", assignment."assignedAt")
+    membership."joinedAt" <= ${fallsDueAt}
   )
+  and not membership.away @> ${fallsDueAt}
 )`;
+
+export const isSetToMember = sql<boolean>`(${wasSetToMember} and membership."endedAt" is null)`;
 
 /** What a student is set, and what they handed in, which stays theirs to read if it is deleted. */
 export const openHomework = (db: From, studentId: Operand) =>

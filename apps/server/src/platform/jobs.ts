@@ -1,6 +1,7 @@
 import { Logger, parseCronItems, run, type Task } from 'graphile-worker';
 import { sql, type Expression } from 'kysely';
 import type { Pool } from 'pg';
+import { freeAbandonedJobs, whileBusy } from './abandoned-jobs';
 import { now } from './database/columns';
 import type { Database } from './database/connect';
 import { keepRunning } from './keep-running';
@@ -41,28 +42,22 @@ async function wasCancelled(db: Database, jobId: string) {
   return (await keyless.execute(db)).rows.length > 0;
 }
 
-/** The jobs of a process that was killed would otherwise stay locked for four hours. */
-const freeAbandonedJobs = defineJob(
-  'freeAbandonedJobs',
-  async ({ db }) => {
-    await sql`select graphile_worker.force_unlock_workers(array(
-      select locked_by from graphile_worker.jobs where locked_at < now() - interval '5 minutes'
-    ))`.execute(db);
-  },
-  { schedule: '* * * * *' },
-);
-
 export function runJobs(pgPool: Pool, services: Services, jobs: Job[]) {
-  const all = [...jobs, freeAbandonedJobs];
+  const all = [
+    ...jobs,
+    defineJob('freeAbandonedJobs', freeAbandonedJobs, { schedule: '* * * * *' }),
+  ];
   const taskOf =
     ({ name, perform }: Job): Task =>
     (id, { job }) =>
-      perform(services, String(id)).catch(async (err: unknown) => {
-        // One that the schedule started never had a key to lose.
-        if (job.key && (await wasCancelled(services.db, job.id))) return;
-        services.log.warn({ err, job: name }, 'A job failed, and will be tried again');
-        throw err;
-      });
+      whileBusy(services, String(job.locked_by), perform(services, String(id))).catch(
+        async (err: unknown) => {
+          // One that the schedule started never had a key to lose.
+          if (job.key && (await wasCancelled(services.db, job.id))) return;
+          services.log.warn({ err, job: name }, 'A job failed, and will be tried again');
+          throw err;
+        },
+      );
 
   const newRunner = () =>
     run({

@@ -1,11 +1,16 @@
 import { LIMITS } from '@icc/domain';
+import { sql } from 'kysely';
 import { joinedClasses } from '../../platform/access';
 import { now } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import { ensureRoom } from '../../platform/routes';
+import { carryHomework } from '../homework/carry';
 
 export const membersOf = (db: Database, classId: string) =>
   db.selectFrom('membership').where('classId', '=', classId).where('endedAt', 'is', null);
+
+const awayUntilNow = sql<string>`
+  membership.away + multirange(tstzrange(least(membership."endedAt", now()), now()))`;
 
 /** It leaves out a student whom a teacher removed. */
 export async function admit(db: Database, classId: string, userId: string) {
@@ -18,10 +23,11 @@ export async function admit(db: Database, classId: string, userId: string) {
     .onConflict((conflict) =>
       conflict
         .columns(['userId', 'classId'])
-        .doUpdateSet({ status: 'active', endedAt: null })
+        .doUpdateSet({ status: 'active', endedAt: null, away: awayUntilNow })
         .where('membership.status', '=', 'left'),
     )
     .execute();
+  await carryHomework(db, userId);
 }
 
 /** False if they were not in the class. */
@@ -31,6 +37,7 @@ export async function leave(db: Database, classId: string, userId: string): Prom
     .set({ status: 'left', endedAt: now })
     .where((eb) => eb.and({ classId, userId, status: 'active' }))
     .executeTakeFirst();
+  await carryHomework(db, userId);
   return numUpdatedRows > 0;
 }
 

@@ -32,7 +32,7 @@ export const saveHomeworkDraft = routes.saveHomeworkDraft.handler(
       await attachHomeworkMedia(tx, teacher, homeworkId, draft);
       await tx
         .updateTable('homeworkDraft')
-        .set({ draft, version })
+        .set({ draft, version, updatedAt: now })
         .where('homeworkId', '=', homeworkId)
         .execute();
     });

@@ -2,6 +2,13 @@ import type { AttendanceMark } from '@icc/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connect';
 
+const start = sql`coalesce(held."openedAt", held."startsAt")`;
+
+/** A register taken by hand may be filled in days after its class. */
+const end = sql`case
+  when held."openedAt" is null then held."startsAt" else coalesce(held."endedAt", now())
+end`;
+
 /** Each class `held`, with whoever was a member then. Joining later makes nobody absent. */
 export const registers = (db: Database) =>
   db
@@ -12,9 +19,8 @@ export const registers = (db: Database) =>
     )
     .where('held.status', '<>', 'scheduled')
     .where(sql<boolean>`membership."joinedAt" <= coalesce(held."endedAt", now())`)
-    .where(
-      sql<boolean>`coalesce(membership."endedAt" > coalesce(held."openedAt", held."startsAt"), true)`,
-    );
+    .where(sql<boolean>`coalesce(membership."endedAt" > ${start}, true)`)
+    .where(sql<boolean>`not (membership.away @> ${start} and membership.away @> ${end})`);
 
 /** Nobody is late because their teacher was early, or was late too. */
 export const recordedMark = sql<AttendanceMark>`case

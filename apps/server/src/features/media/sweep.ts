@@ -7,6 +7,9 @@ import { discardUnusedFile } from './stored-files';
 /** Long enough for a teacher's undo, or for an edit that waits in an offline browser. */
 const LONG_AGO = fromNow('-30 days');
 
+const wasDroppedLongAgo = sql<boolean>`
+  not "isPublished" and "updatedAt" < ${LONG_AGO} and strpos(draft::text, "mediaId"::text) = 0`;
+
 export const sweepFiles = defineJob(
   'sweepFiles',
   ({ db }) =>
@@ -15,9 +18,13 @@ export const sweepFiles = defineJob(
         .deleteFrom('lessonMedia')
         .using('lessonDraft')
         .whereRef('lessonDraft.lessonId', '=', 'lessonMedia.lessonId')
-        .where('isPublished', 'is', false)
-        .where('updatedAt', '<', LONG_AGO)
-        .where(sql<boolean>`strpos(draft::text, "mediaId"::text) = 0`)
+        .where(wasDroppedLongAgo)
+        .execute();
+      await tx
+        .deleteFrom('homeworkMedia')
+        .using('homeworkDraft')
+        .whereRef('homeworkDraft.homeworkId', '=', 'homeworkMedia.homeworkId')
+        .where(wasDroppedLongAgo)
         .execute();
 
       const removed = await tx

@@ -1,6 +1,6 @@
 import { CONCERN_RULES, type HomeworkCell, type Missed } from '@icc/domain';
 import { sql, type Expression } from 'kysely';
-import { isSetToMember } from '../../platform/access';
+import { fallsDueAt, wasSetToMember } from '../../platform/access';
 import { fromNow, now } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import { prepare, type Operand } from '../../platform/database/prepare';
@@ -9,6 +9,8 @@ import { mark, registers } from '../live/register';
 import { isKnownHere, partedAt } from './parting';
 
 // What a class asks of its students besides lessons: one row for each student and each thing asked.
+
+const wasAsked = sql`${wasSetToMember} and (membership."endedAt" < ${fallsDueAt}) is not true`;
 
 /** A hand-in stays on the record when its student leaves, or the homework is withdrawn. */
 export const homeworkOfClass = (db: Database, classId: Operand) =>
@@ -27,7 +29,7 @@ export const homeworkOfClass = (db: Database, classId: Operand) =>
     .where('class.id', '=', classId)
     .where(sql<boolean>`(assignment."studentId" = membership."userId") is not false`)
     .where('homework.archivedAt', 'is', null)
-    .where(sql<boolean>`(${isSetToMember} or submission."classId" = class.id)`);
+    .where(sql<boolean>`(${wasAsked} or submission."classId" = class.id)`);
 
 export const homeworkCell = sql<HomeworkCell>`json_build_array(
   case

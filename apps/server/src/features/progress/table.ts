@@ -36,7 +36,7 @@ const membersWithCells = prepare<Scope & { lessonIds: string[] }>()((db, arg) =>
     .where(isInScope(arg('studentId')))
     .orderBy('displayName')
     .select(['user.id', 'displayName', 'status', storedCells(arg('lessonIds')).as('stored')])
-    .select(daysSince(sql.ref('joinedAt')).as('memberDays')),
+    .select(daysSince(sql`greatest("joinedAt", upper(away))`).as('memberDays')),
 );
 
 /** Refuses a class that this teacher doesn't teach. */

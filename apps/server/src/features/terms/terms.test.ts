@@ -11,7 +11,15 @@ import {
   withLesson,
   workOf,
 } from '../../../test/lessons';
-import { handInOf, handInsOf, listOf, openHomework, withHomework } from '../../../test/homework';
+import {
+  handIn,
+  handInOf,
+  handInsOf,
+  inDays,
+  listOf,
+  openHomework,
+  withHomework,
+} from '../../../test/homework';
 import { ask } from '../../../test/messages';
 import { download, upload } from '../../../test/media';
 import { refusedWith, startWorld } from '../../../test/world';
@@ -45,6 +53,32 @@ describe('moving a student', () => {
 
     expect(await classesOf(room.student)).toMatchObject([{ name: 'Sunday', completedCount: 1 }]);
     expect(await workOf(other)).toMatchObject({ triesLeft: 0 });
+  });
+
+  test('takes along the homework that was set to them by name, if there is still time', async () => {
+    const { room, other, move } = await withOtherClass();
+    const byName = [{ classId: room.classId, studentIds: [room.studentId] }];
+    const { homeworkId } = await withHomework(room, {}, byName);
+    await withHomework(room, { dueAt: inDays(-1) }, byName);
+    await withHomework(room);
+    const classmate = await world.newStudent({ code: other.code });
+    await move();
+
+    expect(await listOf(room.student)).toMatchObject([{ id: homeworkId, classId: other.classId }]);
+    expect(await listOf(classmate)).toEqual([]);
+    await handIn({ ...other, homeworkId }, [RIGHT]);
+    expect(await handInsOf({ ...other, homeworkId })).toMatchObject([{ afterClosing: false }]);
+  });
+
+  test('by themselves takes that homework along too, once they have left', async () => {
+    const { room, other } = await withOtherClass();
+    const { student, studentId, classId } = room;
+    await withHomework(room, {}, [{ classId, studentIds: [studentId] }]);
+    await student.api.classes.joinClass({ studentId, code: other.code });
+    expect(await classesOf(student)).toMatchObject([{ dueHomework: [{}] }, { dueHomework: [] }]);
+
+    await student.api.classes.leaveClass({ studentId, classId });
+    expect(await classesOf(student)).toMatchObject([{ name: 'Sunday', dueHomework: [{}] }]);
   });
 
   test('is refused for another institute, and for a class that removed them', async () => {
