@@ -74,12 +74,10 @@ export async function reviewInputs(room, submissionId) {
 
   return {
     reviewQueue: { classId: room.classId },
-    reviewCounts: undefined,
     reviewItem: { attemptId },
     gradeAttempt: gradingOf(attempt, { grade: 0 }),
     undoGrade: { attemptId, id: feedback.id },
     acceptAnswer: { attemptId, take, partId: 'text' },
-    savedCorrections: undefined,
     saveCorrection: { correction: { ...correction, text: 'Changed' } },
     deleteSavedCorrection: { id: correction.id },
     corrections: { studentId },

@@ -7,3 +7,4 @@ export * from './new-id';
 export * from './reader';
 export * from './route-id';
 export * from './services';
+export * from './workplace';

@@ -10,33 +10,31 @@ type Topic = Exclude<Change['topic'], 'profile'>;
 /** A whole class hands in its test within a minute, and the table needn't be fetched for each. */
 const REST_MS = 1_000;
 
-const readsByTopic = (queries: Queries): Record<Topic, { key(): QueryKey }[]> => ({
-  institute: [queries.institute],
-  // It can bring a class with all its work, or take one away.
-  staff: [queries],
-  live: [queries.live],
-  classes: [
-    queries.classes,
-    queries.hifz,
-    queries.homework,
-    queries.progress,
-    queries.courses.courses,
-    queries.institute,
-  ],
-  course: [queries.courses, queries.classes, queries.progress],
-  messages: [queries.messages],
-  homework: [queries.homework, queries.progress],
-  hifz: [queries.hifz, queries.progress.classRecord],
-  progress: [queries.review, queries.hifz, queries.progress, queries.homework, queries.work],
-});
+function readsByTopic(queries: Queries): Record<Topic, { key(): QueryKey }[]> {
+  const { classes, courses, hifz, homework, live, messages, progress, review, work } = queries;
+  const { workplace } = queries.institute;
+  return {
+    institute: [workplace],
+    // It can bring a class with all its work, or take one away.
+    staff: [queries],
+    live: [live],
+    classes: [workplace, classes, hifz, homework, progress, courses.courses],
+    course: [workplace, courses, classes, progress],
+    messages: [workplace, messages],
+    homework: [homework, progress],
+    hifz: [hifz, progress.classRecord],
+    progress: [workplace, review, hifz, progress, homework, work],
+  };
+}
 
 /** Fetches again whatever the server's socket says has changed. */
 export function useLiveChanges() {
   const { client, queries, queryClient } = useServices();
 
   useEffect(() => {
+    const readsOf = readsByTopic(queries);
     const refresh = coalesce((topics: Topic[]) => {
-      const reads = topics.flatMap((topic) => readsByTopic(queries)[topic]);
+      const reads = [...new Set(topics.flatMap((topic) => readsOf[topic]))];
       return Promise.all(
         reads.map((read) => queryClient.invalidateQueries({ queryKey: read.key() })),
       );

@@ -14,9 +14,8 @@ import { useTranslation } from 'react-i18next';
 import { Link, useLocation } from 'react-router';
 import { AccountMenu } from '../features/accounts/account-menu';
 import { InstituteLogo } from '../features/institute/institute-logo';
-import { useUnreadThreads } from '../features/messages/use-unread-threads';
 import { useWaitingCount } from '../features/review/waiting';
-import { useInstitute } from '../platform';
+import { useWorkplace } from '../platform';
 import { Cover } from '../ui';
 import styles from './sidebar.module.css';
 
@@ -41,10 +40,10 @@ interface SidebarProps {
 export function Sidebar({ onNavigate, onAssistant }: SidebarProps) {
   const { t } = useTranslation();
   const { pathname } = useLocation();
-  const institute = useInstitute();
+  const { institute, unreadThreads } = useWorkplace();
   const waiting: Record<string, number | undefined> = {
     review: useWaitingCount(),
-    messages: useUnreadThreads(),
+    messages: unreadThreads,
   };
 
   return (

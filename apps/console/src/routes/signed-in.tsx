@@ -11,6 +11,7 @@ import {
   useLook,
   useQueries,
   useSession,
+  WorkplaceContext,
   type Teacher,
 } from '../platform';
 import { Loaded, LoadingState } from '../ui';
@@ -48,8 +49,8 @@ function clearOverlays() {
 }
 
 function Workplace({ teacher }: { teacher: Teacher }) {
-  const query = useQuery(useQueries().institute.institute.queryOptions());
-  const { name, brand } = query.data ?? {};
+  const query = useQuery(useQueries().institute.workplace.queryOptions());
+  const { name, brand } = query.data?.institute ?? {};
   useLiveChanges();
 
   useEffect(() => void setLanguage(teacher.language), [teacher.language]);
@@ -60,12 +61,14 @@ function Workplace({ teacher }: { teacher: Teacher }) {
 
   return (
     <Loaded query={query}>
-      {(institute) => (
+      {(workplace) => (
         <TeacherContext key={teacher.id} value={teacher}>
-          <InstituteContext value={institute}>
-            <Suspense fallback={<LoadingState />}>
-              <Shell />
-            </Suspense>
+          <InstituteContext value={workplace.institute}>
+            <WorkplaceContext value={workplace}>
+              <Suspense fallback={<LoadingState />}>
+                <Shell />
+              </Suspense>
+            </WorkplaceContext>
           </InstituteContext>
         </TeacherContext>
       )}

@@ -22,7 +22,11 @@ export const ROUTES = {
     resetPin: ['POST', '/family/{userId}/pin-reset'],
     dataLink: ['POST', '/account/data-link'],
   },
-  institute: { institute: ['GET', '/institute'], saveInstitute: ['PUT', '/institute'] },
+  institute: {
+    workplace: ['GET', '/workplace'],
+    institute: ['GET', '/institute'],
+    saveInstitute: ['PUT', '/institute'],
+  },
   staff: {
     inviteTeacher: ['POST', '/invitations'],
     withdrawInvitation: ['DELETE', '/invitations/{invitationId}'],
@@ -92,12 +96,10 @@ export const ROUTES = {
   },
   review: {
     reviewQueue: ['GET', '/review/queue'],
-    reviewCounts: ['GET', '/review/counts'],
     reviewItem: ['GET', '/attempts/{attemptId}'],
     gradeAttempt: ['POST', '/attempts/{attemptId}/feedback'],
     undoGrade: ['DELETE', '/attempts/{attemptId}/feedback/{id}'],
     acceptAnswer: ['POST', '/attempts/{attemptId}/accepted'],
-    savedCorrections: ['GET', '/saved-corrections'],
     saveCorrection: ['POST', '/saved-corrections'],
     deleteSavedCorrection: ['DELETE', '/saved-corrections/{id}'],
     corrections: ['GET', '/students/{studentId}/corrections'],
@@ -171,7 +173,6 @@ export const ROUTES = {
     askQuestion: ['POST', '/students/{studentId}/classes/{classId}/messages'],
     readThread: ['PUT', '/students/{studentId}/classes/{classId}/messages/read'],
     inbox: ['GET', '/inbox'],
-    unreadThreads: ['GET', '/inbox/unread'],
     classThread: ['GET', '/classes/{classId}/messages'],
     readQuestions: ['PUT', '/classes/{classId}/students/{studentId}/messages/read'],
     sendReply: ['POST', '/classes/{classId}/students/{studentId}/messages'],

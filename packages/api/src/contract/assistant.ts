@@ -76,6 +76,7 @@ const provider = record({
   name: string().required(),
   host: string().required().nullable(),
 }).nullable();
+const providers = { drafter: provider, transcriber: provider };
 const view = {
   courseId: uuid().optional(),
   classId: uuid().optional(),
@@ -103,8 +104,7 @@ export const assistant = {
     .input(input({ ...view, homeworkId: uuid().optional() }))
     .output(
       output({
-        drafter: provider,
-        transcriber: provider,
+        ...providers,
         inView: record({
           ...view,
           course: courseSchema,
@@ -137,6 +137,7 @@ export const assistant = {
         course: courseSchema,
         /** Colleagues' classes of the course, which a lesson reaches too. */
         otherClassCount: count(),
+        providers: record(providers),
         words,
         version,
         content: draftContentSchema,

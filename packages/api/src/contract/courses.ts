@@ -39,9 +39,11 @@ const details = {
   language: languageSchema,
 };
 
+export const listedCourseSchema = courseSchema.shape({ lessonCount: count(), classCount: count() });
+
 const forTeachers = {
   courses: route('GET', '/courses', "The institute's courses, in order").output(
-    output({ courses: rows(courseSchema.shape({ lessonCount: count(), classCount: count() })) }),
+    output({ courses: rows(listedCourseSchema) }),
   ),
 
   createCourse: route('POST', '/courses', 'Create a course').input(input(details)).output(created),

@@ -98,10 +98,6 @@ const forTeachers = {
       }),
     ),
 
-  unreadThreads: route('GET', '/inbox/unread', 'How many threads hold an unread question').output(
-    output({ unread: count() }),
-  ),
-
   /** With no student, it holds the announcements alone. */
   classThread: route('GET', '/classes/{classId}/messages', "A page of one student's thread")
     .input(input({ classId: uuid(), studentId: uuid().optional(), before }))

@@ -28,6 +28,16 @@ const reviewItemSchema = markedItemSchema.shape({
 });
 export type ReviewItem = InferType<typeof reviewItemSchema>;
 
+/** How many answers wait, of one class, homework and kind. */
+export const waitingGroupSchema = record({
+  classId: uuid(),
+  className: nameSchema,
+  courseLanguage: languageSchema,
+  homework: record({ id: uuid(), title: titleSchema }).nullable(),
+  kind: oneOf(KINDS),
+  waiting: count(),
+});
+
 const ATTEMPT = '/attempts/{attemptId}';
 const SAVED = '/saved-corrections';
 const attemptId = uuid();
@@ -43,22 +53,14 @@ const forTeachers = {
         after: placeSchema.optional(),
       }),
     )
-    .output(output({ entries: rows(queueEntrySchema), next: placeSchema.nullable() })),
-
-  reviewCounts: route('GET', '/review/counts', 'How many wait, by class, homework and kind').output(
-    output({
-      groups: rows(
-        record({
-          classId: uuid(),
-          className: nameSchema,
-          courseLanguage: languageSchema,
-          homework: record({ id: uuid(), title: titleSchema }).nullable(),
-          kind: oneOf(KINDS),
-          waiting: count(),
-        }),
-      ),
-    }),
-  ),
+    .output(
+      output({
+        entries: rows(queueEntrySchema),
+        /** The first few of the first page, in full, so that marking starts at once. */
+        ready: rows(reviewItemSchema),
+        next: placeSchema.nullable(),
+      }),
+    ),
 
   reviewItem: route('GET', ATTEMPT, 'An answer, with all that is needed to mark it')
     .input(input({ attemptId }))
@@ -84,10 +86,6 @@ const forTeachers = {
   acceptAnswer: route('POST', `${ATTEMPT}/accepted`, 'Take a typed part as right for everyone')
     .input(input({ attemptId, take: count(), partId: itemId() }))
     .output(item),
-
-  savedCorrections: route('GET', SAVED, "The teacher's own, oldest first").output(
-    output({ corrections: rows(correctionSchema) }),
-  ),
 
   saveCorrection: route('POST', SAVED, 'Keep a correction to use again')
     .input(input({ correction: correctionSchema }))

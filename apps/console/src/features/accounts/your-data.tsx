@@ -57,11 +57,22 @@ function DeletionForm({ leaver, staff, onCancel }: Leaving & { onCancel: () => v
   );
 }
 
+function Deletion({ onCancel }: { onCancel: () => void }) {
+  const { id } = useTeacher();
+  const query = useQuery(useQueries().staff.staff.queryOptions());
+  return (
+    <Loaded query={query}>
+      {({ teachers }) => {
+        const self = teachers.find((teacher) => teacher.id === id);
+        return self && <DeletionForm leaver={self} staff={teachers} onCancel={onCancel} />;
+      }}
+    </Loaded>
+  );
+}
+
 export function YourData() {
   const { t } = useTranslation('staff');
   const { api, serverUrl } = useClient();
-  const { id } = useTeacher();
-  const query = useQuery(useQueries().staff.staff.queryOptions());
 
   async function download(password: string) {
     location.assign(serverUrl + (await api.family.dataLink({ password })).path);
@@ -81,14 +92,7 @@ export function YourData() {
           )}
         </DialogButton>
         <DialogButton icon={Trash2} label={t('deletion.title')} variant="default">
-          {(close) => (
-            <Loaded query={query}>
-              {({ teachers }) => {
-                const self = teachers.find((teacher) => teacher.id === id);
-                return self && <DeletionForm leaver={self} staff={teachers} onCancel={close} />;
-              }}
-            </Loaded>
-          )}
+          {(close) => <Deletion onCancel={close} />}
         </DialogButton>
       </Group>
     </Panel>

@@ -1,33 +1,28 @@
 import { nameSchema, type Course } from '@icc/api';
 import { Button, NativeSelect, TextInput } from '@mantine/core';
-import { useQuery } from '@tanstack/react-query';
 import { BookOpen, Plus } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link, useNavigate } from 'react-router';
-import { useClient, useCourseTitle, useQueries } from '../../platform';
-import { DialogButton, EmptyState, Form, Loaded, useServerForm } from '../../ui';
+import { useClient, useCourseTitle, useWorkplace } from '../../platform';
+import { DialogButton, EmptyState, Form, useServerForm } from '../../ui';
 
 export function NewClassButton() {
   const { t } = useTranslation('classes');
-  const query = useQuery(useQueries().courses.courses.queryOptions());
+  const { courses } = useWorkplace();
 
   return (
     <DialogButton icon={Plus} label={t('new')}>
-      {(close) => (
-        <Loaded query={query}>
-          {({ courses }) =>
-            courses[0] ? (
-              <NewClassForm courses={courses} firstId={courses[0].id} onCancel={close} />
-            ) : (
-              <EmptyState icon={BookOpen} title={t('needsCourse')} message={t('needsCourseHelp')}>
-                <Button component={Link} to="/courses">
-                  {t('toCourses')}
-                </Button>
-              </EmptyState>
-            )
-          }
-        </Loaded>
-      )}
+      {(close) =>
+        courses[0] ? (
+          <NewClassForm courses={courses} firstId={courses[0].id} onCancel={close} />
+        ) : (
+          <EmptyState icon={BookOpen} title={t('needsCourse')} message={t('needsCourseHelp')}>
+            <Button component={Link} to="/courses">
+              {t('toCourses')}
+            </Button>
+          </EmptyState>
+        )
+      }
     </DialogButton>
   );
 }

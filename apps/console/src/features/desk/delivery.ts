@@ -46,7 +46,7 @@ export function openDelivery({ client, queries, queryClient }: Services, teacher
         break;
       case 'saveCorrection':
         await review.saveCorrection({ correction: entry.correction });
-        await queryClient.invalidateQueries({ queryKey: queries.review.savedCorrections.key() });
+        await queryClient.invalidateQueries({ queryKey: queries.institute.workplace.key() });
         break;
       case 'hear':
         await hifz.hearPortion({ ...entry, finishedAt: entry.createdAt, sentAt: Date.now() });

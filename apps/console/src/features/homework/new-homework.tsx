@@ -1,13 +1,12 @@
 import type { Course } from '@icc/api';
 import { filledText, LIMITS, newHomeworkDraft } from '@icc/domain';
 import { Button, NativeSelect, TextInput } from '@mantine/core';
-import { useQuery } from '@tanstack/react-query';
 import { Plus, Users } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link, useNavigate } from 'react-router';
-import { useClient, useCourseTitle, useInstitute, useQueries } from '../../platform';
+import { useClient, useCourseTitle, useInstitute, useWorkplace } from '../../platform';
 import { daysAfter, instantOf, wallTimeOf } from '@icc/domain/wall-time';
-import { DialogButton, EmptyState, Form, Loaded, useServerForm } from '../../ui';
+import { DialogButton, EmptyState, Form, useServerForm } from '../../ui';
 
 function eveningInAWeek(timeZone: string) {
   const today = wallTimeOf(new Date().toISOString(), timeZone).slice(0, 10);
@@ -16,28 +15,22 @@ function eveningInAWeek(timeZone: string) {
 
 export function NewHomeworkButton() {
   const { t } = useTranslation(['homework', 'common']);
-  const query = useQuery(useQueries().classes.classes.queryOptions());
-  const courses = [
-    ...new Map(query.data?.classes.map(({ course }) => [course.id, course])).values(),
-  ];
+  const { classes } = useWorkplace();
+  const courses = [...new Map(classes.map(({ course }) => [course.id, course])).values()];
 
   return (
     <DialogButton icon={Plus} label={t('new')}>
-      {(close) => (
-        <Loaded query={query}>
-          {() =>
-            courses[0] ? (
-              <NewHomeworkForm courses={courses} first={courses[0]} onCancel={close} />
-            ) : (
-              <EmptyState icon={Users} title={t('needsClass')} message={t('needsClassHelp')}>
-                <Button component={Link} to="/classes">
-                  {t('common:nav.classes')}
-                </Button>
-              </EmptyState>
-            )
-          }
-        </Loaded>
-      )}
+      {(close) =>
+        courses[0] ? (
+          <NewHomeworkForm courses={courses} first={courses[0]} onCancel={close} />
+        ) : (
+          <EmptyState icon={Users} title={t('needsClass')} message={t('needsClassHelp')}>
+            <Button component={Link} to="/classes">
+              {t('common:nav.classes')}
+            </Button>
+          </EmptyState>
+        )
+      }
     </DialogButton>
   );
 }

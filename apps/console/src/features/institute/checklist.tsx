@@ -2,18 +2,14 @@ import { Button, Group, Paper, Progress, Text, Title, VisuallyHidden } from '@ma
 import { ArrowRight, Check } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { useInstitute } from '../../platform';
+import { useWorkplace } from '../../platform';
 import { Khatam } from '../../ui';
 import styles from './checklist.module.css';
 
-interface ChecklistProps {
-  firstCourseId: string | undefined;
-  firstClassId: string | undefined;
-}
-
-export function Checklist({ firstCourseId, firstClassId }: ChecklistProps) {
+export function Checklist() {
   const { t } = useTranslation('institute');
-  const { checklist } = useInstitute();
+  const { checklist, courses, classes } = useWorkplace();
+  const [firstCourseId, firstClassId] = [courses[0]?.id, classes[0]?.id];
   const steps = [
     { name: 'theme', to: '/theme' },
     { name: 'course', to: '/courses' },

@@ -1,8 +1,8 @@
 import { Stack, Title } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useInstitute, useQueries, useTeacher } from '../../platform';
-import { Loaded, Page } from '../../ui';
+import { useQueries, useTeacher, useWorkplace } from '../../platform';
+import { Page } from '../../ui';
 import { ClassCards } from '../classes/class-cards';
 import { CourseLinks } from '../courses/course-links';
 import { OpenNowButton } from '../live/open-now';
@@ -11,13 +11,10 @@ import { WaitingWork } from './waiting-work';
 
 export function OverviewPage() {
   const { t } = useTranslation(['institute', 'common']);
-  const queries = useQueries();
   const { displayName } = useTeacher();
-  const { checklist } = useInstitute();
-  // Reads the checklist afresh, as its steps are taken on other pages.
-  useQuery(queries.institute.institute.queryOptions({ staleTime: 1_000 }));
-  const classesQuery = useQuery(queries.classes.classes.queryOptions());
-  const courses = useQuery(queries.courses.courses.queryOptions()).data?.courses ?? [];
+  const { checklist, classes, courses } = useWorkplace();
+  // Like any page, it is read afresh on each visit: a school's network may block the socket.
+  useQuery(useQueries().institute.workplace.queryOptions({ staleTime: 1_000 }));
   // An institute may be content with the neutral theme, so that step keeps nobody on the list.
   const isSetUp = checklist.lesson && checklist.student;
 
@@ -25,21 +22,16 @@ export function OverviewPage() {
     <Page
       title={t('greeting', { name: displayName })}
       subtitle={t(isSetUp ? 'glance' : 'firstRun')}
-      actions={isSetUp && <OpenNowButton classes={classesQuery.data?.classes ?? []} />}
+      actions={isSetUp && <OpenNowButton classes={classes} />}
     >
-      {!isSetUp && (
-        <Checklist
-          firstCourseId={courses[0]?.id}
-          firstClassId={classesQuery.data?.classes[0]?.id}
-        />
-      )}
+      {!isSetUp && <Checklist />}
       <WaitingWork />
       {checklist.class && (
         <Stack component="section" gap="sm">
           <Title order={2} size="h3">
             {t('yourClasses')}
           </Title>
-          <Loaded query={classesQuery}>{({ classes }) => <ClassCards classes={classes} />}</Loaded>
+          <ClassCards classes={classes} />
         </Stack>
       )}
       {courses.length > 0 && (

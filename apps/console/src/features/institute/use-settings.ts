@@ -21,8 +21,8 @@ export function useSettings() {
     load: async () => versioned(await client.api.institute.institute()),
     onSaved: ({ version, value }) =>
       queryClient.setQueryData(
-        queries.institute.institute.queryKey(),
-        (read) => read && { ...read, ...value, version },
+        queries.institute.workplace.queryKey(),
+        (read) => read && { ...read, institute: { ...read.institute, ...value, version } },
       ),
   });
 }

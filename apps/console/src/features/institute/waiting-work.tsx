@@ -1,7 +1,7 @@
 import { ChevronRight, Headphones, MessageCircle, type LucideIcon } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import { useWorkplace } from '../../platform';
 import { Khatam, Row, Rows, type RowProps } from '../../ui';
-import { useUnreadThreads } from '../messages/use-unread-threads';
 import { useWaitingCount } from '../review/waiting';
 
 const WaitingRow = ({ icon: Icon, ...row }: RowProps & { icon: LucideIcon }) => (
@@ -21,7 +21,7 @@ const WaitingRow = ({ icon: Icon, ...row }: RowProps & { icon: LucideIcon }) => 
 export function WaitingWork() {
   const { t } = useTranslation(['institute', 'common']);
   const count = useWaitingCount();
-  const unread = useUnreadThreads();
+  const unread = useWorkplace().unreadThreads;
   if (!count && !unread) return null;
 
   return (

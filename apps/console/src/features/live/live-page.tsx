@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Users } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useSearchParams } from 'react-router';
-import { useQueries } from '../../platform';
+import { useQueries, useWorkplace } from '../../platform';
 import { EmptyState, Loaded, Page } from '../../ui';
 import { NewClassButton } from '../classes/new-class';
 import { HeldSessions } from './attendance/held-sessions';
@@ -15,10 +15,8 @@ import { ScheduleButton } from './timetable/schedule';
 
 export function LivePage() {
   const { t } = useTranslation('live');
-  const queries = useQueries();
-  const coming = useQuery(queries.live.comingSessions.queryOptions());
-  const taught = useQuery(queries.classes.classes.queryOptions());
-  const classes = taught.data?.classes ?? [];
+  const coming = useQuery(useQueries().live.comingSessions.queryOptions());
+  const { classes } = useWorkplace();
   const [params, setParams] = useSearchParams();
   const tab = params.get('tab') === 'attendance' ? 'attendance' : 'coming';
 
@@ -36,34 +34,30 @@ export function LivePage() {
   return (
     <Page title={t('title')} subtitle={t('subtitle')} actions={actions}>
       {coming.data?.isSetUp === false && <NotSetUp />}
-      <Loaded query={taught}>
-        {() =>
-          classes.length === 0 ? (
-            <EmptyState icon={Users} title={t('needsClass')} message={t('needsClassHelp')}>
-              <NewClassButton />
-            </EmptyState>
-          ) : (
-            <Tabs
-              value={tab}
-              onChange={(next) =>
-                setParams(next === 'attendance' ? { tab: next } : {}, { replace: true })
-              }
-              keepMounted={false}
-            >
-              <Tabs.List mb="md">
-                <Tabs.Tab value="coming">{t('coming.label')}</Tabs.Tab>
-                <Tabs.Tab value="attendance">{t('attendance.label')}</Tabs.Tab>
-              </Tabs.List>
-              <Tabs.Panel value="coming">
-                <Loaded query={coming}>{(timetable) => <ComingSessions {...timetable} />}</Loaded>
-              </Tabs.Panel>
-              <Tabs.Panel value="attendance">
-                <HeldSessions />
-              </Tabs.Panel>
-            </Tabs>
-          )
-        }
-      </Loaded>
+      {classes.length === 0 ? (
+        <EmptyState icon={Users} title={t('needsClass')} message={t('needsClassHelp')}>
+          <NewClassButton />
+        </EmptyState>
+      ) : (
+        <Tabs
+          value={tab}
+          onChange={(next) =>
+            setParams(next === 'attendance' ? { tab: next } : {}, { replace: true })
+          }
+          keepMounted={false}
+        >
+          <Tabs.List mb="md">
+            <Tabs.Tab value="coming">{t('coming.label')}</Tabs.Tab>
+            <Tabs.Tab value="attendance">{t('attendance.label')}</Tabs.Tab>
+          </Tabs.List>
+          <Tabs.Panel value="coming">
+            <Loaded query={coming}>{(timetable) => <ComingSessions {...timetable} />}</Loaded>
+          </Tabs.Panel>
+          <Tabs.Panel value="attendance">
+            <HeldSessions />
+          </Tabs.Panel>
+        </Tabs>
+      )}
     </Page>
   );
 }

@@ -1,10 +1,10 @@
 import { Button, Group, Menu, Select, Stack, Title } from '@mantine/core';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { Inbox as Tray, Megaphone } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { useQueries } from '../../platform';
+import { useQueries, useWorkplace } from '../../platform';
 import { EmptyState, Loaded } from '../../ui';
 import { InboxEntry } from './inbox-entry';
 import styles from './messages.module.css';
@@ -41,7 +41,7 @@ function Threads({ classId }: { classId: string | undefined }) {
 
 export function Inbox() {
   const { t } = useTranslation('messages');
-  const classes = useQuery(useQueries().classes.classes.queryOptions()).data?.classes ?? [];
+  const { classes } = useWorkplace();
   const [classId, setClassId] = useState('');
 
   return (

@@ -1,9 +1,8 @@
 import { nameSchema, type TaughtClass } from '@icc/api';
 import { Checkbox, NativeSelect, Text, TextInput } from '@mantine/core';
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
-import { useClient, useCourseTitle, useQueries } from '../../platform';
+import { useClient, useCourseTitle, useWorkplace } from '../../platform';
 import { Form, useServerForm } from '../../ui';
 
 export function NextTermForm({ taught, onDone }: { taught: TaughtClass; onDone: () => void }) {
@@ -11,9 +10,7 @@ export function NextTermForm({ taught, onDone }: { taught: TaughtClass; onDone: 
   const { api } = useClient();
   const navigate = useNavigate();
   const titleOf = useCourseTitle();
-  const courses = useQuery(useQueries().courses.courses.queryOptions()).data?.courses ?? [
-    taught.course,
-  ];
+  const { courses } = useWorkplace();
   const form = useServerForm({
     initialValues: { name: '', courseId: taught.course.id, archive: true },
     schemas: { name: nameSchema },

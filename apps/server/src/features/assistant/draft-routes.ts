@@ -6,6 +6,7 @@ import { forTeacher, found } from '../../platform/routes';
 import { courseJson } from '../courses/columns';
 import { taughtClassIds } from '../homework/assignments';
 import { pendingDraft, saveVersion } from './drafts';
+import { providersOf } from './panel';
 import { misquotesIn, withVerifiedText } from './quotes/misquotes';
 
 const routes = forTeacher.assistant;
@@ -25,7 +26,7 @@ export const assistantDraft = routes.assistantDraft.handler(async ({ context, in
       )
       .executeTakeFirst(),
   );
-  return { ...draft, misquotes: await misquotesIn(draft.content) };
+  return { ...draft, providers: providersOf(context), misquotes: await misquotesIn(draft.content) };
 });
 
 export const saveDraft = routes.saveDraft.handler(async ({ context: { db, teacher }, input }) => {

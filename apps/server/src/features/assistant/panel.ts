@@ -2,14 +2,19 @@ import type { DraftKind } from '@icc/api';
 import { sql } from 'kysely';
 import { isoTime } from '../../platform/database/columns';
 import { forTeacher } from '../../platform/routes';
+import type { Services } from '../../platform/services';
 import { pendingDrafts } from './drafts';
 import { inViewOf } from './in-view';
 
+export const providersOf = ({ drafter, transcriber }: Services) => ({
+  drafter: drafter?.provider ?? null,
+  transcriber: transcriber?.provider ?? null,
+});
+
 export const panel = forTeacher.assistant.assistant.handler(async ({ context, input }) => {
-  const { db, teacher, drafter, transcriber } = context;
+  const { db, teacher } = context;
   return {
-    drafter: drafter?.provider ?? null,
-    transcriber: transcriber?.provider ?? null,
+    ...providersOf(context),
     inView: (await inViewOf(db, teacher, input)) ?? null,
     drafts: await pendingDrafts(db, teacher)
       .orderBy('assistantDraft.createdAt', 'desc')

@@ -8,6 +8,18 @@ import { found } from '../../platform/routes';
 import type { Services } from '../../platform/services';
 import { taughtClassJson } from './columns';
 
+export async function classesOf(db: Database, teacher: Teacher) {
+  const rows = await taughtClasses(db, teacher.id)
+    .orderBy('class.createdAt')
+    .select(taughtClassJson.as('class'))
+    .execute();
+  const all = rows.map((row) => row.class);
+  return {
+    classes: all.filter(({ isArchived }) => !isArchived),
+    archived: all.filter(({ isArchived }) => isArchived).reverse(),
+  };
+}
+
 const classOfTeacher = prepare<{ teacherId: string; classId: string }>()((db, arg) =>
   taughtClasses(db, arg('teacherId'))
     .where('class.id', '=', arg('classId'))

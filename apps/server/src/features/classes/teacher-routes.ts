@@ -1,26 +1,17 @@
-import { taughtClasses, taughtStudents } from '../../platform/access';
+import { taughtStudents } from '../../platform/access';
 import { studentsOfClass } from '../../platform/audiences';
 import { isoTime } from '../../platform/database/columns';
 import { forTeacher } from '../../platform/routes';
 import { addClass } from './add-class';
 import { issueClassCode, revokeClassCode } from './codes';
-import { taughtClassJson } from './columns';
 import { remove, undoRemoval } from './membership';
-import { announceClass, taughtClass } from './taught-class';
+import { announceClass, classesOf, taughtClass } from './taught-class';
 
 const routes = forTeacher.classes;
 
-export const classes = routes.classes.handler(async ({ context: { db, teacher } }) => {
-  const rows = await taughtClasses(db, teacher.id)
-    .orderBy('class.createdAt')
-    .select(taughtClassJson.as('class'))
-    .execute();
-  const all = rows.map((row) => row.class);
-  return {
-    classes: all.filter(({ isArchived }) => !isArchived),
-    archived: all.filter(({ isArchived }) => isArchived).reverse(),
-  };
-});
+export const classes = routes.classes.handler(({ context: { db, teacher } }) =>
+  classesOf(db, teacher),
+);
 
 export const createClass = routes.createClass.handler(async ({ context, input }) => {
   const { db, teacher } = context;

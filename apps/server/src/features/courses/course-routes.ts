@@ -1,28 +1,17 @@
 import { LIMITS } from '@icc/domain';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { editableCourses, editableLessons, instituteCourses } from '../../platform/access';
-import { countOf, isoTime, now } from '../../platform/database/columns';
+import { isoTime, now } from '../../platform/database/columns';
 import { ensureRoom, forTeacher, found } from '../../platform/routes';
 import { ensureCurrent } from '../../platform/versions';
 import { announceCourse, announceDraft } from './announce';
 import { courseJson, draftState, positionIn } from './columns';
+import { listedCourses } from './listed-courses';
 
 const routes = forTeacher.courses;
 
 export const courses = routes.courses.handler(async ({ context: { db, teacher } }) => ({
-  courses: await editableCourses(db, teacher)
-    .orderBy('position')
-    .select(['id', 'title', 'description', 'language'])
-    .select((eb) => [
-      countOf(
-        eb
-          .selectFrom('lesson')
-          .whereRef('courseId', '=', 'course.id')
-          .where('lesson.archivedAt', 'is', null),
-      ).as('lessonCount'),
-      countOf(eb.selectFrom('class').whereRef('courseId', '=', 'course.id')).as('classCount'),
-    ])
-    .execute(),
+  courses: await listedCourses(db, teacher),
 }));
 
 export const createCourse = routes.createCourse.handler(async ({ context, input }) => {

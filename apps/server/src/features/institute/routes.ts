@@ -1,37 +1,17 @@
 import { mediaIdsIn } from '@icc/domain';
-import { jsonBuildObject } from 'kysely/helpers/postgres';
-import {
-  editableCourses,
-  editableLessons,
-  taughtClasses,
-  taughtStudents,
-} from '../../platform/access';
 import { everyoneInInstitute } from '../../platform/audiences';
-import { exists, now } from '../../platform/database/columns';
+import { now } from '../../platform/database/columns';
 import { forTeacher } from '../../platform/routes';
 import { ensureCurrent } from '../../platform/versions';
 import { ensureInstituteMedia } from '../media/ownership';
+import { instituteOf, workplace } from './workplace';
 
 const routes = forTeacher.institute;
 
 export const institute = {
-  institute: routes.institute.handler(async ({ context: { db, teacher } }) => {
-    const row = await db
-      .selectFrom('institute')
-      .where('id', '=', teacher.instituteId)
-      .select(['id', 'version', 'name', 'timeZone', 'brand', 'logo'])
-      .select((eb) =>
-        jsonBuildObject({
-          theme: eb('editedAt', 'is not', null).$castTo<boolean>(),
-          course: exists(editableCourses(db, teacher)),
-          lesson: exists(editableLessons(db, teacher).where('revisionId', 'is not', null)),
-          class: exists(taughtClasses(db, teacher.id)),
-          student: exists(taughtStudents(db, teacher.id)),
-        }).as('checklist'),
-      )
-      .executeTakeFirstOrThrow();
-    return { ...row, isOwner: teacher.isOwner };
-  }),
+  workplace,
+
+  institute: routes.institute.handler(({ context: { db, teacher } }) => instituteOf(db, teacher)),
 
   saveInstitute: routes.saveInstitute.handler(async ({ context: { db, bus, teacher }, input }) => {
     const { instituteId } = teacher;

@@ -2,6 +2,7 @@ import type { Message } from '@icc/api';
 import { expressionBuilder, sql } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { taughtStudents } from '../../platform/access';
+import type { Teacher } from '../../platform/caller';
 import type { Database } from '../../platform/database/connect';
 import type { DB } from '../../platform/database/tables';
 import { forTeacher } from '../../platform/routes';
@@ -46,9 +47,10 @@ export const inbox = routes.inbox.handler(async ({ context: { db, teacher }, inp
   return { threads: threads.slice(0, PAGE), hasOlder: threads.length > PAGE };
 });
 
-export const unreadThreads = routes.unreadThreads.handler(({ context: { db, teacher } }) =>
-  taughtThreads(db, teacher.id)
+export async function countUnreadThreads(db: Database, teacher: Teacher) {
+  const { count } = await taughtThreads(db, teacher.id)
     .whereRef('thread.lastQuestion', '>', 'thread.readByTeacher')
-    .select(({ fn }) => fn.countAll<number>().as('unread'))
-    .executeTakeFirstOrThrow(),
-);
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+}

@@ -20,7 +20,7 @@ const withClassmate = async (room) => ({
 async function unreadOf({ student, teacher }) {
   const [card] = (await student.api.classes.home({ studentId: student.id })).classes;
   const [thread] = (await teacher.api.messages.inbox({})).threads;
-  const { unread: threads } = await teacher.api.messages.unreadThreads();
+  const { unreadThreads: threads } = await teacher.api.institute.workplace();
   return { student: card.unreadMessages, teacher: thread?.unread, threads };
 }
 

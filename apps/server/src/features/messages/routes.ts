@@ -1,5 +1,5 @@
 import { askQuestion } from './ask-question';
-import { inbox, unreadThreads } from './inbox';
+import { inbox } from './inbox';
 import { readThread, thread, threads } from './student-routes';
 import * as forTeachers from './teacher-routes';
 
@@ -9,6 +9,5 @@ export const messages = {
   askQuestion,
   readThread,
   inbox,
-  unreadThreads,
   ...forTeachers,
 };

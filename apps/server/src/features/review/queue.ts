@@ -1,14 +1,18 @@
 import type { Kind } from '@icc/domain';
 import { sql } from 'kysely';
 import { taughtClasses } from '../../platform/access';
+import type { Teacher } from '../../platform/caller';
 import { isoTime } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import { prepare } from '../../platform/database/prepare';
 import { forTeacher } from '../../platform/routes';
 import { attemptSource } from '../work/source';
 import { PAGE_SIZE, placeOf, rowAt, toPage } from './paging';
+import { itemsToReview } from './review-item';
 
 const BEFORE_ALL = '0_00000000-0000-0000-0000-000000000000';
+/** The one to mark, and the two whose recordings the console loads ahead. */
+const READY = 3;
 
 /** The status is a literal, so that a prepared plan can use the partial index. */
 const waitingInClass = (db: Database) =>
@@ -83,11 +87,13 @@ export const reviewQueue = forTeacher.review.reviewQueue.handler(
     const { rows, next } = toPage(
       await queuePage(db, { ...filters, after, teacherId: teacher.id }),
     );
-    return { entries: rows, next };
+    const firstIds = rows.slice(0, READY).map(({ attemptId }) => attemptId);
+    const ready = after === BEFORE_ALL ? await itemsToReview(db, teacher, firstIds) : [];
+    return { entries: rows, ready, next };
   },
 );
 
-const waitingGroups = prepare<{ teacherId: string }>()((db, arg) => {
+const groupRows = prepare<{ teacherId: string }>()((db, arg) => {
   const byExercise = waitingInClass(db)
     .groupBy('exerciseRevisionId')
     .select(['exerciseRevisionId', sql<number>`count(*)`.as('waiting')]);
@@ -104,13 +110,10 @@ const waitingGroups = prepare<{ teacherId: string }>()((db, arg) => {
     .select(sql<number>`sum(waiting)`.as('waiting'));
 });
 
-export const reviewCounts = forTeacher.review.reviewCounts.handler(
-  async ({ context: { db, teacher } }) => {
-    const rows = await waitingGroups(db, { teacherId: teacher.id });
-    const groups = rows.map(({ homeworkId: id, title, ...group }) => ({
-      ...group,
-      homework: id && title ? { id, title } : null,
-    }));
-    return { groups };
-  },
-);
+export async function waitingGroups(db: Database, teacher: Teacher) {
+  const rows = await groupRows(db, { teacherId: teacher.id });
+  return rows.map(({ homeworkId: id, title, ...group }) => ({
+    ...group,
+    homework: id && title ? { id, title } : null,
+  }));
+}

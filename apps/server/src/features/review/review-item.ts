@@ -1,7 +1,7 @@
 import type { ReviewItem } from '@icc/api';
 import { taughtClasses } from '../../platform/access';
 import type { Teacher } from '../../platform/caller';
-import { exists, isoTime } from '../../platform/database/columns';
+import { anyOf, exists, isoTime } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import { prepare, type Operand } from '../../platform/database/prepare';
 import { forTeacher, found } from '../../platform/routes';
@@ -30,8 +30,8 @@ export const lockTaughtAttempt = async (trx: Database, teacher: Teacher, attempt
 
 export type LockedAttempt = Awaited<ReturnType<typeof lockTaughtAttempt>>;
 
-const itemRows = prepare<{ teacherId: string; attemptId: string }>()((db, arg) =>
-  taughtAttempt(db, arg('teacherId'), arg('attemptId'))
+const itemRows = prepare<{ teacherId: string; attemptIds: string[] }>()((db, arg) =>
+  taughtAttempt(db, arg('teacherId'), anyOf(arg('attemptIds')))
     .innerJoin('user', 'user.id', 'attempt.userId')
     .select(ATTEMPT_COLUMNS)
     .select(['user.displayName as studentName', 'class.name as className', 'attempt.afterClosing'])
@@ -49,14 +49,17 @@ const itemRows = prepare<{ teacherId: string; attemptId: string }>()((db, arg) =
     ]),
 );
 
-export async function itemToReview(
-  db: Database,
-  teacher: Teacher,
-  attemptId: string,
-): Promise<{ item: ReviewItem }> {
-  const row = found((await itemRows(db, { teacherId: teacher.id, attemptId }))[0]);
-  const autoScore = toAttempt({ ...row, status: 'autoMarked', grade: null }).score;
-  return { item: { ...row, ...toMarkedItem(row), autoScore } };
+export async function itemsToReview(db: Database, teacher: Teacher, attemptIds: string[]) {
+  const rows = await itemRows(db, { teacherId: teacher.id, attemptIds });
+  return rows.map((row): ReviewItem => {
+    const autoScore = toAttempt({ ...row, status: 'autoMarked', grade: null }).score;
+    return { ...row, ...toMarkedItem(row), autoScore };
+  });
+}
+
+export async function itemToReview(db: Database, teacher: Teacher, attemptId: string) {
+  const [item] = await itemsToReview(db, teacher, [attemptId]);
+  return { item: found(item) };
 }
 
 export const reviewItem = forTeacher.review.reviewItem.handler(({ context, input }) =>

@@ -9,12 +9,10 @@ const routes = forTeacher.review;
 const savedBy = (db: Database, teacher: Teacher) =>
   db.selectFrom('savedCorrection').where('teacherId', '=', teacher.id);
 
-export const savedCorrections = routes.savedCorrections.handler(
-  async ({ context: { db, teacher } }) => {
-    const rows = await savedBy(db, teacher).orderBy('createdAt').select('correction').execute();
-    return { corrections: rows.map(({ correction }) => correction) };
-  },
-);
+export async function savedCorrectionsOf(db: Database, teacher: Teacher) {
+  const rows = await savedBy(db, teacher).orderBy('createdAt').select('correction').execute();
+  return rows.map(({ correction }) => correction);
+}
 
 export const saveCorrection = routes.saveCorrection.handler(
   async ({ context: { db, teacher }, input: { correction } }) => {

@@ -1,9 +1,8 @@
 import { Group, Paper, Stack, Text } from '@mantine/core';
-import { useQuery } from '@tanstack/react-query';
 import { Sparkles } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../../platform';
+import { useClient } from '../../../platform';
 import { Notice, notifyUndo } from '../../../ui';
 import { RequestBox } from '../request/request-box';
 import { useRequest } from '../request/use-request';
@@ -14,16 +13,13 @@ import type { OpenDraft } from './use-open-draft';
 /** Puts the assistant above an ordinary editor, which rests while a change is being written. */
 export function Assisted({ draft, children }: { draft: OpenDraft; children: ReactNode }) {
   const { t } = useTranslation(['assistant', 'common']);
-  const { client, queries } = useServices();
-  const { data: providers } = useQuery(queries.assistant.assistant.queryOptions({ input: {} }));
+  const { api } = useClient();
+  const { providers } = draft;
   const request = useRequest(draft.id);
 
   async function change() {
     const changed = await request.send(async (options) =>
-      client.api.assistant.reviseDraft(
-        { ...(await draft.onScreen()), words: request.words },
-        options,
-      ),
+      api.assistant.reviseDraft({ ...(await draft.onScreen()), words: request.words }, options),
     );
     await draft.reload();
     if (changed) notifyUndo(t('change.done'), () => draft.autosave.setValue(draft.content));
@@ -52,7 +48,7 @@ export function Assisted({ draft, children }: { draft: OpenDraft; children: Reac
         <Text mb="sm" c="dimmed">
           <bdi>{draft.words}</bdi>
         </Text>
-        {providers?.drafter && (
+        {providers.drafter && (
           <RequestBox
             purpose="change"
             request={request}

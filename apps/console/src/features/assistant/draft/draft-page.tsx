@@ -1,6 +1,5 @@
-import type { TaughtClass } from '@icc/api';
 import { useQuery } from '@tanstack/react-query';
-import { useQueries, useRouteId } from '../../../platform';
+import { useQueries, useRouteId, useWorkplace } from '../../../platform';
 import { Loaded } from '../../../ui';
 import { MessageDraft } from './message-draft';
 import { SessionDraft } from './session-draft';
@@ -9,26 +8,20 @@ import { HomeworkDraft, LessonDraft } from './written-drafts';
 
 export function DraftPage() {
   const draftId = useRouteId('draftId');
-  const queries = useQueries();
-  const draft = useQuery(queries.assistant.assistantDraft.queryOptions({ input: { draftId } }));
-  const taught = useQuery(queries.classes.classes.queryOptions());
+  const query = useQuery(
+    useQueries().assistant.assistantDraft.queryOptions({ input: { draftId } }),
+  );
   return (
-    <Loaded query={draft}>
-      {(stored) => (
-        <Loaded query={taught}>
-          {({ classes }) => (
-            <Draft key={draftId} draftId={draftId} stored={stored} classes={classes} />
-          )}
-        </Loaded>
-      )}
+    <Loaded query={query}>
+      {(stored) => <Draft key={draftId} draftId={draftId} stored={stored} />}
     </Loaded>
   );
 }
 
-function Draft(props: { draftId: string; stored: StoredDraft; classes: TaughtClass[] }) {
+function Draft(props: { draftId: string; stored: StoredDraft }) {
   const draft = useOpenDraft(props.draftId, props.stored);
   const { content } = draft;
-  const shared = { draft, classes: props.classes };
+  const shared = { draft, classes: useWorkplace().classes };
   switch (content.kind) {
     case 'homework':
       return <HomeworkDraft {...shared} content={content} />;

@@ -1,11 +1,11 @@
 import { refusalOf, type Course, type Recipient } from '@icc/api';
 import type { HomeworkDraft } from '@icc/domain';
 import { Text } from '@mantine/core';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode, type SyntheticEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormats, useQueries } from '../../../platform';
-import { Form, Loaded, Notice } from '../../../ui';
+import { useFormats, useWorkplace } from '../../../platform';
+import { Form, Notice } from '../../../ui';
 import { RecipientsField } from './recipients-field';
 
 interface PublishFormProps {
@@ -25,7 +25,7 @@ export function PublishForm(props: PublishFormProps) {
   const { t } = useTranslation(['homework', 'lesson']);
   const formats = useFormats();
   const queryClient = useQueryClient();
-  const query = useQuery(useQueries().classes.classes.queryOptions());
+  const { classes } = useWorkplace();
   const [chosen, setChosen] = useState(recipients);
   const [wasTried, setTried] = useState(false);
   const [isPast] = useState(() => draft.dueAt !== null && Date.parse(draft.dueAt) < Date.now());
@@ -46,40 +46,36 @@ export function PublishForm(props: PublishFormProps) {
   }
 
   return (
-    <Loaded query={query}>
-      {({ classes }) => (
-        <Form
-          form={{ onSubmit, isPending, failure: problems ? null : error }}
-          action={action ?? t('lesson:publish')}
-          onCancel={onCancel}
-        >
-          {summary}
-          {!summary && draft.dueAt && (
-            <Text size="sm" c="dimmed">
-              {t('due', { time: formats.dateTime(draft.dueAt) })}
-            </Text>
-          )}
-          {isPast && <Notice tone="awaiting" message={t('publish.past')} />}
-          {!classes.some((taught) => taught.course.id === course.id) && (
-            <Notice tone="awaiting" message={t('publish.noClass')} />
-          )}
-          <RecipientsField
-            courseId={course.id}
-            classes={classes}
-            value={chosen}
-            onChange={setChosen}
-            error={wasTried && !isComplete && t('publish.nobody')}
-          />
-          {problems?.map(({ code, targetId }) => (
-            <Notice
-              key={code + String(targetId)}
-              tone="wrong"
-              title={t('exercise', { number: numberOf(targetId) })}
-              message={t(`lesson:problems.${code}`)}
-            />
-          ))}
-        </Form>
+    <Form
+      form={{ onSubmit, isPending, failure: problems ? null : error }}
+      action={action ?? t('lesson:publish')}
+      onCancel={onCancel}
+    >
+      {summary}
+      {!summary && draft.dueAt && (
+        <Text size="sm" c="dimmed">
+          {t('due', { time: formats.dateTime(draft.dueAt) })}
+        </Text>
       )}
-    </Loaded>
+      {isPast && <Notice tone="awaiting" message={t('publish.past')} />}
+      {!classes.some((taught) => taught.course.id === course.id) && (
+        <Notice tone="awaiting" message={t('publish.noClass')} />
+      )}
+      <RecipientsField
+        courseId={course.id}
+        classes={classes}
+        value={chosen}
+        onChange={setChosen}
+        error={wasTried && !isComplete && t('publish.nobody')}
+      />
+      {problems?.map(({ code, targetId }) => (
+        <Notice
+          key={code + String(targetId)}
+          tone="wrong"
+          title={t('exercise', { number: numberOf(targetId) })}
+          message={t(`lesson:problems.${code}`)}
+        />
+      ))}
+    </Form>
   );
 }

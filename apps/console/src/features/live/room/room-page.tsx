@@ -7,8 +7,8 @@ import { DoorClosed, WifiOff } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, Navigate } from 'react-router';
-import { useRouteId, useServices } from '../../../platform';
-import { EmptyState, Loaded } from '../../../ui';
+import { useRouteId, useServices, useWorkplace } from '../../../platform';
+import { EmptyState, Loaded, NotFoundState } from '../../../ui';
 import { useDevices } from '../devices/use-devices';
 import { Classroom } from './classroom';
 import { Lobby } from './lobby';
@@ -16,30 +16,27 @@ import { Lobby } from './lobby';
 export function RoomPage() {
   const classId = useRouteId('classId');
   const { queries, loadLiveRooms } = useServices();
-  const roster = useQuery(queries.classes.roster.queryOptions({ input: { classId } }));
+  const taught = useWorkplace().classes.find(({ id }) => id === classId);
   const code = useQuery({ queryKey: ['live-rooms'], queryFn: loadLiveRooms, staleTime: 'static' });
   const timetable = useQuery(queries.live.comingSessions.queryOptions());
   const [exit, setExit] = useState<{ why: Exit; sessionId: string }>();
 
   if (exit) return <Outside {...exit} onRejoin={() => setExit(undefined)} />;
+  if (!taught) return <NotFoundState />;
   if (!timetable.data) return <Loaded query={timetable}>{() => null}</Loaded>;
   const { isSetUp, sessions } = timetable.data;
   if (!isSetUp) return <Navigate to="/live" replace />;
 
   return (
-    <Loaded query={roster}>
-      {({ class: taught }) => (
-        <Loaded query={code}>
-          {(provider) => (
-            <Visit
-              key={classId}
-              taught={taught}
-              sessions={sessions.filter((session) => session.classId === classId)}
-              provider={provider}
-              onExit={setExit}
-            />
-          )}
-        </Loaded>
+    <Loaded query={code}>
+      {(provider) => (
+        <Visit
+          key={classId}
+          taught={taught}
+          sessions={sessions.filter((session) => session.classId === classId)}
+          provider={provider}
+          onExit={setExit}
+        />
       )}
     </Loaded>
   );

@@ -3,7 +3,7 @@ import { Select } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useSearchParams } from 'react-router';
 import { useLanguage } from '../../../i18n';
-import { useWaitingGroups } from '../waiting';
+import { useWorkplace } from '../../../platform';
 
 const NAMES = ['classId', 'homeworkId', 'kind'] as const;
 
@@ -25,7 +25,7 @@ export function Filters() {
   const language = useLanguage();
   const [search, setSearch] = useSearchParams();
 
-  const choices = useWaitingGroups().map(({ homework, courseLanguage, kind, ...group }) => ({
+  const choices = useWorkplace().toReview.map(({ homework, courseLanguage, kind, ...group }) => ({
     classId: { value: group.classId, label: group.className },
     homeworkId: homework && {
       value: homework.id,

@@ -1,4 +1,4 @@
-import type { QueueEntry } from '@icc/api';
+import type { QueueEntry, ReviewItem } from '@icc/api';
 import { recordingsIn } from '@icc/domain';
 import { useQuery } from '@tanstack/react-query';
 import { CheckCheck } from 'lucide-react';
@@ -17,26 +17,34 @@ import { useQueue } from './use-queue';
 
 const LOADED_AHEAD = 2;
 
-/** The socket says when one changes. */
-const useItem = ({ attemptId }: QueueEntry) =>
+interface EntryProps {
+  entry: QueueEntry;
+  /** The queue's own copy, which spares a request. */
+  ready: ReviewItem | undefined;
+}
+
+const useItem = ({ entry: { attemptId }, ready }: EntryProps) =>
   useQuery(
-    useQueries().review.reviewItem.queryOptions({ input: { attemptId }, staleTime: 60_000 }),
+    useQueries().review.reviewItem.queryOptions({
+      input: { attemptId },
+      enabled: !ready,
+      initialData: ready && { item: ready },
+      select: ({ item }) => ready ?? item,
+    }),
   );
 
-function LoadAhead({ entry }: { entry: QueueEntry }) {
-  useRecordingFile(recordingsIn(useItem(entry).data?.item.attempt.answer ?? null)[0] ?? null);
+function LoadAhead(props: EntryProps) {
+  useRecordingFile(recordingsIn(useItem(props).data?.attempt.answer ?? null)[0] ?? null);
   return null;
 }
 
-type OpenEntryProps = { entry: QueueEntry } & Omit<MarkerProps, 'item'>;
+type OpenEntryProps = EntryProps & Omit<MarkerProps, 'item'>;
 
 /** The queue draws again at each step of a mark's way to the server, and the marker need not. */
-const OpenEntry = memo(function OpenEntry({ entry, ...marker }: OpenEntryProps) {
+const OpenEntry = memo(function OpenEntry({ entry, ready, ...marker }: OpenEntryProps) {
   return (
-    <Loaded query={useItem(entry)}>
-      {({ item }) => (
-        <Marker key={`${item.attempt.id}:${item.attempt.take}`} item={item} {...marker} />
-      )}
+    <Loaded query={useItem({ entry, ready })}>
+      {(item) => <Marker key={`${item.attempt.id}:${item.attempt.take}`} item={item} {...marker} />}
     </Loaded>
   );
 });
@@ -44,7 +52,7 @@ const OpenEntry = memo(function OpenEntry({ entry, ...marker }: OpenEntryProps) 
 export function Queue({ filters }: { filters: QueueFilters }) {
   const { t } = useTranslation('review');
   const desk = useDesk();
-  const { query, current, ahead, open, skip } = useQueue(filters);
+  const { query, readyItem, current, ahead, open, skip } = useQueue(filters);
   const [isUnderWay, setUnderWay] = useState(false);
 
   const undo = useCallback(
@@ -75,9 +83,15 @@ export function Queue({ filters }: { filters: QueueFilters }) {
   return (
     <>
       <UpNext entries={ahead} onOpen={open} onSkip={skip} />
-      <OpenEntry entry={current} playsAtOnce={isUnderWay} onSent={goOn} extraAction={undoButton} />
+      <OpenEntry
+        entry={current}
+        ready={readyItem(current)}
+        playsAtOnce={isUnderWay}
+        onSent={goOn}
+        extraAction={undoButton}
+      />
       {ahead.slice(0, LOADED_AHEAD).map((entry) => (
-        <LoadAhead key={entry.attemptId} entry={entry} />
+        <LoadAhead key={entry.attemptId} entry={entry} ready={readyItem(entry)} />
       ))}
     </>
   );

@@ -39,5 +39,8 @@ export function useQueue(filters: QueueFilters) {
     open(ahead[0]);
   }
 
-  return { query, current, ahead, open, skip };
+  const readyItem = ({ attemptId }: QueueEntry) =>
+    query.data?.pages[0]?.ready.find(({ attempt }) => attempt.id === attemptId);
+
+  return { query, readyItem, current, ahead, open, skip };
 }
