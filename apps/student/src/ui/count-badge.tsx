@@ -1,3 +1,4 @@
+import { shownCount } from '@icc/domain';
 import { RADIUS } from '@icc/theme';
 import { View, type ViewProps } from 'react-native';
 import { edgeOf } from './ink';
@@ -11,7 +12,7 @@ export function CountBadge({ count, style }: { count: number } & Pick<ViewProps,
   return (
     <View aria-hidden style={[styles.badge, style]}>
       <Text variant="caption" size={12} bold tone="onCover" maxFontSizeMultiplier={1.3}>
-        {count > 99 ? '99+' : String(count)}
+        {shownCount(count)}
       </Text>
     </View>
   );

@@ -101,6 +101,17 @@ test('each side counts what it has not read, and an old marker undoes nothing', 
   expect(await unreadOf(await withClassmate(room))).toMatchObject({ student: 0 });
 });
 
+test('a student is told of a hundred unread messages at most, and a newcomer of new ones alone', async () => {
+  const room = await world.newClassroom();
+  await Promise.all(Array.from({ length: 105 }, () => announce(room, 'Old news')));
+  await reply(room, 'Welcome back');
+  const newcomer = await withClassmate(room);
+  await announce(room, 'News');
+
+  expect(await unreadOf(room)).toMatchObject({ student: 100 });
+  expect(await unreadOf(newcomer)).toMatchObject({ student: 1 });
+});
+
 test('paging skips and repeats nothing while more messages arrive', async () => {
   const room = await world.newClassroom();
   const sent = await Promise.all(

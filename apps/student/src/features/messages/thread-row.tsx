@@ -1,4 +1,5 @@
 import type { Outputs } from '@icc/api';
+import { shownCount } from '@icc/domain';
 import { SPACE } from '@icc/theme';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +28,11 @@ export function ThreadRow({ thread }: { thread: Thread }) {
   return (
     <Tappable
       role="link"
-      label={unread > 0 ? `${title}, ${name}, ${t('unread', { unread })}, ${gist}` : undefined}
+      label={
+        unread > 0
+          ? `${title}, ${name}, ${t('unread', { unread: shownCount(unread) })}, ${gist}`
+          : undefined
+      }
       onPress={() => router.push(`/classes/${id}/messages`)}
       style={styles.row}
     >

@@ -1,3 +1,4 @@
+import { shownCount } from '@icc/domain';
 import { RADIUS, SPACE } from '@icc/theme';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
@@ -39,7 +40,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           <Tappable
             key={name}
             role="tab"
-            label={unread > 0 ? `${t(label)}, ${t('messages:unread', { unread })}` : undefined}
+            label={
+              unread > 0
+                ? `${t(label)}, ${t('messages:unread', { unread: shownCount(unread) })}`
+                : undefined
+            }
             aria-selected={isCurrent}
             onPress={() => navigation.navigate(name)}
             style={[styles.tab, isRail ? styles.inRail : styles.inBar]}
