@@ -1,4 +1,4 @@
-import { BLOCK_KINDS, isAutoMarked, KINDS, markAnswer } from '@icc/domain';
+import { BLOCK_KINDS, fullCell, isAutoMarked, KINDS, markAnswer } from '@icc/domain';
 import { describe, expect, it } from 'vitest';
 import { greeting } from '../../../dev/greeting';
 import { rightAnswer, wrongAnswer } from '../../../dev/lessons/answers';
@@ -100,7 +100,7 @@ describe('the sample', () => {
       ({ name }) => name === 'Saturday morning',
     );
     const { students } = await api.progress.progressTable({ classId });
-    const cells = students.flatMap((student) => student.cells);
+    const cells = students.flatMap((student) => student.cells.map(fullCell));
 
     expect(students).toHaveLength(13);
     expect(new Set(cells.map((cell) => cell?.[0]))).toEqual(

@@ -8,6 +8,7 @@ import {
   text,
   uuid,
   type AttendanceMark,
+  type BriefCell,
   type Exercise,
   type HomeworkCell,
   type ProgressCell,
@@ -36,7 +37,7 @@ const classAndLessons = {
 
 const tableRowSchema = memberSchema.shape({
   /** One for each lesson, in the same order. */
-  cells: mixed<ProgressCell[]>().required(),
+  cells: mixed<BriefCell[]>().required(),
   concerns: rows(record({ kind: oneOf(CONCERNS), count: count() })),
 });
 
@@ -52,6 +53,7 @@ const hifzSummarySchema = record({
 export type HifzSummary = InferType<typeof hifzSummarySchema>;
 
 const studentRecordSchema = tableRowSchema.shape({
+  cells: mixed<ProgressCell[]>().required(),
   language: languageSchema,
   joinedAt: timestamp(),
   /** One for each homework, and one for each session; null where it didn't concern them. */

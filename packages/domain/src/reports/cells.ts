@@ -7,6 +7,15 @@ type Cell<Status> = [status: Status, score: number | null, awaitsTeacher: boolea
 /** Null is a lesson not started. */
 export type ProgressCell = Cell<Exclude<LessonStatus, 'notStarted'>>;
 
+/** Most cells are of a lesson that is done with. Those travel as their score, or true for none. */
+export type BriefCell = ProgressCell | number | true;
+
+export const briefCell = (cell: ProgressCell): BriefCell =>
+  cell?.[0] === 'completed' && !cell[2] ? (cell[1] ?? true) : cell;
+
+export const fullCell = (cell: BriefCell = null): ProgressCell =>
+  typeof cell === 'object' ? cell : ['completed', cell === true ? null : cell, false];
+
 /** Null is a homework that this student wasn't set. */
 export type HomeworkCell = Cell<'due' | 'missing' | 'onTime' | 'late'>;
 

@@ -1,3 +1,4 @@
+import { fullCell } from '@icc/domain';
 import { HandHelping } from 'lucide-react';
 import { memo, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -65,7 +66,7 @@ export const ProgressRow = memo(function ProgressRow({
         const isAtEdge = column === 0 || column === columns.length - 1;
         if (!isAtEdge && (column < from || column > to)) return <td key={lesson.id} />;
 
-        const cell = cells[column] ?? null;
+        const cell = fullCell(cells[column]);
         const standing = standingOf(cell);
         const score = typeof cell?.[1] === 'number' ? formats.percent(cell[1]) : undefined;
         const label = [displayName, lesson.title, t(`standing.${standing}`), score];

@@ -1,3 +1,4 @@
+import { fullCell } from '@icc/domain';
 import { sql, type Expression } from 'kysely';
 import { isoTime } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
@@ -64,6 +65,7 @@ export const classRecord = forTeacher.progress.classRecord.handler(
       return {
         ...row,
         ...member,
+        cells: row.cells.map(fullCell),
         hifz: hifz.get(row.id) ?? null,
         homework: homework.map((column) => column.byStudent[row.id] ?? null),
         attendance: sessions.map((column) => column.byStudent[row.id] ?? null),

@@ -1,4 +1,4 @@
-import type { ProgressCell } from '@icc/domain';
+import { briefCell, type BriefCell } from '@icc/domain';
 import { sql, type Expression } from 'kysely';
 import type { Operand } from '../../platform/database/prepare';
 import { hasItemIn } from '../work/submissions';
@@ -8,9 +8,10 @@ import { isKnownHere, partedAt } from './parting';
 interface StoredCells {
   /** From 1. Null for a lesson that isn't in this table. */
   places: (number | null)[];
-  areCompleted: boolean[];
   scores: (number | null)[];
-  areAwaiting: boolean[];
+  /** Places again, as few cells are either. */
+  unfinished: number[] | null;
+  awaiting: number[] | null;
   /** Since they last started or finished one of these lessons. */
   quietDays: number | null;
 }
@@ -21,10 +22,10 @@ export const daysSince = (time: Expression<unknown>) =>
 /** The offset keeps PostgreSQL from working out each place twice. */
 const gathered = (cells: Expression<unknown>) => sql`(
   select json_build_object(
-    'places', json_agg(place),
-    'areCompleted', json_agg("isCompleted"),
-    'scores', json_agg(score),
-    'areAwaiting', json_agg("isAwaiting"),
+    'places', array_agg(place),
+    'scores', array_agg(score),
+    'unfinished', array_agg(place) filter (where not "isCompleted"),
+    'awaiting', array_agg(place) filter (where "isAwaiting"),
     'quietDays', ${daysSince(sql`max("movedAt") filter (where place is not null)`)}
   )
   from (${cells} offset 0) as cell (place, "isCompleted", score, "isAwaiting", "movedAt")
@@ -75,11 +76,13 @@ export function storedCells(lessonIds: Operand<string[]>) {
     case when ${partedAt} is null then ${gathered(current)} else ${gathered(atParting)} end`;
 }
 
-export function toCells(stored: StoredCells | null, lessonCount: number): ProgressCell[] {
-  const cells = Array<ProgressCell>(lessonCount).fill(null);
+export function toCells(stored: StoredCells | null, lessonCount: number): BriefCell[] {
+  const cells = Array<BriefCell>(lessonCount).fill(null);
   stored?.places.forEach((place, at) => {
-    const status = stored.areCompleted[at] ? 'completed' : 'inProgress';
-    if (place) cells[place - 1] = [status, stored.scores[at] ?? null, !!stored.areAwaiting[at]];
+    if (!place) return;
+    const status = stored.unfinished?.includes(place) ? 'inProgress' : 'completed';
+    const isAwaiting = stored.awaiting?.includes(place) ?? false;
+    cells[place - 1] = briefCell([status, stored.scores[at] ?? null, isAwaiting]);
   });
   return cells;
 }

@@ -3,12 +3,15 @@ import { lessonStanding, type Localised } from '@icc/domain';
 import { sql } from 'kysely';
 import { hasItemIn } from '../work/submissions';
 
-/** Inside a query over `membership` and `course`: the published lessons, and that member's progress. */
+/**
+ * Inside a query over `membership` and `course`: the published lessons, and that member's progress.
+ * PostgreSQL skips an outer join whose table goes unused.
+ */
 const memberLessons = sql`
   lesson
-  join "lessonRevision" as revision on revision.id = lesson."revisionId"
+  left join "lessonRevision" as revision on revision.id = lesson."revisionId"
   left join progress on progress."lessonId" = lesson.id and progress."userId" = membership."userId"
-  where lesson."courseId" = course.id and lesson."archivedAt" is null`;
+  where lesson."courseId" = course.id and lesson."revisionId" is not null and lesson."archivedAt" is null`;
 
 /** A tuple, which PostgreSQL builds and Node parses in half the time of a record. */
 type LessonFacts = [
@@ -83,7 +86,7 @@ export const courseStanding = sql<CourseStanding>`(
     select
       count(*) as total,
       count("completedAt") as completed,
-      (array_agg(revision.id order by lesson.position) filter (where "completedAt" is null))[1] as next
+      (array_agg("revisionId" order by lesson.position) filter (where "completedAt" is null))[1] as next
     from ${memberLessons}
   ) as standing
 )`;

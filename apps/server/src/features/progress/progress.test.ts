@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { fullCell } from '@icc/domain';
 import { expect, test } from 'vitest';
 import {
   draftOf,
@@ -29,7 +30,10 @@ const standing = async ({ student }) =>
   (await student.api.progress.progressForUser({ studentId: student.id })).classes[0].lessons[0];
 
 const rowsOf = async ({ teacher, classId }) =>
-  (await teacher.api.progress.progressTable({ classId })).students;
+  (await teacher.api.progress.progressTable({ classId })).students.map((row) => ({
+    ...row,
+    cells: row.cells.map(fullCell),
+  }));
 
 test('a lesson is completed by viewing every block, from any device, and sitting its test', async () => {
   const [a, b, c] = [textBlock(), textBlock(), textBlock()];

@@ -1,4 +1,4 @@
-import { concernsAbout } from '@icc/domain';
+import { concernsAbout, fullCell } from '@icc/domain';
 import { sql } from 'kysely';
 import type { Teacher } from '../../platform/caller';
 import type { Database } from '../../platform/database/connect';
@@ -43,15 +43,16 @@ const membersWithCells = prepare<Scope & { lessonIds: string[] }>()((db, arg) =>
 export async function tableOf(db: Database, teacher: Teacher, scope: Scope) {
   const taught = await taughtClass(db, teacher, scope.classId);
   const lessons = await publishedLessons(db, { courseId: taught.course.id });
-  const members = await membersWithCells(db, { ...scope, lessonIds: lessons.map(({ id }) => id) });
   const [missed] = await recentlyMissed(db, scope);
+  const members = await membersWithCells(db, { ...scope, lessonIds: lessons.map(({ id }) => id) });
 
   const students = members.map(({ id, displayName, status, stored, memberDays }) => {
     const cells = toCells(stored, lessons.length);
-    const unfinished = lessons.filter((_lesson, at) => cells[at]?.[0] !== 'completed');
+    const inFull = cells.map(fullCell);
+    const unfinished = lessons.filter((_lesson, at) => inFull[at]?.[0] !== 'completed');
     const waitedDays = Math.max(0, ...unfinished.map(({ openDays }) => openDays));
     const signs = {
-      cells,
+      cells: inFull,
       homework: missed?.homework?.[id],
       classes: missed?.classes?.[id],
       idleDays: Math.min(waitedDays, memberDays, stored?.quietDays ?? memberDays),

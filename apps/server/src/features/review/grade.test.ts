@@ -117,7 +117,7 @@ test("a test's answer can be redone only once handed back, and is then its teach
   await grade(teacher, attempts[0], { isHandedBack: true, text: 'Read it slowly' });
   expect(await scores()).toEqual(twice(null, false, { isHandedBack: true }));
   const { students } = await teacher.api.progress.progressTable({ classId: room.classId });
-  expect(students[0].cells, 'no mark is awaited').toEqual([['completed', null, false]]);
+  expect(students[0].cells, 'no mark is awaited').toEqual([true]);
   for (const item of [(await read()).items[0], await correctedItem(room, attempts[0])]) {
     expect(item).toMatchObject({ exercise: { key: null }, attempt: { outcome: 'handedBack' } });
   }
