@@ -23,8 +23,10 @@ create table attempt (
   )::uuid,
   "userId" uuid not null,
   "classId" uuid not null,
-  "exerciseRevisionId" uuid not null references "exerciseRevision",
-  "submissionId" uuid references submission on delete cascade,
+  -- No foreign keys: checking these two for every answer was a third of the cost of storing a test.
+  -- A revision or a submission is only ever deleted with its student, who takes their attempts along.
+  "exerciseRevisionId" uuid not null,
+  "submissionId" uuid,
   take integer not null default 1,
   -- The student has since practised this exercise again.
   "isReplaced" boolean not null default false,

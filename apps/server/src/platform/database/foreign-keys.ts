@@ -14,6 +14,15 @@ export interface ForeignKey {
   cascades: boolean;
 }
 
+/** It holds, but the schema leaves it out for speed. */
+const UNCHECKED: ForeignKey = {
+  table: 'attempt',
+  columns: ['exerciseRevisionId'],
+  parent: 'exerciseRevision',
+  parentColumns: ['id'],
+  cascades: false,
+};
+
 const namesOf = (table: string, positions: string) => sql`array(
   select attname::text from unnest(${sql.ref(positions)}) with ordinality as key(attnum, place)
   join pg_attribute using (attnum) where attrelid = ${sql.ref(table)} order by place
@@ -30,7 +39,7 @@ export async function foreignKeys(db: Database): Promise<ForeignKey[]> {
     where contype = 'f' and connamespace = current_schema()::regnamespace
     order by conrelid, conname
   `.execute(db);
-  return rows;
+  return [...rows, UNCHECKED];
 }
 
 const listOf = (columns: string[]) => sql.join(columns.map((column) => sql.id(column)));
