@@ -1,6 +1,6 @@
 import { ArraySchema, LazySchema, MixedSchema, ObjectSchema, type Schema } from 'yup';
+import { oncePer } from '../once-per';
 import { isRecord } from './is-record';
-import { oncePerSchema } from './once-per-schema';
 
 type Copier = (value: unknown) => unknown;
 
@@ -33,7 +33,8 @@ function recordCopier(shape: Record<string, object>): Copier {
   };
 }
 
-const copierOf = oncePerSchema((schema): Copier => {
+/** Reading a yup schema costs more than applying it. */
+const copierOf = oncePer((schema: unknown): Copier => {
   if (schema instanceof LazySchema) return (value) => copierOf(schema.resolve({ value }))(value);
   if (schema instanceof ArraySchema) return listCopier(schema, copierOf(schema.innerType ?? {}));
   if (schema instanceof ObjectSchema) return recordCopier(schema.fields);

@@ -1,6 +1,6 @@
 import { ArraySchema, ObjectSchema, Schema, type SchemaDescription } from 'yup';
+import { oncePer } from '../once-per';
 import { isRecord } from './is-record';
-import { oncePerSchema } from './once-per-schema';
 
 type Check = (value: unknown) => boolean;
 
@@ -35,7 +35,7 @@ function innerChecks(schema: unknown): Check[] {
   );
 }
 
-const checkOf = oncePerSchema((schema): Check => {
+const checkOf = oncePer((schema: unknown): Check => {
   const isFixed = schema instanceof Schema && schema.resolve({}) === schema;
   if (!isFixed || !PLAIN_TYPES.includes(schema.type)) return unsure;
 

@@ -33,13 +33,13 @@ const classCards = prepare<{ studentId: string }>()((db, arg) =>
 
 export const home = routes.home.handler(async ({ context: { db }, input }) => ({
   classes: (await classCards(db, input)).map((row) => ({
-    ...row.class,
     dueHomework: row.class.isArchived ? [] : row.dueHomework,
     corrections: row.corrections?.map(toCorrectionRow) ?? null,
     hifz: row.hifz,
-    ...row.standing,
     unreadMessages: row.unreadMessages,
     liveSessions: row.liveSessions,
+    ...row.class,
+    ...row.standing,
   })),
 }));
 

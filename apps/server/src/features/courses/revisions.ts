@@ -1,4 +1,4 @@
-import type { Block, PublishedExercise } from '@icc/domain';
+import { oncePer, type Block, type PublishedExercise } from '@icc/domain';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../../platform/database/connect';
@@ -36,5 +36,6 @@ const cache = new LRUCache<string, RevisionContent, { db: Database; id: string }
 export const revisionContent = (db: Database, id: string, keyVersion = 0) =>
   cache.forceFetch(`${id}:${keyVersion}`, { context: { db, id } });
 
-export const withoutTestKey = (exercise: ExerciseRevision): PublishedExercise =>
-  exercise.isTest ? { ...exercise, key: null } : exercise;
+export const withoutTestKey = oncePer((exercise: ExerciseRevision): PublishedExercise =>
+  exercise.isTest ? { ...exercise, key: null } : exercise,
+);

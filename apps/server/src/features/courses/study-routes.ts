@@ -62,12 +62,12 @@ export const lesson = forStudent.courses.lesson.handler(async ({ context: { db }
     exercises.some(({ revisionId }) => revisionId === exerciseRevisionId);
 
   return {
-    ...summary,
     blocks,
     exercises: exercises.map(withoutTestKey),
     test: { tries, minutes },
     viewedBlockIds: viewedBlockIds ?? [],
     isCompleted: completedAt !== null,
     attempts: attempts.filter(isCurrent).map(toAttempt),
+    ...summary,
   };
 });

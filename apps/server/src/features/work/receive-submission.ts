@@ -35,7 +35,7 @@ async function markAll(questions: ExerciseRevision[], answers: Sent['answers']) 
   const attempts = [];
   for (const exercise of questions) {
     const columns = await markedColumns(exercise, given.get(exercise.revisionId) ?? null);
-    attempts.push({ ...columns, points: exercise.points });
+    attempts.push({ points: exercise.points, ...columns });
   }
   return attempts;
 }
@@ -68,10 +68,10 @@ export function withAttempts(
 async function markAndStore(services: Services, sent: Sent, paper: Paper) {
   const attempts = await markAll(paper.questions, sent.answers);
   const marked = {
-    ...testScore(attempts.map(toScoredItem)),
     id: sent.id,
     finishedAt: finishTime(sent),
     attempts: JSON.stringify(attempts),
+    ...testScore(attempts.map(toScoredItem)),
   };
   const [submission] = await paper.store(marked).catch((error: unknown) => {
     if (isDuplicate(error)) return [];

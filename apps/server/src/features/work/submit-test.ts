@@ -14,8 +14,8 @@ export const submitTest = forStudent.work.submitTest.handler(async ({ context, i
   const questions = exercises.filter(({ isTest }) => isTest);
   found(questions[0]);
   return receiveSubmission(context, input, {
-    ...intake,
     questions,
-    store: (marked) => storeSitting(db, { ...intake, ...marked, lessonRevisionId }),
+    store: (marked) => storeSitting(db, { lessonRevisionId, ...intake, ...marked }),
+    ...intake,
   });
 });

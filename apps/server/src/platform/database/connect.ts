@@ -1,4 +1,5 @@
 import { userInfo } from 'node:os';
+import { oncePer } from '@icc/domain';
 import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { statementName } from './prepare';
@@ -34,8 +35,9 @@ export function connect(databaseUrl: string, onError: (error: Error) => void) {
   // Without listeners, a dropped connection would end the process.
   pool.on('error', () => undefined).on('connect', (client) => client.on('error', onError));
 
+  const wrapped = oncePer(namingStatements);
   const dialect = new PostgresDialect({
-    pool: { connect: async () => namingStatements(await pool.connect()), end: () => pool.end() },
+    pool: { connect: async () => wrapped(await pool.connect()), end: () => pool.end() },
   });
   return { db: new Kysely<DB>({ dialect }), pool };
 }

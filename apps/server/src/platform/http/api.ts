@@ -33,7 +33,8 @@ export function serveApi(app: FastifyInstance, services: Services, router: AnyRo
 
   async function answer(request: FastifyRequest, reply: FastifyReply) {
     reply.header('cache-control', 'no-store');
-    const context = { ...services, request, reply };
+    // V8 makes a new hidden class at every call for an object that opens with a spread and adds to it.
+    const context = { request, reply, ...services };
     const { matched } = await handler.handle(request, reply, { prefix: API_PATH, context });
     if (!matched) throw refusal('NOT_FOUND');
     return reply;

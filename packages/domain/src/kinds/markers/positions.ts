@@ -23,5 +23,6 @@ export function markPositions<Tile extends { id: string }, Wanted>(
     id: tile.id,
     verdict: verdictOf(fits(tile, wanted[index])),
   }));
-  return { ...partByPart(parts), outOf: Math.max(wanted.length, laid.length, 1) };
+  const { earned } = partByPart(parts);
+  return { earned, outOf: Math.max(wanted.length, laid.length, 1), parts };
 }

@@ -1,6 +1,13 @@
 import { availableParallelism } from 'node:os';
 import { setImmediate } from 'node:timers/promises';
-import { isAutoMarked, markAnswer, type AnswerOf, type AutoMark, type Exercise } from '@icc/domain';
+import {
+  isAutoMarked,
+  markAnswer,
+  oncePer,
+  type AnswerOf,
+  type AutoMark,
+  type Exercise,
+} from '@icc/domain';
 import { Piscina } from 'piscina';
 
 // Up to these sizes, even a mark that is made to be slow takes only some milliseconds.
@@ -28,8 +35,10 @@ function sizeOf(value: unknown): number {
   return parts.reduce<number>((sum, part) => sum + sizeOf(part), 0);
 }
 
-const isLong = ({ question, key }: Exercise, answer: AnswerOf) =>
-  sizeOf(answer) > SHORT_ANSWER || sizeOf([question, key]) > SHORT_EXERCISE;
+const sizeOfExercise = oncePer(({ question, key }: Exercise) => sizeOf([question, key]));
+
+const isLong = (exercise: Exercise, answer: AnswerOf) =>
+  sizeOf(answer) > SHORT_ANSWER || sizeOfExercise(exercise) > SHORT_EXERCISE;
 
 let spentMs = 0;
 
