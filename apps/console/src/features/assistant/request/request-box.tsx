@@ -39,6 +39,7 @@ export function RequestBox({ purpose, request, providers, onSend }: RequestBoxPr
     <Stack gap="xs">
       <Textarea
         data-autofocus
+        data-scratch
         autoFocus={purpose === 'ask'}
         autosize
         minRows={purpose === 'ask' ? 4 : 1}

@@ -12,3 +12,14 @@ test.each([
 ])('%s means %s', (_keys, action, event) => {
   expect(historyKey(new KeyboardEvent('keydown', event))).toBe(action);
 });
+
+test.each([
+  ['a field of the draft', 'undo', '<textarea>Bism</textarea>'],
+  ['a field beside the draft', null, '<textarea data-scratch>Bism</textarea>'],
+  ['a dialog over the draft', null, '<div aria-modal="true"><textarea></textarea></div>'],
+])('Ctrl+Z in %s means %s', (_place, action, html) => {
+  document.body.innerHTML = html;
+  const event = new KeyboardEvent('keydown', { key: 'z', ctrlKey: true });
+  document.querySelector('textarea')?.dispatchEvent(event);
+  expect(historyKey(event)).toBe(action);
+});
