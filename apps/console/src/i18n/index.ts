@@ -1,18 +1,10 @@
 import { directionOf, hasArabic, preferredLanguage, type Language } from '@icc/domain';
 import i18next from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
-import type { strings as english } from './en';
-
-declare module 'i18next' {
-  interface CustomTypeOptions {
-    defaultNS: 'common';
-    resources: typeof english;
-  }
-}
 
 const STORAGE_KEY = 'icc:console:language';
 
-const BUNDLES: Record<Language, () => Promise<{ strings: Record<string, object> }>> = {
+const BUNDLES: Record<Language, () => Promise<{ files: Record<string, object> }>> = {
   en: () => import('./en'),
   fr: () => import('./fr'),
   ar: () => import('./ar'),
@@ -28,21 +20,20 @@ const chosen = localStorage.getItem(STORAGE_KEY);
 let shown = preferredLanguage(chosen ? [chosen] : navigator.languages);
 let needsAllWords = false;
 
+const addWords = (language: Language, path: string, words: object) =>
+  i18next.addResourceBundle(language, path.replace(/^.*\/|\.json$/g, ''), words);
+
 async function loadFirstWords(language: Language) {
-  const loads = Object.entries(FIRST_WORDS).map(async ([path, load]) => {
-    const [folder, namespace] = path.match(/\w+/g) ?? [];
-    if (folder === language && namespace)
-      i18next.addResourceBundle(language, namespace, await load());
-  });
+  const loads = Object.entries(FIRST_WORDS)
+    .filter(([path]) => path.startsWith(`./${language}/`))
+    .map(async ([path, load]) => addWords(language, path, await load()));
   await Promise.all(loads);
 }
 
 export async function loadAllWords(language = shown) {
   needsAllWords = true;
-  const { strings } = await BUNDLES[language]();
-  for (const [namespace, bundle] of Object.entries(strings)) {
-    i18next.addResourceBundle(language, namespace, bundle);
-  }
+  const { files } = await BUNDLES[language]();
+  for (const [path, words] of Object.entries(files)) addWords(language, path, words);
 }
 
 /** Keeps a name from reordering the sentence around it, where the two may differ in direction. */

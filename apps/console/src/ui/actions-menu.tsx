@@ -1,5 +1,5 @@
 import { ActionIcon, Button, Menu } from '@mantine/core';
-import { ChevronDown, Ellipsis } from 'lucide-react';
+import { ChevronDown, Copy, Ellipsis, Trash2 } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,5 +27,23 @@ export function ActionsMenu({ name, label, children }: ActionsMenuProps) {
       </Menu.Target>
       <Menu.Dropdown miw={180}>{children}</Menu.Dropdown>
     </Menu>
+  );
+}
+
+export function DuplicateItem({ onClick }: { onClick: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Menu.Item leftSection={<Copy size={16} />} onClick={onClick}>
+      {t('duplicate')}
+    </Menu.Item>
+  );
+}
+
+export function DeleteItem({ onClick }: { onClick: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Menu.Item color="wrong" leftSection={<Trash2 size={16} />} onClick={onClick}>
+      {t('delete')}
+    </Menu.Item>
   );
 }

@@ -9,14 +9,11 @@ export function notify(message: string) {
   notifications.show({ role: 'status', title: message, message: null });
 }
 
-export function notifyError(error: unknown) {
-  notifications.show({
-    color: 'wrong',
-    title: errorMessage(error),
-    message: null,
-    autoClose: 8_000,
-  });
+export function notifyFailure(message: string) {
+  notifications.show({ color: 'wrong', title: message, message: null, autoClose: 8_000 });
 }
+
+export const notifyError = (error: unknown) => notifyFailure(errorMessage(error));
 
 export function notifyUndo(message: string, onUndo: () => void) {
   const undo = () => {

@@ -5,10 +5,22 @@ import { Link } from 'react-router';
 import { useInstitute } from '../platform';
 import styles from './page.module.css';
 
+export interface Back {
+  to: string;
+  label: string;
+}
+
+export const BackLink = ({ to, label }: Back) => (
+  <Anchor component={Link} to={to} className={styles.back} size="sm">
+    <ChevronLeft size={16} />
+    <bdi>{label}</bdi>
+  </Anchor>
+);
+
 interface PageProps {
   title: string;
   subtitle?: ReactNode;
-  back?: { to: string; label: string };
+  back?: Back;
   actions?: ReactNode;
   /** Takes the whole window, for tables and editors. */
   wide?: boolean;
@@ -22,12 +34,7 @@ export function Page({ title, subtitle, back, actions, wide, children }: PagePro
       <title>{`${title} · ${institute.name}`}</title>
       <header className={styles.header}>
         <div className={styles.heading}>
-          {back && (
-            <Anchor component={Link} to={back.to} className={styles.back} size="sm">
-              <ChevronLeft size={16} />
-              <bdi>{back.label}</bdi>
-            </Anchor>
-          )}
+          {back && <BackLink {...back} />}
           <Title order={1}>
             <bdi>{title}</bdi>
           </Title>

@@ -1,5 +1,6 @@
 import { Button } from '@mantine/core';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { notifyError } from './notify';
 
 interface ShowMoreProps {
   query: Pick<
@@ -15,8 +16,9 @@ export function ShowMore({ query, label }: ShowMoreProps) {
     <Button
       variant="default"
       mx="auto"
+      my="xs"
       loading={query.isFetchingNextPage}
-      onClick={() => void query.fetchNextPage()}
+      onClick={() => void query.fetchNextPage({ throwOnError: true }).catch(notifyError)}
     >
       {label}
     </Button>

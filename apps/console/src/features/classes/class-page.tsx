@@ -2,9 +2,9 @@ import { Anchor, Tabs } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { UserPlus } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { Link, useSearchParams } from 'react-router';
+import { Link } from 'react-router';
 import { useCourseTitle, useQueries, useRouteId } from '../../platform';
-import { EmptyState, Loaded, Page } from '../../ui';
+import { EmptyState, Loaded, Page, useTab } from '../../ui';
 import { ClassProgress } from '../progress/class-progress';
 import { ReportsMenu } from '../progress/reports-menu';
 import { ArchivedNotice } from '../terms/archived';
@@ -17,9 +17,7 @@ export function ClassPage() {
   const classId = useRouteId('classId');
   const titleOf = useCourseTitle();
   const query = useQuery(useQueries().progress.progressTable.queryOptions({ input: { classId } }));
-  const [params, setParams] = useSearchParams();
-  const showTab = (tab: string | null) =>
-    setParams(tab === 'students' ? { tab } : {}, { replace: true, preventScrollReset: true });
+  const tab = useTab('progress', 'students');
 
   return (
     <Loaded query={query}>
@@ -51,11 +49,7 @@ export function ClassPage() {
           {table.students.length === 0 ? (
             <EmptyState icon={UserPlus} title={t('roster.none')} message={t('roster.noneHelp')} />
           ) : (
-            <Tabs
-              value={params.get('tab') === 'students' ? 'students' : 'progress'}
-              onChange={showTab}
-              keepMounted={false}
-            >
+            <Tabs {...tab}>
               <Tabs.List mb="md">
                 <Tabs.Tab value="progress">{t('progress')}</Tabs.Tab>
                 <Tabs.Tab value="students">{t('roster.label')}</Tabs.Tab>

@@ -1,8 +1,16 @@
 import { Menu } from '@mantine/core';
-import { Copy, Trash2 } from 'lucide-react';
+import { Copy } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../platform';
-import { confirmAction, Rows, SortableList, SortableRow, useOrder, useUndoable } from '../../ui';
+import {
+  confirmAction,
+  DeleteItem,
+  Rows,
+  SortableList,
+  SortableRow,
+  useOrder,
+  useUndoable,
+} from '../../ui';
 import { useDialog } from '../../ui/form/use-dialog';
 import { CopyCourseForm } from '../terms/copy-course';
 import { useCourseRow, type ListedCourse } from './course-links';
@@ -40,13 +48,7 @@ export function CourseList({ courses }: { courses: ListedCourse[] }) {
             <Menu.Item leftSection={<Copy size={16} />} onClick={() => copy(course)}>
               {t('terms:copy.action')}
             </Menu.Item>
-            <Menu.Item
-              color="wrong"
-              leftSection={<Trash2 size={16} />}
-              onClick={() => remove(course)}
-            >
-              {t('common:delete')}
-            </Menu.Item>
+            <DeleteItem onClick={() => remove(course)} />
           </SortableRow>
         ))}
       </Rows>

@@ -1,12 +1,23 @@
 import { localise } from '@icc/domain';
-import { Badge, Menu } from '@mantine/core';
-import { Copy, PenLine, Trash2 } from 'lucide-react';
+import { PenLine } from 'lucide-react';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient, useReader } from '../../platform';
-import { Khatam, Rows, SortableList, SortableRow, useOrder, useUndoable, useWrite } from '../../ui';
+import {
+  DeleteItem,
+  DuplicateItem,
+  Khatam,
+  Rows,
+  SortableList,
+  SortableRow,
+  useOrder,
+  useUndoable,
+  useWrite,
+} from '../../ui';
+import { StateBadge } from './state-badge';
 import type { CourseWithLessons } from './use-course-details';
-import { LESSON_STATES } from './lesson-states';
+
+const STARS = { draft: 'outlined', changed: 'tinted', published: 'filled' } as const;
 
 type LessonListProps = Omit<CourseWithLessons, 'version'>;
 
@@ -36,7 +47,7 @@ export const LessonList = memo(function LessonList({ course, lessons }: LessonLi
               title={title}
               to={`/lessons/${id}`}
               leading={
-                <Khatam variant={LESSON_STATES[state].star}>
+                <Khatam variant={STARS[state]}>
                   {state === 'draft' ? <PenLine size={16} /> : numbered.indexOf(id) + 1}
                 </Khatam>
               }
@@ -44,20 +55,12 @@ export const LessonList = memo(function LessonList({ course, lessons }: LessonLi
                 t('lessons.blocks', { count: blockCount }),
                 t('lessons.exercises', { count: exerciseCount }),
               ]}
-              badge={
-                <Badge color={LESSON_STATES[state].colour}>{t(`lessons.state.${state}`)}</Badge>
-              }
+              badge={<StateBadge state={state} />}
             >
-              <Menu.Item leftSection={<Copy size={16} />} onClick={() => duplicate.mutate(id)}>
-                {t('common:duplicate')}
-              </Menu.Item>
-              <Menu.Item
-                color="wrong"
-                leftSection={<Trash2 size={16} />}
+              <DuplicateItem onClick={() => duplicate.mutate(id)} />
+              <DeleteItem
                 onClick={() => archive.mutate({ id, message: t('deleted', { title }) })}
-              >
-                {t('common:delete')}
-              </Menu.Item>
+              />
             </SortableRow>
           );
         })}

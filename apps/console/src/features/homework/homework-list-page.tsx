@@ -5,9 +5,9 @@ import { Check, NotebookPen } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useQueries } from '../../platform';
 import { EmptyState, Khatam, Loaded, Page, Row, Rows, ShowMore } from '../../ui';
+import { StateBadge } from '../courses/state-badge';
 import { HomeworkMenu } from './homework-menu';
 import { NewHomeworkButton } from './new-homework';
-import { StateBadge } from './state-badge';
 import { useSummary } from './use-summary';
 
 function HomeworkRow({ homework }: { homework: TaughtHomework }) {

@@ -1,9 +1,9 @@
 import { Menu } from '@mantine/core';
-import { PenLine, Trash2 } from 'lucide-react';
+import { PenLine } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link, useNavigate } from 'react-router';
 import { useClient } from '../../platform';
-import { ActionsMenu, useUndoable } from '../../ui';
+import { ActionsMenu, DeleteItem, useUndoable } from '../../ui';
 
 export function HomeworkMenu({ id, title }: { id: string; title: string }) {
   const { t } = useTranslation(['homework', 'common']);
@@ -19,13 +19,7 @@ export function HomeworkMenu({ id, title }: { id: string; title: string }) {
       <Menu.Item component={Link} to={`/homework/${id}/edit`} leftSection={<PenLine size={16} />}>
         {t('edit')}
       </Menu.Item>
-      <Menu.Item
-        color="wrong"
-        leftSection={<Trash2 size={16} />}
-        onClick={() => archive.mutate({ id, message: t('deleted', { title }) })}
-      >
-        {t('common:delete')}
-      </Menu.Item>
+      <DeleteItem onClick={() => archive.mutate({ id, message: t('deleted', { title }) })} />
     </ActionsMenu>
   );
 }

@@ -2,9 +2,8 @@ import { Tabs } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { Users } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { useSearchParams } from 'react-router';
 import { useQueries, useWorkplace } from '../../platform';
-import { EmptyState, Loaded, Page } from '../../ui';
+import { EmptyState, Loaded, Page, useTab } from '../../ui';
 import { NewClassButton } from '../classes/new-class';
 import { HeldSessions } from './attendance/held-sessions';
 import { NewRegisterButton } from './attendance/new-register';
@@ -17,12 +16,11 @@ export function LivePage() {
   const { t } = useTranslation('live');
   const coming = useQuery(useQueries().live.comingSessions.queryOptions());
   const { classes } = useWorkplace();
-  const [params, setParams] = useSearchParams();
-  const tab = params.get('tab') === 'attendance' ? 'attendance' : 'coming';
+  const tab = useTab('coming', 'attendance');
 
   const actions = classes.length > 0 && (
     <>
-      {tab === 'coming' ? (
+      {tab.value === 'coming' ? (
         <ScheduleButton classes={classes} />
       ) : (
         <NewRegisterButton classes={classes} />
@@ -39,13 +37,7 @@ export function LivePage() {
           <NewClassButton />
         </EmptyState>
       ) : (
-        <Tabs
-          value={tab}
-          onChange={(next) =>
-            setParams(next === 'attendance' ? { tab: next } : {}, { replace: true })
-          }
-          keepMounted={false}
-        >
+        <Tabs {...tab}>
           <Tabs.List mb="md">
             <Tabs.Tab value="coming">{t('coming.label')}</Tabs.Tab>
             <Tabs.Tab value="attendance">{t('attendance.label')}</Tabs.Tab>

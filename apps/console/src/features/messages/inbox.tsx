@@ -5,10 +5,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useQueries, useWorkplace } from '../../platform';
-import { EmptyState, Loaded } from '../../ui';
+import { EmptyState, Loaded, ShowMore } from '../../ui';
 import { InboxEntry } from './inbox-entry';
 import styles from './messages.module.css';
-import { MoreButton } from './more-button';
 
 function Threads({ classId }: { classId: string | undefined }) {
   const { t } = useTranslation('messages');
@@ -31,7 +30,7 @@ function Threads({ classId }: { classId: string | undefined }) {
             {threads.map((thread) => (
               <InboxEntry key={`${thread.classId} ${thread.student.id}`} thread={thread} />
             ))}
-            <MoreButton query={query} label={t('more')} />
+            <ShowMore query={query} label={t('more')} />
           </Stack>
         );
       }}

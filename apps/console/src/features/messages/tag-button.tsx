@@ -1,9 +1,10 @@
 import { localise } from '@icc/domain';
-import { Box, Drawer, Text, UnstyledButton } from '@mantine/core';
+import { Box, Text, UnstyledButton } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { BookOpen, ChevronRight } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useReader } from '../../platform';
+import { PreviewDrawer } from '../../ui';
 import styles from './messages.module.css';
 import { TagPreview, type TagProps } from './tag-preview';
 
@@ -30,18 +31,9 @@ export function TagButton({ tag, courseLanguage }: TagProps) {
         </Box>
         <ChevronRight size={16} />
       </UnstyledButton>
-      <Drawer
-        opened={isOpen}
-        onClose={close}
-        title={subject}
-        position="right"
-        styles={{
-          content: { display: 'flex', flexDirection: 'column' },
-          body: { display: 'flex', flexDirection: 'column', flex: 1, padding: 0 },
-        }}
-      >
+      <PreviewDrawer opened={isOpen} onClose={close} title={subject}>
         <TagPreview tag={tag} courseLanguage={courseLanguage} />
-      </Drawer>
+      </PreviewDrawer>
     </>
   );
 }

@@ -1,12 +1,12 @@
-import type { MessageTag, PreviewScene } from '@icc/api';
+import type { MessageTag } from '@icc/api';
 import type { HomeworkDraft, Language, LessonDraft } from '@icc/domain';
-import { Box, Button } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { useInstitute, useQueries } from '../../platform';
+import { useQueries } from '../../platform';
 import { Loaded, StudentPreview } from '../../ui';
+import { useDraftScene } from '../courses/lesson-editor/draft/use-draft-scene';
 
 export interface TagProps {
   tag: MessageTag;
@@ -22,21 +22,12 @@ function Preview({
   courseLanguage,
 }: TagProps & { draft: LessonDraft | HomeworkDraft }) {
   const { t } = useTranslation('messages');
-  const { timeZone } = useInstitute();
-  const focusId = tag.exercise?.id ?? null;
-  const scene = useMemo(
-    (): PreviewScene =>
-      'blocks' in draft
-        ? { type: 'lesson', draft, focusId }
-        : { type: 'homework', draft, focusId, timeZone },
-    [draft, focusId, timeZone],
-  );
+  const scene = useDraftScene(draft, tag.exercise?.id ?? null);
   const editor = tag.type === 'lesson' ? `/lessons/${tag.id}` : `/homework/${tag.id}/edit`;
   return (
     <>
-      <Box flex={1} mih={0} display="grid">
-        <StudentPreview scene={scene} courseLanguage={courseLanguage} frame="plain" />
-      </Box>
+      <StudentPreview scene={scene} courseLanguage={courseLanguage} frame="plain" />
+
       <Button component={Link} to={editor} variant="default" m="sm">
         {t(`tag.edit.${tag.type}`)}
       </Button>

@@ -6,12 +6,11 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useClient, useQueries } from '../../platform';
-import { Loaded } from '../../ui';
+import { Loaded, ShowMore } from '../../ui';
 import { Bubbles } from './bubbles';
 import { Composer } from './composer';
 import type { Address } from './drafts';
 import styles from './messages.module.css';
-import { MoreButton } from './more-button';
 
 /** A thread left open in a hidden tab has not been read. */
 function useMarkRead({ classId, studentId }: Address, messageId: string | undefined) {
@@ -62,7 +61,7 @@ export function ThreadPane(address: Address) {
             </Group>
             <div ref={scroller} role="log" tabIndex={0} className={styles.scroller}>
               <Stack gap="xs">
-                <MoreButton query={query} label={t('earlier')} />
+                <ShowMore query={query} label={t('earlier')} />
                 {!query.hasNextPage && (
                   <Text size="sm" c="dimmed" ta="center" maw={420} mx="auto">
                     {t(student ? 'private' : 'announcementHelp')}

@@ -1,14 +1,10 @@
-import type { Outputs, PreviewScene } from '@icc/api';
-import { Stack, Tabs, Text } from '@mantine/core';
-import { useMemo, useState } from 'react';
+import type { Outputs } from '@icc/api';
+import { Text } from '@mantine/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StudentPreview } from '../../ui';
-import { MarkButtons } from '../review/mark-buttons';
+import { MarkedAnswers } from './marked-answers';
 import { SittingSummary, WorkLabel } from './sitting-summary';
 
-const COLUMN = { display: 'flex', flexDirection: 'column', flex: 1 } as const;
-
-/** One panel serves every tab, so that the framed student app loads once. */
 export function AnswerTabs({
   work: { sittings, practice, course },
 }: {
@@ -19,39 +15,32 @@ export function AnswerTabs({
   const showsPractice = chosen === 'practice' && practice.length > 0;
   const counted = sittings.find(({ isSurplus }) => !isSurplus) ?? sittings[0];
   const sitting = showsPractice ? undefined : (sittings.find(({ id }) => id === chosen) ?? counted);
-  const tab = sitting?.id ?? 'practice';
-  const items = sitting?.items ?? practice;
-  const scene = useMemo((): PreviewScene => ({ type: 'answers', items }), [items]);
+  const tabs = sittings.map(({ id }, index) => ({
+    value: id,
+    label:
+      sittings.length > 1 ? t('work.sitting', { number: sittings.length - index }) : t('work.test'),
+  }));
+  if (practice.length > 0) tabs.push({ value: 'practice', label: t('work.practice') });
 
   return (
-    <Tabs value={tab} onChange={choose} style={COLUMN}>
-      <Tabs.List px="xs">
-        {sittings.map(({ id }, index) => (
-          <Tabs.Tab key={id} value={id}>
-            {sittings.length > 1
-              ? t('work.sitting', { number: sittings.length - index })
-              : t('work.test')}
-          </Tabs.Tab>
-        ))}
-        {practice.length > 0 && <Tabs.Tab value="practice">{t('work.practice')}</Tabs.Tab>}
-      </Tabs.List>
-      <Tabs.Panel value={tab} style={COLUMN}>
-        <Stack gap="xs" p="md" style={{ borderBottom: '1px solid var(--icc-line)' }}>
-          {sitting ? (
-            <SittingSummary sitting={sitting} />
-          ) : (
-            <Text size="sm" c="dimmed">
-              {t('work.practiceHelp')}
-            </Text>
-          )}
-          {sitting?.isSurplus && <WorkLabel name="surplus" />}
-          {(sitting ? [sitting] : practice).some(({ afterClosing }) => afterClosing) && (
-            <WorkLabel name="late" />
-          )}
-          <MarkButtons items={items} />
-        </Stack>
-        <StudentPreview frame="plain" scene={scene} courseLanguage={course.language} />
-      </Tabs.Panel>
-    </Tabs>
+    <MarkedAnswers
+      items={sitting?.items ?? practice}
+      courseLanguage={course.language}
+      tabs={tabs}
+      tab={sitting?.id ?? 'practice'}
+      onTab={choose}
+    >
+      {sitting ? (
+        <SittingSummary sitting={sitting} />
+      ) : (
+        <Text size="sm" c="dimmed">
+          {t('work.practiceHelp')}
+        </Text>
+      )}
+      {sitting?.isSurplus && <WorkLabel name="surplus" />}
+      {(sitting ? [sitting] : practice).some(({ afterClosing }) => afterClosing) && (
+        <WorkLabel name="late" />
+      )}
+    </MarkedAnswers>
   );
 }

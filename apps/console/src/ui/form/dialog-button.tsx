@@ -1,7 +1,8 @@
-import { Button, Modal, type ButtonProps } from '@mantine/core';
+import { Button, type ButtonProps } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { FormDialog } from './form-dialog';
 
 interface DialogButtonProps extends Pick<ButtonProps, 'variant'> {
   icon: LucideIcon;
@@ -9,7 +10,7 @@ interface DialogButtonProps extends Pick<ButtonProps, 'variant'> {
   children: (close: () => void) => ReactNode;
 }
 
-/** A button that opens a small form. A stray click outside doesn't throw away what was typed. */
+/** A button that opens a small form. */
 export function DialogButton({ icon: Icon, label, variant, children }: DialogButtonProps) {
   const [isOpen, { open, close }] = useDisclosure();
   return (
@@ -17,9 +18,9 @@ export function DialogButton({ icon: Icon, label, variant, children }: DialogBut
       <Button variant={variant} leftSection={<Icon size={18} />} onClick={open}>
         {label}
       </Button>
-      <Modal title={label} opened={isOpen} onClose={close} closeOnClickOutside={false}>
+      <FormDialog title={label} opened={isOpen} onClose={close}>
         {children(close)}
-      </Modal>
+      </FormDialog>
     </>
   );
 }

@@ -1,6 +1,7 @@
-import { Modal, type ModalProps } from '@mantine/core';
+import type { ModalProps } from '@mantine/core';
 import { Suspense, useState, type ReactNode } from 'react';
 import { LoadingState } from '../loaded';
+import { FormDialog } from './form-dialog';
 
 /** For a form that opens from a menu, which is gone by the time it shows. The form may be lazy. */
 export function useDialog(size?: ModalProps['size']) {
@@ -14,15 +15,9 @@ export function useDialog(size?: ModalProps['size']) {
   }
 
   const element = (
-    <Modal
-      size={size}
-      title={shown?.title}
-      opened={isOpen}
-      onClose={close}
-      closeOnClickOutside={false}
-    >
+    <FormDialog size={size} title={shown?.title} opened={isOpen} onClose={close}>
       <Suspense fallback={<LoadingState />}>{shown?.form}</Suspense>
-    </Modal>
+    </FormDialog>
   );
   return { open, close, element };
 }

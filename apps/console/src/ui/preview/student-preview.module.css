@@ -26,3 +26,14 @@
   border: 0;
   background: var(--icc-surface);
 }
+
+.drawer,
+.drawerBody {
+  display: flex;
+  flex-direction: column;
+}
+
+.drawerBody {
+  flex: 1;
+  padding: 0;
+}

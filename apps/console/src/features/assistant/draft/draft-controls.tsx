@@ -3,17 +3,12 @@ import { Trash2 } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import { useClient } from '../../../platform';
-import { SaveStatus, useUndoable } from '../../../ui';
+import { useUndoable } from '../../../ui';
 import type { OpenDraft } from './use-open-draft';
 
-export function DraftStatus({ draft }: { draft: OpenDraft }) {
+export function NotSentBadge() {
   const { t } = useTranslation('assistant');
-  return (
-    <>
-      <Badge color="awaiting">{t('notSent')}</Badge>
-      <SaveStatus autosave={draft.autosave} />
-    </>
-  );
+  return <Badge color="awaiting">{t('notSent')}</Badge>;
 }
 
 export function DiscardButton({ draft }: { draft: OpenDraft }) {

@@ -3,10 +3,10 @@ import { Button, Group, Modal, Stack } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page, SaveNotice, StudentPreview, WithAside } from '../../../ui';
+import { Page, SaveNotice, SaveStatus, StudentPreview, WithAside } from '../../../ui';
 import { ApprovalForm } from './approval';
 import { Assisted } from './assisted';
-import { DraftStatus } from './draft-controls';
+import { NotSentBadge } from './draft-controls';
 import type { OpenDraft } from './use-open-draft';
 
 interface ShortDraftProps {
@@ -31,7 +31,8 @@ export function ShortDraft({ draft, scene, isComplete, summary, children }: Shor
       title={t(`kinds.${kind}`)}
       subtitle={
         <Group gap="sm">
-          <DraftStatus draft={draft} />
+          <NotSentBadge />
+          <SaveStatus autosave={draft.autosave} />
         </Group>
       }
       actions={

@@ -1,11 +1,10 @@
 import { localise } from '@icc/domain';
-import { Modal } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Edit } from '../../../editors';
 import { useReader } from '../../../platform';
-import { SaveNotice } from '../../../ui';
+import { FormDialog } from '../../../ui';
 import { DraftEditor } from '../../courses/lesson-editor/draft-editor';
 import type { Draft } from '../../courses/lesson-editor/draft/draft';
 import { LessonSurface } from '../../courses/lesson-editor/lesson-surface';
@@ -14,7 +13,7 @@ import { HomeworkSurface } from '../../homework/editor/homework-surface';
 import { PublishForm } from '../../homework/editor/publish-form';
 import { ApprovalForm, MisquoteWarning, Recipients, When } from './approval';
 import { Assisted } from './assisted';
-import { DraftStatus } from './draft-controls';
+import { NotSentBadge } from './draft-controls';
 import type { DraftProps } from './draft-props';
 import type { OpenDraft } from './use-open-draft';
 
@@ -39,16 +38,16 @@ function WrittenDraft<D extends Draft>(props: WrittenDraftProps<D>) {
       draft={written}
       onEdit={onEdit}
       courseLanguage={course.language}
-      title={localise(written.title, reader) || t(`kinds.${kind}`)}
+      autosave={draft.autosave}
+      untitled={t(`kinds.${kind}`)}
       back={{ to: `/courses/${course.id}`, label: localise(course.title, reader) }}
-      status={<DraftStatus draft={draft} />}
+      badge={<NotSentBadge />}
       action={<PublishButton label={t('approve')} onPublish={dialog.open} />}
-      notice={<SaveNotice autosave={draft.autosave} />}
     >
       <Assisted draft={draft}>{children}</Assisted>
-      <Modal title={t(`approval.title.${kind}`)} opened={isApproving} onClose={dialog.close}>
+      <FormDialog title={t(`approval.title.${kind}`)} opened={isApproving} onClose={dialog.close}>
         {approval(dialog.close)}
-      </Modal>
+      </FormDialog>
     </DraftEditor>
   );
 }

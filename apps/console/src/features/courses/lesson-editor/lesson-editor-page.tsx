@@ -1,10 +1,9 @@
 import { localise } from '@icc/domain';
-import { Badge } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useQueries, useReader, useRouteId } from '../../../platform';
-import { Loaded, SaveNotice, SaveStatus } from '../../../ui';
-import { LESSON_STATES } from '../lesson-states';
+import { Loaded } from '../../../ui';
+import { StateBadge } from '../state-badge';
 import { DraftEditor } from './draft-editor';
 import { LessonSurface } from './lesson-surface';
 import { PublishButton } from './publish-button';
@@ -21,7 +20,7 @@ export function LessonEditorPage() {
 }
 
 function LessonEditor({ lessonId, stored }: { lessonId: string; stored: StoredLesson }) {
-  const { t } = useTranslation(['courses', 'common']);
+  const { t } = useTranslation();
   const { course } = stored;
   const reader = useReader(course.language);
   const { autosave, publish, state } = useSavedLesson(lessonId, stored);
@@ -31,16 +30,11 @@ function LessonEditor({ lessonId, stored }: { lessonId: string; stored: StoredLe
       draft={autosave.value}
       onEdit={autosave.setValue}
       courseLanguage={course.language}
-      title={localise(autosave.value.title, reader) || t('common:untitledLesson')}
+      autosave={autosave}
+      untitled={t('untitledLesson')}
       back={{ to: `/courses/${course.id}`, label: localise(course.title, reader) }}
-      status={
-        <>
-          <Badge color={LESSON_STATES[state].colour}>{t(`lessons.state.${state}`)}</Badge>
-          <SaveStatus autosave={autosave} />
-        </>
-      }
+      badge={<StateBadge state={state} />}
       action={<PublishButton isPublished={state === 'published'} onPublish={publish} />}
-      notice={<SaveNotice autosave={autosave} />}
     >
       <LessonSurface />
     </DraftEditor>

@@ -16,15 +16,6 @@
   scroll-padding-top: calc(var(--icc-top-bar) + 5.5rem);
 }
 
-.back {
-  display: inline-flex;
-  align-items: center;
-  gap: 0.25rem;
-  min-height: 2rem;
-  margin-inline-start: -0.25rem;
-  color: var(--icc-muted-text);
-}
-
 .columns {
   display: flex;
   align-items: start;

@@ -1,26 +1,17 @@
-import type { PreviewScene } from '@icc/api';
-import { Drawer, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { Smartphone } from 'lucide-react';
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, useWriting } from '../../../editors';
-import { useInstitute } from '../../../platform';
-import { StudentPreview } from '../../../ui';
-import { isLesson } from './draft/draft';
+import { PreviewDrawer, StudentPreview } from '../../../ui';
+import { useDraftScene } from './draft/use-draft-scene';
 import { useSettledDraft } from './draft/use-settled-draft';
 import styles from './lesson-editor.module.css';
 
 function LessonPreview({ frame }: { frame: 'phone' | 'plain' }) {
-  const { draft, selectedId: focusId } = useSettledDraft();
-  const { timeZone } = useInstitute();
-  const scene = useMemo(
-    (): PreviewScene =>
-      isLesson(draft)
-        ? { type: 'lesson', draft, focusId }
-        : { type: 'homework', draft, focusId, timeZone },
-    [draft, focusId, timeZone],
-  );
+  const { draft, selectedId } = useSettledDraft();
+  const scene = useDraftScene(draft, selectedId);
   return <StudentPreview scene={scene} frame={frame} {...useWriting()} />;
 }
 
@@ -42,18 +33,9 @@ export function PreviewButton() {
   return (
     <>
       <IconButton icon={Smartphone} label={t('preview.title')} onClick={open} />
-      <Drawer
-        opened={opened}
-        onClose={close}
-        title={t('preview.title')}
-        position="right"
-        styles={{
-          content: { display: 'flex', flexDirection: 'column' },
-          body: { flex: 1, padding: 0 },
-        }}
-      >
+      <PreviewDrawer opened={opened} onClose={close} title={t('preview.title')}>
         <LessonPreview frame="plain" />
-      </Drawer>
+      </PreviewDrawer>
     </>
   );
 }

@@ -14,7 +14,7 @@ interface PublishButtonProps {
   label?: string;
   isPublished?: boolean;
   /** Called once the draft has no problems. */
-  onPublish: () => Promise<void> | void;
+  onPublish: () => unknown;
 }
 
 export const PublishButton = memo(function PublishButton(props: PublishButtonProps) {

@@ -1,6 +1,8 @@
 import type { DraftState } from '@icc/api';
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
-import { useAutosave } from '../../../ui';
+import { t } from 'i18next';
+import { useCallback } from 'react';
+import { notify, notifyFailure, useAutosave } from '../../../ui';
 import type { Remote } from '../../../ui/autosave/saver';
 import type { Draft } from './draft/draft';
 
@@ -41,6 +43,22 @@ export function useSavedDraft<D extends Draft>(options: SavedDraftOptions<D>) {
     },
   });
 
+  const { flush } = autosave;
+  /** Publishes exactly what is on screen, once that is saved, and tells the teacher whether it was. */
+  const publishWith = useCallback(
+    async (publish: (version: string) => Promise<unknown>) => {
+      const version = await flush();
+      if (!version) {
+        notifyFailure(t('lesson:notPublished'));
+        return false;
+      }
+      await publish(version);
+      notify(t('lesson:published'));
+      return true;
+    },
+    [flush],
+  );
+
   const hasUnsavedEdits = stored.state === 'published' && autosave.status !== 'saved';
-  return { autosave, state: hasUnsavedEdits ? 'changed' : stored.state };
+  return { autosave, publishWith, state: hasUnsavedEdits ? 'changed' : stored.state };
 }

@@ -1,19 +1,16 @@
 import type { Outputs } from '@icc/api';
 import type { LessonDraft } from '@icc/domain';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../platform';
-import { notify } from '../../../ui';
 import { useSavedDraft } from './use-saved-draft';
 
 export type StoredLesson = Outputs['courses']['lessonDraft'];
 
 /** Saves a lesson as it changes, and publishes the version that was saved. */
 export function useSavedLesson(lessonId: string, stored: StoredLesson) {
-  const { t } = useTranslation('lesson');
   const { client, queries } = useServices();
 
-  const { autosave, state } = useSavedDraft<LessonDraft>({
+  const { autosave, state, publishWith } = useSavedDraft<LessonDraft>({
     key: `lesson:${lessonId}`,
     stored,
     queryKey: queries.courses.lessonDraft.queryKey({ input: { lessonId } }),
@@ -22,12 +19,10 @@ export function useSavedLesson(lessonId: string, stored: StoredLesson) {
     load: () => client.api.courses.lessonDraft({ lessonId }),
   });
 
-  const { flush } = autosave;
-  const publish = useCallback(async () => {
-    const version = await flush();
-    if (version) await client.api.courses.publishLesson({ lessonId, version });
-    notify(t(version ? 'published' : 'notPublished'));
-  }, [client, flush, lessonId, t]);
+  const publish = useCallback(
+    () => publishWith((version) => client.api.courses.publishLesson({ lessonId, version })),
+    [client, lessonId, publishWith],
+  );
 
   return { autosave, publish, state };
 }

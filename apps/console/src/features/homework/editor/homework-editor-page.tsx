@@ -1,16 +1,15 @@
 import type { Outputs } from '@icc/api';
-import { localise, type HomeworkDraft } from '@icc/domain';
-import { Modal } from '@mantine/core';
+import type { HomeworkDraft } from '@icc/domain';
 import { useDisclosure } from '@mantine/hooks';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
-import { useQueries, useReader, useRouteId, useServices } from '../../../platform';
-import { Loaded, notify, SaveNotice, SaveStatus } from '../../../ui';
+import { useQueries, useRouteId, useServices } from '../../../platform';
+import { FormDialog, Loaded } from '../../../ui';
 import { DraftEditor } from '../../courses/lesson-editor/draft-editor';
 import { PublishButton } from '../../courses/lesson-editor/publish-button';
 import { useSavedDraft } from '../../courses/lesson-editor/use-saved-draft';
-import { StateBadge } from '../state-badge';
+import { StateBadge } from '../../courses/state-badge';
 import { HomeworkSurface } from './homework-surface';
 import { PublishForm } from './publish-form';
 
@@ -29,13 +28,12 @@ export function HomeworkEditorPage() {
 }
 
 function HomeworkEditor({ homeworkId, stored }: { homeworkId: string; stored: Stored }) {
-  const { t } = useTranslation(['homework', 'lesson']);
+  const { t } = useTranslation('homework');
   const { client, queries } = useServices();
   const navigate = useNavigate();
   const { course } = stored;
-  const reader = useReader(course.language);
   const [isPublishing, dialog] = useDisclosure();
-  const { autosave, state } = useSavedDraft<HomeworkDraft>({
+  const { autosave, state, publishWith } = useSavedDraft<HomeworkDraft>({
     key: `homework:${homeworkId}`,
     stored,
     queryKey: queries.homework.homeworkDraft.queryKey({ input: { homeworkId } }),
@@ -46,11 +44,11 @@ function HomeworkEditor({ homeworkId, stored }: { homeworkId: string; stored: St
   });
 
   async function publish(recipients: Stored['recipients']) {
-    const version = await autosave.flush();
-    if (version) await client.api.homework.publishHomework({ homeworkId, version, recipients });
-    notify(t(version ? 'lesson:published' : 'lesson:notPublished'));
+    const isPublished = await publishWith((version) =>
+      client.api.homework.publishHomework({ homeworkId, version, recipients }),
+    );
     dialog.close();
-    if (version) await navigate(`/homework/${homeworkId}`);
+    if (isPublished) await navigate(`/homework/${homeworkId}`);
   }
 
   return (
@@ -58,19 +56,14 @@ function HomeworkEditor({ homeworkId, stored }: { homeworkId: string; stored: St
       draft={autosave.value}
       onEdit={autosave.setValue}
       courseLanguage={course.language}
-      title={localise(autosave.value.title, reader) || t('untitled')}
+      autosave={autosave}
+      untitled={t('untitled')}
       back={{ to: '/homework', label: t('title') }}
-      status={
-        <>
-          <StateBadge state={state} />
-          <SaveStatus autosave={autosave} />
-        </>
-      }
+      badge={<StateBadge state={state} />}
       action={<PublishButton onPublish={dialog.open} />}
-      notice={<SaveNotice autosave={autosave} />}
     >
       <HomeworkSurface course={course} />
-      <Modal title={t('publish.title')} opened={isPublishing} onClose={dialog.close}>
+      <FormDialog title={t('publish.title')} opened={isPublishing} onClose={dialog.close}>
         <PublishForm
           course={course}
           draft={autosave.value}
@@ -78,7 +71,7 @@ function HomeworkEditor({ homeworkId, stored }: { homeworkId: string; stored: St
           onPublish={publish}
           onCancel={dialog.close}
         />
-      </Modal>
+      </FormDialog>
     </DraftEditor>
   );
 }

@@ -1,15 +1,12 @@
-import type { Course, PreviewScene } from '@icc/api';
-import { Stack, Tabs } from '@mantine/core';
+import type { Course } from '@icc/api';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useQueries } from '../../../platform';
-import { Loaded, Notice, StudentPreview } from '../../../ui';
+import { Loaded, Notice } from '../../../ui';
+import { MarkedAnswers } from '../../progress/marked-answers';
 import { SittingSummary } from '../../progress/sitting-summary';
-import { MarkButtons } from '../../review/mark-buttons';
 import { LateBadge } from './student-row';
-
-const COLUMN = { display: 'flex', flexDirection: 'column', flex: 1 } as const;
 
 interface StudentAnswersProps {
   homeworkId: string;
@@ -23,37 +20,26 @@ export function StudentAnswers({ course, ...input }: StudentAnswersProps) {
   const [chosen, choose] = useState<string | null>(null);
   const handIns = query.data?.handIns ?? [];
   const shown = handIns.find(({ id }) => id === chosen) ?? handIns[0];
-  const items = shown?.items;
-  const scene = useMemo((): PreviewScene => ({ type: 'answers', items: items ?? [] }), [items]);
+  const tabs = handIns.map(({ id, isSurplus }) => ({
+    value: id,
+    label: t(isSurplus ? 'surplus' : 'counted'),
+  }));
 
   return (
     <Loaded query={query}>
       {() =>
         shown && (
-          <Tabs value={shown.id} onChange={choose} style={COLUMN}>
-            <Tabs.List px="xs" display={handIns.length > 1 ? undefined : 'none'}>
-              {handIns.map(({ id, isSurplus }) => (
-                <Tabs.Tab key={id} value={id}>
-                  {t(isSurplus ? 'surplus' : 'counted')}
-                </Tabs.Tab>
-              ))}
-            </Tabs.List>
-            <Tabs.Panel value={shown.id} style={COLUMN}>
-              <Stack gap="sm" p="md" style={{ borderBottom: '1px solid var(--icc-line)' }}>
-                <SittingSummary
-                  sitting={shown}
-                  showsBothTimes
-                  badge={shown.isLate && <LateBadge />}
-                />
-                {shown.isSurplus && <Notice tone="awaiting" message={t('surplusHelp')} />}
-                {shown.afterClosing && <Notice tone="awaiting" message={t('afterClosing')} />}
-                <MarkButtons items={shown.items} />
-              </Stack>
-              {shown.items.length > 0 && (
-                <StudentPreview frame="plain" scene={scene} courseLanguage={course.language} />
-              )}
-            </Tabs.Panel>
-          </Tabs>
+          <MarkedAnswers
+            items={shown.items}
+            courseLanguage={course.language}
+            tabs={tabs}
+            tab={shown.id}
+            onTab={choose}
+          >
+            <SittingSummary sitting={shown} showsBothTimes badge={shown.isLate && <LateBadge />} />
+            {shown.isSurplus && <Notice tone="awaiting" message={t('surplusHelp')} />}
+            {shown.afterClosing && <Notice tone="awaiting" message={t('afterClosing')} />}
+          </MarkedAnswers>
         )
       }
     </Loaded>

@@ -1,9 +1,16 @@
 import { Menu } from '@mantine/core';
-import { ArrowDown, ArrowRightLeft, ArrowUp, Copy, Trash2 } from 'lucide-react';
-import { memo, use } from 'react';
+import { ArrowRightLeft } from 'lucide-react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { newId } from '../../../../platform';
-import { ActionsMenu, MoveContext, notifyUndo } from '../../../../ui';
+import {
+  ActionsMenu,
+  DeleteItem,
+  DuplicateItem,
+  MoveItems,
+  notifyUndo,
+  type ListPlace,
+} from '../../../../ui';
 import {
   duplicateItem,
   removeItem,
@@ -18,10 +25,8 @@ export interface CardPlace {
   section: SectionName;
 }
 
-interface CardMenuProps extends CardPlace {
+interface CardMenuProps extends CardPlace, ListPlace {
   name: string;
-  index: number;
-  isLast: boolean;
 }
 
 export const CardMenu = memo(function CardMenu(props: CardMenuProps) {
@@ -32,9 +37,8 @@ export const CardMenu = memo(function CardMenu(props: CardMenuProps) {
   );
 });
 
-function Actions({ id, section, name, index, isLast }: CardMenuProps) {
+function Actions({ id, section, name, ...place }: CardMenuProps) {
   const { t } = useTranslation(['lesson', 'common']);
-  const move = use(MoveContext);
   const store = useDraftStore();
   const { edit, select } = store.getState();
 
@@ -52,20 +56,7 @@ function Actions({ id, section, name, index, isLast }: CardMenuProps) {
 
   return (
     <>
-      <Menu.Item
-        leftSection={<ArrowUp size={16} />}
-        disabled={index === 0}
-        onClick={() => move?.(index, index - 1)}
-      >
-        {t('common:moveUp')}
-      </Menu.Item>
-      <Menu.Item
-        leftSection={<ArrowDown size={16} />}
-        disabled={isLast}
-        onClick={() => move?.(index, index + 1)}
-      >
-        {t('common:moveDown')}
-      </Menu.Item>
+      <MoveItems {...place} />
       {(section === 'practice' || section === 'test') && (
         <Menu.Item
           leftSection={<ArrowRightLeft size={16} />}
@@ -75,12 +66,8 @@ function Actions({ id, section, name, index, isLast }: CardMenuProps) {
         </Menu.Item>
       )}
       <Menu.Divider />
-      <Menu.Item leftSection={<Copy size={16} />} onClick={duplicate}>
-        {t('common:duplicate')}
-      </Menu.Item>
-      <Menu.Item leftSection={<Trash2 size={16} />} color="wrong" onClick={remove}>
-        {t('common:delete')}
-      </Menu.Item>
+      <DuplicateItem onClick={duplicate} />
+      <DeleteItem onClick={remove} />
     </>
   );
 }

@@ -1,10 +1,9 @@
-import { useSortable } from '@dnd-kit/sortable';
-import { CSS } from '@dnd-kit/utilities';
 import type { ProblemCode } from '@icc/domain';
 import { UnstyledButton } from '@mantine/core';
 import { CircleAlert, GripVertical, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSortableItem } from '../../../../ui';
 import { useDraft } from '../draft/draft-provider';
 import { CardBody } from './card-body';
 import { CardMenu, type CardPlace } from './card-menu';
@@ -20,48 +19,21 @@ interface CardProps extends CardPlace {
   children: ReactNode;
 }
 
-export function Card({
-  icon: Icon,
-  name,
-  notes,
-  problems,
-  summary,
-  children,
-  ...place
-}: CardProps) {
+export function Card(props: CardProps) {
+  const { id, section, icon: Icon, name, notes, problems, summary, children } = props;
   const { t } = useTranslation(['lesson', 'common']);
-  const { id } = place;
   const isOpen = useDraft((state) => state.selectedId === id);
   const select = useDraft((state) => state.select);
-  const {
-    attributes,
-    listeners,
-    setNodeRef,
-    setActivatorNodeRef,
-    transform,
-    transition,
-    isDragging,
-    index,
-    items,
-  } = useSortable({ id, attributes: { roleDescription: t('common:sort.role') } });
-  const title = `${index + 1}. ${name}`;
+  const { item, handle, place } = useSortableItem(id);
+  const title = `${place.index + 1}. ${name}`;
 
   return (
-    <article
-      ref={setNodeRef}
-      aria-label={title}
-      className={styles.card}
-      style={{ transform: CSS.Translate.toString(transform), transition }}
-      data-open={isOpen || undefined}
-      data-dragging={isDragging || undefined}
-    >
+    <article {...item} aria-label={title} className={styles.card} data-open={isOpen || undefined}>
       <div className={styles.head}>
         <UnstyledButton
-          ref={setActivatorNodeRef}
           aria-label={t('common:sort.handle', { name: title })}
           className={styles.handle}
-          {...attributes}
-          {...listeners}
+          {...handle}
         >
           <GripVertical size={18} />
         </UnstyledButton>
@@ -81,7 +53,7 @@ export function Card({
             {!isOpen && summary}
           </span>
         </UnstyledButton>
-        <CardMenu {...place} name={title} index={index} isLast={index === items.length - 1} />
+        <CardMenu id={id} section={section} name={title} {...place} />
       </div>
       {isOpen && <CardBody problems={problems}>{children}</CardBody>}
     </article>

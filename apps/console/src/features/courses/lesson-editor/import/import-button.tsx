@@ -1,8 +1,9 @@
-import { Loader, Modal, UnstyledButton } from '@mantine/core';
+import { Loader, UnstyledButton } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { FileUp } from 'lucide-react';
 import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormDialog } from '../../../../ui';
 import styles from '../sections/adder.module.css';
 
 const Importer = lazy(async () => ({ default: (await import('./importer')).Importer }));
@@ -18,17 +19,17 @@ export function ImportButton({ isTest }: { isTest: boolean }) {
         <FileUp size={18} />
         {title}
       </UnstyledButton>
-      <Modal
+      <FormDialog
         opened={isOpen}
         onClose={dialog.close}
-        closeOnClickOutside={false}
+
         title={title}
         size="xl"
       >
         <Suspense fallback={<Loader display="block" mx="auto" my="xl" />}>
           <Importer isTest={isTest} onDone={dialog.close} />
         </Suspense>
-      </Modal>
+      </FormDialog>
     </>
   );
 }
