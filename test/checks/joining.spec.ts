@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { newPerson } from '../../apps/server/test/cast';
 import { textBlock, withLesson } from '../../apps/server/test/lessons';
-import { signInToConsole } from '../support/console';
+import { choose, signInToConsole } from '../support/console';
 import { DESKTOP, expect, test } from '../support/fixtures';
 import {
   enterCode,
@@ -65,7 +65,7 @@ test('check 3: a revoked code is not recognised, and makes no membership', async
   const { teacher, classId, code, studentId } = await site.newClassroom();
   const desk = await newBrowser(DESKTOP);
   await signInToConsole(desk, teacher, `classes/${classId}`);
-  await press(desk, 'Revoke code');
+  await choose(desk, /^Actions for/, 'Revoke code');
   await press(desk.getByRole('dialog'), 'Revoke code');
   await expect(shown(desk, 'No active code')).toBeVisible();
 

@@ -15,16 +15,16 @@ export const ExerciseSettings = memo(function ExerciseSettings(props: SettingsPr
   return (
     <>
       <Divider />
-      <Group align="end" justify="space-between" wrap="nowrap">
-        <Stack gap={6} flex={1}>
+      <Group align="end" justify="space-between">
+        <Stack gap="xs" flex="1 1 10rem" pb="xs">
+          <Text size="sm" c="dimmed">
+            {t(isAutoMarked(kind) ? 'markedByApp' : 'markedByYou')}
+          </Text>
           <Checkbox
             label={t('isQuran')}
             checked={isQuran}
             onChange={({ target }) => setter(edit, 'isQuran')(target.checked)}
           />
-          <Text size="xs" c="dimmed">
-            {t(isAutoMarked(kind) ? 'markedByApp' : 'markedByYou')}
-          </Text>
         </Stack>
         <CountInput
           label={t('points')}

@@ -71,3 +71,10 @@
     display: none;
   }
 }
+
+/* With large text, or on a phone held sideways, the page needs all the height. */
+@media (width < 62em) and (height < 30em) {
+  .frame {
+    position: relative;
+  }
+}

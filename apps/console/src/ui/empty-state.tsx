@@ -28,7 +28,9 @@ export function EmptyState({
       <Title order={headingLevel} size="h3" mt="sm">
         {title}
       </Title>
-      <Text c="dimmed">{message}</Text>
+      <Text c="dimmed" textWrap="balance">
+        {message}
+      </Text>
       {children && (
         <Group justify="center" mt="sm">
           {children}

@@ -6,6 +6,7 @@ export * from './autosave/use-autosave';
 export * from './confirm';
 export * from './cover';
 export * from './empty-state';
+export * from './facts';
 export * from './form/dialog-button';
 export * from './form/form';
 export * from './form/form-dialog';

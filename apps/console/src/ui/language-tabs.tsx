@@ -18,7 +18,7 @@ export function LanguageTabs({ value, onChange, isWritten }: LanguageTabsProps) 
     label: (
       <Group component="span" gap={4} justify="center" wrap="nowrap" lang={language}>
         {LANGUAGE_NAMES[language]}
-        {isWritten?.(language) && <Check size={13} color="var(--icc-secondary-text)" />}
+        {isWritten?.(language) && <Check size={14} color="var(--icc-secondary-text)" />}
       </Group>
     ),
   }));

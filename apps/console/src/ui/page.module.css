@@ -31,3 +31,22 @@
   margin-inline-start: -0.25rem;
   color: var(--icc-muted-text);
 }
+
+.actions {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0.5rem 0.75rem;
+  max-width: 100%;
+}
+
+@media (width < 36em) {
+  .actions {
+    width: 100%;
+    column-gap: 0.5rem;
+  }
+
+  .actions > :global(.mantine-Button-root) {
+    flex: 1 1 auto;
+  }
+}

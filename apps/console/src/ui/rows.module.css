@@ -45,6 +45,11 @@
   min-width: 0;
 }
 
+.fact {
+  display: inline-block;
+  max-width: 100%;
+}
+
 .title {
   font-weight: 500;
 }

@@ -1,7 +1,11 @@
 import { Text } from '@mantine/core';
 import type { ComponentProps, ReactNode } from 'react';
 import { Link } from 'react-router';
+import { Facts } from './facts';
 import styles from './rows.module.css';
+
+/** Stretches a link over the nearest positioned box around it. */
+export const wholeLinkClass = styles.link;
 
 /** A list as rows between hairlines. */
 export function Rows({ label, children }: { label: string; children: ReactNode }) {
@@ -38,7 +42,7 @@ export function Row({ title, to, facts, leading, badge, children, ...item }: Row
           )}
           {facts && (
             <Text size="sm" c="dimmed">
-              {facts.join(' · ')}
+              <Facts facts={facts} />
             </Text>
           )}
         </div>

@@ -26,7 +26,8 @@ export function StudentSearch({ search }: SearchProps) {
       aria-label={t('search.label')}
       placeholder={t('search.label')}
       leftSection={<Search size={16} />}
-      flex="0 1 21rem"
+      flex="1 1 12rem"
+      maw="21rem"
       value={search.typed}
       onChange={({ target }) => search.setTyped(target.value)}
     />

@@ -1,5 +1,5 @@
 import { LIMITS, newItem } from '@icc/domain';
-import { Input, SimpleGrid, Stack } from '@mantine/core';
+import { Box, Group, Input, Stack } from '@mantine/core';
 import { Equal } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,21 +32,25 @@ export function MatchingEditor({ content, edit }: EditorProps<'matching'>) {
     <Input.Wrapper label={t('matching.title')} description={t('matching.help')} labelElement="div">
       <Stack gap="sm" mt="xs">
         {pairs.map(({ item, target }, index) => (
-          <SimpleGrid key={item.id} type="container" cols={{ base: 1, '500px': 2 }} spacing={4}>
-            <CueInput
-              cue={item}
-              edit={withinItem(editItems, item.id)}
-              name={t('item', { number: index + 1 })}
-              autoFocus={item.id === addedId}
-            />
-            <CueInput
-              cue={target}
-              edit={withinItem(editTargets, target.id)}
-              name={t('matching.partner', { number: index + 1 })}
-              leading={<Equal size={16} color="var(--icc-outline)" />}
-              onRemove={() => remove(target.id)}
-            />
-          </SimpleGrid>
+          <Group key={item.id} gap={4}>
+            <Box flex="1 1 13rem">
+              <CueInput
+                cue={item}
+                edit={withinItem(editItems, item.id)}
+                name={t('item', { number: index + 1 })}
+                autoFocus={item.id === addedId}
+              />
+            </Box>
+            <Box flex="1 1 16.5rem">
+              <CueInput
+                cue={target}
+                edit={withinItem(editTargets, target.id)}
+                name={t('matching.partner', { number: index + 1 })}
+                leading={<Equal size={16} color="var(--icc-outline)" />}
+                onRemove={() => remove(target.id)}
+              />
+            </Box>
+          </Group>
         ))}
         <AddButton label={t('matching.add')} disabled={isFull} onClick={addPair} />
         <ItemList

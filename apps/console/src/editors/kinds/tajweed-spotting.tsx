@@ -68,7 +68,7 @@ const Word = memo(function Word({ text, position, rule, edit }: WordProps) {
       <Menu.Target>
         <TileButton text={text} isChosen={rule !== undefined} note={rule && t(`rules.${rule}`)} />
       </Menu.Target>
-      <Menu.Dropdown mah="20rem" style={{ overflowY: 'auto' }}>
+      <Menu.Dropdown>
         <Menu.Item disabled={!rule} onClick={() => name(null)}>
           {t('tajweed.none')}
         </Menu.Item>

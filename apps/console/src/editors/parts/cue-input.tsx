@@ -1,4 +1,4 @@
-import { LIMITS, type Cue } from '@icc/domain';
+import { LIMITS, localise, type Cue } from '@icc/domain';
 import { Group } from '@mantine/core';
 import { useCallbackRef } from '@mantine/hooks';
 import { memo, type ReactNode } from 'react';
@@ -36,11 +36,13 @@ export function CueInput<T extends Cue>({
     edit((current) => ({ ...current, ...update(current) })),
   );
   return (
-    <Group gap={4} wrap="nowrap" align={field.placeholder ? 'end' : 'center'}>
+    <Group gap={4} align={field.placeholder ? 'end' : 'center'}>
       {leading}
       <CueText {...field} text={cue.text} edit={editCue} />
-      <CueFiles name={field.name} image={cue.image} audio={cue.audio} edit={editCue} />
-      {onRemove && <RemoveButton name={field.name} onClick={onRemove} />}
+      <Group gap={2} wrap="nowrap" ms="auto" mih="var(--icc-control)">
+        <CueFiles name={field.name} image={cue.image} audio={cue.audio} edit={editCue} />
+        {onRemove && <RemoveButton name={field.name} onClick={onRemove} />}
+      </Group>
     </Group>
   );
 }
@@ -49,7 +51,7 @@ type PartProps<Part extends keyof Cue> = Field & Pick<Cue, Part> & { edit: Edit<
 
 const CueText = memo(function CueText(props: PartProps<'text'>) {
   const { text, edit, name, placeholder, autoFocus, isOptional } = props;
-  const font = useContentFont()(text[useWriting().language] ?? '');
+  const font = useContentFont()(localise(text, useWriting()));
   const naming = placeholder
     ? { label: name, placeholder }
     : { 'aria-label': name, placeholder: name, classNames: { input: font } };
@@ -58,7 +60,7 @@ const CueText = memo(function CueText(props: PartProps<'text'>) {
     <VersionInput
       {...naming}
       multiline
-      flex={1}
+      flex="1 1 8rem"
       autoFocus={autoFocus}
       data-optional={isOptional || undefined}
       maxLength={LIMITS.prompt}

@@ -1,5 +1,5 @@
 import { LIMITS, passageText, type Passage } from '@icc/domain';
-import { Box, Button, Modal, Stack } from '@mantine/core';
+import { Button, Modal, Stack } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { BookOpenText } from 'lucide-react';
 import { use, useState } from 'react';
@@ -30,23 +30,22 @@ export function StudyInput(field: StudyInputProps) {
   }
 
   return (
-    <Box pos="relative">
-      <ContentInput maxLength={LIMITS.prompt} {...field} />
+    <div>
       <Button
         variant="subtle"
-        size="compact-xs"
-        pos="absolute"
-        top={-2}
-        style={{ insetInlineEnd: 0 }}
+        size="compact-sm"
+        fz="xs"
+        style={{ float: 'inline-end' }}
         leftSection={<BookOpenText size={14} />}
         onClick={open}
       >
         {t('quran.take')}
       </Button>
+      <ContentInput maxLength={LIMITS.prompt} styles={{ wrapper: { clear: 'both' } }} {...field} />
       <Modal opened={opened} title={t('quran.take')} size="lg" onClose={close}>
         <Chooser onTake={take} />
       </Modal>
-    </Box>
+    </div>
   );
 }
 

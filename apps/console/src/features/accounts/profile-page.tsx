@@ -22,7 +22,7 @@ export function ProfilePage() {
 
   return (
     <Page title={t('profile')} subtitle={<bdi>{email}</bdi>}>
-      <Paper withBorder radius="lg" p="lg" maw="28rem">
+      <Paper withBorder radius="lg" p="min(var(--icc-gutter), 1.5rem)" maw="28rem">
         <Form form={form} action={t('common:saveChanges')}>
           <TextInput
             label={t('name')}

@@ -9,7 +9,7 @@
 }
 
 .code {
-  font-size: 2.25rem;
+  font-size: min(2.25rem, 10vw);
   font-weight: 700;
   line-height: 1.25;
   letter-spacing: 0.08em;
@@ -23,6 +23,14 @@
 .actions > :is(button, a) {
   flex: 1 1 auto;
   border-color: color-mix(in srgb, currentColor 45%, transparent);
+}
+
+.actions > [aria-haspopup='menu'] {
+  flex: none;
+  width: var(--icc-control);
+  height: var(--icc-control);
+  background: var(--icc-primary-fill);
+  color: inherit;
 }
 
 /* The main action, in the cover's colours reversed. */

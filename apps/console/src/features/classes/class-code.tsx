@@ -1,11 +1,11 @@
 import type { TaughtClass } from '@icc/api';
 import { formatClassCode } from '@icc/domain';
-import { Button, CopyButton, Group, Text } from '@mantine/core';
+import { Button, CopyButton, Group, Menu, Text } from '@mantine/core';
 import { Ban, Check, Copy, QrCode, RefreshCw } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useClient } from '../../platform';
-import { confirmAction, Cover, useWrite } from '../../ui';
+import { ActionsMenu, confirmAction, Cover, useWrite } from '../../ui';
 import styles from './class-code.module.css';
 import { CodeBoardButton } from './code-board';
 
@@ -38,7 +38,7 @@ export function ClassCode({ taught: { id: classId, name, code } }: { taught: Tau
         </output>
       </div>
       <Group gap="xs" className={styles.actions}>
-        {shown && (
+        {shown ? (
           <>
             <CopyButton value={shown} timeout={2_000}>
               {({ copied, copy }) => (
@@ -58,22 +58,26 @@ export function ClassCode({ taught: { id: classId, name, code } }: { taught: Tau
               {t('card.title')}
             </Button>
             <CodeBoardButton name={name} code={shown} />
+            <ActionsMenu name={shown}>
+              <Menu.Item leftSection={<RefreshCw size={16} />} onClick={() => askTo('generate')}>
+                {t('code.generate.action')}
+              </Menu.Item>
+              <Menu.Item
+                color="wrong"
+                leftSection={<Ban size={16} />}
+                onClick={() => askTo('revoke')}
+              >
+                {t('code.revoke.action')}
+              </Menu.Item>
+            </ActionsMenu>
           </>
-        )}
-        <Button
-          leftSection={<RefreshCw size={16} />}
-          loading={writes.generate.isPending}
-          onClick={() => (shown ? askTo('generate') : writes.generate.mutate())}
-        >
-          {t('code.generate.action')}
-        </Button>
-        {shown && (
+        ) : (
           <Button
-            leftSection={<Ban size={16} />}
-            loading={writes.revoke.isPending}
-            onClick={() => askTo('revoke')}
+            leftSection={<RefreshCw size={16} />}
+            loading={writes.generate.isPending}
+            onClick={() => writes.generate.mutate()}
           >
-            {t('code.revoke.action')}
+            {t('code.generate.action')}
           </Button>
         )}
       </Group>

@@ -1,14 +1,12 @@
 import type { Outputs } from '@icc/api';
-import { Avatar, Badge, Button, Group, Stack } from '@mantine/core';
+import { Group, Stack } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { lazy } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClient, useFormats, useQueries } from '../../platform';
+import { useClient, useQueries } from '../../platform';
 import {
-  initialOf,
   Loaded,
   NoStudentFound,
-  Row,
   Rows,
   StudentSearch,
   useStudentSearch,
@@ -16,6 +14,7 @@ import {
   useWrite,
 } from '../../ui';
 import { useDialog } from '../../ui/form/use-dialog';
+import { MemberRow } from './member-row';
 
 const MoveForm = lazy(async () => ({ default: (await import('../terms/move-student')).MoveForm }));
 
@@ -24,10 +23,10 @@ export function Roster({ classId }: { classId: string }) {
   return <Loaded query={query}>{(roster) => <Members {...roster} />}</Loaded>;
 }
 
-function Members({ class: { id: classId, isArchived }, students }: Outputs['classes']['roster']) {
+function Members({ class: taught, students }: Outputs['classes']['roster']) {
   const { t } = useTranslation('classes');
   const { api } = useClient();
-  const formats = useFormats();
+  const classId = taught.id;
   const search = useStudentSearch(students);
   const setRemoved = (studentId: string, removed: boolean) =>
     api.classes.removeStudent({ classId, studentId, removed });
@@ -40,46 +39,17 @@ function Members({ class: { id: classId, isArchived }, students }: Outputs['clas
       <MoveForm {...{ classId, studentId, name }} onDone={dialog.close} />,
     );
 
-  const rows = search.found.map(({ id, displayName: name, status, joinedAt }) => {
-    const verb = status === 'removed' ? 'readmit' : 'remove';
-    const act = () =>
-      verb === 'readmit'
-        ? readmit.mutate(id)
-        : remove.mutate({ id, message: t('roster.wasRemoved', { name }) });
+  const rows = search.found.map((student) => {
+    const { id, displayName: name } = student;
     return (
-      <Row
+      <MemberRow
         key={id}
-        title={name}
-        to={`/classes/${classId}/students/${id}`}
-        leading={
-          <Avatar aria-hidden color={status === 'active' ? 'primary' : 'gray'}>
-            {initialOf(name)}
-          </Avatar>
-        }
-        facts={[t('roster.joined', { date: formats.date(joinedAt) })]}
-        badge={status !== 'active' && <Badge color="gray">{t(`roster.status.${status}`)}</Badge>}
-      >
-        {status === 'active' && !isArchived && (
-          <Button
-            aria-label={t('roster.moveName', { name })}
-            variant="subtle"
-            color="gray"
-            px="sm"
-            onClick={() => move(id, name)}
-          >
-            {t('roster.move')}
-          </Button>
-        )}
-        <Button
-          aria-label={t(`roster.${verb}Name`, { name })}
-          variant={verb === 'readmit' ? 'light' : 'subtle'}
-          color={verb === 'readmit' ? 'primary' : 'gray'}
-          px="sm"
-          onClick={act}
-        >
-          {t(`roster.${verb}`)}
-        </Button>
-      </Row>
+        taught={taught}
+        student={student}
+        onMove={() => move(id, name)}
+        onRemove={() => remove.mutate({ id, message: t('roster.wasRemoved', { name }) })}
+        onReadmit={() => readmit.mutate(id)}
+      />
     );
   });
 

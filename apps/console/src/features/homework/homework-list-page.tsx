@@ -60,7 +60,11 @@ export function HomeworkListPage() {
   );
 
   return (
-    <Page title={t('title')} actions={Boolean(query.data?.length) && <NewHomeworkButton />}>
+    <Page
+      title={t('title')}
+      subtitle={t('help')}
+      actions={Boolean(query.data?.length) && <NewHomeworkButton />}
+    >
       <Loaded query={query}>
         {(all) =>
           all.length === 0 ? (

@@ -13,7 +13,7 @@ import { ThemePreview } from './theme-preview';
 import { TimeZoneField } from './time-zone-field';
 import { useSettings, type Settings } from './use-settings';
 
-const PAIR = { type: 'container', cols: { base: 1, '420px': 2 } } as const;
+const PAIR = { type: 'container', cols: { base: 1, '26em': 2 } } as const;
 
 export function ThemePage() {
   const { t } = useTranslation(['institute', 'common']);

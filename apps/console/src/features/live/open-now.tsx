@@ -17,7 +17,7 @@ export function OpenNowButton({ classes }: { classes: TaughtClass[] }) {
       <Menu.Target>
         <Button rightSection={<ChevronDown size={16} />} {...button} />
       </Menu.Target>
-      <Menu.Dropdown miw={220} mah="60dvh" style={{ overflowY: 'auto' }}>
+      <Menu.Dropdown miw={220}>
         {classes.map(({ id, name }) => (
           <Menu.Item key={id} component={Link} to={`/live/rooms/${id}`}>
             <bdi>{name}</bdi>

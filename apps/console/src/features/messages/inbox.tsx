@@ -48,7 +48,7 @@ export function Inbox() {
       <Stack p={20} pt="lg">
         <Group justify="space-between">
           <Title order={1}>{t('title')}</Title>
-          <Menu position="bottom-end">
+          <Menu>
             <Menu.Target>
               <Button
                 variant="light"
@@ -58,7 +58,7 @@ export function Inbox() {
                 {t('announce')}
               </Button>
             </Menu.Target>
-            <Menu.Dropdown mah="60dvh" style={{ overflowY: 'auto' }}>
+            <Menu.Dropdown>
               <Menu.Label>{t('whichClass')}</Menu.Label>
               {classes.map(({ id, name }) => (
                 <Menu.Item key={id} component={Link} to={`/messages/${id}`}>

@@ -63,7 +63,7 @@ export function MessageFields({ label, value, onChange, onSend, isSending }: Mes
         />
         <ActionIcon
           variant="default"
-          size="input-md"
+          size="var(--icc-control)"
           aria-label={t('record')}
           loading={recorder.isStarting}
           disabled={isSpeaking || value.voice !== null}

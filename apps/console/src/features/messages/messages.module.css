@@ -35,8 +35,8 @@
 }
 
 .entry[aria-current] {
-  padding-inline-start: calc(1.25rem - 3px);
-  border-inline-start: 3px solid var(--icc-primary-border);
+  padding-inline-end: calc(1.25rem - 3px);
+  border-inline-end: 3px solid var(--icc-primary-border);
   background: var(--icc-surface);
 }
 

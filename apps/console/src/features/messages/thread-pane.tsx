@@ -1,4 +1,4 @@
-import { ActionIcon, Badge, Box, Group, Stack, Text, Title } from '@mantine/core';
+import { ActionIcon, Badge, Box, Button, Group, Stack, Text, Title } from '@mantine/core';
 import { useDocumentVisibility } from '@mantine/hooks';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { ArrowLeft } from 'lucide-react';
@@ -23,7 +23,7 @@ function useMarkRead({ classId, studentId }: Address, messageId: string | undefi
 }
 
 export function ThreadPane(address: Address) {
-  const { t } = useTranslation(['messages', 'classes']);
+  const { t } = useTranslation(['messages', 'classes', 'terms']);
   const scroller = useRef<HTMLDivElement>(null);
   const query = useInfiniteQuery(
     useQueries().messages.classThread.infiniteOptions({
@@ -58,6 +58,17 @@ export function ThreadPane(address: Address) {
               {status !== 'active' && (
                 <Badge color="gray">{t(`classes:roster.status.${status}`)}</Badge>
               )}
+              {student && (
+                <Button
+                  component={Link}
+                  to={`/classes/${address.classId}/students/${student.id}`}
+                  variant="subtle"
+                  px="sm"
+                  flex="none"
+                >
+                  {t('classes:progress')}
+                </Button>
+              )}
             </Group>
             <div ref={scroller} role="log" tabIndex={0} className={styles.scroller}>
               <Stack gap="xs">
@@ -70,6 +81,11 @@ export function ThreadPane(address: Address) {
                 <Bubbles messages={messages} courseLanguage={courseLanguage} />
               </Stack>
             </div>
+            {thread.isArchived && (
+              <Text size="sm" c="dimmed" ta="center" className={styles.composer}>
+                {t('terms:archive.title')}
+              </Text>
+            )}
             {status === 'active' && !thread.isArchived && (
               <Composer address={address} onSent={() => scroller.current?.scrollTo(0, 0)} />
             )}

@@ -37,21 +37,18 @@ export function ClassProgress({ table }: { table: Table }) {
   }
   return (
     <Stack>
-      <Group justify="space-between">
-        <Group flex="1 1 28rem" gap="sm">
-          <StudentSearch search={search} />
-          {inNeed.length > 0 && (
-            <Button
-              aria-pressed={isNarrowed}
-              variant={isNarrowed ? 'filled' : 'default'}
-              leftSection={<HandHelping size={18} />}
-              onClick={() => narrow(!isNarrowed)}
-            >
-              {t('concerns.title')} ({inNeed.length})
-            </Button>
-          )}
-        </Group>
-        <Legend />
+      <Group gap="xs">
+        <StudentSearch search={search} />
+        {inNeed.length > 0 && (
+          <Button
+            aria-pressed={isNarrowed}
+            variant={isNarrowed ? 'filled' : 'default'}
+            leftSection={<HandHelping size={18} />}
+            onClick={() => narrow(!isNarrowed)}
+          >
+            {t('concerns.title')} ({inNeed.length})
+          </Button>
+        )}
       </Group>
       {isNarrowed && (
         <Text size="sm" c="dimmed">
@@ -69,6 +66,7 @@ export function ClassProgress({ table }: { table: Table }) {
       ) : (
         <NoStudentFound search={search} />
       )}
+      <Legend />
       <WorkDrawer
         classId={classId}
         students={search.found}

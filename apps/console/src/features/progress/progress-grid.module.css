@@ -1,6 +1,6 @@
 .scroller {
-  --name-width: clamp(7.5rem, 20vw, 15rem);
-  max-height: calc(100dvh - var(--icc-top-bar) - 7.5rem);
+  --name-width: clamp(min(8.5rem, 38vw), 20vw, 15rem);
+  max-height: calc(100dvh - var(--icc-top-bar) - min(9.5rem, 20dvh));
   overflow: auto;
   overflow-anchor: none;
   isolation: isolate;
@@ -68,27 +68,9 @@
   vertical-align: middle;
 }
 
-.link {
-  color: inherit;
-  outline: none;
-  text-decoration: none;
-}
-
-.link::after {
-  content: '';
-  position: absolute;
-  inset: 0;
-  border-radius: var(--mantine-radius-md);
-}
-
-.link:hover {
+.table a:hover {
   color: var(--icc-primary-text);
   text-decoration: underline;
-}
-
-.link:focus-visible::after {
-  outline: 2px solid var(--icc-primary-border);
-  outline-offset: -3px;
 }
 
 .lesson {

@@ -4,16 +4,18 @@ import { useVirtualizer } from '@tanstack/react-virtual';
 import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { Khatam } from '../../ui';
+import { Khatam, wholeLinkClass } from '../../ui';
 import styles from './progress-grid.module.css';
 import { ProgressRow } from './progress-row';
 import type { Column, OpenWork, Student } from './table';
 import { useGridKeys } from './use-grid-keys';
 
-const ROW_HEIGHT = 49;
+/** The virtualiser counts in pixels, and the table follows the browser's text size. */
+const REM = parseFloat(getComputedStyle(document.documentElement).fontSize);
+const ROW_HEIGHT = 3 * REM + 1;
 
 /** A long title widens its column, so that it is never cut short and the heading stays low. */
-const widthFor = (title = '') => clamp(title.length * 4, 112, 320);
+const widthFor = (title = '') => clamp(title.length / 4, 7, 20) * REM;
 
 const Headings = memo(function Headings({
   classId,
@@ -34,7 +36,7 @@ const Headings = memo(function Headings({
             to={`/classes/${classId}/lessons/${id}`}
             title={t('results.title')}
             tabIndex={-1}
-            className={styles.link}
+            className={wholeLinkClass}
           >
             <Khatam size={32} variant="outlined">
               {index + 1}

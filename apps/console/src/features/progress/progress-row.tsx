@@ -4,6 +4,7 @@ import { memo, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useFormats } from '../../platform';
+import { wholeLinkClass } from '../../ui';
 import styles from './progress-grid.module.css';
 import { StandingMark, standingOf } from './standing';
 import type { Column, OpenWork, Student } from './table';
@@ -42,7 +43,7 @@ export const ProgressRow = memo(function ProgressRow({
   return (
     <tr ref={ref} data-index={index} aria-rowindex={index + 2} className={styles.row}>
       <th scope="row" className={styles.name}>
-        <Link to={`/classes/${classId}/students/${id}`} tabIndex={-1} className={styles.link}>
+        <Link to={`/classes/${classId}/students/${id}`} tabIndex={-1} className={wholeLinkClass}>
           <bdi>{displayName}</bdi>
           {reasons.length > 0 && (
             <HandHelping

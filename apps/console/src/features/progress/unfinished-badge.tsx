@@ -8,7 +8,7 @@ export function UnfinishedBadge({ score: { isHandedBack } }: Pick<Submission, 's
   const { t } = useTranslation(['progress', 'review']);
   const Icon = isHandedBack ? Repeat : Hourglass;
   return (
-    <Badge color="awaiting" leftSection={<Icon size={12} />}>
+    <Badge color="awaiting" leftSection={<Icon size={14} />}>
       {t(isHandedBack ? 'review:handedBack' : 'standing.awaiting')}
     </Badge>
   );

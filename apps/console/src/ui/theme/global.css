@@ -4,7 +4,7 @@
   --icc-title-leading: 1.3;
   --icc-control: 2.5rem;
   --icc-gutter: clamp(1rem, 3vw, 2.5rem);
-  /* What a sticky element must clear. Only narrow screens have a bar at the top. */
+  /* What a sticky element must clear. Only a narrow, tall screen keeps a bar at the top. */
   --icc-top-bar: 0rem;
 }
 
@@ -14,9 +14,15 @@
   --icc-title-leading: 1.6;
 }
 
-@media (width < 62em) {
+@media (width < 62em) and (height >= 30em) {
   :root {
     --icc-top-bar: 3.5rem;
+  }
+}
+
+@media (width < 36em) {
+  body {
+    --mantine-h1-font-size: calc(1.5rem * var(--icc-text-scale));
   }
 }
 
@@ -28,6 +34,28 @@ body {
 
 .lucide {
   flex: none;
+  height: auto;
+}
+
+/* Lucide sizes in pixels. These follow the browser's text size. */
+.lucide[width='14'] {
+  width: 0.875rem;
+}
+
+.lucide[width='16'] {
+  width: 1rem;
+}
+
+.lucide[width='18'] {
+  width: 1.125rem;
+}
+
+.lucide[width='20'] {
+  width: 1.25rem;
+}
+
+.lucide[width='32'] {
+  width: 2rem;
 }
 
 /* Icons that point along the line of text. */
@@ -47,10 +75,41 @@ body {
 
 .mantine-Button-root {
   --button-height-sm: var(--icc-control);
+  align-content: center;
+  max-width: 100%;
+  height: auto;
+  min-height: var(--button-height);
+  padding-block: 0.125rem;
+}
+
+/* A long label wraps, and is never cut short. */
+.mantine-Badge-label,
+.mantine-Button-label,
+.mantine-SegmentedControl-label {
+  overflow: visible;
+  white-space: normal;
 }
 
 .mantine-Button-label {
-  overflow: visible;
+  line-height: 1.25;
+}
+
+.mantine-SegmentedControl-root {
+  flex-wrap: wrap;
+}
+
+.mantine-SegmentedControl-control {
+  flex: 1 1 auto;
+}
+
+.mantine-Menu-dropdown {
+  max-width: calc(100vw - 1rem);
+  max-height: min(26rem, 60dvh);
+  overflow-y: auto;
+}
+
+.mantine-Textarea-input {
+  padding-block: max(0.25rem, (var(--icc-control) - 1lh) / 2 - 1px);
 }
 
 .mantine-Input-wrapper {
@@ -70,6 +129,19 @@ body {
   border-color: var(--icc-outline);
 }
 
+.mantine-Fieldset-root {
+  min-width: 0;
+  padding-inline: min(1.5rem, 3vw);
+}
+
+.mantine-Fieldset-legend {
+  font-weight: 700;
+}
+
+.mantine-NativeSelect-input {
+  text-overflow: ellipsis;
+}
+
 .mantine-InputWrapper-label {
   margin-block-end: 0.25rem;
 }
@@ -82,16 +154,13 @@ body {
 
 .mantine-Badge-root {
   flex: none;
+  max-width: 100%;
   height: auto;
   font-size: var(--mantine-font-size-xs);
   font-weight: 500;
   line-height: 1.75;
   letter-spacing: 0;
   text-transform: none;
-}
-
-.mantine-Badge-label {
-  overflow: visible;
 }
 
 .mantine-Modal-title,

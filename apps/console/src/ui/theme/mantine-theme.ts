@@ -30,6 +30,7 @@ const heading = (size: number) => ({
 
 export function mantineTheme(closeLabel: string) {
   const closable = { closeButtonProps: { 'aria-label': closeLabel } };
+  const dialog = { ...closable, padding: 'min(1.5rem, 5vw)' };
   return createTheme({
     primaryColor: 'primary',
     colors: {
@@ -82,8 +83,8 @@ export function mantineTheme(closeLabel: string) {
       Button: { defaultProps: { variant: 'filled' } },
       Checkbox: { defaultProps: { radius: 6, iconColor: 'var(--icc-surface)' } },
       Radio: { defaultProps: { iconColor: 'var(--icc-surface)' } },
-      Drawer: { defaultProps: { ...closable, padding: 'lg' } },
-      Modal: { defaultProps: { ...closable, padding: 'lg', radius: 'lg', centered: true } },
+      Drawer: { defaultProps: dialog },
+      Modal: { defaultProps: { ...dialog, xOffset: '2.5vw', radius: 'lg', centered: true } },
       Notification: { defaultProps: { ...closable, withBorder: true } },
       Menu: {
         defaultProps: { shadow: 'md', position: 'bottom-end', withInitialFocusPlaceholder: false },

@@ -82,7 +82,7 @@ export function RequestBox({ purpose, request, providers, onSend }: RequestBoxPr
             <>
               <ActionIcon
                 variant="default"
-                size="input-md"
+                size="var(--icc-control)"
                 aria-label={t('speak')}
                 loading={recorder.isStarting}
                 onClick={() => recorder.start((take) => void request.hear(take))}

@@ -42,7 +42,7 @@ export function DraftEditor<D extends Draft>(props: DraftEditorProps<D>) {
         <BackLink {...back} />
         {badge}
         <SaveStatus autosave={autosave} />
-        <Group gap="sm" ms="auto" wrap="nowrap">
+        <Group gap="sm" className={styles.tools}>
           <LessonTools hasPhone={hasPhone} hasKeyboard={hasKeyboard} onKeyboard={keyboard.toggle} />
           {action}
         </Group>

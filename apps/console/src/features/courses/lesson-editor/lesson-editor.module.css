@@ -57,3 +57,39 @@
 .notice:empty {
   display: none;
 }
+
+.bar > a {
+  max-width: 40%;
+  line-height: var(--icc-title-leading);
+}
+
+.tools {
+  margin-inline-start: auto;
+}
+
+/* Always two rows, so that the page doesn't jump as the save status changes. */
+@media (width < 36em) {
+  .bar {
+    row-gap: 0.25rem;
+    padding-bottom: 0.5rem;
+  }
+
+  /* A course's title would fill the bar, so the way back is its arrow alone. */
+  .bar > a {
+    min-width: 2rem;
+    margin-inline-end: auto;
+    padding-inline-start: 0.75rem;
+    font-size: 0;
+  }
+
+  .tools {
+    flex-basis: 100%;
+    justify-content: space-between;
+  }
+}
+
+@media (height < 30em) {
+  .bar {
+    position: static;
+  }
+}

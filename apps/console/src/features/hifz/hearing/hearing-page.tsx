@@ -2,7 +2,7 @@ import type { HifzStudent } from '@icc/api';
 import type { Portion } from '@icc/domain';
 import { Button, Group, ScrollArea, Stack, Switch } from '@mantine/core';
 import { useLocalStorage } from '@mantine/hooks';
-import { Check, CheckCheck } from 'lucide-react';
+import { BookOpen, Check, CheckCheck } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRouteId } from '../../../platform';
@@ -10,7 +10,8 @@ import { EmptyState, Loaded, Page } from '../../../ui';
 import { RefusedWrites, SendingStatus } from '../../review/unsent';
 import { useHifzClass, type HifzClass } from '../use-hifz-class';
 import { usePortionText } from '../use-text';
-import { Reciter, UndoButton } from './reciter';
+import { Reciter } from './reciter';
+import { UndoButton } from './undo-button';
 import { draftKeyOf, isWaiting, useHearings } from './use-hearings';
 
 const hasMore = ({ portions }: HifzStudent) => portions.some(isWaiting);
@@ -22,6 +23,15 @@ const bringIntoView = (chip: HTMLElement | null) =>
 function LoadAhead({ portion }: { portion: Portion }) {
   usePortionText(portion);
   return null;
+}
+
+function NobodyToHear({ hasReciters }: { hasReciters: boolean }) {
+  const { t } = useTranslation('hifz');
+  return hasReciters ? (
+    <EmptyState icon={CheckCheck} title={t('hear.done')} message={t('hear.doneHelp')} />
+  ) : (
+    <EmptyState icon={BookOpen} title={t('hear.nobody')} message={t('help')} />
+  );
 }
 
 function Circle(hifzClass: HifzClass) {
@@ -84,7 +94,7 @@ function Circle(hifzClass: HifzClass) {
             onHeard={(portion) => goOn(current, portion)}
           />
         ) : (
-          <EmptyState icon={CheckCheck} title={t('hear.done')} message={t('hear.doneHelp')} />
+          <NobodyToHear hasReciters={reciters.length > 0} />
         )}
         <Switch
           mt="sm"

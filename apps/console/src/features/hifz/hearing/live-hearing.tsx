@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, Loaded } from '../../../ui';
 import { RefusedWrites, SendingStatus } from '../../review/unsent';
 import { useHifzClass, type HifzClass } from '../use-hifz-class';
-import { Reciter, UndoButton } from './reciter';
+import { Reciter } from './reciter';
+import { UndoButton } from './undo-button';
 import { useHearings } from './use-hearings';
 
 function Speaker({ hifzClass, studentId }: { hifzClass: HifzClass; studentId: string }) {

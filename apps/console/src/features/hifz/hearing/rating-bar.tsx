@@ -18,7 +18,7 @@ export function RatingBar({ kind, onRate }: RatingBarProps) {
           {t('hear.declares')}
         </Text>
       )}
-      <SimpleGrid cols={RATINGS.length} spacing={6} w="100%">
+      <SimpleGrid minColWidth="4.5rem" autoFlow="auto-fit" spacing={6} w="100%">
         {RATINGS.map((rating) => {
           const [colour, Icon] = LOOKS[rating];
           return (

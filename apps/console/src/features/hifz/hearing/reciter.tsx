@@ -1,10 +1,8 @@
 import type { HifzStudent } from '@icc/api';
 import type { Portion } from '@icc/domain';
 import { Button, Group, Title } from '@mantine/core';
-import { Undo2 } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { notifyError } from '../../../ui';
 import { LOOKS } from '../portion-badge';
 import { useWording } from '../use-wording';
 import { PortionSheet } from './portion-sheet';
@@ -64,23 +62,5 @@ export function Reciter({ hearings, student, onHeard }: ReciterProps) {
         <Group gap={4}>{choices}</Group>
       </Group>
     </PortionSheet>
-  );
-}
-
-export function UndoButton(props: { hearings: Hearings; onUndone?: (studentId: string) => void }) {
-  const { t } = useTranslation('review');
-  const { hearings, onUndone } = props;
-  if (!hearings.last) return null;
-  const { studentId, studentName: name } = hearings.last;
-  return (
-    <Button
-      variant="subtle"
-      color="gray"
-      px="xs"
-      leftSection={<Undo2 size={16} />}
-      onClick={() => void hearings.undo().then(() => onUndone?.(studentId), notifyError)}
-    >
-      {t('undo', { name })}
-    </Button>
   );
 }

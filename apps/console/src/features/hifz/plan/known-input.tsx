@@ -4,7 +4,7 @@ import type { AyaRange, HifzPlan } from '@icc/domain';
 import { Button, Fieldset, Input, MultiSelect, SimpleGrid, Stack } from '@mantine/core';
 import { ListChecks } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { inAnySpelling } from '../../../editors/quran/range-picker';
+import { inAnySpelling } from '../../../editors/quran/range-select';
 import { useLanguage } from '../../../i18n';
 
 interface KnownInputProps {

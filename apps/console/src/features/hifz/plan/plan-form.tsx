@@ -4,7 +4,7 @@ import { Fieldset, Group, SegmentedControl, Stack } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RangeSelect } from '../../../editors/quran/range-picker';
+import { RangeSelect } from '../../../editors/quran/range-select';
 import { useClient, useQueries } from '../../../platform';
 import { Form, Loaded, useServerForm } from '../../../ui';
 import { KnownInput } from './known-input';

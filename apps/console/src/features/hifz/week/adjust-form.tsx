@@ -3,7 +3,7 @@ import { ayatIn, citationOf, rangesOf, type AyaRange } from '@icc/domain';
 import { ActionIcon, Box, Button, Group, Menu } from '@mantine/core';
 import { Plus, RotateCcw, X } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { RangeSelect } from '../../../editors/quran/range-picker';
+import { RangeSelect } from '../../../editors/quran/range-select';
 import { useClient } from '../../../platform';
 import { Form, notifyError, useServerForm, useWrite } from '../../../ui';
 import { useFetchJuz } from '../use-text';
@@ -38,7 +38,16 @@ export function AdjustForm({ portion, ranges, onDone }: AdjustFormProps) {
   return (
     <Form form={form} action={t('common:saveChanges')} onCancel={onDone}>
       {form.values.rows.map((range, place) => (
-        <Group key={place} gap="xs" align="end" wrap="nowrap">
+        <Group
+          key={place}
+          gap={4}
+          align="end"
+          wrap="nowrap"
+          p="sm"
+          pe={4}
+          bdrs="md"
+          bg="var(--icc-background)"
+        >
           <Box flex={1}>
             <RangeSelect range={range} onChange={(chosen) => replace(place, chosen)} />
           </Box>
@@ -62,7 +71,7 @@ export function AdjustForm({ portion, ranges, onDone }: AdjustFormProps) {
               {t('adjust.addJuz')}
             </Button>
           </Menu.Target>
-          <Menu.Dropdown mah="18rem" style={{ overflowY: 'auto' }}>
+          <Menu.Dropdown>
             {JUZ.map((number) => (
               <Menu.Item key={number} onClick={() => addJuz(number)}>
                 {t('juz', { number })}

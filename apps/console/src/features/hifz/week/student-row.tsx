@@ -4,7 +4,7 @@ import { Box, Button, Group, Text, UnstyledButton } from '@mantine/core';
 import { lazy } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../../platform';
-import { initialOf, Khatam, Notice, useWrite } from '../../../ui';
+import { Facts, initialOf, Khatam, Notice, useWrite } from '../../../ui';
 import { useDialog } from '../../../ui/form/use-dialog';
 import { PortionBadge } from '../portion-badge';
 import { useWording } from '../use-wording';
@@ -59,7 +59,7 @@ export function StudentRow({ classId, student, date }: StudentRowProps) {
           {portion && ` · ${amount(portion.lines)}`}
         </Text>
         <Text span size="sm" fw={500} c={portion ? undefined : 'dimmed'}>
-          {portion ? cited(portion.ranges) : t('none')}
+          {portion ? <Facts facts={cited(portion.ranges).split(' · ')} /> : t('none')}
         </Text>
         {portion && <PortionBadge portion={portion} />}
       </UnstyledButton>

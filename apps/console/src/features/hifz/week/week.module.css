@@ -5,6 +5,7 @@
 
 .student {
   display: grid;
+  grid-template-columns: repeat(2, minmax(0, 1fr));
   column-gap: 0.5rem;
   padding: 0.5rem;
 }
@@ -34,6 +35,13 @@ button.cell:enabled:hover {
 
 .across {
   grid-column: 1 / -1;
+}
+
+/* The name, then the two short portions side by side, then the long one. */
+@media (width < 48em) {
+  .cell:is(:first-child, :nth-child(4)) {
+    grid-column: 1 / -1;
+  }
 }
 
 @media (width >= 48em) {

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSearchParams } from 'react-router';
 import { useQueries, useRouteId } from '../../../platform';
-import { Loaded, Page, Rows, ShowMore } from '../../../ui';
+import { Facts, Loaded, Page, Rows, ShowMore } from '../../../ui';
 import { StateBadge } from '../../courses/state-badge';
 import { StudentDrawer } from '../../progress/student-drawer';
 import { HomeworkMenu } from '../homework-menu';
@@ -53,7 +53,7 @@ function HandIns({ homework, remindedAt, students, children }: HandInsProps) {
   return (
     <Page
       title={title}
-      subtitle={facts.join(' · ')}
+      subtitle={<Facts facts={facts} />}
       back={{ to: '/homework', label: t('title') }}
       actions={
         <>

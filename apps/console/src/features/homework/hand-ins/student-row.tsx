@@ -9,7 +9,7 @@ import { UnfinishedBadge } from '../../progress/unfinished-badge';
 export function LateBadge() {
   const { t } = useTranslation('homework');
   return (
-    <Badge color="wrong" leftSection={<ClockAlert size={12} />}>
+    <Badge color="wrong" leftSection={<ClockAlert size={14} />}>
       {t('late')}
     </Badge>
   );
@@ -22,7 +22,7 @@ export function HandInBadges({ score, isLate }: Pick<HandIn, 'score' | 'isLate'>
     <Group gap="xs">
       {isLate && <LateBadge />}
       {score.isFinal ? (
-        <Badge leftSection={<Check size={12} />}>
+        <Badge leftSection={<Check size={14} />}>
           {score.percent === null ? t('handedIn') : formats.percent(score.percent)}
         </Badge>
       ) : (

@@ -16,8 +16,10 @@ export function AttendanceRow(props: {
   const { t } = useTranslation('live');
   const { api } = useClient();
   const formats = useFormats();
-  const write = useWrite((mark: AttendanceMark) =>
-    api.live.markAttendance({ sessionId: session.id, studentIds: [student.id], mark }),
+  const write = useWrite(
+    (mark: AttendanceMark) =>
+      api.live.markAttendance({ sessionId: session.id, studentIds: [student.id], mark }),
+    `attendance:${student.id}`,
   );
   const shown = write.isPending ? write.variables : student.mark;
   const { Icon, colour } = MARK_LOOKS[shown];
@@ -42,6 +44,7 @@ export function AttendanceRow(props: {
       badge={
         <SegmentedControl<AttendanceMark>
           aria-label={student.displayName}
+          w={{ base: '100%', xs: 'auto' }}
           data={ATTENDANCE_MARKS.map((value) => ({ value, label: t(`attendance.marks.${value}`) }))}
           value={shown}
           onChange={(mark) => write.mutate(mark)}

@@ -49,12 +49,14 @@ export function Board({ sessionId, course, block, pointer }: BoardProps) {
             {t('clear')}
           </Button>
         )}
-        <DialogButton variant="light" icon={BookOpenText} label={t('passage')}>
-          {(close) => <PassagePicker shown={passage} onPick={show(close)} />}
-        </DialogButton>
-        <DialogButton variant="light" icon={BookOpen} label={t('block')}>
-          {(close) => <BlockPicker sessionId={sessionId} course={course} onPick={show(close)} />}
-        </DialogButton>
+        <Group gap="xs">
+          <DialogButton variant="light" icon={BookOpenText} label={t('passage')}>
+            {(close) => <PassagePicker shown={passage} onPick={show(close)} />}
+          </DialogButton>
+          <DialogButton variant="light" icon={BookOpen} label={t('block')}>
+            {(close) => <BlockPicker sessionId={sessionId} course={course} onPick={show(close)} />}
+          </DialogButton>
+        </Group>
       </Group>
 
       {!block && (

@@ -1,14 +1,14 @@
-import type { LiveSession, Outputs } from '@icc/api';
+import type { Outputs } from '@icc/api';
 import { Badge, Button, Menu, Modal } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { useQuery } from '@tanstack/react-query';
 import { CalendarDays } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { useClient, useFormats, useQueries } from '../../../platform';
-import { ActionsMenu, confirmAction, EmptyState, Loaded, Row, Rows, useWrite } from '../../../ui';
+import { ActionsMenu, EmptyState, Rows } from '../../../ui';
 import { SessionRow } from '../session-row';
 import { useEndSession } from '../use-end-session';
+import { LaterDates } from './later-dates';
+import { useCancel } from './use-cancel';
 
 type Timetable = Outputs['live']['comingSessions'];
 
@@ -24,21 +24,6 @@ export function ComingSessions({ sessions, isSetUp }: Timetable) {
       ))}
     </Rows>
   );
-}
-
-function useCancel() {
-  const { t } = useTranslation('live', { keyPrefix: 'coming' });
-  const { api } = useClient();
-  const formats = useFormats();
-  const { mutate } = useWrite(api.live.cancelSession);
-
-  return ({ id, startsAt }: LiveSession, extent: 'cancelOne' | 'cancelSeries') =>
-    confirmAction({
-      title: t(extent),
-      message: t(`${extent}Help`, { when: formats.weekdayTime(startsAt) }),
-      action: t('callOff'),
-      onConfirm: () => mutate({ sessionId: id, andLater: extent === 'cancelSeries' }),
-    });
 }
 
 function ComingSession(props: { session: Timetable['sessions'][number]; canOpen: boolean }) {
@@ -92,31 +77,5 @@ function ComingSession(props: { session: Timetable['sessions'][number]; canOpen:
         <LaterDates sessionId={session.id} />
       </Modal>
     </SessionRow>
-  );
-}
-
-function LaterDates({ sessionId }: { sessionId: string }) {
-  const { t } = useTranslation('live', { keyPrefix: 'coming' });
-  const { weekdayTime } = useFormats();
-  const cancel = useCancel();
-  const query = useQuery(useQueries().live.laterSessions.queryOptions({ input: { sessionId } }));
-
-  return (
-    <Loaded query={query}>
-      {({ sessions }) => (
-        <Rows label={t('dates')}>
-          {sessions.map((session) => (
-            <Row key={session.id} title={weekdayTime(session.startsAt)}>
-              <ActionsMenu name={weekdayTime(session.startsAt)}>
-                <Menu.Item onClick={() => cancel(session, 'cancelOne')}>{t('cancelOne')}</Menu.Item>
-                <Menu.Item onClick={() => cancel(session, 'cancelSeries')}>
-                  {t('cancelSeries')}
-                </Menu.Item>
-              </ActionsMenu>
-            </Row>
-          ))}
-        </Rows>
-      )}
-    </Loaded>
   );
 }

@@ -49,6 +49,8 @@
 }
 
 .figures > div {
+  display: grid;
+  align-content: space-between;
   padding: 0.75em 1.1em;
   border-radius: var(--mantine-radius-md);
   background: var(--icc-primary-tint);

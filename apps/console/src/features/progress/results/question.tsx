@@ -43,7 +43,7 @@ export function Question({ result, number, reader }: QuestionProps) {
         <Group gap="xs">
           {!isCurrent && <Badge color="gray">{t('results.earlier')}</Badge>}
           {tally.awaiting > 0 && (
-            <Badge color="awaiting" leftSection={<Hourglass size={12} />}>
+            <Badge color="awaiting" leftSection={<Hourglass size={14} />}>
               {t('results.awaiting', { waiting: tally.awaiting })}
             </Badge>
           )}
@@ -53,7 +53,7 @@ export function Question({ result, number, reader }: QuestionProps) {
             </Text>
           )}
           {missed === 0 && marked > 0 && (
-            <Badge color="right" leftSection={<Check size={12} />}>
+            <Badge color="right" leftSection={<Check size={14} />}>
               {t('results.nobody')}
             </Badge>
           )}

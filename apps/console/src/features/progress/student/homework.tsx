@@ -18,7 +18,7 @@ function Standing({ cell: [status, percent, awaitsTeacher] }: { cell: NonNullabl
   if (status === 'due') return <Badge color="gray">{t('handIn.due')}</Badge>;
   if (status === 'missing') {
     return (
-      <Badge color="wrong" leftSection={<X size={12} />}>
+      <Badge color="wrong" leftSection={<X size={14} />}>
         {t('handIn.missing')}
       </Badge>
     );

@@ -7,8 +7,10 @@ import { Excerpt } from '../cards/excerpt';
 export function BlockSummary({ block }: { block: Block }) {
   const writing = useWriting();
   const cite = useCitation();
-  if (block.kind === 'text')
-    return <Excerpt text={toPlainText(localiseRichText(block.text, writing))} />;
+  if (block.kind === 'text') {
+    const paragraphs = toPlainText(localiseRichText(block.text, writing));
+    return <Excerpt text={paragraphs.trim().replace(/\n+/g, ' · ')} />;
+  }
 
   return (
     <>

@@ -105,3 +105,9 @@
   gap: var(--mantine-spacing-md);
   padding: 0.25rem min(3vw, 2.25rem) var(--mantine-spacing-lg);
 }
+
+@media (width < 36em) {
+  .icon {
+    display: none;
+  }
+}

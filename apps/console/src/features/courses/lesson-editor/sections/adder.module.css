@@ -27,6 +27,13 @@
   font-size: var(--mantine-font-size-xs);
 }
 
+@media (width < 36em) {
+  .option {
+    flex-direction: column;
+    justify-content: start;
+  }
+}
+
 .option:hover {
   background: var(--icc-primary-tint);
 }
