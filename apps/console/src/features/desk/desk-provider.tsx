@@ -1,11 +1,13 @@
+import { createSafeContext } from '@mantine/core';
 import { useWindowEvent } from '@mantine/hooks';
-import { createContext, use, useEffect, useState, useSyncExternalStore } from 'react';
-import type { ReactNode } from 'react';
+import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { useServices, useTeacher } from '../../platform';
 import { notifyError } from '../../ui';
 import { openDesk, type Desk } from './desk';
+import type { PendingWrite } from './writes';
 
-const DeskContext = createContext<Desk | null>(null);
+export const [DeskContext, useDesk] = createSafeContext<Desk>('No teacher is signed in.');
 
 /** Sends the teacher's marks from any page, for as long as they are signed in. */
 export function DeskProvider({ children }: { children: ReactNode }) {
@@ -32,13 +34,9 @@ export function DeskProvider({ children }: { children: ReactNode }) {
   return <DeskContext value={desk}>{isRead && children}</DeskContext>;
 }
 
-export function useDesk(): Desk {
-  const desk = use(DeskContext);
-  if (!desk) throw new Error('No teacher is signed in.');
-  return desk;
-}
-
-export function usePendingWrites() {
+/** It draws again only for the writes that are wanted. */
+export function usePendingWrites(isWanted: (write: PendingWrite) => boolean = () => true) {
   const { outbox } = useDesk();
-  return useSyncExternalStore(outbox.subscribe, outbox.items);
+  const wantedOf = useShallow((writes: readonly PendingWrite[]) => writes.filter(isWanted));
+  return useSyncExternalStore(outbox.subscribe, () => wantedOf(outbox.items()));
 }

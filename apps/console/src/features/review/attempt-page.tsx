@@ -18,7 +18,6 @@ export function AttemptMarker({ attemptId, onDone }: { attemptId: string; onDone
     <Loaded query={query}>
       {({ item }) => (
         <Marker
-          key={`${attemptId}:${item.attempt.take}`}
           item={item}
           knownFeedbackId={item.attempt.feedback?.id}
           onSent={() => {

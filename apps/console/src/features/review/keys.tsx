@@ -1,5 +1,5 @@
 import { Kbd } from '@mantine/core';
-import { useWindowEvent } from '@mantine/hooks';
+import { useCallbackRef, useWindowEvent } from '@mantine/hooks';
 import styles from './keys.module.css';
 
 const WRITING = 'input, textarea, select';
@@ -29,7 +29,8 @@ function leave(selector: string) {
  * a French one's digits need no Shift. The letters in use sit alike on QWERTY and AZERTY.
  */
 export function useKeys(actions: Record<string, (() => unknown) | undefined>) {
-  useWindowEvent('keydown', (event) => {
+  // In a memoised component, React 19.2 would leave `useWindowEvent` with its first listener.
+  const onKeyDown = useCallbackRef((event: KeyboardEvent) => {
     const code = event.code.replace('NumpadEnter', 'Enter').replace('Numpad', 'Digit');
     const action = actions[code];
     if (code === 'Escape') leave(WRITING);
@@ -38,6 +39,7 @@ export function useKeys(actions: Record<string, (() => unknown) | undefined>) {
     // A key held down must not pass a row of students unheard.
     if (!event.repeat || code.startsWith('Arrow')) action();
   });
+  useWindowEvent('keydown', onKeyDown);
 
   // After a click, Space and Enter mean play and send again, rather than that button once more.
   useWindowEvent('click', ({ detail }) => detail > 0 && leave('button, a, summary'));

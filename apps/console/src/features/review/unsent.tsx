@@ -1,4 +1,5 @@
 import { Badge, Button } from '@mantine/core';
+import { useDebouncedValue } from '@mantine/hooks';
 import { CloudUpload } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
@@ -6,12 +7,16 @@ import { Notice, notifyError } from '../../ui';
 import { useDesk, usePendingWrites } from '../desk/desk-provider';
 import type { PendingWrite } from '../desk/writes';
 
+/** A mark that arrives sooner would only make the badge flicker. */
+const USUAL_MS = 600;
+
 export function SendingStatus() {
   const { t } = useTranslation('review');
-  const onTheirWay = usePendingWrites().filter(({ status }) => status !== 'refused');
+  const onTheirWay = usePendingWrites(({ status }) => status !== 'refused');
   const number = onTheirWay.filter(({ type }) => type === 'grade' || type === 'hear').length;
   const isHeldUp = onTheirWay.some(({ failures }) => failures > 0);
-  if (number === 0) return null;
+  const [isSlow] = useDebouncedValue(number > 0, USUAL_MS);
+  if (number === 0 || !isSlow) return null;
 
   return (
     <Badge ms="xs" color={isHeldUp ? 'awaiting' : 'gray'} leftSection={<CloudUpload size={14} />}>
@@ -51,6 +56,6 @@ function Refused({ write }: { write: PendingWrite }) {
 
 /** What the server has refused stays here until the teacher decides. */
 export const RefusedWrites = () =>
-  usePendingWrites()
-    .filter(({ status }) => status === 'refused')
-    .map((write) => <Refused key={write.id} write={write} />);
+  usePendingWrites(({ status }) => status === 'refused').map((write) => (
+    <Refused key={write.id} write={write} />
+  ));

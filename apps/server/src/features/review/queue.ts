@@ -11,8 +11,8 @@ import { PAGE_SIZE, placeOf, rowAt, toPage } from './paging';
 import { itemsToReview } from './review-item';
 
 const BEFORE_ALL = '0_00000000-0000-0000-0000-000000000000';
-/** The one to mark, and the two whose recordings the console loads ahead. */
-const READY = 3;
+/** The one to mark, the two that the console loads ahead, and the one that then moves up. */
+const READY = 4;
 
 /** The status is a literal, so that a prepared plan can use the partial index. */
 const waitingInClass = (db: Database) =>

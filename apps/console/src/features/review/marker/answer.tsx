@@ -8,10 +8,11 @@ import { useReader } from '../../../platform';
 import { fontClasses, Notice } from '../../../ui';
 import { AudioPlayer, MediaImage } from '../../../ui/media';
 import { AutomaticAnswer } from './automatic-answer';
+import styles from './marker.module.css';
 import { RecitedParts } from './recited-parts';
 import { RecitedWords } from './recited-words';
 import { RecordingPlayer } from './recording-player';
-import type { Listening } from './use-listening';
+import type { Listening } from './listening';
 import type { MarkingInHand } from './use-marking';
 
 function Labelled({ label, children }: { label: string; children: ReactNode }) {
@@ -26,9 +27,9 @@ function Labelled({ label, children }: { label: string; children: ReactNode }) {
 }
 
 function Written({ text }: { text: string }) {
-  const font = textDirection(text) === 'rtl' ? fontClasses.arabic : undefined;
+  const font = textDirection(text) === 'rtl' ? fontClasses.arabic : '';
   return (
-    <div dir="auto" className={font} style={{ whiteSpace: 'pre-wrap' }}>
+    <div dir="auto" className={`${styles.written} ${font}`}>
       {text}
     </div>
   );
@@ -46,7 +47,7 @@ export function Answer({ item, inHand, listening }: AnswerProps) {
   const { exercise, attempt } = item;
   const { text, image, audio } = exercise.prompt;
   const prompt = localise(text, useReader(item.courseLanguage));
-  const { recording } = listening;
+  const { takeKey } = inHand;
   const { pins } = inHand.marking;
 
   const question = (
@@ -57,7 +58,7 @@ export function Answer({ item, inHand, listening }: AnswerProps) {
         </Text>
       )}
       {image && <MediaImage image={image} alt="" mah={220} fit="contain" />}
-      {audio && <AudioPlayer audio={audio} />}
+      {audio && <AudioPlayer key={takeKey} audio={audio} />}
     </>
   );
 
@@ -77,7 +78,7 @@ export function Answer({ item, inHand, listening }: AnswerProps) {
       </>
     );
   }
-  if (!recording) return <AutomaticAnswer item={item} />;
+  if (listening.recordings.length === 0) return <AutomaticAnswer key={takeKey} item={item} />;
 
   const parts = exercise.kind === 'recitation' && exercise.question.parts;
   const onPin = (word: RecitedWord) => inHand.pinWord(word, listening.heardUntilMs());
@@ -88,21 +89,16 @@ export function Answer({ item, inHand, listening }: AnswerProps) {
       {attempt.status === 'draft' ? (
         <Notice tone="awaiting" icon={Hourglass} message={t('notArrived')} />
       ) : (
-        <RecordingPlayer
-          key={recording.mediaId}
-          recording={recording}
-          listening={listening}
-          pins={pins}
-        />
+        <RecordingPlayer listening={listening} pins={pins} />
       )}
       {parts ? (
-        <RecitedParts {...{ parts, listening, pins, onPin }} />
+        <RecitedParts key={takeKey} {...{ parts, listening, pins, onPin }} />
       ) : (
         <RecitedWords {...{ exercise, pins, onPin }} />
       )}
       {model && (
         <Labelled label={t('model')}>
-          <AudioPlayer audio={model} />
+          <AudioPlayer key={takeKey} audio={model} />
         </Labelled>
       )}
     </>

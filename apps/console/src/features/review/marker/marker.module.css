@@ -39,6 +39,14 @@
   pointer-events: none;
 }
 
+.written {
+  margin-top: 0.25rem;
+  padding: 0.5rem 1rem;
+  border-radius: var(--mantine-radius-md);
+  background: var(--icc-sunken);
+  white-space: pre-wrap;
+}
+
 .words {
   text-align: center;
 }

@@ -1,19 +1,19 @@
 import type { ReviewItem } from '@icc/api';
 import { Button, Stack } from '@mantine/core';
-import { Repeat } from 'lucide-react';
-import { useRef, useState, type ReactNode } from 'react';
+import { useCallbackRef } from '@mantine/hooks';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, notifyError, WithAside } from '../../../ui';
 import { useDesk } from '../../desk/desk-provider';
-import { KeyCap, useKeys } from '../keys';
+import { useKeys } from '../keys';
 import styles from './marker.module.css';
-import { REPLY, ReplyPanel, steppedGrade } from './reply-panel';
+import { ReplyPanel } from './reply-panel';
 import { SavedCorrections } from './saved-corrections';
+import { SendBar } from './send-bar';
+import { useKeyedState } from './use-keyed-state';
 import { useMarking } from './use-marking';
 import { useVoice } from './use-voice';
 import { WorkSheet } from './work-sheet';
-
-const takeFocus = (section: HTMLElement | null) => section?.focus({ preventScroll: true });
 
 export interface MarkerProps {
   item: ReviewItem;
@@ -24,24 +24,35 @@ export interface MarkerProps {
   onSent: () => void;
 }
 
-/** Every tool for marking one take. Key it by attempt and take. */
+/**
+ * Every tool for marking a take. Building the tools takes several frames, so they stay from one take
+ * to the next, and those that would look the same aren't drawn again.
+ */
 export function Marker({ item, knownFeedbackId, playsAtOnce, extraAction, onSent }: MarkerProps) {
   const { t } = useTranslation('review');
   const desk = useDesk();
   const inHand = useMarking(item);
+  const { takeKey, marking, change, changePin, openPinId, shownGrade: grade } = inHand;
   const voice = useVoice();
-  const [knownId, setKnownId] = useState(knownFeedbackId);
-  const textRef = useRef<HTMLTextAreaElement>(null);
+  const [knownId, setKnownId] = useKeyedState(takeKey, () => knownFeedbackId);
+  const section = useRef<HTMLElement>(null);
   const isSending = useRef(false);
 
   const { feedback } = item.attempt;
   const { points } = item.exercise;
-  const { change, changePin, openPinId, shownGrade } = inHand;
   const rival =
     feedback?.id === knownId || desk.ownFeedbackIds.has(feedback?.id ?? '') ? null : feedback;
 
+  const beginTake = useEffectEvent(() => {
+    // A note that is still running ends here, and stays with the take that it was begun for.
+    void voice.finish();
+    isSending.current = false;
+    section.current?.focus({ preventScroll: true });
+  });
+  useEffect(() => beginTake(), [takeKey]);
+
   async function send(isHandedBack: boolean) {
-    if (rival || isSending.current) return;
+    if (isSending.current) return;
     isSending.current = true;
     try {
       if (await voice.finish()) {
@@ -54,29 +65,33 @@ export function Marker({ item, knownFeedbackId, playsAtOnce, extraAction, onSent
     isSending.current = false;
   }
 
+  const onSend = useCallbackRef((isHandedBack: boolean) => void send(isHandedBack));
+  const onChange = useCallbackRef(change);
+  const onAttach = useCallbackRef(inHand.attach);
+  const onRecord = useCallbackRef(() => voice.toggle(takeKey, (note) => change({ voice: note })));
+  const recordPin = (id: string) => voice.toggle(id, (note) => changePin(id, { voice: note }));
+
   useKeys({
-    ArrowUp: () => change({ grade: steppedGrade(shownGrade, 1, points) }),
-    ArrowDown: () => change({ grade: steppedGrade(shownGrade, -1, points) }),
-    KeyT: () => textRef.current?.focus(),
-    KeyR: () =>
-      voice.toggle(openPinId ?? REPLY, (note) =>
-        openPinId ? changePin(openPinId, { voice: note }) : change({ voice: note }),
-      ),
+    KeyR: () => (openPinId ? recordPin(openPinId) : onRecord()),
     Escape: () => inHand.openPin(undefined),
-    KeyH: () => send(true),
-    Enter: () => send(false),
   });
 
   const aside = (
     <Stack gap="md">
-      <ReplyPanel item={item} inHand={inHand} voice={voice} textRef={textRef} />
-      <SavedCorrections onAttach={inHand.attach} />
+      <ReplyPanel
+        {...{ marking, grade, points, onChange, onRecord }}
+        {...voice.statusOf(takeKey)}
+        autoScore={item.autoScore}
+        sourceType={item.source.type}
+        hasRecordKey={!openPinId}
+      />
+      <SavedCorrections onAttach={onAttach} />
     </Stack>
   );
 
   return (
     <section
-      ref={takeFocus}
+      ref={section}
       tabIndex={-1}
       data-marking
       aria-label={item.studentName}
@@ -92,25 +107,7 @@ export function Marker({ item, knownFeedbackId, playsAtOnce, extraAction, onSent
       <WithAside aside={aside}>
         <WorkSheet item={item} inHand={inHand} voice={voice} playsAtOnce={playsAtOnce} />
       </WithAside>
-      <div className={styles.actions}>
-        {extraAction && <div className={styles.extra}>{extraAction}</div>}
-        <Button
-          variant="default"
-          disabled={rival !== null}
-          leftSection={<Repeat size={16} />}
-          rightSection={<KeyCap>H</KeyCap>}
-          onClick={() => void send(true)}
-        >
-          {t('handBack')}
-        </Button>
-        <Button
-          disabled={rival !== null}
-          rightSection={<KeyCap>{t('keys.enter')}</KeyCap>}
-          onClick={() => void send(false)}
-        >
-          {t('send', { grade: shownGrade, points })}
-        </Button>
-      </div>
+      <SendBar {...{ grade, points, extraAction, onSend }} disabled={rival !== null} />
     </section>
   );
 }

@@ -88,11 +88,11 @@ export function PinEditor({ pin, voice, onChange, onDone }: PinEditorProps) {
       />
       <VoiceNote
         hasKey
-        name={pin.id}
+        {...voice.statusOf(pin.id)}
         label={t('recordPin')}
-        voice={voice}
         value={pin.voice}
-        onChange={(note) => onChange({ voice: note })}
+        onToggle={() => voice.toggle(pin.id, (note) => onChange({ voice: note }))}
+        onRemove={() => onChange({ voice: null })}
       />
       <Group justify="space-between" gap="xs">
         <SaveButton pin={pin} />

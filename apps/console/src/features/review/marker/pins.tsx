@@ -29,13 +29,12 @@ export function Pins({ inHand, voice, onHear }: PinsProps) {
     <Stack role="group" aria-label={t('corrections')} gap="xs">
       {marking.pins.map((pin) => {
         const { id, atMs } = pin;
-        const isOpen =
-          id === openPinId || (id === voice.target && voice.recorder.recording !== null);
+        const isOpen = id === openPinId || voice.statusOf(id).recording !== null;
         return (
           <div key={id} className={styles.pin} data-open={isOpen || undefined}>
-            <Group gap={4} wrap="nowrap">
+            <Group gap="0 0.25rem" justify="end">
               <UnstyledButton
-                flex={1}
+                flex="1 1 13rem"
                 miw={0}
                 mih={44}
                 ta="start"

@@ -3,9 +3,10 @@ import { Box, Button, Divider } from '@mantine/core';
 import { AudioLines, Play } from 'lucide-react';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { useLanguage } from '../../../i18n';
 import { TappableLines } from './recited-words';
-import type { Listening } from './use-listening';
+import type { Listening } from './listening';
 import { useRecordingFile } from './use-recording-file';
 
 interface RecitedPartsProps {
@@ -20,16 +21,17 @@ export function RecitedParts({ parts, listening, ...pinning }: RecitedPartsProps
   const { t } = useTranslation('review');
   const language = useLanguage();
   const lines = useMemo(() => parts.map(linesOf), [parts]);
-  useRecordingFile(listening.nextRecording);
+  const heard = useStore(listening.store, (playback) => playback.part);
+  useRecordingFile(listening.recordings[heard + 1]);
 
   const sections = parts.map((passages, part) => (
     <div key={part}>
       <Divider
         label={
           <Button
-            variant={part === listening.part ? 'light' : 'subtle'}
-            leftSection={part === listening.part ? <AudioLines size={16} /> : <Play size={16} />}
-            aria-current={part === listening.part}
+            variant={part === heard ? 'light' : 'subtle'}
+            leftSection={part === heard ? <AudioLines size={16} /> : <Play size={16} />}
+            aria-current={part === heard}
             onClick={() => listening.playPart(part)}
           >
             {cite(passages.map(citationOf), language)}

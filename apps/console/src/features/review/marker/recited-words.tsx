@@ -62,7 +62,7 @@ export function RecitedWords({ exercise, ...pinning }: Pinning & { exercise: Pub
   return (
     <div>
       <TappableLines {...pinning} label={t('pinHelp')} lines={lines} isQuran={isQuran} />
-      <Text aria-hidden size="xs" c="dimmed" ta="center">
+      <Text aria-hidden size="xs" c="dimmed" ta="center" style={{ textWrap: 'balance' }}>
         {t('pinHelp')}
       </Text>
     </div>

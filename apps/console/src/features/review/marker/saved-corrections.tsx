@@ -1,6 +1,7 @@
 import type { Correction } from '@icc/domain';
 import { ActionIcon, Group, Stack, UnstyledButton } from '@mantine/core';
 import { Trash2 } from 'lucide-react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../../platform';
 import { notifyError, notifyUndo, Panel, useWrite } from '../../../ui';
@@ -11,7 +12,13 @@ import { useSavedCorrections } from './use-saved-corrections';
 
 const WITH_KEYS = 9;
 
-export function SavedCorrections({ onAttach }: { onAttach: (correction: Correction) => void }) {
+interface SavedCorrectionsProps {
+  onAttach: (correction: Correction) => void;
+}
+
+export const SavedCorrections = memo(function SavedCorrections({
+  onAttach,
+}: SavedCorrectionsProps) {
   const { t } = useTranslation('review');
   const { api } = useClient();
   const desk = useDesk();
@@ -51,4 +58,4 @@ export function SavedCorrections({ onAttach }: { onAttach: (correction: Correcti
       </Stack>
     </Panel>
   );
-}
+});

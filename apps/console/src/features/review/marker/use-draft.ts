@@ -1,9 +1,9 @@
 import type { Marking } from '@icc/api';
 import { LIMITS, type Pin } from '@icc/domain';
-import { useState } from 'react';
 import { useStore } from 'zustand';
 import { newId } from '../../../platform';
 import { useDesk } from '../../desk/desk-provider';
+import { useKeyedState } from './use-keyed-state';
 
 export const UNMARKED: Marking = {
   grade: null,
@@ -17,7 +17,7 @@ const UNSAID = { category: 'pronunciation', rule: null, text: '', voice: null } 
 /** What the teacher is saying about one recitation or answer. It is kept in the browser at every change. */
 export function useDraft(key: string, initial: Marking) {
   const { drafts } = useDesk();
-  const [openPinId, openPin] = useState<string>();
+  const [openPinId, openPin] = useKeyedState<string | undefined>(key, () => undefined);
   const marking = useStore(drafts, (held) => held[key]) ?? initial;
 
   // A voice note arrives after the render that began it, so changes start from the store.

@@ -1,10 +1,10 @@
 import type { Marking, ReviewItem } from '@icc/api';
 import { isSameWord, type Correction, type RecitedWord } from '@icc/domain';
-import { useState } from 'react';
 import { entryOf, type Desk } from '../../desk/desk';
 import { useDesk } from '../../desk/desk-provider';
 import { keyOf, pendingFor } from '../../desk/writes';
 import { UNMARKED, useDraft } from './use-draft';
+import { useKeyedState } from './use-keyed-state';
 
 function lastGiven({ outbox }: Desk, item: ReviewItem): Marking {
   const unsent = pendingFor(outbox.items(), entryOf(item)).at(-1);
@@ -14,13 +14,14 @@ function lastGiven({ outbox }: Desk, item: ReviewItem): Marking {
 /** What the teacher is saying about one take. */
 export function useMarking(item: ReviewItem) {
   const desk = useDesk();
-
-  const [initial] = useState(() => lastGiven(desk, item));
-  const draft = useDraft(keyOf(entryOf(item)), initial);
+  const takeKey = keyOf(entryOf(item));
+  const [initial] = useKeyedState(takeKey, () => lastGiven(desk, item));
+  const draft = useDraft(takeKey, initial);
   const { marking, latest, addPin, changePin, openPinId, openPin } = draft;
 
   return {
     ...draft,
+    takeKey,
     /** Full marks until the teacher says otherwise, so that a plain pass is one key. */
     shownGrade: marking.grade ?? item.autoScore ?? item.exercise.points,
     addGeneralPin: () => openPin(addPin({})),

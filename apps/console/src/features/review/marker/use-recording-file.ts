@@ -4,7 +4,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useClient } from '../../../platform';
 
 /** The whole file, which the waveform needs, and which then plays and seeks with no network. */
-export function useRecordingFile(recording: AudioRef | null) {
+export function useRecordingFile(recording: AudioRef | undefined) {
   const { serverUrl, session } = useClient();
 
   async function download(mediaId: string) {

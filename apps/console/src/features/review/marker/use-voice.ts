@@ -4,11 +4,11 @@ import { notifyError } from '../../../ui';
 import { useRecorder } from '../../../ui/media';
 import { useDesk } from '../../desk/desk-provider';
 
-/** One microphone for the reply and all its pins. `target` names the one that it is recording. */
+/** One microphone for the reply and all its pins. Each note has a name, to tell it from the others. */
 export function useVoice() {
   const desk = useDesk();
   const recorder = useRecorder();
-  const { recording, isStarting, stop } = recorder;
+  const { recording, isStarting, problem, stop } = recorder;
   const [target, setTarget] = useState<string>();
   const take = useRef({ durationMs: 0, hasBegun: false, kept: Promise.resolve(true) });
 
@@ -40,7 +40,7 @@ export function useVoice() {
   async function finish() {
     const { hasBegun, kept } = take.current;
     take.current.hasBegun = false;
-    stop();
+    if (recording || isStarting) stop();
     return !hasBegun || kept;
   }
 
@@ -49,7 +49,11 @@ export function useVoice() {
     recorder.discard();
   }
 
-  return { recorder: { ...recorder, discard }, target, toggle, finish };
+  const statusOf = (name: string) =>
+    name === target ? { recording, problem } : { recording: null, problem: null };
+
+  return { recorder: { ...recorder, discard }, target, statusOf, toggle, finish };
 }
 
 export type Voice = ReturnType<typeof useVoice>;
+export type VoiceStatus = ReturnType<Voice['statusOf']>;

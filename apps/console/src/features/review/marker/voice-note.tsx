@@ -5,32 +5,33 @@ import { useTranslation } from 'react-i18next';
 import { AudioPlayer, LevelMeter, MicrophoneProblem } from '../../../ui/media';
 import { useDesk } from '../../desk/desk-provider';
 import { KeyCap } from '../keys';
-import type { Voice } from './use-voice';
+import type { VoiceStatus } from './use-voice';
 
-interface VoiceNoteProps {
-  /** Tells this note from the others that share the microphone. */
-  name: string;
+interface VoiceNoteProps extends VoiceStatus {
   label: string;
-  voice: Voice;
   hasKey: boolean;
   value: AudioRef | null;
-  onChange: (value: AudioRef | null) => void;
+  onToggle: () => void;
+  onRemove: () => void;
 }
 
-export function VoiceNote({ name, label, voice, hasKey, value, onChange }: VoiceNoteProps) {
+export function VoiceNote(props: VoiceNoteProps) {
+  const { label, hasKey, value, recording, problem, onToggle, onRemove } = props;
   const { t } = useTranslation(['review', 'media']);
   const desk = useDesk();
-  const { recording, problem } =
-    voice.target === name ? voice.recorder : { recording: null, problem: null };
 
   return (
     <>
       {value && !recording ? (
         <Group gap="xs" wrap="nowrap">
           <Box flex={1}>
-            <AudioPlayer audio={value} localUrl={desk.voiceUrl(value.mediaId)} />
+            <AudioPlayer
+              key={value.mediaId}
+              audio={value}
+              localUrl={desk.voiceUrl(value.mediaId)}
+            />
           </Box>
-          <ActionIcon aria-label={t('removeVoice')} onClick={() => onChange(null)}>
+          <ActionIcon aria-label={t('removeVoice')} onClick={onRemove}>
             <Trash2 size={18} />
           </ActionIcon>
         </Group>
@@ -42,7 +43,7 @@ export function VoiceNote({ name, label, voice, hasKey, value, onChange }: Voice
             flex={recording ? 'none' : 1}
             leftSection={recording ? <Square size={14} fill="currentColor" /> : <Mic size={18} />}
             rightSection={hasKey && <KeyCap>R</KeyCap>}
-            onClick={() => voice.toggle(name, onChange)}
+            onClick={onToggle}
           >
             {recording ? t('media:recorder.stop') : label}
           </Button>

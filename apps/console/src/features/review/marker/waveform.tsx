@@ -1,16 +1,19 @@
 import { useComputedColorScheme } from '@mantine/core';
 import { useDeferredValue, useEffect, useRef } from 'react';
 import WaveSurfer from 'wavesurfer.js';
+import { useStore } from 'zustand';
+import type { Listening } from './listening';
 
 /** It only draws and seeks. The element plays, so listening never waits for this code. */
-export function Waveform({ media }: { media: HTMLAudioElement }) {
+export function Waveform({ listening }: { listening: Listening }) {
   const ref = useRef<HTMLDivElement>(null);
   const scheme = useComputedColorScheme();
+  const element = useStore(listening.store, (playback) => playback.element);
   // Drawing takes several frames, so the rest of the answer is shown first.
-  const isDue = useDeferredValue(true, false);
+  const media = useDeferredValue(element, null);
 
   useEffect(() => {
-    if (!ref.current || !isDue) return;
+    if (!ref.current || !media) return;
     const tokens = getComputedStyle(ref.current);
     const surfer = WaveSurfer.create({
       container: ref.current,
@@ -27,7 +30,7 @@ export function Waveform({ media }: { media: HTMLAudioElement }) {
       progressColor: tokens.getPropertyValue('--icc-primary-text'),
     });
     return () => surfer.destroy();
-  }, [media, scheme, isDue]);
+  }, [media, scheme]);
 
-  return <div ref={ref} />;
+  return <div ref={ref} hidden={!media || media !== element} />;
 }

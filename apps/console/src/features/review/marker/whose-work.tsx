@@ -27,7 +27,7 @@ export function WhoseWork({ item }: { item: ReviewItem }) {
       <Khatam size={48}>{initialOf(item.studentName)}</Khatam>
       <Box miw={0}>
         <Group gap="0 0.5rem">
-          <Title order={2}>
+          <Title order={2} aria-live="polite">
             <bdi>{item.studentName}</bdi>
           </Title>
           {attempt.take > 1 && <Badge color="gray">{t('take', { number: attempt.take })}</Badge>}

@@ -1,17 +1,15 @@
 import type { ReviewItem } from '@icc/api';
 import { recordingsIn } from '@icc/domain';
 import { Paper } from '@mantine/core';
-import { useKeys } from '../keys';
 import { Answer } from './answer';
 import { EarlierTakes } from './earlier-takes';
+import { createListening } from './listening';
 import styles from './marker.module.css';
 import { Pins } from './pins';
-import { useListening } from './use-listening';
+import { useKeyedState } from './use-keyed-state';
 import type { MarkingInHand } from './use-marking';
 import type { Voice } from './use-voice';
 import { WhoseWork } from './whose-work';
-
-const SEEK_MS = 3_000;
 
 interface WorkSheetProps {
   item: ReviewItem;
@@ -20,17 +18,11 @@ interface WorkSheetProps {
   playsAtOnce?: boolean;
 }
 
-/** The student's side of the marker. Playback lives here, so that it doesn't redraw the tools. */
+/** The student's side of the marker. */
 export function WorkSheet({ item, inHand, voice, playsAtOnce = false }: WorkSheetProps) {
-  const listening = useListening(recordingsIn(item.attempt.answer), playsAtOnce);
-
-  useKeys({
-    Space: listening.toggle,
-    ArrowLeft: () => listening.skip(-SEEK_MS),
-    ArrowRight: () => listening.skip(SEEK_MS),
-    KeyS: listening.nextSpeed,
-    KeyL: listening.toggleLoop,
-  });
+  const [listening] = useKeyedState(inHand.takeKey, () =>
+    createListening(recordingsIn(item.attempt.answer), playsAtOnce),
+  );
 
   return (
     <Paper withBorder radius="lg" className={styles.sheet}>

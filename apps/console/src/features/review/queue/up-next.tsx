@@ -1,8 +1,9 @@
 import type { QueueEntry } from '@icc/api';
-import { Button, Group, ScrollArea, Text } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyCap } from '../keys';
+import styles from './up-next.module.css';
 
 const MOST_SHOWN = 20;
 
@@ -12,49 +13,35 @@ interface UpNextProps {
   onSkip: () => void;
 }
 
-type WaitingProps = { entry: QueueEntry } & Pick<UpNextProps, 'onOpen'>;
-
-const Waiting = memo(function Waiting({ entry, onOpen }: WaitingProps) {
+const SkipButton = memo(function SkipButton({ onSkip }: Pick<UpNextProps, 'onSkip'>) {
+  const { t } = useTranslation('review');
   return (
-    <Button
-      variant="light"
-      color="gray"
-      radius="xl"
-      px="sm"
-      fw={400}
-      flex="none"
-      onClick={() => onOpen(entry)}
-    >
-      <bdi>{entry.studentName}</bdi>
+    <Button variant="subtle" px="xs" flex="none" rightSection={<KeyCap>N</KeyCap>} onClick={onSkip}>
+      {t('skip')}
     </Button>
   );
 });
 
 export function UpNext({ entries, onOpen, onSkip }: UpNextProps) {
-  const { t } = useTranslation('review');
+  const label = useTranslation('review').t('upNext');
   if (entries.length === 0) return null;
 
   return (
-    <Group role="group" aria-label={t('upNext')} gap="xs" wrap="nowrap">
-      <Text size="sm" c="dimmed" flex="none">
-        {t('upNext')}
-      </Text>
-      <ScrollArea flex={1} scrollbars="x" scrollbarSize={4}>
-        <Group gap={6} wrap="nowrap" p={4}>
-          {entries.slice(0, MOST_SHOWN).map((entry) => (
-            <Waiting key={entry.attemptId} entry={entry} onOpen={onOpen} />
-          ))}
-        </Group>
-      </ScrollArea>
-      <Button
-        variant="subtle"
-        px="xs"
-        flex="none"
-        rightSection={<KeyCap>N</KeyCap>}
-        onClick={onSkip}
-      >
-        {t('skip')}
-      </Button>
-    </Group>
+    <div role="group" aria-label={label} className={styles.upNext}>
+      <span className={styles.label}>{label}</span>
+      <div className={styles.names}>
+        {entries.slice(0, MOST_SHOWN).map((entry) => (
+          <button
+            key={entry.attemptId}
+            type="button"
+            className="mantine-focus-auto"
+            onClick={() => onOpen(entry)}
+          >
+            <bdi>{entry.studentName}</bdi>
+          </button>
+        ))}
+      </div>
+      <SkipButton onSkip={onSkip} />
+    </div>
   );
 }

@@ -1,4 +1,5 @@
 import type { QueueEntry } from '@icc/api';
+import { useCallbackRef } from '@mantine/hooks';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useQueries } from '../../../platform';
@@ -34,10 +35,10 @@ export function useQueue(filters: QueueFilters) {
     if (isRunningLow && hasNextPage && !isFetching && !isError) void fetchNextPage();
   }, [isRunningLow, hasNextPage, isFetching, isError, fetchNextPage]);
 
-  function skip() {
+  const skip = useCallbackRef(() => {
     if (current) setSkipped([...skipped, current.attemptId]);
     open(ahead[0]);
-  }
+  });
 
   const readyItem = ({ attemptId }: QueueEntry) =>
     query.data?.pages[0]?.ready.find(({ attempt }) => attempt.id === attemptId);
