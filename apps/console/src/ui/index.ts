@@ -24,6 +24,7 @@ export * from './panel';
 export * from './preview/preview-drawer';
 export * from './preview/student-preview';
 export * from './rows';
+export * from './scroll-clearance';
 export * from './show-more';
 export * from './sortable/move-items';
 export * from './sortable/sortable-list';

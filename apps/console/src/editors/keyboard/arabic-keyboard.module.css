@@ -19,10 +19,6 @@
   }
 }
 
-:root:has(.keyboard) {
-  scroll-padding-bottom: 14rem;
-}
-
 .key {
   display: grid;
   place-items: center;

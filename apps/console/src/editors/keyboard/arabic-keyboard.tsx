@@ -3,6 +3,7 @@ import { UnstyledButton } from '@mantine/core';
 import { Delete, Space } from 'lucide-react';
 import { memo, type ComponentProps, type MouseEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollClearance } from '../../ui';
 import styles from './arabic-keyboard.module.css';
 
 const CHARACTERS = [...ALPHABET, ...OTHER_LETTERS, 'ـ', '،', '؟'];
@@ -31,6 +32,7 @@ export const ArabicKeyboard = memo(function ArabicKeyboard() {
       className={styles.keyboard}
       onMouseDown={keepFocus}
     >
+      <ScrollClearance edge="bottom" size="14rem" />
       {CHARACTERS.map((character) => (
         <Key key={character} lang="ar" onClick={press('insertText', character)}>
           {character}

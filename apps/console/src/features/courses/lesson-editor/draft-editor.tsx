@@ -4,7 +4,8 @@ import { useDisclosure, useMediaQuery } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { ArabicKeyboard, type Edit } from '../../../editors';
 import { useInstitute, useReader } from '../../../platform';
-import { BackLink, SaveNotice, SaveStatus, type AutosaveControls, type Back } from '../../../ui';
+import { BackLink, SaveNotice, SaveStatus, ScrollClearance } from '../../../ui';
+import type { AutosaveControls, Back } from '../../../ui';
 import type { Draft } from './draft/draft';
 import { DraftProvider } from './draft/draft-provider';
 import styles from './lesson-editor.module.css';
@@ -38,6 +39,7 @@ export function DraftEditor<D extends Draft>(props: DraftEditorProps<D>) {
     <DraftProvider {...editing}>
       <title>{`${title} · ${institute.name}`}</title>
       <VisuallyHidden component="h1">{title}</VisuallyHidden>
+      <ScrollClearance edge="top" size="calc(var(--icc-top-bar) + 5.5rem)" />
       <header className={styles.bar}>
         <BackLink {...back} />
         {badge}

@@ -12,10 +12,6 @@
   background: var(--icc-surface);
 }
 
-:root:has(.bar) {
-  scroll-padding-top: calc(var(--icc-top-bar) + 5.5rem);
-}
-
 .columns {
   display: flex;
   align-items: start;

@@ -1,4 +1,4 @@
-import { homeworkDraftSchema, lessonDraftSchema, LIMITS } from '@icc/domain';
+import { homeworkDraftSchema, lessonDraftSchema, LIMITS, parse } from '@icc/domain';
 import { blocksOf, isLesson, withLists, type Draft } from './draft';
 
 function changed<T>(items: T[], before: T[]): T[] {
@@ -14,6 +14,6 @@ export function isWithinLimits(draft: Draft, before: Draft): boolean {
   return (
     blocksOf(draft).length <= LIMITS.blocksPerLesson &&
     draft.exercises.length <= LIMITS.exercisesPerLesson &&
-    schema.isValidSync(withLists(draft, { blocks, exercises }), { strict: true })
+    parse<Draft>(schema, withLists(draft, { blocks, exercises })).ok
   );
 }
