@@ -1,7 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { weighFirstLoads } from './first-loads';
 
-// Proves, from the source maps, that no production bundle holds a file from dev/, test/ or bench/.
+// Proves, from the source maps, that no production bundle holds a file from dev/, test/ or bench/,
+// and keeps each web app's first load within its limit.
 
 const BUNDLES = [
   'apps/server/dist',
@@ -31,4 +33,10 @@ for (const folder of BUNDLES) {
   }
   if (tooling.length > 0) throw new Error(`${folder} holds ${tooling.join(', ')}`);
   console.log(`${folder}: ${sources.length} of our files, and no stand-in`);
+}
+
+for (const { app, KB, limit } of weighFirstLoads()) {
+  const weight = `${app} first loads ${KB} KB of gzipped JavaScript, and may load ${limit}`;
+  if (KB > limit) throw new Error(weight);
+  console.log(weight);
 }

@@ -7,5 +7,7 @@ export default defineConfig({
   build: {
     // An inlined font would be downloaded whether or not any text is drawn in it.
     assetsInlineLimit: 0,
+    // `npm run check:bundles` weighs the first load by it.
+    manifest: true,
   },
 });

@@ -1,5 +1,5 @@
 import type { Account } from '@icc/api';
-import { createContext, use } from 'react';
+import { createSafeContext } from '@mantine/core';
 import { create } from 'zustand';
 
 interface SessionState {
@@ -13,10 +13,4 @@ export const useSession = create<SessionState>(() => ({}));
 
 export type Teacher = Account['users'][number] & Pick<Account, 'email'>;
 
-export const TeacherContext = createContext<Teacher | null>(null);
-
-export function useTeacher(): Teacher {
-  const teacher = use(TeacherContext);
-  if (!teacher) throw new Error('No teacher is signed in.');
-  return teacher;
-}
+export const [TeacherContext, useTeacher] = createSafeContext<Teacher>('No teacher is signed in.');

@@ -1,18 +1,14 @@
 import type { Outputs } from '@icc/api';
 import { NEUTRAL_BRAND, type Brand } from '@icc/theme';
-import { createContext, use } from 'react';
+import { createSafeContext } from '@mantine/core';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 export type Institute = Outputs['institute']['institute'];
 
-export const InstituteContext = createContext<Institute | null>(null);
-
-export function useInstitute(): Institute {
-  const institute = use(InstituteContext);
-  if (!institute) throw new Error('The institute has not been loaded.');
-  return institute;
-}
+export const [InstituteContext, useInstitute] = createSafeContext<Institute>(
+  'No teacher is signed in.',
+);
 
 interface Look {
   name?: string;

@@ -1,8 +1,8 @@
 import { createClient, refusalOf } from '@icc/api';
 import type { CrashReporter, LiveRoomProvider } from '@icc/ports';
+import { createSafeContext } from '@mantine/core';
 import { createTanstackQueryUtils } from '@orpc/tanstack-query';
 import { QueryClient } from '@tanstack/react-query';
-import { createContext, use } from 'react';
 import { useSession } from './account';
 
 export interface Settings {
@@ -46,13 +46,9 @@ export function createServices({ serverUrl, ...settings }: Settings) {
 export type Services = ReturnType<typeof createServices>;
 export type Queries = Services['queries'];
 
-export const ServicesContext = createContext<Services | null>(null);
-
-export function useServices(): Services {
-  const services = use(ServicesContext);
-  if (!services) throw new Error('The console has not been started.');
-  return services;
-}
+export const [ServicesContext, useServices] = createSafeContext<Services>(
+  'The console has not been started.',
+);
 
 export const useClient = () => useServices().client;
 

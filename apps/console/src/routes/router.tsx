@@ -1,23 +1,26 @@
 import { CONSOLE_PATH } from '@icc/api';
 import type { ComponentType } from 'react';
 import { createBrowserRouter } from 'react-router';
+import { OverviewPage } from '../features/institute/overview-page';
 import { loadAllWords } from '../i18n';
 import { LoadingState, NotFoundState } from '../ui';
 import { Crash } from './crash';
 import { Root } from './root';
 import { SignedIn } from './signed-in';
 
-/** A page's code is fetched when it is first opened, which may be with no network. */
-const firstPage = (path: string, load: () => Promise<ComponentType>) => ({
+/** A page's code and words are fetched when it is first opened, which may be with no network. */
+const page = (path: string, load: () => Promise<ComponentType>) => ({
   path,
-  lazy: async () => ({ Component: await load().catch(() => Crash) }),
+  lazy: () =>
+    Promise.all([load(), loadAllWords()]).then(
+      ([Component]) => ({ Component }),
+      () => ({ Component: Crash }),
+    ),
 });
 
-const page: typeof firstPage = (path, load) =>
-  firstPage(path, async () => (await Promise.all([load(), loadAllWords()]))[0]);
-
 const teacherPages = [
-  firstPage('', async () => (await import('../features/institute/overview-page')).OverviewPage),
+  // With signing in and the shell, it is in the first script: split up, they weigh 20 KB more.
+  { path: '', Component: OverviewPage },
   page('review', async () => (await import('../features/review/review-page')).ReviewPage),
   page(
     'review/attempts/:attemptId',
