@@ -51,9 +51,11 @@ create table hearing (
   ranges jsonb not null,
   -- What it did to the cards, so that it can be undone.
   change jsonb not null,
+  -- A recording may be marked days after this.
+  "recitedAt" timestamptz not null default now(),
   "createdAt" timestamptz not null default now()
 );
-create index on hearing ("recordId");
+create index on hearing ("recordId", date);
 create index on hearing ("attemptId") where "attemptId" is not null;
 create index on hearing ("teacherId");
 

@@ -23,13 +23,11 @@ function gradeOf(rating: Rating, slips: number): Grade {
 }
 
 function scheduled(before: Card | null, day: number, grade: Grade) {
-  // A recording may be marked after a later hearing.
-  const heardOn = Math.max(day, before?.heardOn ?? day);
-  const elapsed = heardOn - (before?.heardOn ?? day);
+  const elapsed = day - (before?.heardOn ?? day);
   const state = scheduler.next_state(before, elapsed, grade);
   const isWeak = grade < Grades.Good;
   const wait = isWeak ? 1 : scheduler.next_interval(state.stability, elapsed);
-  return { ...state, heardOn, dueOn: heardOn + wait, isWeak };
+  return { ...state, heardOn: day, dueOn: day + wait, isWeak };
 }
 
 export const learnt = (range: AyaRange, day: number, rating: Rating, slips: number): Card => ({

@@ -1,6 +1,7 @@
+export { changeBetween, revert, type MemoryChange } from './change';
 export { mapOf } from './map';
-export { changeKnown, knownRanges, recite, revert } from './memory';
-export type { Card, MemoryChange, Recitation } from './memory';
+export { changeKnown, knownRanges, recite } from './memory';
+export type { Card, Recitation } from './memory';
 export { createMushaf, PAGE, type Mushaf } from './mushaf';
 export { pagesNeeded } from './round';
 export { planWeek, type Adjustment } from './week';

@@ -10,7 +10,8 @@ export const inMushafOrder = (a: AyaRange, b: AyaRange) => firstAya(a) - firstAy
 
 export const knownRanges = (cards: Card[]) => rangesOf(ayatIn(cards));
 
-const overlap = (a: AyaRange, b: AyaRange) => a.sura === b.sura && a.from <= b.to && b.from <= a.to;
+export const overlap = (a: AyaRange, b: AyaRange) =>
+  a.sura === b.sura && a.from <= b.to && b.from <= a.to;
 
 /** A card that lies across the edge of a range is cut there. */
 function separate(cards: Card[], ranges: AyaRange[]) {
@@ -78,31 +79,17 @@ export function recite(mushaf: Mushaf, cards: Card[], recitation: Recitation): C
   const slipsIn = (range: AyaRange) => slips.filter((key) => holds(range, key)).length;
   if (!rating) return cards.map((card) => (slipsIn(card) > 0 ? slipped(card, day) : card));
 
-  const { inside, outside } = separate(cards, ranges);
+  // A recording may be marked after a later hearing, which says more about what is known today.
+  const heardSince = cards.filter(({ heardOn }) => heardOn > day);
+  const open = cards.filter(({ heardOn }) => heardOn <= day);
+  const { inside, outside } = separate(open, ranges);
   const revised = kind === 'manzil' ? joinNeighbours(mushaf, inside) : inside;
-  const added = kind === 'sabaq' && rating !== 'repeat' ? without(ranges, inside) : [];
+  const isPassedSabaq = kind === 'sabaq' && rating !== 'repeat';
+  const added = isPassedSabaq ? without(ranges, [...inside, ...heardSince]) : [];
   return [
+    ...heardSince,
     ...outside,
     ...revised.map((card) => heard(card, day, rating, slipsIn(card))),
     ...pageByPage(mushaf, added).map((range) => learnt(range, day, rating, slipsIn(range))),
   ].sort(inMushafOrder);
-}
-
-/** What one hearing did to the cards. */
-export interface MemoryChange {
-  removed: Card[];
-  added: Card[];
-}
-
-const isSame = (a: Card, b: Card) =>
-  firstAya(a) === firstAya(b) && a.to === b.to && a.dueOn === b.dueOn && a.heardOn === b.heardOn;
-
-/** Takes a change back, except on passages that have been heard again since. */
-export function revert(cards: Card[], { removed, added }: MemoryChange): Card[] {
-  const movedOn = added.filter((made) => !cards.some((card) => isSame(card, made)));
-  const isLost = (card: Card) => movedOn.some((other) => overlap(card, other));
-  const lost = removed.filter(isLost);
-  const stays = (card: Card) =>
-    !added.some((made) => isSame(card, made)) || lost.some((other) => overlap(card, other));
-  return [...cards.filter(stays), ...removed.filter((card) => !isLost(card))].sort(inMushafOrder);
 }

@@ -1,8 +1,10 @@
 import { ayatIn, cite, dateOf, dayOf, splitForRecording, splitWords } from '@icc/domain';
+import { PORTION_KINDS, RATINGS } from '@icc/domain';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { allSuras } from '../../../apps/server/src/features/quran/text';
 import { knowing, mushaf, planOf, sizeOf } from '../test/mushaf';
-import { changeKnown, knownRanges, PAGE, planWeek, recite, revert } from '.';
+import { changeBetween, changeKnown, knownRanges, PAGE, planWeek, recite, revert } from '.';
 
 const MONDAY = '2027-01-04';
 const day = dayOf(MONDAY);
@@ -88,6 +90,42 @@ test('a page with slips returns the next day, and then sooner than its neighbour
   expect(soonest.dueOn - day).toBeLessThan((other.dueOn - day) / 3);
 });
 
+test('a recording that is marked after a later hearing leaves that hearing standing', () => {
+  const manzil = { kind: 'manzil', ranges: [AL_BAQARA], rating: 'good' };
+  const heard = { ...manzil, day: day + 2, slips: [2255] };
+  const cards = recite(mushaf, knowing([AL_BAQARA], day), heard);
+  for (const kind of ['manzil', 'sabaq']) {
+    expect(recite(mushaf, cards, { ...manzil, kind, day, slips: [] })).toEqual(cards);
+  }
+});
+
+test('hearings that are taken back in any order neither double an aya nor lose a known one', () => {
+  const hearing = fc.record({
+    kind: fc.constantFrom(...PORTION_KINDS),
+    rating: fc.constantFrom(...RATINGS),
+    day: fc.integer({ min: day, max: day + 3 }),
+    from: fc.integer({ min: 1, max: 30 }),
+    length: fc.nat(15),
+  });
+  const steps = fc.array(fc.oneof(hearing, fc.nat(3)), { maxLength: 12 });
+  const property = fc.property(steps, (taken) => {
+    let cards = knowing([{ sura: 2, from: 1, to: 16 }], day);
+    const changes = [];
+    for (const step of taken) {
+      const before = cards;
+      if (typeof step === 'number') cards = changes.splice(step, 1).reduce(revert, cards);
+      else {
+        const ranges = [{ sura: 2, from: step.from, to: step.from + step.length }];
+        cards = recite(mushaf, before, { ...step, ranges, slips: [] });
+        changes.push(changeBetween(before, cards));
+      }
+      expect(ayatIn(cards)).toEqual([...new Set(ayatIn(cards))]);
+      expect(ayatIn(cards).slice(0, 16).at(-1)).toBe(2016);
+    }
+  });
+  fc.assert(property, { seed: 8, numRuns: 1_000 });
+});
+
 test("a teacher's own sabqi leaves the manzil what remains of the amount", () => {
   const adjustments = [{ date: MONDAY, kind: 'sabqi', ranges: [{ sura: 67, from: 1, to: 30 }] }];
   const plan = { newLines: 0, revisionPages: 4 };
@@ -105,10 +143,8 @@ test('revision declares nothing memorised, and a hearing can be taken back', () 
   );
 
   const after = recite(mushaf, before, { ...heard, kind: 'sabaq' });
-  const removed = before.filter((card) => !after.includes(card));
-  const added = after.filter((card) => !before.includes(card));
   expect(knownRanges(after)).toEqual([{ sura: 2, from: 1, to: 30 }]);
-  expect(revert(after, { removed, added })).toEqual(before);
+  expect(revert(after, changeBetween(before, after))).toEqual(before);
 });
 
 test('changing what is known keeps what was passed meanwhile', () => {

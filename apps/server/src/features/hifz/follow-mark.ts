@@ -1,11 +1,11 @@
-import { citationOf, ratingOf, recitedPassages } from '@icc/domain';
+import { asSent, citationOf, ratingOf, recitedPassages } from '@icc/domain';
 import { sql } from 'kysely';
 import type { Teacher } from '../../platform/caller';
 import type { Database } from '../../platform/database/connect';
 import { exerciseRevisionJson } from '../courses/exercise-revisions';
 import { attemptsWithExercises } from '../work/attempts';
 import { addHearing, removeHearing } from './hearing';
-import { lockRecords, saveRecord } from './record';
+import { lockRecords, saveRecord, withPortion } from './record';
 
 /** The marks of an attempt's latest take that the record has yet to gain or lose, the lost first. */
 const changedMarks = (trx: Database, attemptId: string) =>
@@ -45,4 +45,15 @@ export async function followMark(
     }
   }
   await saveRecord(trx, record);
+}
+
+/** A portion that was handed back, and has been recorded again, waits for the teacher once more. */
+export async function followRedo(trx: Database, instituteId: string, portionId: string) {
+  const portion = await trx
+    .selectFrom('sentPortion')
+    .where('id', '=', portionId)
+    .select(['userId', 'date', 'kind'])
+    .executeTakeFirstOrThrow();
+  const [record] = await lockRecords(trx, instituteId, [portion.userId]);
+  if (record) await saveRecord(trx, withPortion(record, portion, asSent));
 }

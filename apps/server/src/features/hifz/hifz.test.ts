@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { mediaIdsIn, wordKey } from '@icc/domain';
 import { describe, expect, test } from 'vitest';
 import { recite } from '../../../../../dev/lessons';
@@ -14,7 +15,7 @@ import {
 } from '../../../test/hifz';
 import { withLesson } from '../../../test/lessons';
 import { download, nameRecording, upload } from '../../../test/media';
-import { grade, waitingFor } from '../../../test/review';
+import { grade, redoOf, waitingFor } from '../../../test/review';
 import { credentialsOf, refusedWith, startWorld } from '../../../test/world';
 
 const world = await startWorld();
@@ -95,6 +96,19 @@ describe('hearing', () => {
     expect(await portionsOf(room)).toEqual(before);
   });
 
+  test('a sabaq whose pass is changed to a repeat comes again, until that is undone', async () => {
+    const room = await newRoom();
+    await room.hifz.hearPortion(hearingOf(room, room.sabaq, 'good'));
+    const repeat = hearingOf(room, room.sabaq, 'repeat');
+    await room.hifz.hearPortion(repeat);
+    expect(await knownBy(room)).toEqual([AN_NABA]);
+    expect((await portionsOf(room, 'sabaq'))[1].ranges).toMatchObject([AN_NAS]);
+
+    await room.hifz.undoHearing(repeat);
+    expect(await knownBy(room)).toEqual([AN_NABA, AN_NAS]);
+    expect((await portionsOf(room))[0].rating).toBe('good');
+  });
+
   test('that is undone takes back its voice notes', async () => {
     const room = await newRoom();
     const voice = await upload(room.teacher, 'voiceNote', 'tones.mp3');
@@ -148,6 +162,29 @@ describe('recordings', () => {
     await room.teacher.api.review.undoGrade({ attemptId: attempt.id, id: feedback.id });
     expect(await knownBy(room)).toEqual([AN_NABA, AN_NAS]);
     expect((await portionsOf(room))[0]).toMatchObject({ isSent: true, rating: 'good' });
+  });
+
+  test('a portion that is recorded again is no longer one to repeat', async () => {
+    const room = await newRoom();
+    const attempt = await grade(room.teacher, await send(room, room.sabaq), { isHandedBack: true });
+    const recording = { mediaId: randomUUID(), durationMs: 3_000 };
+    await room.student.api.review.redoAttempt(redoOf(room, attempt, { recording }));
+
+    const [today, tomorrow] = await portionsOf(room, 'sabaq');
+    expect([today.isSent, today.rating, tomorrow.ranges[0].sura]).toEqual([true, null, 113]);
+  });
+
+  test('one that is marked late neither hides nor excuses a later slip', async () => {
+    const room = await newRoom();
+    const hear = (...how) => room.hifz.hearPortion(hearingOf(room, room.sabaq, ...how));
+    const attempt = await send(room, room.sabaq);
+    await hear('shaky', [await slipIn(room, room.sabaq)]);
+    await grade(room.teacher, attempt, { grade: 10 });
+    expect((await portionsOf(room))[0].rating).toBe('shaky');
+    expect((await mapFor(room)).map[29].at(-1)).toMatchObject({ sura: 114, weak: 6 });
+
+    for (const rating of ['good', 'good']) await hear(rating);
+    expect((await mapFor(room)).words).toHaveLength(1);
   });
 
   test("a slip in a lesson's recitation lands in the same record", async () => {

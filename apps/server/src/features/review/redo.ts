@@ -5,6 +5,7 @@ import { now } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import { forStudent, found } from '../../platform/routes';
 import { exerciseRevisionJson } from '../courses/exercise-revisions';
+import { followRedo } from '../hifz/follow-mark';
 import { announceWorkInClass } from '../work/announce';
 import { markedColumns } from '../work/attempts';
 import { closingTime, finishTime, takesWork } from '../work/delivery';
@@ -30,6 +31,7 @@ const lockOwnAttempt = (trx: Database, { studentId, classId, attemptId }: Redo) 
     .forNoKeyUpdate('attempt')
     .select(['attempt.classId', 'class.courseId', 'attempt.submissionId'])
     .select(['attempt.take', 'attempt.answer', 'attempt.recordingIds'])
+    .select(['course.instituteId', 'exerciseRevision.portionId'])
     .select(exerciseRevisionJson.as('exercise'))
     .select(sql<boolean>`${closedAt} is not null or "doneIn".id <> class.id`.as('afterClosing'))
     .executeTakeFirst();
@@ -80,6 +82,7 @@ async function redo(trx: Database, sent: Redo) {
       .where('id', '=', attemptId)
       .execute();
     await rescore(trx, [attempt]);
+    if (attempt.portionId) await followRedo(trx, attempt.instituteId, attempt.portionId);
   }
   return attempt;
 }
