@@ -15,8 +15,8 @@ test('it opens with a byte-order mark, keeps a zero, and leaves no score empty',
   );
 });
 
-test("a French computer's Excel gets semicolons", () => {
-  expect(csvForExcel([['Inès', 80]], 'fr-FR')).toBe('\ufeff"Inès";80');
+test.each(['fr-FR', 'ar', 'ar-SA', 'ur-PK', 'de-CH'])('Excel in %s gets semicolons', (locale) => {
+  expect(csvForExcel([['Inès', 80]], locale)).toBe('\ufeff"Inès";80');
 });
 
 test('any text stays one whole cell, and none begins a formula', () => {
