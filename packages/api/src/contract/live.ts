@@ -132,7 +132,11 @@ const attendance = {
     .input(input({ classId, title: text(LIMITS.title), localStart: sessionPlanFields.localStart }))
     .output(created),
 
-  deleteRegister: route('DELETE', '/held-sessions/{sessionId}', 'Delete a register taken by hand')
+  deleteRegister: route(
+    'DELETE',
+    '/held-sessions/{sessionId}',
+    'Delete a class that no student joined online',
+  )
     .input(input({ sessionId }))
     .output(done),
 

@@ -55,14 +55,16 @@ export const createRegister = routes.createRegister.handler(
   },
 );
 
+/** A room that was opened by mistake would otherwise mark its whole class absent for good. */
 export const deleteRegister = routes.deleteRegister.handler(
   async ({ context: { db, teacher }, input: { sessionId } }) => {
     await taughtSession(db, teacher.id, sessionId);
+    const joined = register(db, sessionId).where('participant.joinedAt', 'is not', null);
     await db
       .deleteFrom('liveSession')
       .where('id', '=', sessionId)
       .where('status', '=', 'ended')
-      .where('openedAt', 'is', null)
+      .where((eb) => eb.not(eb.exists(joined)))
       .execute();
     return {};
   },

@@ -57,6 +57,19 @@ test("a register taken by hand marks the class's own students only, and can be d
   expect((await live.heldSessions({})).sessions).toEqual([]);
 });
 
+test('a room that no student joined can be deleted once it has ended', async () => {
+  const { teacher, classId } = await world.newClassroom();
+  const { live, progress } = teacher.api;
+  const { id: sessionId } = await live.openSession({ classId });
+  await enter(world, teacher, sessionId);
+  await live.deleteRegister({ sessionId });
+  await live.endSession({ sessionId });
+  expect((await progress.classRecord({ classId })).students[0].attendance).toEqual(['absent']);
+
+  await live.deleteRegister({ sessionId });
+  expect((await progress.classRecord({ classId })).students[0].attendance).toEqual([]);
+});
+
 test('past classes come in pages that miss and repeat nothing', async () => {
   const { teacher, classId } = await world.newClassroom();
   const { live } = teacher.api;

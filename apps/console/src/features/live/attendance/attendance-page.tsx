@@ -50,16 +50,18 @@ function Register({ session, students }: Outputs['live']['attendance']) {
         </Group>
       }
       actions={
-        !session.isOnline && (
+        students.every(({ joinedAt }) => !joinedAt) && (
           <>
-            <Button
-              leftSection={<CheckCheck size={18} />}
-              disabled={absentIds.length === 0}
-              loading={markRest.isPending}
-              onClick={() => markRest.mutate()}
-            >
-              {t('attendance.allPresent')}
-            </Button>
+            {!session.isOnline && (
+              <Button
+                leftSection={<CheckCheck size={18} />}
+                disabled={absentIds.length === 0}
+                loading={markRest.isPending}
+                onClick={() => markRest.mutate()}
+              >
+                {t('attendance.allPresent')}
+              </Button>
+            )}
             <ActionsMenu name={session.title || session.className}>
               <Menu.Item color="wrong" onClick={askToDelete}>
                 {t('attendance.delete')}
