@@ -4,7 +4,11 @@ import { exercise, fromQuran, toCue, type Shown } from './exercise';
 import { positionsOf } from './words';
 
 export const choose = (prompt: Shown, { right, wrong }: { right: Shown[]; wrong: Shown[] }) =>
-  exercise('multipleChoice', prompt, choicesFrom(right.map(toCue), wrong.map(toCue)));
+  exercise(
+    'multipleChoice',
+    prompt,
+    choicesFrom([...right, ...wrong].map((shown) => [toCue(shown), right.includes(shown)])),
+  );
 
 export const trueOrFalse = (value: boolean, statement: Shown) =>
   exercise('trueFalse', statement, { question: {}, key: { value } });

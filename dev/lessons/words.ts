@@ -1,11 +1,9 @@
-import { DEFAULT_TEXT_RULES, matchesText, splitWords, withoutSigns } from '@icc/domain';
+import { positionsOfWord, splitWords, withoutSigns } from '@icc/domain';
 
 // A lesson points to a word by its everyday spelling, and gets it as the text itself writes it.
 
 export function positionsOf(text: string, word: string): number[] {
-  const positions = splitWords(text).flatMap((written, position) =>
-    matchesText(withoutSigns(written), word, DEFAULT_TEXT_RULES) ? position : [],
-  );
+  const positions = positionsOfWord(text, word);
   if (positions.length === 0) throw new Error(`"${word}" is not in "${text}"`);
   return positions;
 }

@@ -1,4 +1,4 @@
-import { LIMITS } from '@icc/domain';
+import { LIMITS, type ModelFailure } from '@icc/domain';
 
 /** Samples a second, as speech models take them. */
 export const SPEECH_RATE = 16_000;
@@ -8,17 +8,6 @@ export const MAX_SPEECH_BASE64 = Math.ceil((MAX_SPEECH_SAMPLES * 2) / 3) * 4;
 
 export const TRANSCRIPTS_PATH = '/assistant/transcripts';
 
-/** Why the assistant has nothing to show. The first seven are the model's own failures. */
+/** Why the assistant has nothing to show. */
 export type AssistantFailure =
-  | 'timeout'
-  | 'busy'
-  | 'refused'
-  | 'cutOff'
-  | 'malformed'
-  | 'rejected'
-  | 'unreachable'
-  | 'notSetUp'
-  | 'nothingHeard'
-  | 'notUnderstood'
-  | 'noCourse'
-  | 'noClass';
+  ModelFailure | 'notSetUp' | 'nothingHeard' | 'notUnderstood' | 'noCourse' | 'noClass';

@@ -1,7 +1,8 @@
 import {
-  DEFAULT_TEXT_RULES,
-  newItem,
-  newItemId,
+  blanksFrom,
+  choicesFrom,
+  cueIn,
+  linksFrom,
   type Exercise,
   type KeyOf,
   type Kind,
@@ -19,7 +20,7 @@ export const exerciseOf = (
 ): Exercise => ({
   ...content,
   id: newId(),
-  prompt: { text: prompt ? { [language]: prompt } : {} },
+  prompt: cueIn(language, prompt),
   points: 1,
   isTest,
 });
@@ -32,42 +33,22 @@ export function choosing(
   options: { text: string; isRight: boolean }[],
   language: Language,
 ): Content {
-  const choices = options.map(({ text }) => newItem({ [language]: text }));
-  const choiceIds = choices.filter((_, index) => options[index]?.isRight).map(({ id }) => id);
+  const { question, key } = choicesFrom(
+    options.map(({ text, isRight }) => [cueIn(language, text), isRight]),
+  );
   const keepOrder = options.some(({ text }) => POINTS_AT_OTHERS.test(text));
-  return {
-    kind: 'multipleChoice',
-    question: { choices, several: choiceIds.length > 1, keepOrder },
-    key: { choiceIds },
-  };
+  return { kind: 'multipleChoice', question: { ...question, keepOrder }, key };
 }
 
 /** A pair with no first half offers its second as a decoy. */
-export function pairing(pairs: [string, string][], language: Language): Content {
-  const rows = pairs.map(([item, target]) => ({
-    item: item ? newItem({ [language]: item }) : null,
-    target: newItem({ [language]: target }),
-  }));
-  return {
-    kind: 'matching',
-    question: {
-      items: rows.flatMap(({ item }) => item ?? []),
-      targets: rows.map(({ target }) => target),
-    },
-    key: {
-      links: rows.flatMap(({ item, target }) =>
-        item ? { itemId: item.id, targetId: target.id } : [],
-      ),
-    },
-  };
-}
+export const pairing = (pairs: [string, string][], language: Language): Content => ({
+  kind: 'matching',
+  ...linksFrom(
+    pairs.map(([item, target]) => [cueIn(language, target), item ? [cueIn(language, item)] : []]),
+  ),
+});
 
-export function filling(accepted: string[], before = '', after = ''): Content {
-  const gap = { id: newItemId(), text: null };
-  const piece = (text: string) => (text ? [{ id: newItemId(), text }] : []);
-  return {
-    kind: 'fillBlanks',
-    question: { pieces: [...piece(before), gap, ...piece(after)] },
-    key: { rules: DEFAULT_TEXT_RULES, fields: [{ id: gap.id, accepted }] },
-  };
-}
+export const filling = (accepted: string[], before = '', after = ''): Content => ({
+  kind: 'fillBlanks',
+  ...blanksFrom([before, accepted, after]),
+});

@@ -1,4 +1,4 @@
-import type { Language } from '@icc/domain';
+import type { Language, ModelFailure } from '@icc/domain';
 
 /** Where a request goes, as teachers are told before they send one. */
 export interface ModelProvider {
@@ -7,18 +7,7 @@ export interface ModelProvider {
   host: string | null;
 }
 
-export type ModelFailure =
-  | 'timeout'
-  /** Over the provider's rate or quota. */
-  | 'busy'
-  /** The model declined to answer. */
-  | 'refused'
-  | 'cutOff'
-  | 'malformed'
-  /** The provider took the key, the model or the address to be wrong. */
-  | 'rejected'
-  | 'unreachable';
-
+export type { ModelFailure };
 export type ModelReply = { text: string } | { failure: ModelFailure };
 
 export interface Turn {

@@ -1,5 +1,5 @@
 import { splitWords } from '../arabic';
-import { blanksFrom } from '../content/authoring';
+import { alternating, blanksFrom } from '../content/authoring';
 import type { Content, KeyOf, QuestionOf } from '../kinds';
 import { spell, withoutSigns } from '../letters';
 import { shuffled, type Random } from '../random';
@@ -36,5 +36,5 @@ export function gapsIn(
     )
     .join(' ')
     .split('\n');
-  return blanksFrom(runs, random);
+  return blanksFrom(alternating(runs), random);
 }

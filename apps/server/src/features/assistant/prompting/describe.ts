@@ -1,10 +1,12 @@
 import type { DraftContent } from '@icc/api';
 import {
   citationOf,
+  kinds,
   localise,
   passagesIn,
   type Block,
   type Exercise,
+  type Kind,
   type Language,
 } from '@icc/domain';
 import { wallTimeOf } from '@icc/domain/wall-time';
@@ -13,13 +15,21 @@ import type { Setting } from './teaching';
 
 const GIST_CHARACTERS = 600;
 
+function rightAnswerOf<K extends Kind>(exercise: Exercise<K>, language: Language) {
+  const { solution, summarise } = kinds[exercise.kind];
+  if (!solution || exercise.isQuran) return [];
+  const reader = { language, courseLanguage: language };
+  return [`answer: ${summarise(exercise.question, solution(exercise), reader)}`];
+}
+
 /** What a block or an exercise says. The Quran appears by reference, as the model must cite it. */
 export function gistOf(item: Block | Exercise, language: Language): string {
   const references = passagesIn(item)
     .map(citationOf)
     .map(({ sura, from, to }) => `{{${sura}:${from}-${to}}}`);
   const texts = textsIn('isQuran' in item && item.isQuran ? item.prompt : item, language);
-  return [...references, ...texts].join(' | ');
+  const answer = 'key' in item ? rightAnswerOf(item, language) : [];
+  return [...references, ...texts, ...answer].join(' | ');
 }
 
 /** A draft as it stands, for the model to change. Of its recipients, only classes are told. */

@@ -31,19 +31,24 @@ const EXERCISES = `Each exercise has a short "prompt", and by its kind:
 - multipleChoice: the right "answers", and two or three wrong "options".
 - trueFalse: the statement as the prompt, and "answers" of ["true"] or ["false"].
 - fillBlanks: "text", with each missing word in [square brackets].
+- tableCompletion: the columns' headings in "options". "text" has a row to a line, with | between
+  its cells and each missing cell in [square brackets].
+- findWord: a sentence in "text", and in "answers" every word of it that the prompt asks for.
 - matching: "options", and the partner of each in "answers", in the same order.
 - sorting: "options", and the group of each in "answers", in the same order.
 - reordering: a sentence in "text".
 - vowelling: fully vowelled Arabic in "text".
 - wordBuilding: one Arabic word in "text".
+- letterRecognition: one Arabic letter in "text", and its name in "answers".
 - tracing: one Arabic letter in "text".
 - numeric: the number in "answers".
 - writtenAnswer: a model answer in "answers".
 - recitation or recitationByHeart: "quran", or "text" for reading that isn't from the Quran.
 - memoryRecall: "quran".
 - keep: an exercise of the draft that stays as it is, by its "keep" number.
-For fillBlanks, reordering or vowelling on the Quran, give "quran" in place of "text". Make as many
-exercises as the teacher asks for, vary their kinds, and base them on "lessons" where there are any.`;
+For fillBlanks, findWord, reordering or vowelling on the Quran, give "quran" in place of "text". The
+answers of findWord are never shown, so they alone may be its words. Make as many exercises as the
+teacher asks for, vary their kinds, and base them on "lessons" where there are any.`;
 
 const BLOCKS = `Each block is one of these kinds:
 - text: an explanation in "text", a paragraph to a line, with "# " headings, "- " bullets and **bold**.
@@ -70,7 +75,7 @@ export const INSTRUCTIONS = {
   ),
   message: told('Draft an announcement in "text", in the voice of the teacher.', WRITING, CLASSES),
   lesson: told(
-    'Draft a lesson: a title, blocks that teach, practice exercises, and a test if one is asked for.',
+    'Draft a lesson: a title, blocks that teach, practice exercises, and a short final test unless the teacher wants none.',
     WRITING,
     BLOCKS,
     EXERCISES,

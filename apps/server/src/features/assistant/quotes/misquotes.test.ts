@@ -1,6 +1,6 @@
 import { exerciseProblems, passageText } from '@icc/domain';
 import { expect, test } from 'vitest';
-import { addVowels, choose, fillGaps, prose } from '../../../../../../dev/lessons';
+import { addVowels, choose, fillGaps, prose, recall } from '../../../../../../dev/lessons';
 import { allSuras, passageOf } from '../../quran/text';
 import { misquotesIn, withVerifiedText } from './misquotes';
 
@@ -69,4 +69,15 @@ test('a misquote is found and corrected across bold words, gaps, choices and vow
     expect(await misquotesIn(await withVerifiedText(item, written))).toEqual([]);
   }
   expect((await withVerifiedText(exercises, written)).flatMap(exerciseProblems)).toEqual([]);
+});
+
+test("a correction keeps an exercise's own settings", async () => {
+  const written = 'قُلْ هُوَ اللهُ وَاحِدٌ';
+  const rules = { vowels: 'required', spelling: 'lenient' };
+  const gaps = fillGaps({}, written, ['هو']);
+  const exercises = [{ ...gaps, key: { ...gaps.key, rules } }, recall(written, 2)];
+  expect(await withVerifiedText(exercises, written)).toMatchObject([
+    { isQuran: true, key: { rules } },
+    { key: { openingWords: 2, text: passageText(await passageOf(112, 1, 1)) } },
+  ]);
 });

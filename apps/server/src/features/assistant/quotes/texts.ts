@@ -24,14 +24,18 @@ function sourceOf(exercise: Exercise): [string, (text: string) => object] | unde
   switch (kind) {
     case 'fillBlanks': {
       const whole = question.pieces.map(({ id, text }) => text ?? acceptedIn(key, id)[0]).join('');
-      return [whole, (text) => gapsIn(text, Math.random)];
+      const cut = (text: string) => {
+        const gapped = gapsIn(text, Math.random);
+        return { ...gapped, key: { ...gapped.key, rules: key.rules } };
+      };
+      return [whole, cut];
     }
     case 'reordering':
       return key.sentence ? [key.sentence, reorderingFrom] : undefined;
     case 'vowelling':
       return [key.text, (text) => vowellingFrom(text, question.scope)];
     case 'memoryRecall':
-      return [key.text, (text) => memoryRecallFrom({ text, openingWords: 1 })];
+      return [key.text, (text) => memoryRecallFrom({ ...key, text })];
     // Words may have moved, so the teacher must mark them again.
     case 'findWord':
       return [question.text, (text) => ({ question: { text }, key: { positions: [] } })];

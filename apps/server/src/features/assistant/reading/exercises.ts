@@ -1,31 +1,31 @@
 import { randomUUID } from 'node:crypto';
 import {
-  blanksFrom,
-  choicesFrom,
+  cueIn,
   exerciseProblems,
   exerciseSchema,
   exercisesFromPassage,
   LIMITS,
-  linksFrom,
   newExercise,
-  recitationFrom,
+  passageText,
   recitationsOfPassage,
-  reorderingFrom,
-  suggestDecoys,
   text as textSchema,
-  toWesternDigits,
-  vowellingFrom,
-  wordBuildingFrom,
 } from '@icc/domain';
-import type { Cue, Exercise, Language } from '@icc/domain';
+import type { Exercise, Language } from '@icc/domain';
+import { BUILDERS, type Written } from './questions';
 import { cited, withQuotations } from './references';
 import type { ExerciseReply } from './replies';
 import { numbered, Unusable, valid } from './salvage';
 
-type Written = ExerciseReply & { kind: Exclude<ExerciseReply['kind'], 'keep'> };
-
 const RECITED = ['recitation', 'recitationByHeart'];
 const GENERATED = [...RECITED, 'memoryRecall', 'fillBlanks', 'reordering', 'vowelling'];
+const PROMPT_ONLY = [
+  'multipleChoice',
+  'trueFalse',
+  'numeric',
+  'writtenAnswer',
+  'matching',
+  'sorting',
+];
 
 async function fromQuran({ kind, quran }: Written): Promise<Exercise[]> {
   const passage = await cited(quran);
@@ -38,54 +38,14 @@ async function fromQuran({ kind, quran }: Written): Promise<Exercise[]> {
   return [exercise];
 }
 
-/** The question and the key, which `exerciseSchema` has yet to check. */
-function contentOf({ kind, text, answers, options }: Written, cue: (text: string) => Cue) {
-  const [answer = ''] = answers;
-  switch (kind) {
-    case 'multipleChoice': {
-      // Models often list the right answer among the options too.
-      const wrong = options.filter((option) => !answers.includes(option));
-      return choicesFrom(answers.map(cue), wrong.map(cue));
-    }
-    case 'trueFalse':
-      if (!/^(true|false)$/i.test(answer))
-        throw new Unusable('answers must be ["true"] or ["false"]');
-      return { question: {}, key: { value: /true/i.test(answer) } };
-    case 'fillBlanks':
-      return blanksFrom(text.split(/\[([^[\]]*)\]/));
-    case 'matching':
-    case 'sorting': {
-      if (answers.length !== options.length) throw new Unusable('each option needs one answer');
-      const optionsOf = (target: string) => options.filter((_option, at) => answers[at] === target);
-      const targets = [...new Set(answers)];
-      if (kind === 'matching' && targets.length < answers.length)
-        throw new Unusable('answers must differ');
-      return linksFrom(targets.map((target) => [cue(target), optionsOf(target).map(cue)]));
-    }
-    case 'reordering':
-      return reorderingFrom(text);
-    case 'vowelling':
-      return vowellingFrom(text, 'all');
-    case 'wordBuilding':
-      return wordBuildingFrom({ word: text, decoys: suggestDecoys(text) });
-    case 'tracing':
-      return { question: { letter: text, form: 'isolated', model: [] }, key: {} };
-    case 'numeric': {
-      const value = answer ? Number(toWesternDigits(answer)) : null;
-      return { question: { unit: {} }, key: { value, tolerance: 0 } };
-    }
-    case 'writtenAnswer':
-      return { question: {}, key: { modelAnswer: answer } };
-    case 'recitation':
-    case 'recitationByHeart':
-      return recitationFrom({ text, hideText: kind !== 'recitation' });
-    case 'memoryRecall':
-      throw new Unusable('it needs "quran"');
-  }
+/** Asked "What does this word mean?", a model may put the word in a `text` that the kind lacks. */
+function promptOf({ kind, prompt, text }: Written) {
+  const hasStrayText = PROMPT_ONLY.includes(kind) && !prompt.includes(text.trim());
+  return withQuotations(hasStrayText ? `${prompt}\n${text}` : prompt);
 }
 
 async function fromWords(reply: Written, language: Language): Promise<Exercise> {
-  const cue = (text: string): Cue => ({ text: text ? { [language]: text } : {} });
+  const cue = (text: string) => cueIn(language, text);
   const quoting = (texts: string[]) => Promise.all(texts.map(withQuotations));
   const quoted = {
     ...reply,
@@ -97,8 +57,8 @@ async function fromWords(reply: Written, language: Language): Promise<Exercise> 
   const kind = reply.kind === 'recitationByHeart' ? 'recitation' : reply.kind;
   const exercise = valid(exerciseSchema, {
     ...newExercise(kind, randomUUID(), false),
-    ...contentOf(quoted, cue),
-    prompt: cue(await withQuotations(reply.prompt)),
+    ...BUILDERS[reply.kind](quoted, cue),
+    prompt: cue(await promptOf(reply)),
     ...(JSON.stringify(reply).includes('{{') && { isQuran: true }),
   });
   const problems = exerciseProblems(exercise);
@@ -110,8 +70,10 @@ async function fromWords(reply: Written, language: Language): Promise<Exercise> 
 export async function readExercise(reply: ExerciseReply, before: Exercise[], language: Language) {
   const { kind } = reply;
   if (kind === 'keep') return [numbered(before, reply.keep, 'exercise')];
-  const isGenerated = reply.quran !== '' && GENERATED.includes(kind);
-  return isGenerated
-    ? fromQuran({ ...reply, kind })
-    : [await fromWords({ ...reply, kind }, language)];
+  if (reply.quran && GENERATED.includes(kind)) return fromQuran({ ...reply, kind });
+  if (reply.quran && kind === 'findWord') {
+    const text = passageText(await cited(reply.quran));
+    return [{ ...(await fromWords({ ...reply, kind, text }, language)), isQuran: true }];
+  }
+  return [await fromWords({ ...reply, kind }, language)];
 }
