@@ -23,8 +23,18 @@ test('journey media: a recording, a photo and a video go from the console to the
   await button(desk, 'Add: Audio').click();
   await button(card, 'Record').click();
   await expect(card.getByText('0:04')).toBeVisible();
-  await card.getByRole('button', { name: /^Stop/ }).click();
-  await untilAttached(card, 'Audio');
+
+  await test.step('a take whose upload failed outlasts the page', async () => {
+    await desk.route('**/media/*', (route) => route.abort(), { times: 1 });
+    await card.getByRole('button', { name: /^Stop/ }).click();
+    await expect(card.getByText('Not uploaded')).toBeVisible();
+    desk.once('dialog', (dialog) => dialog.accept());
+    await desk.reload();
+
+    await desk.getByRole('button', { name: /^1\. /, expanded: false }).click();
+    await button(card, 'Upload it here').click();
+    await untilAttached(card, 'Audio');
+  });
 
   await button(desk, 'Add: Picture').click();
   await attach(card, 'Picture', fixture('photo.jpg'));

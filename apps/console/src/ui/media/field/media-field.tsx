@@ -5,6 +5,7 @@ import type { MouseEvent, ReactNode } from 'react';
 import { MicrophoneProblem } from '../recording/microphone-problem';
 import { RecordingBar } from '../recording/recording-bar';
 import { useRecorder } from '../recording/use-recorder';
+import { UnfinishedUploads } from '../uploading/unfinished-uploads';
 import { UploadStatus } from '../uploading/upload-status';
 import { useUpload } from '../uploading/use-upload';
 import { CompactField } from './compact-field';
@@ -15,6 +16,8 @@ export interface FieldProps<Ref> {
   /** An upload outlives its field, so this may be called after unmounting. */
   onChange: (value: Ref | null) => void;
   label: string;
+  /** Tells it from the page's other fields of this label. */
+  name?: string;
   /** One icon button, which opens the field. */
   compact?: boolean;
 }
@@ -34,16 +37,16 @@ function keepFocus({ currentTarget }: MouseEvent<HTMLElement>) {
 }
 
 export function MediaField<P extends MediaPurpose>(props: MediaFieldProps<P>) {
-  const { purpose, value, label, compact, thumbnail, children } = props;
+  const { purpose, value, label, name = label, compact, thumbnail, children } = props;
   const { kind } = MEDIA_PURPOSES[purpose];
   const onChange = useCallbackRef(props.onChange);
   const recorder = useRecorder();
-  const { uploads, start } = useUpload(purpose, label);
+  const { uploads, start, resume } = useUpload(purpose, label);
   const upload = uploads.at(-1);
 
   function send(file: Blob) {
     upload?.cancel();
-    start(file, onChange);
+    start(file, name, onChange);
   }
 
   function choose(file: Blob) {
@@ -67,6 +70,9 @@ export function MediaField<P extends MediaPurpose>(props: MediaFieldProps<P>) {
         >
           {children}
         </DropArea>
+        {!upload && !recorder.recording && (
+          <UnfinishedUploads field={name} onResume={(file) => resume(file, onChange)} />
+        )}
         <MicrophoneProblem problem={recorder.problem} />
       </Stack>
     </div>

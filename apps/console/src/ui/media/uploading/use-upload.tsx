@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useClient } from '../../../platform';
 import { beginUpload, type Upload } from './upload';
 import { UploadStatus } from './upload-status';
+import { useKeptFiles } from './use-kept-files';
 
 function moveToToast(upload: Upload, title: string) {
   if (upload.state.getState().phase === 'ended') return;
@@ -23,6 +24,7 @@ function moveToToast(upload: Upload, title: string) {
 /** Uploads that outlive the component go on in a toast, under the label. */
 export function useUpload<P extends MediaPurpose>(purpose: P, label: string) {
   const client = useClient();
+  const { keptFiles, placeOf } = useKeptFiles();
   const [uploads, setUploads] = useState<Upload[]>([]);
   const isMounted = useRef(true);
   const handOver = useEffectEvent(() => uploads.forEach((upload) => moveToToast(upload, label)));
@@ -35,7 +37,7 @@ export function useUpload<P extends MediaPurpose>(purpose: P, label: string) {
     };
   }, []);
 
-  function start(file: Blob, onUploaded: (ref: RefFor<P>) => void) {
+  function resume(file: Blob, onUploaded: (ref: RefFor<P>) => void) {
     const upload = beginUpload(client, purpose, file, onUploaded);
     setUploads((all) => [...all, upload]);
     upload.onEnd(() => setUploads((all) => all.filter((other) => other !== upload)));
@@ -44,5 +46,10 @@ export function useUpload<P extends MediaPurpose>(purpose: P, label: string) {
     return upload;
   }
 
-  return { uploads, start };
+  /** `field` is where the file is offered again if the tab closes first. */
+  function start(file: Blob, field: string, onUploaded: (ref: RefFor<P>) => void) {
+    keptFiles.keep(placeOf(field), file, resume(file, onUploaded));
+  }
+
+  return { uploads, start, resume };
 }

@@ -67,6 +67,7 @@ export function SoundGridEditor({ block, edit }: BlockProps<'soundGrid'>) {
           </ArabicText>
           <AudioField
             label={t('blocks.audio')}
+            name={open.id}
             value={open.audio}
             onChange={fileSetter(withinItem(editCells, open.id), 'audio')}
           />

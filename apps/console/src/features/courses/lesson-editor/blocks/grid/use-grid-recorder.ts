@@ -14,7 +14,7 @@ export function useGridRecorder(cells: GridCell[], edit: Edit<GridCell[]>) {
   function record(ids: string[]) {
     const [id] = ids;
     setQueue(ids);
-    if (id) recorder.start((take) => upload(take, fileSetter(withinItem(edit, id), 'audio')));
+    if (id) recorder.start((take) => upload(take, id, fileSetter(withinItem(edit, id), 'audio')));
     else recorder.stop();
   }
 
