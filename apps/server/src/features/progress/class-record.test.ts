@@ -111,6 +111,19 @@ test("an archived class keeps its term, and sees nothing of the next one's", asy
   expect((await workOf({ ...autumn, classId: spring.id })).sittings).toHaveLength(2);
 });
 
+test('an archived class keeps its lessons when the course is changed for the next', async () => {
+  const [room] = await newRooms();
+  const { teacher, classId, lessonId } = room;
+  await sitTest(room, [RIGHT]);
+  await teacher.api.terms.archiveClass({ classId, archived: true });
+  const atTermEnd = await recordOf(room);
+
+  await withLesson(room, { exercises: [testQuestion()] });
+  await teacher.api.courses.archiveLesson({ lessonId, archived: true });
+  expect(await recordOf(room)).toEqual(atTermEnd);
+  expect(atTermEnd.lessons).toMatchObject([{ id: lessonId }]);
+});
+
 test('of two remarks written at once, one is kept and the other is told', async () => {
   const room = await world.newClassroom();
   const { teacher, classId, studentId } = room;

@@ -6,8 +6,8 @@ import { forTeacher, found } from '../../platform/routes';
 import { taughtClass } from '../classes/taught-class';
 import { exerciseRevisionJson } from '../courses/exercise-revisions';
 import { attemptsWithExercises, toScoredItem } from '../work/attempts';
+import { lessonsOf } from './class-lessons';
 import { resultOf } from './question-result';
-import { publishedLessons } from './table';
 
 const ifFaulty = <T>(column: string) =>
   sql<T | null>`case when earned < "outOf" then ${sql.ref(column)} end`;
@@ -59,7 +59,7 @@ const questionsOf = (db: Database, lessonId: string, answeredIds: string[]) =>
 export const lessonResults = forTeacher.progress.lessonResults.handler(
   async ({ context: { db, teacher }, input: { classId, lessonId, language } }) => {
     const taught = await taughtClass(db, teacher, classId);
-    const lessons = await publishedLessons(db, { courseId: taught.course.id });
+    const lessons = await lessonsOf(db, taught);
     found(lessons.find(({ id }) => id === lessonId));
 
     const answers = await tellingAnswers(db, classId, lessonId);

@@ -5,6 +5,7 @@ import type { Database } from '../../platform/database/connect';
 import { prepare, type Operand } from '../../platform/database/prepare';
 import { forTeacher } from '../../platform/routes';
 import { taughtClass } from '../classes/taught-class';
+import { lessonsOf } from './class-lessons';
 import { recentlyMissed } from './duties';
 import { daysSince, storedCells, toCells } from './lesson-cells';
 
@@ -16,16 +17,6 @@ export interface Scope {
 
 export const isInScope = (studentId: Operand<string | undefined>) =>
   sql<boolean>`(membership."userId" = ${studentId ?? null}::uuid) is not false`;
-
-export const publishedLessons = prepare<{ courseId: string }>()((db, arg) =>
-  db
-    .selectFrom('lesson')
-    .innerJoin('lessonRevision', 'lessonRevision.id', 'lesson.revisionId')
-    .where('courseId', '=', arg('courseId'))
-    .where('archivedAt', 'is', null)
-    .orderBy('position')
-    .select(['lesson.id', 'title', 'hasTest', daysSince(sql.ref('publishedAt')).as('openDays')]),
-);
 
 const membersWithCells = prepare<Scope & { lessonIds: string[] }>()((db, arg) =>
   db
@@ -42,7 +33,7 @@ const membersWithCells = prepare<Scope & { lessonIds: string[] }>()((db, arg) =>
 /** Refuses a class that this teacher doesn't teach. */
 export async function tableOf(db: Database, teacher: Teacher, scope: Scope) {
   const taught = await taughtClass(db, teacher, scope.classId);
-  const lessons = await publishedLessons(db, { courseId: taught.course.id });
+  const lessons = await lessonsOf(db, taught);
   const [missed] = await recentlyMissed(db, scope);
   const members = await membersWithCells(db, { ...scope, lessonIds: lessons.map(({ id }) => id) });
 
