@@ -10,7 +10,6 @@ import { LIMITS } from '../limits';
 import { integer, oneOf, record, text, uuid } from '../validation/fields';
 
 export const PIN_CATEGORIES = ['pronunciation', 'tajweed', 'vowel', 'memory'] as const;
-export type PinCategory = (typeof PIN_CATEGORIES)[number];
 
 /** `position` counts from 0 within the aya, or within a text that isn't a passage. */
 const wordSchema = record({

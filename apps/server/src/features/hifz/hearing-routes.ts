@@ -5,7 +5,8 @@ import { sendVoiceNotes } from '../media/voice-notes';
 import { finishTime } from '../work/delivery';
 import { addHearing, removeHearing } from './hearing';
 import { ensurePortion, passagesOf } from './mushaf';
-import { asTeacherOf, ensurePlanned, replanned, type HifzRecord } from './record';
+import { ensurePlanned, replanned, type HifzRecord } from './record';
+import { asTeacherOf } from './teaching';
 
 const routes = forTeacher.hifz;
 

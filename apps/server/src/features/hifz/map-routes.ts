@@ -7,7 +7,7 @@ import { prepare } from '../../platform/database/prepare';
 import { forStudent, forTeacher, found } from '../../platform/routes';
 import { runningClass } from '../classes/taught-class';
 import { theMushaf } from './mushaf';
-import type { Member } from './record';
+import type { Member } from './teaching';
 
 export const WORDS_IN_PAGE = 50;
 

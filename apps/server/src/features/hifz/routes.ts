@@ -1,4 +1,5 @@
 import { forAccount, found } from '../../platform/routes';
+import * as wholeClass from './class-routes';
 import * as hearing from './hearing-routes';
 import { hifzMap, hifzRecord } from './map-routes';
 import { passagesOf, theMushaf } from './mushaf';
@@ -9,4 +10,12 @@ const juzText = forAccount.hifz.juzText.handler(async ({ input }) => ({
   passages: await passagesOf(found((await theMushaf()).outline[Number(input.juz) - 1])),
 }));
 
-export const hifz = { ...planning, ...hearing, hifzRecord, hifzMap, submitPortion, juzText };
+export const hifz = {
+  ...wholeClass,
+  ...planning,
+  ...hearing,
+  hifzRecord,
+  hifzMap,
+  submitPortion,
+  juzText,
+};

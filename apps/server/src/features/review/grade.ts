@@ -1,5 +1,5 @@
 import { refusal, type Inputs, type Marking } from '@icc/api';
-import { arePinnedIn, mediaIdsIn, recitedLines, type Pin } from '@icc/domain';
+import { mediaIdsIn } from '@icc/domain';
 import { sql } from 'kysely';
 import type { Teacher } from '../../platform/caller';
 import { now } from '../../platform/database/columns';
@@ -7,13 +7,12 @@ import type { Database } from '../../platform/database/connect';
 import type { AttemptStatus } from '../../platform/database/tables';
 import { forTeacher } from '../../platform/routes';
 import type { Services } from '../../platform/services';
-import { exerciseRevisionJson } from '../courses/exercise-revisions';
 import { followMark } from '../hifz/follow-mark';
 import { sendVoiceNotes } from '../media/voice-notes';
 import { notify } from '../notifications/notify';
 import { announceWorkInClass } from '../work/announce';
-import { attemptsWithExercises } from '../work/attempts';
 import { hasItsRecordings } from '../work/recordings';
+import { ensureMarking } from './ensure-marking';
 import { rescore } from './rescore';
 import { itemToReview, lockTaughtAttempt, type LockedAttempt } from './review-item';
 
@@ -34,27 +33,6 @@ async function setMark(trx: Database, attempt: LockedAttempt, mark: Mark | undef
     .where('id', '=', attempt.id)
     .execute();
   await rescore(trx, [attempt]);
-}
-
-function ensureMark({ points, earned }: LockedAttempt, { grade, isHandedBack }: Mark) {
-  const path = 'marking.grade';
-  if (grade === null) {
-    if (!isHandedBack && earned === null)
-      throw refusal('INVALID_INPUT', { path, rule: 'required' });
-  } else if (isHandedBack) throw refusal('INVALID_INPUT', { path, rule: 'noneWhenHandedBack' });
-  else if (grade > points) throw refusal('INVALID_INPUT', { path, rule: 'max', limit: points });
-}
-
-async function ensureWordsRecited(trx: Database, attemptId: string, pins: Pin[]) {
-  if (!pins.some(({ word }) => word)) return;
-  const { exercise } = await attemptsWithExercises(trx)
-    .where('attempt.id', '=', attemptId)
-    .select(exerciseRevisionJson.as('exercise'))
-    .executeTakeFirstOrThrow();
-
-  if (!arePinnedIn(recitedLines(exercise), pins)) {
-    throw refusal('INVALID_INPUT', { path: 'marking.pins', rule: 'recitedWord' });
-  }
 }
 
 const withdrawStanding = (trx: Database, { id, take }: LockedAttempt) =>
@@ -82,8 +60,7 @@ async function grade(trx: Database, teacher: Teacher, attempt: LockedAttempt, gr
 
   const replaced = await withdrawStanding(trx, attempt);
   if (take !== attempt.take || basedOn !== (replaced?.id ?? null)) throw refusal('STALE_VERSION');
-  ensureMark(attempt, marking);
-  await ensureWordsRecited(trx, attemptId, marking.pins);
+  await ensureMarking(trx, attempt, marking);
   await sendVoiceNotes(trx, teacher, mediaIdsIn(marking), { ...attempt, markId: id });
 
   const { studentId, presentClassId: classId, source, receivedAt } = attempt;

@@ -4,6 +4,7 @@ import { editableCourses, editableLessons, runningClasses } from '../../../platf
 import type { Teacher } from '../../../platform/caller';
 import { anyOf } from '../../../platform/database/columns';
 import type { Database } from '../../../platform/database/connect';
+import { timeZoneOf } from '../../institute/time-zone';
 import type { InView } from '../in-view';
 import { gistOf } from './describe';
 
@@ -17,11 +18,7 @@ const CONTENT_CHARACTERS = 12_000;
 
 /** The teacher's courses and classes. Whatever is in view comes first. */
 export async function loadTeaching(db: Database, teacher: Teacher, inView: Partial<InView>) {
-  const { timeZone } = await db
-    .selectFrom('institute')
-    .where('id', '=', teacher.instituteId)
-    .select('timeZone')
-    .executeTakeFirstOrThrow();
+  const timeZone = await timeZoneOf(db, teacher);
   const classes = await runningClasses(db, teacher.id)
     .orderBy('class.name')
     .select(['class.id', 'class.name', 'class.courseId'])
