@@ -1,4 +1,5 @@
 import { entries } from './memory-storage';
+import { setWindow } from './window';
 
 // What needs a phone's native side, which Jest doesn't have.
 jest.mock('../src/device/storage', () => jest.requireActual('./memory-storage'));
@@ -36,3 +37,6 @@ jest.mock(
 );
 
 beforeEach(() => entries.clear());
+
+// React Native's own mock has text at 200%.
+beforeEach(() => setWindow());

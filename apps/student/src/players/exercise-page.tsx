@@ -1,7 +1,7 @@
 import { SPACE } from '@icc/theme';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
-import { Screen } from '../ui';
+import { ActionBar, Screen } from '../ui';
 import { Dock } from './dock';
 import { ArabicKeyboard } from './keyboard/arabic-keyboard';
 import { activeField, useKeyboard } from './keyboard/keyboard-store';
@@ -15,16 +15,6 @@ function scrollToField(scroller: ScrollView | null, content: View | null) {
       scroller.scrollTo({ y: Math.max(top + height + SPACE.xl - room, 0), animated: false });
     });
   });
-}
-
-/** A main action that takes the room which the lesser ones before it leave. */
-export function ActionBar({ start, children }: { start?: ReactNode; children: ReactNode }) {
-  return (
-    <View style={styles.bar}>
-      {start}
-      <View style={styles.main}>{children}</View>
-    </View>
-  );
 }
 
 interface ExercisePageProps {
@@ -50,18 +40,14 @@ export function ExercisePage({
   const typedIn = useKeyboard(({ isChosen, active }) => isChosen && active);
   useEffect(() => scrollToField(scroller.current, content.current), [typedIn]);
 
-  const start = (
-    <>
-      {lesserAction}
-      <KeyboardToggle />
-    </>
-  );
   const footer = (
     <>
       {docked}
       {notice}
       <ArabicKeyboard />
-      <ActionBar start={start}>{action}</ActionBar>
+      <ActionBar start={lesserAction} between={<KeyboardToggle />}>
+        {action}
+      </ActionBar>
     </>
   );
 
@@ -78,8 +64,4 @@ export function ExercisePage({
   );
 }
 
-const styles = StyleSheet.create({
-  content: { gap: SPACE.md },
-  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  main: { flexGrow: 1, maxWidth: '100%' },
-});
+const styles = StyleSheet.create({ content: { gap: SPACE.md } });

@@ -1,6 +1,6 @@
 export { isAnswered, markOnDevice, type MarkedAnswer } from './answers';
 export { Correction, correctionFor } from './correction';
-export { ActionBar, ExercisePage } from './exercise-page';
+export { ExercisePage } from './exercise-page';
 export { AnswerView, ExerciseView, UpdateNotice } from './exercise-view';
 export { OUTCOME_LOOKS, OutcomeBadge } from './outcome';
 export { withArabicEnlarged } from './parts/content-text';

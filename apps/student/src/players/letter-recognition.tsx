@@ -29,7 +29,7 @@ export function LetterRecognitionPlayer(props: PlayerProps<'letterRecognition'>)
       {question.cue ? (
         <LetterCue cue={question.cue} />
       ) : (
-        <Text variant="letter" align="center" allowFontScaling={false} style={styles.shown}>
+        <Text variant="letter" align="center" maxFontSizeMultiplier={1} style={styles.shown}>
           {question.shown}
         </Text>
       )}

@@ -1,4 +1,4 @@
-import { kinds, textDirection, type Cue, type Kind } from '@icc/domain';
+import { kinds, type Cue, type Kind } from '@icc/domain';
 import { SPACE } from '@icc/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -40,7 +40,7 @@ export function Prompt({ kind, prompt, isCompact }: PromptProps) {
           direction="auto"
           style={styles.words}
         >
-          {textDirection(text) === 'rtl' ? text : withArabicEnlarged(text)}
+          {withArabicEnlarged(text)}
         </Text>
         {prompt.audio && <SoundButton audio={prompt.audio} label={t('listenToQuestion')} />}
       </View>

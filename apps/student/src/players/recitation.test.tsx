@@ -31,7 +31,8 @@ test('it shows the passage beside the recorder', async () => {
 
 test('from memory, it names the passage and hides its words, though practice holds the key', async () => {
   await show(true);
-  expect(screen.getByText('Al-Ikhlas, ayat 1 to 2')).toBeOnTheScreen();
+  expect(screen.getByText('Al-Ikhlas')).toBeOnTheScreen();
+  expect(screen.getByText('Ayat 1 to 2')).toBeOnTheScreen();
   expect(screen.queryByText(/قُلْ/)).toBeNull();
 });
 

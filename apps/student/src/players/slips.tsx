@@ -5,26 +5,31 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../ui';
 import { ContentText } from './parts/content-text';
 
-/** Says what kind of slip each near miss was, and in which word. */
+/** Says what kinds of slip the near misses were, and in which words. */
 export function Slips({ parts, most }: { parts: PartMark[]; most?: number }) {
   const { t } = useTranslation('players');
-  const slips = parts.flatMap(({ id, slip }) =>
-    !slip || slip.kind === 'different' || slip.kind === 'empty'
-      ? []
-      : { id, word: slip.word, advice: t(`slip.${slip.kind}`) },
-  );
+  const slips = parts
+    .flatMap(({ id, slip }) =>
+      !slip || slip.kind === 'different' || slip.kind === 'empty'
+        ? []
+        : { id, word: slip.word, advice: t(`slip.${slip.kind}`) },
+    )
+    .slice(0, most);
 
-  return slips.slice(0, most).map(({ id, word, advice }) => (
-    <View key={id} style={styles.slip}>
-      <Text size={15} style={styles.advice}>
-        {advice}
-      </Text>
-      {word !== '' && <ContentText text={word} />}
-    </View>
-  ));
+  return [...new Set(slips.map(({ advice }) => advice))].map((advice) => {
+    const words = slips.flatMap((slip) => (slip.advice === advice && slip.word) || []);
+    return (
+      <View key={advice} style={styles.slip}>
+        <Text size={15} style={styles.part}>
+          {advice}
+        </Text>
+        {words.length > 0 && <ContentText text={words.join(' · ')} style={styles.part} />}
+      </View>
+    );
+  });
 }
 
 const styles = StyleSheet.create({
-  slip: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
-  advice: { flexShrink: 1 },
+  slip: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.md },
+  part: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import { hasText } from '@icc/domain';
 import { RADIUS, SIZE, SPACE } from '@icc/theme';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Directed, makeStyles, Text, useLocalise } from '../ui';
+import { Directed, makeStyles, Text, useLocalise, useTextScale } from '../ui';
 import { Blank } from './parts/blank';
 import { useContentDirection } from './parts/content-direction';
 import { ContentText } from './parts/content-text';
@@ -20,8 +20,9 @@ export function TableCompletionPlayer({ question, ...typed }: PlayerProps<'table
   const { headers, rows } = question;
   const cells = rows.flatMap((row) => row.cells);
   const gaps = cells.filter(({ text }) => text === null);
-  const { width, fontScale } = useWindowDimensions();
-  const minWidth = headers.length * NARROWEST_COLUMN * fontScale;
+  const { width } = useWindowDimensions();
+  // Half of a column is margin, which doesn't grow with the text.
+  const minWidth = (headers.length * NARROWEST_COLUMN * (1 + useTextScale())) / 2;
   const overflows = minWidth > Math.min(width, SIZE.readingColumn) - SPACE.xl;
   const direction = useContentDirection([
     ...cells.map(({ text }) => text ?? ''),

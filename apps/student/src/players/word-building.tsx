@@ -1,4 +1,6 @@
 import { builtWord } from '@icc/domain';
+import { SPACE } from '@icc/theme';
+import { StyleSheet } from 'react-native';
 import { Text } from '../ui';
 import { letterFace } from './parts/faces';
 import { TileLine } from './parts/tile-line';
@@ -14,7 +16,7 @@ export function WordBuildingPlayer({ question, isSolution, ...line }: PlayerProp
         align="center"
         tone={word ? 'text' : 'muted'}
         aria-live="polite"
-        maxFontSizeMultiplier={1.2}
+        style={styles.word}
       >
         {word || '…'}
       </Text>
@@ -24,3 +26,6 @@ export function WordBuildingPlayer({ question, isSolution, ...line }: PlayerProp
     </>
   );
 }
+
+// The word's tall line is margin enough.
+const styles = StyleSheet.create({ word: { marginVertical: -SPACE.lg } });

@@ -25,7 +25,12 @@ export function Badge({ label, icon, tone = 'muted', style, ...props }: BadgePro
   );
 }
 
+export function Badges({ style, ...props }: ViewProps) {
+  return <View {...props} style={[styles.badges, style]} />;
+}
+
 const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, paddingTop: 2 },
   // Keeps the pill as wide as its words, in a column as in a row.
   row: { flexDirection: 'row', maxWidth: '100%' },
   pill: {

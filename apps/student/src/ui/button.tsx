@@ -8,7 +8,7 @@ import { useTheme } from './theme';
 
 type Variant = 'filled' | 'tinted' | 'outlined' | 'plain';
 
-interface ButtonProps extends Omit<TappableProps, 'children'> {
+export interface ButtonProps extends Omit<TappableProps, 'children'> {
   label: string;
   icon?: Glyph;
   /** `filled` is for a screen's one main action. */
@@ -43,7 +43,12 @@ export function Button(props: ButtonProps & { endIcon?: Glyph }) {
     >
       {isBusy && <ActivityIndicator aria-hidden color={ink} />}
       {icon && !isBusy && <Icon icon={icon} size={20} colour={ink} />}
-      <Text variant="label" align="center" colour={ink} style={styles.label}>
+      <Text
+        variant="label"
+        align={variant === 'plain' && icon ? 'start' : 'center'}
+        colour={ink}
+        style={styles.label}
+      >
         {label}
       </Text>
       {endIcon && <Icon icon={endIcon} size={20} colour={ink} />}
@@ -87,6 +92,7 @@ const styles = StyleSheet.create({
     ...centred,
     flexDirection: 'row',
     gap: SPACE.sm,
+    maxWidth: '100%',
     minHeight: 52,
     paddingHorizontal: 20,
     paddingVertical: SPACE.sm,

@@ -9,6 +9,7 @@ import { IconButton } from './button';
 import { Column } from './column';
 import { Cover } from './cover';
 import { Text } from './text';
+import { MostTextScale, PINNED_TEXT_SCALE } from './text-scale';
 import { useTheme } from './theme';
 
 interface HeaderProps {
@@ -42,31 +43,33 @@ export function Header(props: HeaderProps) {
   return (
     <View style={[{ paddingTop: top }, onCover ? { backgroundColor: primary.fill } : rule]}>
       <Ground>
-        <Column style={styles.bar}>
-          {leave && (
-            <IconButton
-              icon={onClose ? X : ArrowLeft}
-              label={t(onClose ? 'close' : 'back')}
-              colour={ink}
-              onPress={() => leave()}
-              style={styles.leave}
-            />
-          )}
-          <View style={styles.titles}>
-            {overline !== undefined && (
-              <Text variant="caption" tone={onCover ? 'onCover' : 'muted'}>
-                {overline}
-              </Text>
+        <MostTextScale value={PINNED_TEXT_SCALE}>
+          <Column style={styles.bar}>
+            {leave && (
+              <IconButton
+                icon={onClose ? X : ArrowLeft}
+                label={t(onClose ? 'close' : 'back')}
+                colour={ink}
+                onPress={() => leave()}
+                style={styles.leave}
+              />
             )}
-            {title !== undefined && (
-              <Text role="heading" variant="heading" colour={ink}>
-                {title}
-              </Text>
-            )}
-            {children}
-          </View>
-          {end}
-        </Column>
+            <View style={styles.titles}>
+              {overline !== undefined && (
+                <Text variant="caption" tone={onCover ? 'onCover' : 'muted'}>
+                  {overline}
+                </Text>
+              )}
+              {title !== undefined && (
+                <Text role="heading" variant="heading" colour={ink}>
+                  {title}
+                </Text>
+              )}
+              {children}
+            </View>
+            {end}
+          </Column>
+        </MostTextScale>
       </Ground>
     </View>
   );

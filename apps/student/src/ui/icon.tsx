@@ -6,6 +6,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LogOut from 'lucide-react-native/icons/log-out';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDirection } from './direction';
 import { inkColour, type Ink } from './ink';
@@ -33,7 +34,8 @@ interface IconProps {
   filled?: boolean;
 }
 
-export function Icon({ icon: Shape, size = 22, tone = 'text', colour, filled }: IconProps) {
+export const Icon = memo(function Icon(props: IconProps) {
+  const { icon: Shape, size = 22, tone = 'text', colour, filled } = props;
   const theme = useTheme();
   const isMirrored = useDirection() === 'rtl' && POINTS_ALONG_THE_LINE.has(Shape);
   const ink = colour ?? inkColour(theme, tone);
@@ -42,6 +44,6 @@ export function Icon({ icon: Shape, size = 22, tone = 'text', colour, filled }: 
       <Shape size={size} color={ink} fill={filled ? ink : 'none'} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

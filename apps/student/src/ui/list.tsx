@@ -3,7 +3,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useTransition, type Ref } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'refreshing'> {
+export interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'refreshing'> {
   /** Pulling down shows a spinner until this resolves. */
   onRefresh?: () => Promise<unknown>;
   ref?: Ref<FlashListRef<Item>>;

@@ -3,6 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './column';
+import { MostTextScale, PINNED_TEXT_SCALE } from './text-scale';
 import { makeStyles, useTheme } from './theme';
 
 interface ScreenProps {
@@ -46,7 +47,9 @@ export function Screen(props: ScreenProps) {
       )}
       {footer && (
         <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, 12) }]}>
-          <Column style={styles.actions}>{footer}</Column>
+          <Column style={styles.actions}>
+            <MostTextScale value={PINNED_TEXT_SCALE}>{footer}</MostTextScale>
+          </Column>
         </View>
       )}
     </KeyboardAvoidingView>

@@ -9,6 +9,7 @@ import { useLanguage } from '../i18n';
 import { IconButton } from './button';
 import { Directed } from './direction';
 import { Text } from './text';
+import { MostTextScale } from './text-scale';
 import { makeStyles } from './theme';
 import { useIsTablet } from './use-is-tablet';
 
@@ -27,6 +28,21 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
   const { top, bottom } = useSafeAreaInsets();
   const direction = directionOf(useLanguage());
 
+  // It may be opened from a header, whose limit on text is not its own.
+  const content = (
+    <MostTextScale value={Infinity}>
+      <View style={styles.heading}>
+        <Text role="heading" variant="title" style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon={X} label={t('close')} onPress={onClose} />
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+    </MostTextScale>
+  );
+
   return (
     <Modal
       transparent
@@ -40,7 +56,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, isTablet && styles.centred, { paddingTop: top + SPACE.lg }]}
+        style={[styles.scrim, isTablet && styles.centred, { paddingTop: top + SPACE.xxl }]}
       >
         <View
           style={StyleSheet.absoluteFill}
@@ -51,15 +67,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
           direction={direction}
           style={[styles.panel, isTablet ? styles.dialog : { paddingBottom: bottom }]}
         >
-          <View style={styles.heading}>
-            <Text role="heading" variant="title" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon={X} label={t('close')} onPress={onClose} />
-          </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          {content}
         </Directed>
       </KeyboardAvoidingView>
     </Modal>
@@ -75,7 +83,7 @@ const useStyles = makeStyles(({ colours }) => ({
     borderTopRightRadius: RADIUS.lg,
     backgroundColor: colours.surface,
   },
-  dialog: { width: 460, marginBottom: SPACE.lg, borderRadius: RADIUS.lg },
+  dialog: { width: 460, marginBottom: SPACE.xxl, borderRadius: RADIUS.lg },
   heading: {
     flexDirection: 'row',
     alignItems: 'flex-start',

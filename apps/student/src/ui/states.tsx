@@ -7,7 +7,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from './button';
-import { Column } from './column';
 import type { Glyph } from './icon';
 import { Khatam } from './khatam';
 import { Text } from './text';
@@ -67,14 +66,14 @@ export function LoadingState() {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Column accessible role="progressbar" aria-label={t('loading')} style={styles.skeleton}>
+    <View accessible role="progressbar" aria-label={t('loading')} style={styles.skeleton}>
       {SKELETON_WIDTHS.map((width) => (
         <View key={width} style={styles.lines}>
           <View style={[styles.bone, { width }]} />
           <View style={[styles.bone, styles.thinBone]} />
         </View>
       ))}
-    </Column>
+    </View>
   );
 }
 
@@ -91,11 +90,12 @@ const useStyles = makeStyles(({ colours }) => ({
     justifyContent: 'center',
     gap: SPACE.sm,
     width: '100%',
-    maxWidth: 420,
-    padding: SPACE.lg,
+    maxWidth: 400,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.lg,
   },
   spaced: { marginTop: SPACE.md },
-  actions: { gap: SPACE.sm, minWidth: 200 },
+  actions: { gap: SPACE.sm, minWidth: 200, maxWidth: '100%' },
   skeleton: { gap: SPACE.xl, paddingVertical: SPACE.lg },
   lines: { gap: 12 },
   bone: { height: 20, borderRadius: RADIUS.sm, backgroundColor: colours.sunken },

@@ -28,13 +28,9 @@ export function Tappable({ label, role = 'button', style, ...props }: TappablePr
       aria-label={label}
       onKeyDown={role === 'button' ? undefined : pressOn(role === 'link' ? 'Enter' : ' ')}
       {...props}
-      style={({ pressed, hovered }) => [
-        style,
-        hovered && styles.hovered,
-        pressed && styles.pressed,
-      ]}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
     />
   );
 }
 
-const styles = StyleSheet.create({ hovered: { opacity: 0.92 }, pressed: { opacity: 0.65 } });
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 } });

@@ -60,6 +60,7 @@ export function TextField(props: TextFieldProps) {
           placeholderTextColor={colours.mutedText}
           cursorColor={colours.primary.border}
           keyboardAppearance={scheme}
+          allowFontScaling={false}
           {...input}
           dir={direction}
           secureTextEntry={input.secureTextEntry && !isRevealed}

@@ -1,5 +1,5 @@
 import { hasArabic, type Direction } from '@icc/domain';
-import { Children, createContext, isValidElement, use, type ReactNode } from 'react';
+import { Children, createContext, isValidElement, memo, use, type ReactNode } from 'react';
 import { Text as NativeText, Platform, type TextProps as NativeTextProps } from 'react-native';
 import { sentenceDirection } from '../i18n';
 import { useDirection } from './direction';
@@ -48,7 +48,8 @@ function Paragraph(props: TextProps) {
   const theme = useTheme();
   const layout = useDirection();
   const words = wordsOf(children);
-  const type = useTypeStyle(variant, { isArabic: hasArabic(words), words, bold, size });
+  const mostScale = native.maxFontSizeMultiplier;
+  const type = useTypeStyle(variant, { isArabic: hasArabic(words), words, bold, size, mostScale });
 
   const own = given ?? (isArabicVariant(variant) ? 'rtl' : undefined);
   const direction = own && own !== 'auto' ? own : (sentenceDirection(words) ?? layout);
@@ -60,7 +61,7 @@ function Paragraph(props: TextProps) {
 
   return (
     <OuterVariant value={variant}>
-      <NativeText {...native} dir={direction} style={[type, look, style]}>
+      <NativeText {...native} dir={direction} allowFontScaling={false} style={[type, look, style]}>
         {children}
       </NativeText>
     </OuterVariant>
@@ -77,6 +78,7 @@ function Span({ outer, ...props }: TextProps & { outer: TextVariant }) {
   return (
     <NativeText
       {...native}
+      allowFontScaling={false}
       style={[
         bold !== undefined && { fontFamily: type.fontFamily },
         (variant ?? size) !== undefined && { ...type, top: 0 },
@@ -87,7 +89,7 @@ function Span({ outer, ...props }: TextProps & { outer: TextVariant }) {
   );
 }
 
-export function Text(props: TextProps) {
+export const Text = memo(function Text(props: TextProps) {
   const outer = use(OuterVariant);
   return outer ? <Span {...props} outer={outer} /> : <Paragraph {...props} />;
-}
+});

@@ -3,13 +3,14 @@ import { RADIUS, SIZE, SPACE } from '@icc/theme';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLanguage } from '../../i18n';
-import { makeStyles, Tappable, Text } from '../../ui';
+import { makeStyles, Tappable, Text, useIsCramped } from '../../ui';
 
 /** All four are always in view, so a reader can find theirs without reading any other. */
 export function LanguageChoice({ onChoose }: { onChoose: (language: Language) => void }) {
   const { t } = useTranslation('accounts');
   const styles = useStyles();
   const current = useLanguage();
+  const minWidth = useIsCramped() ? '50%' : '25%';
 
   return (
     <View role="radiogroup" aria-label={t('profile.language')} style={styles.group}>
@@ -22,7 +23,7 @@ export function LanguageChoice({ onChoose }: { onChoose: (language: Language) =>
             aria-checked={isChosen}
             accessibilityLanguage={language}
             onPress={() => onChoose(language)}
-            style={[styles.option, isChosen && styles.chosen]}
+            style={[styles.option, { minWidth }, isChosen && styles.chosen]}
           >
             <Text
               lang={language}
@@ -48,7 +49,6 @@ const useStyles = makeStyles(({ colours }) => ({
   },
   option: {
     flexGrow: 1,
-    minWidth: '25%',
     minHeight: SIZE.target,
     alignItems: 'center',
     justifyContent: 'center',

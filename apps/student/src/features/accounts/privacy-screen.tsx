@@ -2,7 +2,7 @@ import { SPACE } from '@icc/theme';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, goBack, Header, Screen, Text } from '../../ui';
+import { Button, goBack, Header, Screen, Text, type Glyph } from '../../ui';
 import { useAccount } from './account-provider';
 
 const SECTIONS = ['kept', 'seen', 'never', 'services', 'device', 'choices'] as const;
@@ -26,9 +26,16 @@ export function PrivacyScreen() {
   );
 }
 
-export function PrivacyLink() {
+export function PrivacyLink({ icon }: { icon?: Glyph }) {
   const { t } = useTranslation('privacy');
-  return <Button variant="plain" label={t('title')} onPress={() => router.push('/privacy')} />;
+  return (
+    <Button
+      variant="plain"
+      icon={icon}
+      label={t('title')}
+      onPress={() => router.push('/privacy')}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ section: { gap: SPACE.xs, paddingBottom: SPACE.sm } });

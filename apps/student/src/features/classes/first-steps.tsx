@@ -1,12 +1,11 @@
 import { RADIUS, SPACE } from '@icc/theme';
-import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import Mic from 'lucide-react-native/icons/mic';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button, Cover, Khatam, Text } from '../../ui';
+import { StyleSheet } from 'react-native';
+import { Cover, Khatam, Row, Text } from '../../ui';
+import { JoinButton } from './join-button';
 
 const PROMISES = [
   { name: 'study', icon: BookOpen },
@@ -25,18 +24,19 @@ export function FirstSteps() {
         </Text>
         <Text tone="onCover">{t('empty.message')}</Text>
       </Cover>
-      <Button icon={KeyRound} label={t('enterCode')} onPress={() => router.push('/join')} />
+      <JoinButton />
 
       {PROMISES.map(({ name, icon }) => (
-        <View key={name} style={styles.promise}>
-          <Khatam size={52} tone="secondary" icon={icon} />
-          <View style={styles.words}>
-            <Text variant="label">{t(`empty.${name}.title`)}</Text>
-            <Text variant="caption" tone="muted">
-              {t(`empty.${name}.message`)}
-            </Text>
-          </View>
-        </View>
+        <Row
+          key={name}
+          ornament={<Khatam size={52} tone="secondary" icon={icon} />}
+          style={styles.promise}
+        >
+          <Text variant="label">{t(`empty.${name}.title`)}</Text>
+          <Text variant="caption" tone="muted">
+            {t(`empty.${name}.message`)}
+          </Text>
+        </Row>
       ))}
     </>
   );
@@ -44,6 +44,5 @@ export function FirstSteps() {
 
 const styles = StyleSheet.create({
   cover: { gap: SPACE.sm, padding: SPACE.lg, borderRadius: RADIUS.lg },
-  promise: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, marginTop: SPACE.sm },
-  words: { flex: 1, gap: 2 },
+  promise: { paddingVertical: 0, borderTopWidth: 0 },
 });

@@ -1,10 +1,9 @@
 import { SPACE } from '@icc/theme';
-import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCachedQuery, usePendingWork, useStudent, type HomeClass } from '../../offline';
-import { Button, Column, List, PageTitle, PendingState, Screen, SyncTag } from '../../ui';
+import { Column, PageTitle, SyncTag, TabList } from '../../ui';
 import { useUser } from '../accounts/account-provider';
 import { Siblings } from '../family/siblings';
 import { TodaysHifz } from '../hifz/todays-hifz';
@@ -19,7 +18,14 @@ import { NewCorrections } from '../review/new-corrections';
 import { ClassCard } from './class-card';
 import { ClassLook } from './class-look';
 import { FirstSteps } from './first-steps';
+import { JoinButton } from './join-button';
 import { homeRead } from './membership';
+
+/** A tablet on its side. */
+const TWO_PANES = 960;
+
+const hasAgenda = ({ corrections, dueHomework, hifz }: HomeClass) =>
+  Boolean(hifz) || dueHomework.length > 0 || Boolean(corrections?.length);
 
 const renderCard = ({ item }: { item: HomeClass }) => (
   <Column style={styles.row}>
@@ -31,6 +37,7 @@ const renderCard = ({ item }: { item: HomeClass }) => (
 
 export function HomeScreen() {
   const { t } = useTranslation('classes');
+  const { width } = useWindowDimensions();
   const { displayName } = useUser();
   const home = useCachedQuery(homeRead(useStudent()));
   const hasUnsentWork = usePendingWork().length > 0;
@@ -41,51 +48,47 @@ export function HomeScreen() {
     </View>
   );
 
-  if (!home.data?.classes.length) {
-    return (
-      <Screen>
-        {title}
-        {hasUnsentWork && <UnsentLink />}
-        {home.data ? <FirstSteps /> : <PendingState read={home} />}
-      </Screen>
-    );
-  }
+  const classes = home.data?.classes ?? [];
+
+  const agenda = (
+    <>
+      <NewCorrections classes={classes} />
+      <DueHomework classes={classes} />
+      <TodaysHifz classes={classes} />
+    </>
+  );
+  const isBeside = width >= TWO_PANES && classes.some(hasAgenda);
 
   return (
-    <Screen scroll={false}>
-      <List
-        data={home.data.classes}
-        keyExtractor={({ id }) => id}
-        renderItem={renderCard}
-        onRefresh={home.refetch}
-        ListHeaderComponent={
-          <>
-            <Column style={styles.title}>{title}</Column>
-            {!home.isOffline && <LiveBanners classes={home.data.classes} />}
-            <UnsentWork />
-            <NewCorrections classes={home.data.classes} />
-            <DueHomework classes={home.data.classes} />
-            <TodaysHifz classes={home.data.classes} />
-          </>
-        }
-        ListFooterComponent={
-          <Column style={styles.row}>
-            <NotificationOffer />
-            <ComingClasses classes={home.data.classes} />
-            <Button
-              variant="plain"
-              icon={Plus}
-              label={t('enterCode')}
-              onPress={() => router.push('/join')}
-            />
-          </Column>
-        }
-      />
-    </Screen>
+    <TabList
+      read={home}
+      title={title}
+      opening={
+        <>
+          {!home.isOffline && <LiveBanners classes={classes} />}
+          <UnsentWork />
+          {!isBeside && agenda}
+        </>
+      }
+      aside={isBeside ? agenda : undefined}
+      empty={
+        <>
+          {hasUnsentWork && <UnsentLink />}
+          <FirstSteps />
+        </>
+      }
+      data={classes}
+      keyExtractor={({ id }) => id}
+      renderItem={renderCard}
+      ListFooterComponent={
+        <Column style={styles.row}>
+          <NotificationOffer />
+          <ComingClasses classes={classes} />
+          <JoinButton variant="plain" icon={Plus} />
+        </Column>
+      }
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  title: { paddingTop: SPACE.md, paddingBottom: SPACE.sm },
-  row: { paddingVertical: SPACE.sm },
-});
+const styles = StyleSheet.create({ row: { paddingVertical: SPACE.sm } });

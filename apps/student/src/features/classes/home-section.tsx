@@ -49,6 +49,6 @@ const useStyles = makeStyles(({ colours }) => ({
     backgroundColor: colours.surface,
   },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', minHeight: SIZE.target },
-  title: { flexGrow: 1, flexShrink: 1, paddingVertical: 12 },
-  all: { marginEnd: -SPACE.sm },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: 12, paddingEnd: SPACE.sm },
+  all: { marginHorizontal: -SPACE.sm },
 }));

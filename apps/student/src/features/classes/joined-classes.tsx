@@ -1,11 +1,9 @@
 import type { JoinedClass } from '@icc/api';
-import { SPACE } from '@icc/theme';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useCachedQuery, useStudent } from '../../offline';
-import { Button, ConfirmSheet, Notice, PendingState, showToast, Text } from '../../ui';
+import { ConfirmSheet, Notice, PendingState, showToast, Text, WithAction } from '../../ui';
 import { useFailureMessage } from '../../ui/form';
 import { ClassLook } from './class-look';
 import { ClassName } from './class-name';
@@ -28,17 +26,12 @@ function Membership({ joined }: { joined: JoinedClass }) {
   }
 
   return (
-    <View style={styles.row}>
-      <ClassLook of={joined}>
-        <ClassName joined={joined} />
-      </ClassLook>
-      <Button
-        variant="plain"
-        tone="wrong"
-        label={t('short')}
-        aria-label={t('named', { name })}
-        onPress={ask}
-      />
+    <>
+      <WithAction tone="wrong" label={t('short')} aria-label={t('named', { name })} onPress={ask}>
+        <ClassLook of={joined}>
+          <ClassName joined={joined} />
+        </ClassLook>
+      </WithAction>
       <ConfirmSheet
         destructive
         isOpen={isAsking}
@@ -51,7 +44,7 @@ function Membership({ joined }: { joined: JoinedClass }) {
       >
         {leaving.isError && <Notice tone="wrong" message={describe(leaving.error)} />}
       </ConfirmSheet>
-    </View>
+    </>
   );
 }
 
@@ -63,7 +56,3 @@ export function JoinedClasses() {
   if (home.data.classes.length === 0) return <Text tone="muted">{t('noClasses')}</Text>;
   return home.data.classes.map((joined) => <Membership key={joined.id} joined={joined} />);
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-});

@@ -92,9 +92,11 @@ export function CourseView(props: CourseViewProps) {
         onRefresh={props.onRefresh}
         ListHeaderComponent={opening}
         ListEmptyComponent={
-          placeholder ?? (
-            <EmptyState icon={BookOpen} title={t('empty.title')} message={t('empty.message')} />
-          )
+          <Column>
+            {placeholder ?? (
+              <EmptyState icon={BookOpen} title={t('empty.title')} message={t('empty.message')} />
+            )}
+          </Column>
         }
       />
     </Screen>

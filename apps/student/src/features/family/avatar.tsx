@@ -22,7 +22,7 @@ export function Avatar({ user, size }: { user: User; size: number }) {
       <Khatam size={size} label={initialOf(user.displayName)} {...LOOKS[place % LOOKS.length]} />
       {user.pinHash && (
         <View style={styles.lock}>
-          <Icon icon={Lock} size={Math.max(11, size / 6)} tone="muted" />
+          <Icon icon={Lock} size={Math.max(9, size / 6)} tone="muted" />
         </View>
       )}
     </View>

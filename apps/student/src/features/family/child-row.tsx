@@ -1,8 +1,8 @@
-import { RADIUS, SPACE } from '@icc/theme';
+import { RADIUS } from '@icc/theme';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, showToast, Tappable, Text } from '../../ui';
+import { showToast, Tappable, Text, WithAction } from '../../ui';
 import type { User } from '../accounts/account-keeper';
 import { useAccountKeeper, useUser } from '../accounts/account-provider';
 import { PasswordSheet } from '../accounts/password-sheet';
@@ -22,23 +22,23 @@ export function ChildRow({ user }: { user: User }) {
   }
 
   return (
-    <View style={styles.row}>
-      <Tappable disabled={isActive} onPress={() => openAs(userId, '/')} style={styles.child}>
-        <Avatar user={user} size={48} />
-        <View style={styles.names}>
-          <Text variant="label">{name}</Text>
-          <Text variant="caption" tone={isActive ? 'muted' : 'primary'}>
-            {t(isActive ? 'studyingNow' : 'switch')}
-          </Text>
-        </View>
-      </Tappable>
-      <Button
-        variant="plain"
+    <>
+      <WithAction
         tone="wrong"
         label={t('remove.short')}
         aria-label={t('remove.named', { name })}
         onPress={() => setRemoving(true)}
-      />
+      >
+        <Tappable disabled={isActive} onPress={() => openAs(userId, '/')} style={styles.child}>
+          <Avatar user={user} size={48} />
+          <View style={styles.names}>
+            <Text variant="label">{name}</Text>
+            <Text variant="caption" tone={isActive ? 'muted' : 'primary'}>
+              {t(isActive ? 'studyingNow' : 'switch')}
+            </Text>
+          </View>
+        </Tappable>
+      </WithAction>
       <PasswordSheet
         destructive
         isOpen={isRemoving}
@@ -48,12 +48,11 @@ export function ChildRow({ user }: { user: User }) {
         onConfirm={remove}
         onClose={() => setRemoving(false)}
       />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  child: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, borderRadius: RADIUS.md },
+  child: { flexDirection: 'row', alignItems: 'center', gap: 12, borderRadius: RADIUS.md },
   names: { flex: 1 },
 });

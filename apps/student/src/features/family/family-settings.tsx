@@ -1,7 +1,5 @@
-import { SPACE } from '@icc/theme';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Text } from '../../ui';
+import { QuietActions, Text } from '../../ui';
 import { useUsers } from '../accounts/account-provider';
 import { AddChild } from './add-child';
 import { ChildRow } from './child-row';
@@ -19,14 +17,10 @@ export function FamilySettings() {
       ) : (
         <Text tone="muted">{t('invitation')}</Text>
       )}
-      <View style={styles.actions}>
+      <QuietActions>
         <AddChild />
         {isFamily && <PinSetting />}
-      </View>
+      </QuietActions>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { alignItems: 'flex-start', marginHorizontal: -SPACE.sm },
-});

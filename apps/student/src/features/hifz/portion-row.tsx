@@ -1,15 +1,12 @@
 import { amountOf, cite, type PortionKind, type Rating } from '@icc/domain';
-import { SPACE } from '@icc/theme';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useLanguage } from '../../i18n';
-import { Badge, Icon, Khatam, makeStyles, Tappable, Text, type Glyph, type Tone } from '../../ui';
+import { Badge, Khatam, TappableRow, Text, type Glyph, type Tone } from '../../ui';
 import { DeliveryBadge, isHeldUp } from '../work/delivery';
 import { pathOf, type ShownPortion } from './use-portions';
 
@@ -33,38 +30,28 @@ export const isDone = ({ rating, isSent }: ShownPortion) => (rating ? rating !==
 
 export function PortionRow({ classId, portion }: { classId: string; portion: ShownPortion }) {
   const { t } = useTranslation('hifz');
-  const styles = useStyles();
   const language = useLanguage();
+  // One to a line, so that only large text ever parts a name from its numbers.
+  const suras = cite(portion.ranges, language, '\n')
+    .replaceAll('… ', '…\n')
+    .replaceAll('\u00a0', ' ');
   const { unit, count } = amountOf(portion.lines);
   return (
-    <Tappable role="link" onPress={() => router.push(pathOf(classId, portion))} style={styles.row}>
-      {isDone(portion) ? (
-        <Khatam size={44} look="filled" icon={Check} />
-      ) : (
-        <Khatam size={44} look="outlined" icon={ICONS[portion.kind]} />
-      )}
-      <View style={styles.words}>
-        <View>
-          <Text variant="caption" tone="muted">
-            {`${t(`kind.${portion.kind}`)} · ${t(unit, { count })}`}
-          </Text>
-          <Text variant="label">{cite(portion.ranges, language, '\n')}</Text>
-        </View>
-        <PortionBadge portion={portion} />
-      </View>
-      <Icon icon={ChevronRight} size={20} tone="muted" />
-    </Tappable>
+    <TappableRow
+      onPress={() => router.push(pathOf(classId, portion))}
+      ornament={
+        isDone(portion) ? (
+          <Khatam size={44} look="filled" icon={Check} />
+        ) : (
+          <Khatam size={44} look="outlined" icon={ICONS[portion.kind]} />
+        )
+      }
+    >
+      <Text variant="caption" tone="muted">
+        {`${t(`kind.${portion.kind}`)} · ${t(unit, { count })}`}
+      </Text>
+      <Text variant="label">{suras}</Text>
+      <PortionBadge portion={portion} />
+    </TappableRow>
   );
 }
-
-const useStyles = makeStyles(({ colours }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingVertical: 12,
-    borderTopWidth: 1,
-    borderColor: colours.line,
-  },
-  words: { flex: 1, gap: SPACE.xs },
-}));

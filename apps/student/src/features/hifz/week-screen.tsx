@@ -18,7 +18,10 @@ export function WeekScreen() {
 
   function headingOf(date: string) {
     if (date < today) return t('earlier');
-    return date === today ? t('today') : new Date(date).toLocaleDateString(locale, DAY);
+    if (date === today) return t('today');
+    return new Date(date)
+      .toLocaleDateString(locale, DAY)
+      .replace(/^./, (first) => first.toUpperCase());
   }
   const inOrder = [...portions].sort((a, b) => Number(a.date < today) - Number(b.date < today));
   const rows = inOrder.map((portion) => ({ portion, heading: headingOf(portion.date) }));

@@ -29,7 +29,7 @@ export function DueLine({ dueAt, isMet, timeZone }: DueLineProps) {
 
   const near = !timeZone && NEAR_DAYS[Math.round((midnightOf(due) - midnightOf(now)) / DAY_MS) + 1];
   const day = near ? t(near) : format({ weekday: 'short', day: 'numeric', month: 'short' });
-  const time = format({ hour: 'numeric', minute: '2-digit' });
+  const time = format({ hour: 'numeric', minute: '2-digit' }).replaceAll(' ', '\u00a0');
   const tone = !isMet && (due < now || near === 'today') ? 'awaiting' : 'muted';
 
   return (

@@ -1,5 +1,4 @@
 import type { HandIn } from '@icc/api';
-import Check from 'lucide-react-native/icons/check';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../ui';
@@ -11,12 +10,12 @@ export function LateBadge() {
 }
 
 export function HandInBadges({ handIn: { score, isLate } }: { handIn: HandIn }) {
-  const { t } = useTranslation(['homework', 'common']);
+  const { t } = useTranslation('homework');
   const { percent, isFinal } = score;
-  const label = percent === null ? t('handedIn') : t('common:percent', { percent });
+  const label = percent === null ? t('handedIn') : t('score', { percent });
   return (
     <>
-      {isFinal && <Badge tone="primary" icon={Check} label={label} />}
+      {isFinal && <Badge label={label} />}
       <UnfinishedBadge score={score} />
       {isLate && <LateBadge />}
     </>

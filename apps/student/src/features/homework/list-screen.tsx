@@ -3,8 +3,9 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePendingWork } from '../../offline';
-import { Column, EmptyState, List, PageTitle, PendingState, Screen, SyncTag, Text } from '../../ui';
+import { Column, EmptyState, PageTitle, SyncTag, TabList, Text } from '../../ui';
 import { ClassLook } from '../classes/class-look';
+import { JoinButton } from '../classes/join-button';
 import { HomeworkRow } from './homework-row';
 import { byDueTime, queuedHandIns } from './pending';
 import { useHomeworkList } from './use-homework-list';
@@ -14,7 +15,6 @@ export function HomeworkListScreen() {
   const { read, homework, loadMore } = useHomeworkList();
   const pending = usePendingWork();
   const classes = read.data?.classes ?? [];
-  const title = <PageTitle title={t('title')} tag={<SyncTag read={read} />} />;
 
   const own = homework.filter(({ classId }) => classes.some(({ id }) => id === classId));
   const done = own.filter(({ id, handIn }) => handIn ?? queuedHandIns(id, pending).length > 0);
@@ -22,61 +22,44 @@ export function HomeworkListScreen() {
   const section = (heading: string, rows: typeof own) =>
     rows.length > 0 ? [heading, ...rows] : [];
 
-  if (own.length === 0) {
-    return (
-      <Screen>
-        {title}
-        {read.data ? (
-          <EmptyState icon={NotebookPen} title={t('empty.title')} message={t('empty.message')} />
-        ) : (
-          <PendingState read={read} />
-        )}
-      </Screen>
-    );
-  }
-
   return (
-    <Screen scroll={false}>
-      <List
-        data={[...section(t('toDo'), toDo), ...section(t('handedIn'), done)]}
-        keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
-        getItemType={(row) => typeof row}
-        renderItem={({ item }) => {
-          if (typeof item === 'string') {
-            return (
-              <Column style={styles.heading}>
-                <Text role="heading" variant="heading">
-                  {item}
-                </Text>
-              </Column>
-            );
-          }
-          const joined = classes.find(({ id }) => id === item.classId);
+    <TabList
+      read={read}
+      title={<PageTitle title={t('title')} tag={<SyncTag read={read} />} />}
+      note={toDo.length === 0 ? t('allDone') : undefined}
+      empty={
+        <EmptyState icon={NotebookPen} title={t('empty.title')} message={t('empty.message')}>
+          {classes.length === 0 && <JoinButton />}
+        </EmptyState>
+      }
+      data={[...section(t('toDo'), toDo), ...section(t('handedIn'), done)]}
+      keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+      getItemType={(row) => typeof row}
+      renderItem={({ item }) => {
+        if (typeof item === 'string') {
           return (
-            <ClassLook of={joined}>
-              <Column>
-                <HomeworkRow
-                  homework={item}
-                  className={classes.length > 1 ? joined?.name : undefined}
-                />
-              </Column>
-            </ClassLook>
+            <Column style={styles.heading}>
+              <Text role="heading" variant="heading">
+                {item}
+              </Text>
+            </Column>
           );
-        }}
-        onRefresh={read.refetch}
-        onEndReached={loadMore}
-        ListHeaderComponent={
-          <Column style={styles.title}>
-            {title}
-            {toDo.length === 0 && <Text tone="muted">{t('allDone')}</Text>}
-          </Column>
         }
-      />
-    </Screen>
+        const joined = classes.find(({ id }) => id === item.classId);
+        return (
+          <ClassLook of={joined}>
+            <Column>
+              <HomeworkRow
+                homework={item}
+                className={classes.length > 1 ? joined?.name : undefined}
+              />
+            </Column>
+          </ClassLook>
+        );
+      }}
+      onEndReached={loadMore}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  title: { gap: SPACE.xs, paddingTop: SPACE.md },
-  heading: { paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
-});
+const styles = StyleSheet.create({ heading: { paddingTop: SPACE.md, paddingBottom: 12 } });

@@ -3,9 +3,9 @@ import { SPACE } from '@icc/theme';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../i18n';
-import { IconButton, Khatam, makeStyles, Text } from '../../ui';
+import { IconButton, Khatam, Row, Text } from '../../ui';
 
 interface TimetableRowProps {
   title: string;
@@ -17,7 +17,6 @@ interface TimetableRowProps {
 
 export function TimetableRow({ title, startsAt, timeZone, onAdd }: TimetableRowProps) {
   const { t } = useTranslation('live');
-  const styles = useStyles();
   const start = new Date(startsAt);
   const when = start.toLocaleString(localeOf(useLanguage()), {
     weekday: 'long',
@@ -28,32 +27,32 @@ export function TimetableRow({ title, startsAt, timeZone, onAdd }: TimetableRowP
     timeZone,
   });
 
-  return (
-    <View role="listitem" style={styles.row}>
-      <View aria-hidden>
-        <Khatam size={44} label={start.toLocaleDateString('en', { day: 'numeric', timeZone })} />
-      </View>
-      <View style={styles.words}>
-        <Text variant="label">{title}</Text>
-        <Text variant="caption" tone="muted">
-          {when}
-        </Text>
-      </View>
-      {onAdd && (
-        <IconButton
-          icon={CalendarPlus}
-          tone="primary"
-          label={t('addToCalendar', { title, when })}
-          onPress={onAdd}
-        />
-      )}
+  const day = (
+    <View aria-hidden>
+      <Khatam size={44} label={start.toLocaleDateString('en', { day: 'numeric', timeZone })} />
     </View>
+  );
+  const add = onAdd && (
+    <IconButton
+      icon={CalendarPlus}
+      tone="primary"
+      label={t('addToCalendar', { title, when })}
+      onPress={onAdd}
+    />
+  );
+
+  return (
+    <Row role="listitem" ornament={day} end={add}>
+      <Text variant="label">{title}</Text>
+      <Text variant="caption" tone="muted">
+        {when}
+      </Text>
+    </Row>
   );
 }
 
 export function Timetable({ children }: { children: ReactNode }) {
   const { t } = useTranslation('live');
-  const styles = useStyles();
   return (
     <View style={styles.section}>
       <Text role="heading" aria-level={2} variant="heading">
@@ -64,15 +63,4 @@ export function Timetable({ children }: { children: ReactNode }) {
   );
 }
 
-const useStyles = makeStyles(({ colours }) => ({
-  section: { gap: SPACE.xs, paddingVertical: SPACE.sm },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingVertical: 12,
-    borderBottomWidth: 1,
-    borderColor: colours.line,
-  },
-  words: { flex: 1 },
-}));
+const styles = StyleSheet.create({ section: { gap: 12, paddingVertical: SPACE.sm } });

@@ -1,4 +1,3 @@
-import { LIMITS } from '@icc/domain';
 import { router } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
@@ -54,10 +53,7 @@ function Ask({ topic, onClose }: AskProps) {
         multiline
         label={t('ask.label')}
         hint={t('private')}
-        error={question.wasNotSaved ? t('notSaved') : undefined}
-        maxLength={LIMITS.message}
-        value={question.text}
-        onChangeText={question.setText}
+        {...question.field}
         style={{ minHeight: 104 }}
       />
       <Button

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Homework, Lesson } from '../../offline';
-import { Button, IconButton, makeStyles } from '../../ui';
+import { Button, IconButton, makeStyles, MostTextScale, PINNED_TEXT_SCALE } from '../../ui';
 import { AskSheet } from './ask-sheet';
 import type { Topic } from './use-question';
 
@@ -42,11 +42,13 @@ export function AskTeacher(props: AskTeacherProps) {
       {props.exercise || topic.homeworkRevisionId ? (
         <IconButton {...opener} style={styles.inHeader} />
       ) : (
-        <Button
-          {...opener}
-          variant="tinted"
-          style={[styles.floating, { bottom: bottom + SPACE.md }]}
-        />
+        <MostTextScale value={PINNED_TEXT_SCALE}>
+          <Button
+            {...opener}
+            variant="tinted"
+            style={[styles.floating, { bottom: bottom + SPACE.md }]}
+          />
+        </MostTextScale>
       )}
       <AskSheet topic={topic} isOpen={isOpen} onClose={() => setOpen(false)} />
     </>

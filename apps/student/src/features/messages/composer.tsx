@@ -1,4 +1,3 @@
-import { LIMITS } from '@icc/domain';
 import { SIZE, SPACE } from '@icc/theme';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useTranslation } from 'react-i18next';
@@ -18,10 +17,7 @@ export function Composer({ classId, onAsked }: { classId: string; onAsked: () =>
           hideLabel
           label={t('write')}
           placeholder={t('write')}
-          error={question.wasNotSaved ? t('notSaved') : undefined}
-          maxLength={LIMITS.message}
-          value={question.text}
-          onChangeText={question.setText}
+          {...question.field}
           style={styles.input}
         />
       </View>

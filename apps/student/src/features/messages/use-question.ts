@@ -1,5 +1,7 @@
+import { LIMITS } from '@icc/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { PendingWrite, Write } from '../../offline';
 import { useWorkInHand } from '../work/work-in-hand';
@@ -13,6 +15,7 @@ export const unsentQuestions = (pending: readonly PendingWrite[], classId: strin
 
 /** A question being written. Each keystroke is kept on the device until the outbox has it. */
 export function useQuestion(topic: Topic, onAsked?: (id: string) => void) {
+  const { t } = useTranslation('messages');
   const { outbox, questions: drafts } = useWorkInHand();
   const key = [topic.classId, topic.tag?.id, topic.tag?.exercise?.id].join();
   const text = useStore(drafts.state, ({ values }) => values[key] ?? '');
@@ -29,10 +32,13 @@ export function useQuestion(topic: Topic, onAsked?: (id: string) => void) {
   });
 
   return {
-    text,
-    setText: (typed: string) => void drafts.set(key, typed || undefined),
+    field: {
+      value: text,
+      maxLength: LIMITS.message,
+      error: isError ? t('notSaved') : undefined,
+      onChangeText: (typed: string) => void drafts.set(key, typed || undefined),
+    },
     isReady: text.trim() !== '',
-    wasNotSaved: isError,
     ask: () => {
       if (isAsking.current) return;
       isAsking.current = true;

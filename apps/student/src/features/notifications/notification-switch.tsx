@@ -1,15 +1,18 @@
-import { SIZE, SPACE } from '@icc/theme';
+import { NEUTRALS, SIZE, SPACE } from '@icc/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Switch, View } from 'react-native';
 import { openSettings } from '../../device/settings';
 import { Button, Text, useTheme } from '../../ui';
 import { useNotifications } from './use-notifications';
 
+/** White in the dark too, as the system's own switches are. */
+const THUMB = NEUTRALS.light.surface;
+
 export function NotificationSwitch() {
   const { t } = useTranslation('notifications');
-  const { outline, primary, surface } = useTheme().colours;
+  const { outline, primary } = useTheme().colours;
   const { isAvailable, isBlocked, isOn, choose } = useNotifications();
-  const note = isBlocked ? 'blocked' : 'what';
+  if (!isAvailable) return <Text tone="muted">{t('unavailable')}</Text>;
 
   return (
     <>
@@ -17,22 +20,22 @@ export function NotificationSwitch() {
         <View style={styles.words}>
           <Text aria-hidden>{t('switch')}</Text>
           <Text variant="caption" tone="muted">
-            {t(isAvailable ? note : 'unavailable')}
+            {t(isBlocked ? 'blocked' : 'what')}
           </Text>
         </View>
         <Switch
           aria-label={t('switch')}
           value={isOn}
-          disabled={!isAvailable || isBlocked}
+          disabled={isBlocked}
           trackColor={{ false: outline, true: primary.border }}
-          thumbColor={surface}
-          activeThumbColor={surface}
+          thumbColor={THUMB}
+          activeThumbColor={THUMB}
           hitSlop={12}
           onValueChange={choose}
           style={styles.switch}
         />
       </View>
-      {isAvailable && isBlocked && openSettings && (
+      {isBlocked && openSettings && (
         <Button variant="outlined" label={t('settings')} onPress={() => void openSettings?.()} />
       )}
     </>

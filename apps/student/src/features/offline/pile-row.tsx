@@ -1,5 +1,4 @@
 import type { Localised } from '@icc/domain';
-import { SPACE } from '@icc/theme';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -8,9 +7,8 @@ import Mic from 'lucide-react-native/icons/mic';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useCachedQuery, useStudent, type PendingWrite } from '../../offline';
-import { Badge, Column, Icon, makeStyles, Text, useLocalise, type Glyph } from '../../ui';
+import { Badge, Badges, Column, Khatam, Row, Text, useLocalise, type Glyph } from '../../ui';
 import { DeliveryAction, hasFailed } from '../work/delivery';
 import type { Pile } from './piles';
 
@@ -49,37 +47,22 @@ function Status({ writes }: Pick<Pile, 'writes'>) {
 
 export function PileRow({ pile: { first, writes } }: { pile: Pile }) {
   const { t } = useTranslation('offline');
-  const styles = useStyles();
   const localise = useLocalise();
   const title = useTitleOf(first);
 
   return (
     <Column>
-      <View style={styles.row}>
-        <Icon icon={ICONS[first.type]} size={24} tone="primary" />
-        <View style={styles.words}>
-          <View>
-            <Text bold>{t(`kinds.${first.type}`, { number: writes.length })}</Text>
-            {title && (
-              <Text size={15} tone="muted">
-                {localise(title)}
-              </Text>
-            )}
-          </View>
+      <Row ornament={<Khatam size={44} icon={ICONS[first.type]} />}>
+        <Text variant="label">{t(`kinds.${first.type}`, { number: writes.length })}</Text>
+        {title && (
+          <Text variant="caption" tone="muted">
+            {localise(title)}
+          </Text>
+        )}
+        <Badges>
           <Status writes={writes} />
-        </View>
-      </View>
+        </Badges>
+      </Row>
     </Column>
   );
 }
-
-const useStyles = makeStyles(({ colours }) => ({
-  row: {
-    flexDirection: 'row',
-    gap: SPACE.md,
-    paddingVertical: SPACE.md,
-    borderBottomWidth: 1,
-    borderColor: colours.line,
-  },
-  words: { flex: 1, gap: SPACE.sm },
-}));

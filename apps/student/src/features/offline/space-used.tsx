@@ -1,12 +1,10 @@
-import { SPACE } from '@icc/theme';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useCachedQuery, useStudent, type HomeClass } from '../../offline';
 import { bytesOfCopies } from '../../offline/media/shelves';
-import { Button, ConfirmSheet, Notice, Text, useLocalise } from '../../ui';
+import { ConfirmSheet, Notice, Text, useLocalise, WithAction } from '../../ui';
 import { ClassLook } from '../classes/class-look';
 import { homeRead } from '../classes/membership';
 import { freeSpace } from './course-copy';
@@ -40,19 +38,17 @@ function ClassSpace({ joined }: { joined: HomeClass }) {
   if (bytes === 0) return null;
 
   return (
-    <View style={styles.row}>
-      <View style={styles.words}>
-        <Text bold>{name}</Text>
-        <Text variant="caption" tone="muted">
-          {size}
-        </Text>
-      </View>
-      <Button
-        variant="plain"
+    <>
+      <WithAction
         label={t('space.free')}
         aria-label={t('space.freeNamed', { name })}
         onPress={() => setAsking(true)}
-      />
+      >
+        <Text variant="label">{name}</Text>
+        <Text variant="caption" tone="muted">
+          {size}
+        </Text>
+      </WithAction>
       <ConfirmSheet
         isOpen={isAsking}
         title={t('space.title', { size })}
@@ -64,7 +60,7 @@ function ClassSpace({ joined }: { joined: HomeClass }) {
       >
         {freeing.isError && <Notice tone="wrong" message={t('common:didNotWork')} />}
       </ConfirmSheet>
-    </View>
+    </>
   );
 }
 
@@ -89,8 +85,3 @@ export function SpaceUsed() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
-  words: { flexGrow: 1, flexShrink: 1 },
-});

@@ -71,4 +71,4 @@ export function UnsentScreen() {
   );
 }
 
-const styles = StyleSheet.create({ notice: { paddingTop: SPACE.md } });
+const styles = StyleSheet.create({ notice: { paddingVertical: SPACE.md } });

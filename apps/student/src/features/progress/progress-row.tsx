@@ -3,12 +3,21 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ShownLesson } from '../../offline';
-import { makeStyles, ProgressBar, Tappable, Text, useLocalise } from '../../ui';
+import {
+  Badges,
+  makeStyles,
+  ProgressBar,
+  Tappable,
+  Text,
+  useIsCramped,
+  useLocalise,
+} from '../../ui';
 import { TestStanding } from './test-standing';
 
 export function ProgressRow({ classId, lesson }: { classId: string; lesson: ShownLesson }) {
-  const { t } = useTranslation(['progress', 'common']);
+  const { t } = useTranslation('progress');
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const localise = useLocalise();
   const { id, title, status, percent, hasTest, score, unsent } = lesson;
   const isTestDue = status === 'inProgress' && hasTest && !score && !unsent;
@@ -19,10 +28,12 @@ export function ProgressRow({ classId, lesson }: { classId: string; lesson: Show
       onPress={() => router.navigate(`/classes/${classId}/lessons/${id}`)}
       style={styles.row}
     >
-      <View style={styles.titleLine}>
-        <Text style={styles.title}>{localise(title)}</Text>
-        <Text variant="label" tone={status === 'notStarted' ? 'muted' : 'text'}>
-          {t('common:percent', { percent })}
+      <View style={!isCramped && styles.titleLine}>
+        <Text variant="label" style={!isCramped && styles.title}>
+          {localise(title)}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {status === 'notStarted' ? t('status.notStarted') : t('read', { percent })}
         </Text>
       </View>
       {status !== 'notStarted' && (
@@ -34,9 +45,9 @@ export function ProgressRow({ classId, lesson }: { classId: string; lesson: Show
         />
       )}
       {(score ?? unsent) && (
-        <View style={styles.standing}>
+        <Badges>
           <TestStanding lesson={lesson} />
-        </View>
+        </Badges>
       )}
       {isTestDue && (
         <Text variant="caption" tone="muted">
@@ -52,5 +63,4 @@ const useStyles = makeStyles(({ colours }) => ({
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   title: { flex: 1 },
   bar: { height: 4 },
-  standing: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: 2 },
 }));

@@ -1,6 +1,5 @@
 import type { JoinedClass } from '@icc/api';
 import { SPACE } from '@icc/theme';
-import { router } from 'expo-router';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,19 +11,10 @@ import {
   withPendingWork,
   type ShownLesson,
 } from '../../offline';
-import {
-  Button,
-  Column,
-  EmptyState,
-  List,
-  PageTitle,
-  PendingState,
-  Screen,
-  SyncTag,
-  Text,
-} from '../../ui';
+import { Column, EmptyState, PageTitle, SyncTag, TabList } from '../../ui';
 import { ClassLook } from '../classes/class-look';
 import { ClassName } from '../classes/class-name';
+import { JoinButton } from '../classes/join-button';
 import { CorrectionsButton } from '../review/new-corrections';
 import { Completion } from './completion';
 import { ProgressRow } from './progress-row';
@@ -51,10 +41,9 @@ const renderRow = ({ item: row }: { item: Row }) => (
 );
 
 export function ProgressScreen() {
-  const { t } = useTranslation(['progress', 'classes']);
+  const { t } = useTranslation('progress');
   const progress = useCachedQuery(useStudent().reads.progress());
   const pending = usePendingWork();
-  const title = <PageTitle title={t('title')} tag={<SyncTag read={progress} />} />;
 
   const rows = progress.data?.classes.flatMap((joined): Row[] => {
     const lessons = joined.lessons.map((lesson) => withPendingWork(lesson, pending));
@@ -62,44 +51,25 @@ export function ProgressScreen() {
     return [{ type: 'class', joined, lessons }, ...lessonRows];
   });
 
-  if (!rows?.length) {
-    return (
-      <Screen>
-        {title}
-        {rows ? (
-          <EmptyState icon={Sprout} title={t('empty.title')} message={t('empty.message')}>
-            <Button label={t('classes:enterCode')} onPress={() => router.push('/join')} />
-          </EmptyState>
-        ) : (
-          <PendingState read={progress} />
-        )}
-      </Screen>
-    );
-  }
-
   return (
-    <Screen scroll={false}>
-      <List
-        data={rows}
-        keyExtractor={keyOf}
-        getItemType={({ type }) => type}
-        renderItem={renderRow}
-        onRefresh={progress.refetch}
-        ListHeaderComponent={
-          <Column style={styles.title}>
-            {title}
-            <Text variant="caption" tone="muted">
-              {t('private')}
-            </Text>
-            <CorrectionsButton />
-          </Column>
-        }
-      />
-    </Screen>
+    <TabList
+      read={progress}
+      title={<PageTitle title={t('title')} tag={<SyncTag read={progress} />} />}
+      note={t('private')}
+      opening={<CorrectionsButton />}
+      empty={
+        <EmptyState icon={Sprout} title={t('empty.title')} message={t('empty.message')}>
+          <JoinButton />
+        </EmptyState>
+      }
+      data={rows}
+      keyExtractor={keyOf}
+      getItemType={({ type }) => type}
+      renderItem={renderRow}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  title: { gap: SPACE.xs, paddingTop: SPACE.md },
   summary: { gap: SPACE.md, paddingVertical: SPACE.lg },
 });

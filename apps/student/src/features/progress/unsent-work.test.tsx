@@ -32,7 +32,7 @@ test('Home, Progress and Course all count unsent work, and its score arrives by 
   expect(screen.getByText(/Your work is saved on this device/)).toBeVisible();
 
   fireEvent.press(screen.getByRole('tab', { name: 'Progress' }));
-  expect(await screen.findByText('100%')).toBeVisible();
+  expect(await screen.findByText('100% read')).toBeVisible();
 
   act(() => router.push('/classes/saturday'));
   const row = await screen.findByRole('link', { name: 'Lesson alif' });

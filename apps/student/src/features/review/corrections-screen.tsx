@@ -1,15 +1,15 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { correctionsAfter, useCachedQuery, usePendingWork, useStudent } from '../../offline';
 import {
-  Button,
   Column,
   EmptyState,
   goBack,
   Header,
   List,
-  Notice,
+  MorePages,
   PendingState,
   Screen,
   SyncTag,
@@ -20,7 +20,7 @@ import { CorrectionLink } from './correction-link';
 
 /** The newest page is kept on the device. Older ones are fetched when asked for. */
 export function CorrectionsScreen() {
-  const { t } = useTranslation(['review', 'common']);
+  const { t } = useTranslation('review');
   const student = useStudent();
   const classes = useCachedQuery(homeRead(student), { passive: true }).data?.classes;
   const newest = useCachedQuery(student.reads.corrections());
@@ -32,18 +32,6 @@ export function CorrectionsScreen() {
   const held = pages.flatMap(({ corrections }) => corrections);
   const rows = correctionsAfter(held, usePendingWork()).filter(
     ({ classId }) => !classes || classOf(classId),
-  );
-
-  const footer = (older.data ? older.hasNextPage : next !== undefined) && (
-    <Column>
-      {older.isError && <Notice message={t('common:failure.unreachable.message')} />}
-      <Button
-        variant="plain"
-        label={t('older')}
-        isBusy={older.isFetching}
-        onPress={() => void older.fetchNextPage()}
-      />
-    </Column>
   );
 
   return (
@@ -69,9 +57,15 @@ export function CorrectionsScreen() {
             </ClassLook>
           )}
           onRefresh={newest.refetch}
-          ListFooterComponent={footer || null}
+          style={styles.list}
+          ListFooterComponent={
+            <MorePages label={t('older')} hasSecond={next !== undefined} later={older} />
+          }
         />
       )}
     </Screen>
   );
 }
+
+// The first row's hairline lies on the header's.
+const styles = StyleSheet.create({ list: { marginTop: -1 } });

@@ -1,10 +1,8 @@
-import { SPACE } from '@icc/theme';
 import { router } from 'expo-router';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { correctionsAfter, usePendingWork, type HomeClass } from '../../offline';
-import { Button } from '../../ui';
+import { Button, Column } from '../../ui';
 import { ClassLook } from '../classes/class-look';
 import { HomeSection, ROWS_ON_HOME } from '../classes/home-section';
 import { CorrectionLink, needsAttention } from './correction-link';
@@ -36,14 +34,8 @@ export function NewCorrections({ classes }: { classes: HomeClass[] }) {
 export function CorrectionsButton() {
   const { t } = useTranslation('review');
   return (
-    <Button
-      variant="outlined"
-      icon={PenLine}
-      label={t('title')}
-      onPress={openAll}
-      style={styles.all}
-    />
+    <Column>
+      <Button variant="outlined" icon={PenLine} label={t('title')} onPress={openAll} />
+    </Column>
   );
 }
-
-const styles = StyleSheet.create({ all: { marginTop: SPACE.sm } });

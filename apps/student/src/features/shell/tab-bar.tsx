@@ -75,11 +75,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const useStyles = makeStyles(({ colours }) => ({
   tabs: { borderColor: colours.line, backgroundColor: colours.surface },
   bar: { flexDirection: 'row', borderTopWidth: 1 },
-  rail: { gap: SPACE.sm, borderEndWidth: 1 },
-  tab: { alignItems: 'center', gap: 2, paddingTop: SPACE.sm, paddingBottom: 6 },
+  rail: { borderEndWidth: 1 },
+  tab: { alignItems: 'center', gap: 2 },
   // Each takes its word's width and an equal share of the rest, so five long words never meet.
-  inBar: { flexGrow: 1, flexShrink: 1 },
-  inRail: { width: 96 },
+  inBar: { flexGrow: 1, flexShrink: 1, paddingTop: SPACE.sm, paddingBottom: 6 },
+  // They close up on a phone that is on its side.
+  inRail: { flex: 1, justifyContent: 'center', width: 96, maxHeight: 74 },
   // Android squares the corners of a background that arrives later, unless the view clips.
   pill: {
     overflow: 'hidden',

@@ -1,10 +1,9 @@
 import { isKind, splitWords, type Exercise } from '@icc/domain';
-import { RADIUS, SPACE } from '@icc/theme';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { RADIUS } from '@icc/theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, makeStyles, Tappable, Text, useLocalise } from '../../ui';
+import { Badges, makeStyles, TappableRow, Text, useLocalise } from '../../ui';
 
 const MOST_WORDS = 16;
 
@@ -28,34 +27,30 @@ export function ExerciseRow({ exercise, number, isDone, onPress, children }: Exe
   const styles = useStyles();
   const prompt = opening(useLocalise()(exercise.prompt.text));
 
+  const disc = (
+    <View style={[styles.number, isDone && styles.done]}>
+      <Text
+        variant="label"
+        size={15}
+        tone={isDone ? 'primary' : 'muted'}
+        maxFontSizeMultiplier={1.3}
+      >
+        {String(number)}
+      </Text>
+    </View>
+  );
+
   return (
-    <Tappable onPress={onPress} style={styles.row}>
-      <View style={[styles.number, isDone && styles.done]}>
-        <Text variant="label" size={15} tone={isDone ? 'primary' : 'muted'}>
-          {String(number)}
-        </Text>
-      </View>
-      <View style={styles.words}>
-        <Text>
-          {prompt || t(isKind(exercise.kind) ? `instruction.${exercise.kind}` : 'updateApp')}
-        </Text>
-        {children && <View style={styles.standing}>{children}</View>}
-      </View>
-      <Icon icon={ChevronRight} size={20} tone="muted" />
-    </Tappable>
+    <TappableRow role="button" start={disc} onPress={onPress}>
+      <Text>
+        {prompt || t(isKind(exercise.kind) ? `instruction.${exercise.kind}` : 'updateApp')}
+      </Text>
+      {children && <Badges>{children}</Badges>}
+    </TappableRow>
   );
 }
 
 const useStyles = makeStyles(({ colours }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: 64,
-    paddingVertical: 12,
-    borderBottomWidth: 1,
-    borderColor: colours.line,
-  },
   number: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -66,6 +61,4 @@ const useStyles = makeStyles(({ colours }) => ({
     borderRadius: RADIUS.round,
   },
   done: { borderColor: colours.primary.border, backgroundColor: colours.primary.tint },
-  words: { flex: 1, gap: SPACE.xs },
-  standing: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
 }));

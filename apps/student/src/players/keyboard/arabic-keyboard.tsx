@@ -5,7 +5,7 @@ import Space from 'lucide-react-native/icons/space';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Directed, Icon, makeStyles, Tappable, Text } from '../../ui';
+import { Directed, Icon, makeStyles, Tappable, Text, useIsTablet } from '../../ui';
 import { BACKSPACE } from './edit-text';
 import { activeField, useIsKeyboardOpen } from './keyboard-store';
 
@@ -25,6 +25,7 @@ interface KeyProps {
 
 function Key({ types, name, width = 1, cap }: KeyProps) {
   const styles = useStyles();
+  const size = useIsTablet() ? 28 : 22;
   return (
     <Tappable
       label={name ?? types}
@@ -33,7 +34,7 @@ function Key({ types, name, width = 1, cap }: KeyProps) {
     >
       <View style={[styles.cap, name !== undefined && styles.tinted]}>
         {cap ?? (
-          <Text variant="letter" size={22} align="center" allowFontScaling={false}>
+          <Text variant="letter" size={size} align="center" maxFontSizeMultiplier={1}>
             {types}
           </Text>
         )}
@@ -70,7 +71,7 @@ export const ArabicKeyboard = memo(function ArabicKeyboard() {
                 variant="letter"
                 size={38}
                 align="center"
-                allowFontScaling={false}
+                maxFontSizeMultiplier={1}
                 style={styles.sign}
               >
                 {TATWEEL + sign + TATWEEL}

@@ -32,7 +32,7 @@ export function KeyboardToggle() {
       style={[looks.part, styles.toggle, isOpen && looks.selected]}
     >
       <Icon icon={Keyboard} tone="primary" />
-      <Text variant="label" tone="primary" allowFontScaling={false}>
+      <Text variant="label" tone="primary" maxFontSizeMultiplier={1}>
         أ ب
       </Text>
     </Tappable>

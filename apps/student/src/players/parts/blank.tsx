@@ -27,6 +27,7 @@ function BlankInput({ label, value, onChange }: BlankProps) {
       aria-label={label}
       cursorColor={colours.primary.border}
       keyboardAppearance={scheme}
+      allowFontScaling={false}
       onFocus={() => {
         field.onFocus();
         setFocused(true);

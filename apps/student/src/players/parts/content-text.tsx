@@ -11,8 +11,13 @@ const ARABIC_WORD =
 const ARABIC_RUN = new RegExp(`(${ARABIC_WORD}(?:[ \\u00a0]${ARABIC_WORD})*)`);
 
 /** Arabic quoted in a Latin sentence is set larger, so that its vowels can be read. */
-export const withArabicEnlarged = (text: string, bold?: boolean): ReactNode[] =>
-  text.split(ARABIC_RUN).map((run, index) =>
+export function withArabicEnlarged(
+  text: string,
+  sentence = textDirection(text),
+  bold?: boolean,
+): ReactNode {
+  if (sentence === 'rtl') return text;
+  return text.split(ARABIC_RUN).map((run, index) =>
     index % 2 === 0 ? (
       run
     ) : (
@@ -21,6 +26,7 @@ export const withArabicEnlarged = (text: string, bold?: boolean): ReactNode[] =>
       </Text>
     ),
   );
+}
 
 export function useContentType(text: string): { variant: TextVariant; size?: number } {
   const arabic = use(ArabicVariant);

@@ -19,7 +19,7 @@ export const letterFace = ({ id, text }: { id: string; text: string }, size: num
   id,
   name: text,
   view: (
-    <Text variant="letter" size={size} align="center" maxFontSizeMultiplier={1.3}>
+    <Text variant="letter" size={size} align="center">
       {text}
     </Text>
   ),

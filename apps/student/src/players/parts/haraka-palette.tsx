@@ -28,7 +28,7 @@ export function HarakaPalette({ letter, onPlace }: HarakaPaletteProps) {
             onPress={() => onPlace(haraka)}
             style={[looks.part, styles.sign, isPlaced && looks.selected]}
           >
-            <Text variant="letter" size={30} align="center" maxFontSizeMultiplier={1.3}>
+            <Text variant="letter" size={30} align="center">
               {letter.seat + sign}
             </Text>
             <Text

@@ -74,7 +74,7 @@ const useStyles = makeStyles(({ colours }) => ({
     borderRadius: RADIUS.lg,
     backgroundColor: colours.sunken,
   },
-  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center' },
   hint: { width: '100%', marginVertical: 'auto' },
   place: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, maxWidth: '100%' },
   step: { flex: 1 },

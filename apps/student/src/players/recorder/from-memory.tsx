@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLanguage } from '../../i18n';
 import { Icon, makeStyles, Text } from '../../ui';
+import { useAyaRange } from '../../ui/quran/use-aya-range';
 
 interface FromMemoryProps {
   citations: Citation[];
@@ -13,23 +14,31 @@ interface FromMemoryProps {
 }
 
 export function FromMemory({ citations, ends }: FromMemoryProps) {
-  const { t } = useTranslation('media', { keyPrefix: 'recitation' });
+  const { t } = useTranslation('media', { keyPrefix: 'recorder' });
   const styles = useStyles();
   const language = useLanguage();
+  const rangeOf = useAyaRange();
   return (
-    <View style={[styles.hidden, ends !== undefined && styles.close]}>
-      {ends === undefined && <Icon icon={EyeOff} size={28} tone="secondary" />}
-      {citations.map(({ sura, suraName, from, to }) => (
-        <Text key={`${sura}:${from}`} variant="heading" align="center">
-          {t(from === to ? 'aya' : 'ayat', { sura: suraNameIn(language, suraName), from, to })}
+    <View style={styles.hidden}>
+      <View style={styles.title}>
+        <Icon icon={EyeOff} size={18} tone="secondary" />
+        <Text variant="caption" bold tone="secondary" style={styles.words}>
+          {t('fromMemory')}
         </Text>
+      </View>
+      {citations.map((citation) => (
+        <View accessible key={`${citation.sura}:${citation.from}`}>
+          <Text variant="heading" align="center">
+            {suraNameIn(language, citation.suraName)}
+          </Text>
+          <Text align="center">{rangeOf(citation)}</Text>
+        </View>
       ))}
       {ends !== undefined && (
         <Text variant="quran" size={22} align="center">
           {ends}
         </Text>
       )}
-      <Text align="center">{t('fromMemory')}</Text>
     </View>
   );
 }
@@ -38,9 +47,10 @@ const useStyles = makeStyles(({ colours }) => ({
   hidden: {
     alignItems: 'center',
     gap: SPACE.sm,
-    padding: SPACE.lg,
+    padding: SPACE.md,
     borderRadius: RADIUS.md,
     backgroundColor: colours.secondary.tint,
   },
-  close: { gap: 0, padding: 12 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, maxWidth: '100%' },
+  words: { flexShrink: 1 },
 }));

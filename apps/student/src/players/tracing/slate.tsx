@@ -9,7 +9,7 @@ import { makeStyles } from '../../ui';
 import { Ink } from './ink';
 import type { LetterWindow } from './letter-window';
 
-const LARGEST_SIDE = 440;
+const LARGEST_SIDE = 560;
 /** Leaves part of a short screen to scroll by. */
 const SHARE_OF_HEIGHT = 0.55;
 

@@ -1,21 +1,32 @@
-import { bindSigns, citationOf, toArabicDigits, type Aya, type Passage } from '@icc/domain';
+import {
+  bindSigns,
+  citationOf,
+  directionOf,
+  toArabicDigits,
+  type Aya,
+  type Passage,
+} from '@icc/domain';
 import { SIZE, SPACE } from '@icc/theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
+import { useLanguage } from '../../i18n';
 import { Tappable } from '../tappable';
 import { Text } from '../text';
 import { makeStyles } from '../theme';
 import { BASMALA, opensWithBasmala } from './basmala';
+import { useAyaRange } from './use-aya-range';
 
 const END_OF_AYA = '\u06dd';
 
 // A lesson lists these three parts one by one, so that it draws only the ayat in view.
 
 export function PassageHead({ passage, children }: { passage: Passage; children?: ReactNode }) {
-  const { t } = useTranslation('quran');
   const styles = useStyles();
-  const { suraName, from, to } = citationOf(passage);
+  const citation = citationOf(passage);
+  const { suraName } = citation;
+  const range = useAyaRange()(citation);
+  const readsArabic = directionOf(useLanguage()) === 'rtl';
 
   return (
     <View>
@@ -24,9 +35,7 @@ export function PassageHead({ passage, children }: { passage: Passage; children?
           {`سورة ${suraName.arabic}`}
         </Text>
         <Text variant="caption" tone="muted" align="center">
-          {from === to
-            ? t('aya', { sura: suraName.latin, from })
-            : t('ayat', { sura: suraName.latin, from, to })}
+          {readsArabic ? range : `${suraName.latin} · ${range}`}
         </Text>
       </View>
       {children && <View style={styles.aside}>{children}</View>}
@@ -94,8 +103,8 @@ const useStyles = makeStyles(({ colours }) => ({
   },
   credit: {
     alignSelf: 'center',
-    justifyContent: 'center',
     minHeight: SIZE.target,
+    paddingTop: SPACE.md,
     marginTop: -20,
     marginBottom: -SPACE.sm,
   },

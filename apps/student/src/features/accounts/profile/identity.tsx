@@ -1,13 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { nameSchema } from '@icc/api';
 import { record } from '@icc/domain';
-import { SPACE } from '@icc/theme';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton, Notice, Sheet, Text } from '../../../ui';
+import { Button, IconButton, Notice, Sheet, Text, useIsCramped } from '../../../ui';
 import { FormField, useSubmission } from '../../../ui/form';
 import { Avatar } from '../../family/avatar';
 import { useAccount, useAccountKeeper, useUser } from '../account-provider';
@@ -44,11 +43,12 @@ export function Identity() {
   const user = useUser();
   const { account } = useAccount();
   const [isEditing, setEditing] = useState(false);
+  const isCramped = useIsCramped();
   const close = () => setEditing(false);
 
   return (
     <View style={styles.identity}>
-      <Avatar user={user} size={64} />
+      {!isCramped && <Avatar user={user} size={64} />}
       <View style={styles.names}>
         <Text variant="heading">{user.displayName}</Text>
         <Text variant="caption" tone="muted">
@@ -64,6 +64,6 @@ export function Identity() {
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center' },
-  names: { flex: 1, marginStart: SPACE.md },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: 12, marginEnd: -12 },
+  names: { flex: 1 },
 });

@@ -11,7 +11,6 @@ import { SpaceUsed } from '../../offline/space-used';
 import { UnsentLink } from '../../offline/unsent-link';
 import { useAccountKeeper, useUser } from '../account-provider';
 import { LanguageChoice } from '../language-choice';
-import { PrivacyLink } from '../privacy-screen';
 import { Identity } from './identity';
 import { QuranCredit } from './quran-credit';
 import { QuranSize } from './quran-size';
@@ -71,7 +70,6 @@ export function ProfileScreen() {
           {t('privacy')}
         </Text>
         <QuranCredit />
-        <PrivacyLink />
       </Section>
       <SignOut />
     </Screen>

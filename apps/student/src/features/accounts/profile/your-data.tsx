@@ -1,14 +1,14 @@
-import { SPACE } from '@icc/theme';
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../ui';
+import { Button, QuietActions } from '../../../ui';
 import { useAccountKeeper } from '../account-provider';
 import { PasswordSheet } from '../password-sheet';
+import { PrivacyLink } from '../privacy-screen';
 
 export function YourData() {
   const { t } = useTranslation('accounts');
@@ -22,7 +22,8 @@ export function YourData() {
   }
 
   return (
-    <View style={styles.actions}>
+    <QuietActions>
+      <PrivacyLink icon={ShieldCheck} />
       <Button
         variant="plain"
         icon={Download}
@@ -44,10 +45,6 @@ export function YourData() {
         onConfirm={download}
         onClose={() => setAsking(false)}
       />
-    </View>
+    </QuietActions>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { alignItems: 'flex-start', marginHorizontal: -SPACE.sm },
-});

@@ -1,14 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { emailSchema, typedPasswordSchema } from '@icc/api';
 import { record } from '@icc/domain';
-import { SPACE } from '@icc/theme';
 import { router, type Href } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button, goBack } from '../../../ui';
+import { Button, goBack, QuietActions } from '../../../ui';
 import { FormField, FormScreen } from '../../../ui/form';
 import { useAccountFields } from '../use-account-fields';
 import { typedEmail, useSignIn } from './use-sign-in';
@@ -49,7 +47,7 @@ export function SignInScreen() {
         enterKeyHint="done"
         onSubmitEditing={submission.submit}
       />
-      <View style={styles.otherWays}>
+      <QuietActions>
         <Button
           variant="plain"
           icon={Mail}
@@ -62,11 +60,7 @@ export function SignInScreen() {
           label={t('signIn.forgot')}
           onPress={() => continueAt('/welcome/reset')}
         />
-      </View>
+      </QuietActions>
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  otherWays: { alignItems: 'flex-start', marginHorizontal: -SPACE.sm },
-});

@@ -2,7 +2,6 @@ import {
   bindSigns,
   blockProblems,
   localiseRichText,
-  textDirection,
   type Block,
   type Localised,
 } from '@icc/domain';
@@ -74,7 +73,7 @@ function Caption({ caption }: { caption: Localised }) {
   if (!text) return null;
   return (
     <Text tone="muted" direction="auto" align={alignmentOf(text)} style={styles.caption}>
-      {textDirection(text) === 'rtl' ? text : withArabicEnlarged(text)}
+      {withArabicEnlarged(text)}
     </Text>
   );
 }

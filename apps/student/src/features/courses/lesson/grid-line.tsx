@@ -12,7 +12,7 @@ function Cell({ cell, size, isPointedAt }: { cell: GridCell; size: number; isPoi
   const styles = useStyles();
   const { play, isPlaying } = useSound(cell.audio);
   const text = (
-    <Text variant="letter" size={size} align="center" maxFontSizeMultiplier={1.2}>
+    <Text variant="letter" size={size} align="center">
       {cell.text}
     </Text>
   );

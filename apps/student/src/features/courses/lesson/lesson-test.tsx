@@ -50,7 +50,6 @@ export function LessonTest({ lesson, questions }: { lesson: Lesson; questions: n
     <>
       {typeof score?.percent === 'number' && (
         <Badge
-          tone="secondary"
           label={t(score.isFinal ? 'progress:score' : 'progress:scoreSoFar', {
             percent: score.percent,
           })}

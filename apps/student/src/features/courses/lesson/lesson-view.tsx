@@ -90,6 +90,6 @@ export function LessonView(props: LessonViewProps) {
 
 const styles = StyleSheet.create({
   title: { paddingTop: SPACE.sm, marginBottom: -SPACE.md },
-  practice: { paddingTop: SPACE.xl + SPACE.sm, paddingBottom: SPACE.xs },
+  practice: { paddingTop: SPACE.xl + SPACE.sm, paddingBottom: 12 },
   ending: { gap: SPACE.lg, paddingTop: SPACE.xl, paddingBottom: SPACE.xxl + SPACE.md },
 });

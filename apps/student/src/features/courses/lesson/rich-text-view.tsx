@@ -29,7 +29,7 @@ function ParagraphView({ paragraph, marker }: { paragraph: Paragraph; marker: st
             bold={isHeading || bold}
             style={italic && !hasArabic(text) && styles.italic}
           >
-            {direction === 'rtl' ? text : withArabicEnlarged(text, bold)}
+            {withArabicEnlarged(text, direction, bold)}
           </Text>
         ))}
       </Text>

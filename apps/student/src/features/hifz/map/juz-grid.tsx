@@ -1,12 +1,11 @@
 import type { HifzMap } from '@icc/api';
-import { cite } from '@icc/domain';
 import { SPACE } from '@icc/theme';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useLanguage } from '../../../i18n';
-import { Icon, Khatam, makeStyles, Sheet, Tappable, Text } from '../../../ui';
-import { StateBadges, StateBar, tally, type Suras } from './states';
+import { Icon, Khatam, makeStyles, Sheet, Tappable, useIsTablet } from '../../../ui';
+import { StateBar, tally, type Suras } from './states';
+import { SuraStates } from './sura-states';
 
 function JuzStar({
   number,
@@ -20,6 +19,7 @@ function JuzStar({
   const { t } = useTranslation('hifz');
   const styles = useStyles();
   const { states, known, total } = tally(suras);
+  const size = useIsTablet() ? 68 : 46;
   const worst = states.at(-1);
   const begun = known === total ? 'filled' : 'tinted';
   const counts = states.map((state) => t(`map.${state.name}`, { number: state.number }));
@@ -31,7 +31,7 @@ function JuzStar({
     >
       <View>
         <Khatam
-          size={46}
+          size={size}
           label={String(number)}
           look={worst ? begun : 'outlined'}
           tone={worst ? 'primary' : 'muted'}
@@ -51,7 +51,6 @@ function JuzStar({
 export function JuzGrid({ map }: { map: HifzMap }) {
   const { t } = useTranslation('hifz');
   const styles = useStyles();
-  const language = useLanguage();
   const [{ number, isOpen }, setSheet] = useState({ number: 1, isOpen: false });
   return (
     <View style={styles.grid}>
@@ -68,20 +67,7 @@ export function JuzGrid({ map }: { map: HifzMap }) {
         title={t('map.juz', { number })}
         onClose={() => setSheet({ number, isOpen: false })}
       >
-        {map[number - 1]?.map((sura) => (
-          <View
-            key={sura.sura}
-            role="group"
-            aria-label={cite([sura], language)}
-            style={styles.sura}
-          >
-            <View style={styles.names}>
-              <Text variant="label">{cite([sura], language)}</Text>
-              <StateBadges suras={[sura]} />
-            </View>
-            <StateBar suras={[sura]} />
-          </View>
-        ))}
+        <SuraStates suras={map[number - 1] ?? []} />
       </Sheet>
     </View>
   );
@@ -98,12 +84,4 @@ const useStyles = makeStyles(({ colours }) => ({
     backgroundColor: colours.surface,
   },
   bar: { width: 36, height: 6 },
-  sura: { gap: 6 },
-  names: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACE.xs,
-  },
 }));

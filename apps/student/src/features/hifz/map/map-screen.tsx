@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCachedQuery, useStudent } from '../../../offline';
 import {
-  Button,
   Column,
   goBack,
   Header,
   List,
-  Notice,
+  MorePages,
   PendingState,
   Screen,
   SyncTag,
@@ -22,7 +21,7 @@ import { StateBadges, tally } from './states';
 import { WordRow } from './word-row';
 
 export function MapScreen() {
-  const { t } = useTranslation(['hifz', 'common']);
+  const { t } = useTranslation('hifz');
   const { classId } = useLocalSearchParams<{ classId: string }>();
   const { reads } = useStudent();
   const read = useCachedQuery(reads.hifzMap(classId));
@@ -60,17 +59,6 @@ export function MapScreen() {
       </View>
     </Column>
   );
-  const more = (further.data ? further.hasNextPage : next !== undefined) && (
-    <Column>
-      {further.isError && <Notice message={t('common:failure.unreachable.message')} />}
-      <Button
-        variant="plain"
-        label={t('map.more')}
-        isBusy={further.isFetching}
-        onPress={() => void further.fetchNextPage()}
-      />
-    </Column>
-  );
 
   return (
     <Screen ground="surface" scroll={false} header={header}>
@@ -80,7 +68,9 @@ export function MapScreen() {
         renderItem={({ item }) => <WordRow watched={item} />}
         onRefresh={read.refetch}
         ListHeaderComponent={opening}
-        ListFooterComponent={more || null}
+        ListFooterComponent={
+          <MorePages label={t('map.more')} hasSecond={next !== undefined} later={further} />
+        }
       />
     </Screen>
   );

@@ -1,11 +1,11 @@
 import type { HifzMap } from '@icc/api';
-import { RADIUS, SPACE } from '@icc/theme';
+import { RADIUS } from '@icc/theme';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, edgeOf, makeStyles, useTheme } from '../../../ui';
+import { Badge, Badges, edgeOf, makeStyles, useTheme } from '../../../ui';
 
 export type Suras = HifzMap[number];
 
@@ -49,15 +49,14 @@ export function StateBar({ suras }: { suras: Suras }) {
 
 export function StateBadges({ suras }: { suras: Suras }) {
   const { t } = useTranslation('hifz');
-  const styles = useStyles();
   const { states } = tally(suras);
   if (states.length === 0) return null;
   return (
-    <View style={styles.badges}>
+    <Badges>
       {states.map(({ name, number, ...look }) => (
         <Badge key={name} {...look} label={t(`map.${name}`, { number })} />
       ))}
-    </View>
+    </Badges>
   );
 }
 
@@ -70,5 +69,4 @@ const useStyles = makeStyles(({ colours }) => ({
     borderRadius: RADIUS.round,
     backgroundColor: colours.line,
   },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
 }));

@@ -8,8 +8,17 @@ import Mic from 'lucide-react-native/icons/mic';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionBar } from '../../../players';
-import { Button, Column, goBack, Header, IconButton, List, Screen, Text } from '../../../ui';
+import {
+  ActionBar,
+  Button,
+  Column,
+  goBack,
+  Header,
+  IconButton,
+  List,
+  Screen,
+  Text,
+} from '../../../ui';
 import { ToggleChip } from '../../../ui/media/toggle-chip';
 import { PassageFoot, PassageHead } from '../../../ui/quran/passage-view';
 import { isDone, PortionBadge } from '../portion-row';

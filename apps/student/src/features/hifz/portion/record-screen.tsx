@@ -6,8 +6,9 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStudent } from '../../../offline';
+import { ExercisePage } from '../../../players';
 import { RecitationInParts } from '../../../players/recorder/in-parts';
-import { Button, goBack, Header, Notice, Screen, showToast } from '../../../ui';
+import { Button, goBack, Header, Notice, showToast } from '../../../ui';
 import { stopMedia, useIsRecording } from '../../../ui/media';
 import { useBegun } from '../begun';
 import { pathOf } from '../use-portions';
@@ -38,21 +39,22 @@ function Recording({ classId, portion: { unsent, ...portion }, passages }: OpenP
   });
 
   const header = <Header title={t(`kind.${portion.kind}`)} onClose={() => goBack(path)} />;
-  const footer = (
-    <>
-      {(isUnsaved || send.isError) && <Notice tone="wrong" message={t('work:notSaved')} />}
-      <Button
-        label={t('work:send')}
-        endIcon={SendHorizontal}
-        isBusy={send.isPending}
-        disabled={isRecording || recordingsIn(answer).length < parts.length}
-        onPress={() => send.mutate()}
-      />
-    </>
+  const action = (
+    <Button
+      label={t('work:send')}
+      endIcon={SendHorizontal}
+      isBusy={send.isPending}
+      disabled={isRecording || recordingsIn(answer).length < parts.length}
+      onPress={() => send.mutate()}
+    />
   );
 
   return (
-    <Screen ground="surface" header={header} footer={footer}>
+    <ExercisePage
+      header={header}
+      notice={(isUnsaved || send.isError) && <Notice tone="wrong" message={t('work:notSaved')} />}
+      action={action}
+    >
       <RecitationInParts
         {...{ parts, answer }}
         readOnly={false}
@@ -60,7 +62,7 @@ function Recording({ classId, portion: { unsent, ...portion }, passages }: OpenP
           void kept.set(path, { id: randomUUID(), classId, portion, answer: changed })
         }
       />
-    </Screen>
+    </ExercisePage>
   );
 }
 

@@ -7,7 +7,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { Column, Header, makeStyles, ThemeProvider, useLocalise } from '../../../ui';
+import {
+  Column,
+  Header,
+  makeStyles,
+  MostTextScale,
+  PINNED_TEXT_SCALE,
+  ThemeProvider,
+  useLocalise,
+} from '../../../ui';
 import { KeepAwake } from '../../../ui/media';
 import { Board } from './board';
 import { Controls } from './controls';
@@ -33,7 +41,11 @@ export function RoomView({ room, joined, sessionId }: RoomViewProps) {
   const { width, height } = useWindowDimensions();
   const isWide = width > height;
   const boardWidth = isWide ? width * BOARD_SHARE : width;
-  const controls = <Controls room={room} sessionId={sessionId} />;
+  const controls = (
+    <MostTextScale value={PINNED_TEXT_SCALE}>
+      <Controls room={room} sessionId={sessionId} />
+    </MostTextScale>
+  );
 
   return (
     <View style={styles.room}>

@@ -4,7 +4,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useStore } from 'zustand';
-import { initialOf, Khatam, makeStyles, Text } from '../../../ui';
+import { initialOf, Khatam, makeStyles, MostTextScale, PINNED_TEXT_SCALE, Text } from '../../../ui';
 
 /** Stands where the teacher's picture would be. */
 function Portrait({ name }: { name: string | undefined }) {
@@ -35,21 +35,23 @@ export function Stage({ room, style, children }: ViewProps & { room: Room }) {
   const inset = pictures.find((feed) => feed !== main);
 
   return (
-    <View role="region" aria-label={t('room')} style={[styles.stage, style]}>
-      {call && main ? (
-        <View style={StyleSheet.absoluteFill}>
-          <call.View feed={main} fit="contain" />
-        </View>
-      ) : (
-        snapshot && <Portrait name={snapshot.teachers[0]} />
-      )}
-      {call && inset && (
-        <View style={styles.inset}>
-          <call.View feed={inset} fit="cover" />
-        </View>
-      )}
-      {children}
-    </View>
+    <MostTextScale value={PINNED_TEXT_SCALE}>
+      <View role="region" aria-label={t('room')} style={[styles.stage, style]}>
+        {call && main ? (
+          <View style={StyleSheet.absoluteFill}>
+            <call.View feed={main} fit="contain" />
+          </View>
+        ) : (
+          snapshot && <Portrait name={snapshot.teachers[0]} />
+        )}
+        {call && inset && (
+          <View style={styles.inset}>
+            <call.View feed={inset} fit="cover" />
+          </View>
+        )}
+        {children}
+      </View>
+    </MostTextScale>
   );
 }
 

@@ -4,8 +4,8 @@ import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useImperativeHandle, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, makeStyles, Tappable, Text } from '../../../ui';
+import { StyleSheet, View } from 'react-native';
+import { Icon, TappableRow, Text } from '../../../ui';
 import { stopMedia } from '../../../ui/media';
 import { usePinPlayback } from './use-pin-playback';
 
@@ -24,53 +24,45 @@ interface PinRowProps {
 
 export function PinRow({ pin, recordings, isChosen, onChoose, ref }: PinRowProps) {
   const { t } = useTranslation(['review', 'players']);
-  const styles = useStyles();
   const { canPlay, play, speaker } = usePinPlayback(pin, recordings);
   const { word, category, rule, text } = pin;
   const speaking = isChosen && speaker;
   useImperativeHandle(ref, () => ({ play }));
 
+  const pinned = word && (
+    <Text variant={word.sura ? 'quran' : 'arabic'} size={24} tone="wrong">
+      {word.text}
+    </Text>
+  );
+  const sound = canPlay && (
+    <View style={styles.speaker}>
+      <Icon icon={speaking ? AudioLines : Volume2} tone="primary" />
+      {speaking && (
+        <Text variant="caption" size={12} bold tone="primary" maxFontSizeMultiplier={1.2}>
+          {t(`speaker.${speaking}`)}
+        </Text>
+      )}
+    </View>
+  );
+
   return (
-    <Tappable
+    <TappableRow
+      role="button"
       disabled={!canPlay}
       onPress={speaking ? () => void stopMedia() : onChoose}
+      start={pinned}
+      end={sound}
       style={styles.row}
     >
-      {word && (
-        <Text variant={word.sura ? 'quran' : 'arabic'} size={24} tone="wrong">
-          {word.text}
-        </Text>
-      )}
-      <View style={styles.words}>
-        <Text variant="label">
-          {rule ? t(`players:tajweed.rules.${rule}`) : t(`category.${category}`)}
-        </Text>
-        {text !== '' && <Text size={15}>{text}</Text>}
-      </View>
-      {canPlay && (
-        <View style={styles.speaker}>
-          <Icon icon={speaking ? AudioLines : Volume2} tone="primary" />
-          {speaking && (
-            <Text variant="caption" size={12} bold tone="primary">
-              {t(`speaker.${speaking}`)}
-            </Text>
-          )}
-        </View>
-      )}
-    </Tappable>
+      <Text variant="label">
+        {rule ? t(`players:tajweed.rules.${rule}`) : t(`category.${category}`)}
+      </Text>
+      {text !== '' && <Text size={15}>{text}</Text>}
+    </TappableRow>
   );
 }
 
-const useStyles = makeStyles(({ colours }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: 60,
-    paddingVertical: SPACE.xs,
-    borderTopWidth: 1,
-    borderColor: colours.line,
-  },
-  words: { flex: 1 },
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACE.xs },
   speaker: { alignItems: 'center', minWidth: 52 },
-}));
+});

@@ -40,5 +40,5 @@ export function Feedback({ marked: { outcome, parts }, isUnsent, children }: Fee
 const styles = StyleSheet.create({
   feedback: { paddingHorizontal: SPACE.md, paddingVertical: 12, borderRadius: RADIUS.md },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexBasis: '50%' },
 });

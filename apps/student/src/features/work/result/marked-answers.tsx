@@ -104,7 +104,7 @@ export function MarkedAnswers({
         <MarkedQuestion item={item} number={index + 1} forTeacher={forTeacher} />
       )}
       ListHeaderComponent={header}
-      ListEmptyComponent={placeholder}
+      ListEmptyComponent={<Column>{placeholder}</Column>}
     />
   );
 }

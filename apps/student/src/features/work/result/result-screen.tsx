@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCachedQuery, usePendingWork, useStudent, type Lesson } from '../../../offline';
 import {
+  ActionBar,
   Button,
   Column,
   goBack,
@@ -13,7 +14,6 @@ import {
   Screen,
   useLocalise,
 } from '../../../ui';
-import { ActionBar } from '../../../players';
 import { useKeepMedia } from '../../media';
 import { LessonGate, pathOf } from '../lesson-gate';
 import { testStanding } from '../standing';

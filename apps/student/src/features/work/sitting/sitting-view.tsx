@@ -3,6 +3,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { ExercisePage, ExerciseView, isAnswered } from '../../../players';
 import { Button, IconButton, Notice } from '../../../ui';
@@ -51,6 +52,7 @@ export function SittingView({ sitting, onSend, onClose }: SittingViewProps) {
       <IconButton
         icon={ListChecks}
         label={t('test.allQuestions')}
+        style={styles.inHeader}
         onPress={() => goTo(index, true)}
       />
     </>
@@ -87,3 +89,5 @@ export function SittingView({ sitting, onSend, onClose }: SittingViewProps) {
     </ExercisePage>
   );
 }
+
+const styles = StyleSheet.create({ inHeader: { marginEnd: -12 } });

@@ -4,7 +4,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from '../../../ui';
+import { Icon, Text, useIsCramped } from '../../../ui';
 
 export interface TestFactsProps {
   questions: number;
@@ -14,6 +14,7 @@ export interface TestFactsProps {
 
 export function TestFacts({ questions, minutes, triesLeft }: TestFactsProps) {
   const { t } = useTranslation('work', { keyPrefix: 'test' });
+  const isStacked = useIsCramped();
   const facts = [
     { icon: ListChecks, text: t('questions', { count: questions }) },
     { icon: Timer, text: minutes === null ? t('untimed') : t('minutes', { count: minutes }) },
@@ -21,11 +22,11 @@ export function TestFacts({ questions, minutes, triesLeft }: TestFactsProps) {
   ];
 
   return (
-    <View style={styles.facts}>
+    <View style={isStacked ? styles.stack : styles.facts}>
       {facts.map(({ icon, text }) => (
-        <View key={text} style={styles.fact}>
+        <View key={text} style={[styles.fact, isStacked && styles.line]}>
           <Icon icon={icon} tone="primary" />
-          <Text variant="caption" align="center">
+          <Text variant="caption" align={isStacked ? 'start' : 'center'} style={styles.words}>
             {text}
           </Text>
         </View>
@@ -37,4 +38,7 @@ export function TestFacts({ questions, minutes, triesLeft }: TestFactsProps) {
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', gap: SPACE.sm },
   fact: { alignItems: 'center', gap: SPACE.xs },
+  stack: { gap: SPACE.sm, paddingHorizontal: 12 },
+  line: { flexDirection: 'row', gap: 12 },
+  words: { flexShrink: 1 },
 });
