@@ -1,25 +1,3 @@
-import { build } from 'esbuild';
+import { bundleServer } from './bundle';
 
-await build({
-  entryPoints: {
-    main: 'main.ts',
-    'marking-worker': 'src/features/work/marking/marking-worker.ts',
-    'media-worker': 'src/features/media/worker/media-worker.ts',
-  },
-  outdir: 'dist',
-  bundle: true,
-  platform: 'node',
-  format: 'esm',
-  target: 'node20',
-  sourcemap: true,
-  plugins: [
-    {
-      // Our own workspaces are TypeScript source, so they alone are bundled.
-      name: 'leave-npm-packages',
-      setup: (plugin) =>
-        plugin.onResolve({ filter: /^[^./]/ }, ({ path, kind }) =>
-          kind === 'entry-point' || path.startsWith('@icc/') ? undefined : { external: true },
-        ),
-    },
-  ],
-});
+await bundleServer('main.ts', 'dist');

@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import type { Api } from '@icc/api';
 import { linesOf, type AyaRange, type HifzPlan } from '@icc/domain';
-import type { OpenClass } from './open-institute';
+
+interface Circle {
+  id: string;
+  teacher: { api: Api };
+}
 
 /** The sura that each student has reached, coming from an-Nas. */
 const REACHED = [87, 99, 78, 93, 67, 103, 83, 89, 72];
 const AL_KAFIRUN = { sura: 109, from: 1, to: 6 };
 const DAY_MS = 86_400_000;
 
-async function hearYesterday(
-  { teacher, id: classId }: OpenClass,
-  studentId: string,
-  range: AyaRange,
-) {
+async function hearYesterday({ teacher, id: classId }: Circle, studentId: string, range: AyaRange) {
   const { passage } = await teacher.api.quran.passage(range);
   const slip = { category: 'memory', rule: null, voice: null, atMs: null } as const;
   const word = linesOf([passage])[3]?.[2] ?? null;
@@ -27,14 +28,14 @@ async function hearYesterday(
 }
 
 /** A circle in which everyone is at a different place. */
-export async function memorise(circle: OpenClass) {
+export async function memorise(circle: Circle, reached = REACHED) {
   const { hifz, quran } = circle.teacher.api;
   const classId = circle.id;
   const { suras } = await quran.suras();
   await hifz.setHifz({ classId, isOn: true });
 
   for (const [place, { id: studentId }] of (await hifz.hifzClass({ classId })).students.entries()) {
-    const sura = REACHED[place] ?? 96;
+    const sura = reached[place] ?? 96;
     const plan: HifzPlan = {
       direction: 'fromNas',
       start: { sura, aya: 1 },

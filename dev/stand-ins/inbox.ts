@@ -32,5 +32,5 @@ export function createInbox() {
 
 export type Inbox = ReturnType<typeof createInbox>;
 
-export const codeIn = ({ text }: Mail): string => /^\d{6}$/m.exec(text)?.[0] ?? '';
-export const linkIn = ({ text }: Mail): string => /^http\S+/m.exec(text)?.[0] ?? '';
+export const codeIn = ({ text }: Pick<Mail, 'text'>) => /^\d{6}$/m.exec(text)?.[0] ?? '';
+export const linkIn = ({ text }: Pick<Mail, 'text'>) => /^http\S+/m.exec(text)?.[0] ?? '';
