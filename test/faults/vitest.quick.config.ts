@@ -5,8 +5,8 @@ export default defineProject({
   root: import.meta.dirname,
   test: {
     name: 'faults',
-    include: ['inputs.test.ts', 'outbox.test.ts'],
-    provide: { families: 2, writesPerFamily: 100, variantsPerInput: 3 },
+    include: ['{inputs,exercises,outbox}.test.ts'],
+    provide: { families: 2, writesPerFamily: 100, variantsPerInput: 3, shareOfRoutes: [0, 1] },
     globalSetup: '../../apps/server/test/template-database.ts',
     execArgv: ['--import', new URL('../../dev/typescript-in-workers.js', import.meta.url).href],
     testTimeout: 300_000,

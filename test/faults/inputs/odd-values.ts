@@ -89,12 +89,12 @@ export function* variantsOf(declared, value, seed, path = '') {
   }
 }
 
-const idsIn = (value) => [...new Set(JSON.stringify(value).match(/\w{8}(-\w{4}){3}-\w{12}/g))];
+export const idsIn = (value) => [...new Set(JSON.stringify(value).match(/\w{8}(-\w{4}){3}-\w{12}/g))];
 
-/** Copies of a valid input, each with one of its ids swapped for one that `others` names. */
-export const mixUpsOf = (valid, others) =>
+/** Copies of a valid input, each with one of its ids swapped for another. */
+export const mixUpsOf = (valid, otherIds) =>
   idsIn(valid).flatMap((id) =>
-    idsIn(others).map((odd) => ({
+    otherIds.map((odd) => ({
       path: new RegExp(`(\\w+)\\W+${id}`).exec(JSON.stringify(valid))[1],
       odd,
       input: JSON.parse(JSON.stringify(valid).replace(id, odd)),
