@@ -1,8 +1,7 @@
 import { string, type InferType } from 'yup';
 import { LIMITS } from '../limits';
 import { record } from '../validation/fields';
-import { exerciseProblems } from './exercise';
-import { exercisesSchema, problemsAt, type Problem } from './lesson';
+import { exercisesSchema, problemsAt, problemsAtExercise, type Problem } from './lesson';
 import { hasText, localisedText } from './localised';
 import { audioSchema } from './media';
 import { problemsWhere } from './problems';
@@ -36,15 +35,14 @@ export const newHomeworkDraft = (title: HomeworkDraft['title']): HomeworkDraft =
   dueAt: null,
 });
 
-export function homeworkProblems(draft: HomeworkDraft): Problem[] {
-  const { title, instructions, voice, exercises, dueAt } = draft;
+export function homeworkProblems(
+  { title, instructions, voice, exercises, dueAt }: HomeworkDraft,
+  byExercise = exercises.map(problemsAtExercise),
+): Problem[] {
   const own = problemsWhere({
     noHomeworkTitle: !hasText(title),
     emptyHomework: !hasText(instructions) && !voice && exercises.length === 0,
     noDueTime: !dueAt,
   });
-  return [
-    ...problemsAt(null, own),
-    ...exercises.flatMap((exercise) => problemsAt(exercise.id, exerciseProblems(exercise))),
-  ];
+  return [...problemsAt(null, own), ...byExercise.flat()];
 }

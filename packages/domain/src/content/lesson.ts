@@ -2,7 +2,7 @@ import type { InferType } from 'yup';
 import { LIMITS } from '../limits';
 import { integer, list, record } from '../validation/fields';
 import { blockProblems, blockSchema } from './blocks';
-import { exerciseProblems, exerciseSchema } from './exercise';
+import { exerciseProblems, exerciseSchema, type Exercise } from './exercise';
 import { hasText, localisedText } from './localised';
 import { problemsWhere, type ProblemCode } from './problems';
 
@@ -48,11 +48,18 @@ export interface Problem {
 export const problemsAt = (targetId: string | null, codes: ProblemCode[]): Problem[] =>
   codes.map((code) => ({ code, targetId }));
 
-export function lessonProblems({ title, blocks, exercises }: LessonDraft): Problem[] {
+export const problemsAtExercise = (exercise: Exercise) =>
+  problemsAt(exercise.id, exerciseProblems(exercise));
+
+/** Long exercises take a while to check, so a caller may have done that one at a time. */
+export function lessonProblems(
+  { title, blocks, exercises }: LessonDraft,
+  byExercise = exercises.map(problemsAtExercise),
+): Problem[] {
   const emptyLesson = blocks.length + exercises.length === 0;
   return [
     ...problemsAt(null, problemsWhere({ noTitle: !hasText(title), emptyLesson })),
     ...blocks.flatMap((block) => problemsAt(block.id, blockProblems(block))),
-    ...exercises.flatMap((exercise) => problemsAt(exercise.id, exerciseProblems(exercise))),
+    ...byExercise.flat(),
   ];
 }

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { disguiseExercise, type Exercise } from '@icc/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connect';
+import { mapInTurn } from '../../platform/in-turn';
 import { secureRandom } from '../../platform/secrets';
 
 /** A published exercise with its key, which only the server and teachers may hold. */
@@ -30,7 +31,7 @@ type Owner = { lessonId: string } | { homeworkId: string };
 
 /** Stores each exercise unless it is stored already, and returns the revisions' ids in order. */
 export async function reviseExercises(db: Database, owner: Owner, exercises: Exercise[]) {
-  const rows = exercises.map((exercise) => {
+  const rows = await mapInTurn(exercises, (exercise) => {
     const { id: exerciseId, ...published } = disguiseExercise(exercise, secureRandom);
     const sourceHash = createHash('sha256').update(JSON.stringify(exercise)).digest('base64url');
     return { ...published, ...owner, exerciseId, sourceHash };

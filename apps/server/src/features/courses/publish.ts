@@ -3,6 +3,7 @@ import {
   lessonProblems,
   mediaIdsIn,
   passagesIn,
+  problemsAtExercise,
   type Block,
   type Exercise,
   type LessonDraft,
@@ -11,6 +12,7 @@ import {
 import type { Teacher } from '../../platform/caller';
 import { anyOf } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
+import { mapInTurn } from '../../platform/in-turn';
 import { forTeacher } from '../../platform/routes';
 import { ensureCurrent } from '../../platform/versions';
 import { alreadyInHomework } from '../homework/apart-from-tests';
@@ -34,7 +36,7 @@ export async function passageProblems(items: (Block | Exercise)[]) {
 async function ensurePublishable(tx: Database, courseId: string, draft: LessonDraft) {
   const items = [...draft.blocks, ...draft.exercises];
   const problems = [
-    ...lessonProblems(draft),
+    ...lessonProblems(draft, await mapInTurn(draft.exercises, problemsAtExercise)),
     ...(await passageProblems(items)),
     ...(await alreadyInHomework(tx, courseId, draft.exercises)),
   ];

@@ -1,8 +1,9 @@
 import { refusal, type Inputs } from '@icc/api';
-import { homeworkProblems, mediaIdsIn, type HomeworkDraft } from '@icc/domain';
+import { homeworkProblems, mediaIdsIn, problemsAtExercise, type HomeworkDraft } from '@icc/domain';
 import type { Teacher } from '../../platform/caller';
 import { anyOf } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
+import { mapInTurn } from '../../platform/in-turn';
 import { ensureCurrent } from '../../platform/versions';
 import { draftState } from '../courses/columns';
 import { reviseExercises } from '../courses/exercise-revisions';
@@ -20,7 +21,7 @@ async function publishDraft(
 ) {
   const { exercises, dueAt, ...content } = draft;
   const problems = [
-    ...homeworkProblems(draft),
+    ...homeworkProblems(draft, await mapInTurn(exercises, problemsAtExercise)),
     ...(await passageProblems(exercises)),
     ...(await alreadyInTests(tx, courseId, exercises)),
   ];

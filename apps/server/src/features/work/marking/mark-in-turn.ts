@@ -1,5 +1,4 @@
 import { availableParallelism } from 'node:os';
-import { setImmediate } from 'node:timers/promises';
 import {
   isAutoMarked,
   markAnswer,
@@ -9,12 +8,11 @@ import {
   type Exercise,
 } from '@icc/domain';
 import { Piscina } from 'piscina';
+import { inTurn } from '../../../platform/in-turn';
 
 // Up to these sizes, even a mark that is made to be slow takes only some milliseconds.
 const SHORT_ANSWER = 600;
 const SHORT_EXERCISE = 2_000;
-
-const TURN_MS = 5;
 
 const threads = new Piscina<Parameters<typeof markAnswer>, AutoMark | null>({
   filename: new URL('./marking-worker.js', import.meta.url).href,
@@ -40,8 +38,6 @@ const sizeOfExercise = oncePer(({ question, key }: Exercise) => sizeOf([question
 const isLong = (exercise: Exercise, answer: AnswerOf) =>
   sizeOf(answer) > SHORT_ANSWER || sizeOfExercise(exercise) > SHORT_EXERCISE;
 
-let spentMs = 0;
-
 /**
  * `markAnswer`, without holding up other requests: a long answer is marked on another thread, and a
  * run of short ones gives way every few milliseconds. Await each mark before asking for the next.
@@ -50,12 +46,5 @@ export async function markInTurn(exercise: Exercise, answer: AnswerOf | null) {
   if (answer && isAutoMarked(exercise.kind) && isLong(exercise, answer)) {
     return threads.run([exercise, answer]);
   }
-  if (spentMs > TURN_MS) {
-    spentMs = 0;
-    await setImmediate();
-  }
-  const start = performance.now();
-  const mark = markAnswer(exercise, answer);
-  spentMs += performance.now() - start;
-  return mark;
+  return inTurn(() => markAnswer(exercise, answer));
 }
