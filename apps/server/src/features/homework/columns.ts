@@ -22,15 +22,17 @@ export const handInsBy = (studentId: Expression<string> = eb.ref('membership.use
     .whereRef('submission.homeworkId', '=', 'homework.id')
     .where('submission.userId', '=', studentId);
 
+/** True of a student's first hand-in. Written as the index that serves it is. */
+export const isCounted = sql<boolean>`not submission."isSurplus"`;
+
 export const countedHandIn = (studentId?: Expression<string>) =>
   jsonObjectFrom(
     handInsBy(studentId)
-      // Written as the index that serves it is.
-      .where(sql<boolean>`not submission."isSurplus"`)
+      .where(isCounted)
       .select([...submissionColumns, isLate.as('isLate')]),
   ).$castTo<HandIn | null>();
 
-export const isToDo = sql<boolean>`not ${exists(handInsBy())}`;
+export const isToDo = sql<boolean>`not ${exists(handInsBy().where(isCounted))}`;
 
 /** Needs `homework`, its current `homeworkRevision` and the student's `membership`. */
 export const dueColumns = [

@@ -15,14 +15,15 @@ import { rollOf, taughtColumns } from './roll';
 
 const routes = forTeacher.homework;
 
-const PAGE_SIZE = 50;
+const HOMEWORK_IN_PAGE = 20;
+const STUDENTS_IN_PAGE = 50;
 
 export const homeworkList = routes.homeworkList.handler(
   async ({ context: { db, teacher }, input: { after } }) => {
     let page = editableHomework(db, teacher)
       .orderBy('homework.createdAt', 'desc')
       .orderBy('homework.id', 'desc')
-      .limit(PAGE_SIZE + 1)
+      .limit(HOMEWORK_IN_PAGE + 1)
       .select(taughtColumns(teacher));
     if (after) {
       const last = taughtHomework(db, teacher)
@@ -30,8 +31,8 @@ export const homeworkList = routes.homeworkList.handler(
         .select(['homework.createdAt', 'homework.id']);
       page = page.where(sql<boolean>`(homework."createdAt", homework.id) < ${last}`);
     }
-    const { rows, next } = pageOf(await page.execute(), PAGE_SIZE, 'id');
-    return { homework: rows, next };
+    const { rows, next } = pageOf(await page.execute(), HOMEWORK_IN_PAGE, 'id');
+    return { homework: rows.map(({ counts, ...homework }) => ({ ...homework, ...counts })), next };
   },
 );
 
@@ -41,7 +42,7 @@ function studentsOf(db: Database, teacher: Teacher, input: Inputs['homework']['h
     .innerJoin('user', 'user.id', 'roll.userId')
     .orderBy('user.displayName')
     .orderBy('user.id')
-    .limit(PAGE_SIZE + 1)
+    .limit(STUDENTS_IN_PAGE + 1)
     .select(['user.id', 'user.displayName', 'roll.className'])
     .select((eb) => countedHandIn(eb.ref('user.id')).as('handIn'));
   if (!input.after) return page.execute();
@@ -59,13 +60,13 @@ export const handIns = routes.handIns.handler(async ({ context: { db, teacher },
     .where('homeworkId', '=', input.homeworkId)
     .where('classId', 'in', taughtClassIds(db, teacher))
     .select(isoTime(sql`max("remindedAt")`).as('at'));
-  const { remindedAt, ...homework } = found(
+  const { remindedAt, counts, ...homework } = found(
     await oneHomework(db, teacher, input.homeworkId)
       .select([...taughtColumns(teacher), reminded.as('remindedAt')])
       .executeTakeFirst(),
   );
-  const { rows, next } = pageOf(await studentsOf(db, teacher, input), PAGE_SIZE, 'id');
-  return { homework, remindedAt, students: rows, next };
+  const { rows, next } = pageOf(await studentsOf(db, teacher, input), STUDENTS_IN_PAGE, 'id');
+  return { homework: { ...homework, ...counts }, remindedAt, students: rows, next };
 });
 
 /** A hand-in made in another teacher's class shows its score, while its answers stay there. */

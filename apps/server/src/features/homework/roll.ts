@@ -1,10 +1,11 @@
+import type { TaughtHomework } from '@icc/api';
 import { expressionBuilder, sql } from 'kysely';
 import { isSetToMember } from '../../platform/access';
 import type { Teacher } from '../../platform/caller';
-import { countOf, exists } from '../../platform/database/columns';
+import { exists } from '../../platform/database/columns';
 import type { DB } from '../../platform/database/tables';
 import { courseJson, draftState } from '../courses/columns';
-import { dueAt, handInsBy } from './columns';
+import { dueAt, handInsBy, isCounted } from './columns';
 
 const taughtAssignments = (teacher: Teacher) =>
   expressionBuilder<DB, 'homework'>()
@@ -23,9 +24,19 @@ const handedInHere = exists(handInsBy().whereRef('submission.classId', '=', 'mem
 export const rollOf = (teacher: Teacher) =>
   taughtAssignments(teacher)
     .innerJoin('membership', 'membership.classId', 'class.id')
+    .where(sql<boolean>`(assignment."studentId" = membership."userId") is not false`)
     .where((eb) => eb.or([isSetToMember, handedInHere]))
     .distinctOn('membership.userId')
     .select(['membership.userId', 'class.name as className']);
+
+type Counts = Pick<TaughtHomework, 'studentCount' | 'handedInCount'>;
+
+const countsOf = (teacher: Teacher) => sql<Counts>`(
+  select json_build_object('studentCount', count(*), 'handedInCount', count(submission."userId"))
+  from ${rollOf(teacher)} as roll
+  left join submission
+    on (submission."homeworkId", submission."userId") = (homework.id, roll."userId") and ${isCounted}
+)`;
 
 export function taughtColumns(teacher: Teacher) {
   const classNames = taughtAssignments(teacher)
@@ -41,7 +52,6 @@ export function taughtColumns(teacher: Teacher) {
     draftState.as('state'),
     dueAt.$castTo<string | null>().as('dueAt'),
     sql<string[]>`array${classNames}`.as('classNames'),
-    countOf(rollOf(teacher)).as('studentCount'),
-    countOf(rollOf(teacher).where(exists(handInsBy()))).as('handedInCount'),
+    countsOf(teacher).as('counts'),
   ] as const;
 }

@@ -1,6 +1,6 @@
-import type { PushFailure } from '@icc/ports';
+import type { PushFailure, PushTicket } from '@icc/ports';
 import { sql } from 'kysely';
-import { anyOf, fromNow, now } from '../../platform/database/columns';
+import { anyOf, fromNow } from '../../platform/database/columns';
 import { defineJob, type Job } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
 import { unsentPushes } from './unsent';
@@ -8,16 +8,14 @@ import { unsentPushes } from './unsent';
 const PER_CALL = 100;
 const WHEN_RECEIPTS_ARE_READY = { runAt: fromNow('15 minutes') };
 
+type Push = Record<'id' | 'token', string>;
+
 const inCalls = <T>(items: T[]) =>
   Array.from({ length: Math.ceil(items.length / PER_CALL) }, (_, call) =>
     items.slice(call * PER_CALL, (call + 1) * PER_CALL),
   );
 
-async function recordFailure(
-  { db, log }: Services,
-  { id, token }: { id: string; token: string },
-  failure: PushFailure,
-) {
+async function recordFailure({ db, log }: Services, { id, token }: Push, failure: PushFailure) {
   if (failure.status === 'invalidToken') {
     await db.deleteFrom('pushToken').where('token', '=', token).execute();
   } else if (failure.status === 'busy') {
@@ -28,6 +26,21 @@ async function recordFailure(
   }
 }
 
+async function recordTickets(services: Services, pushes: Push[], tickets: PushTicket[]) {
+  const answered = pushes.flatMap(({ id, token }, at) => {
+    const ticket = tickets[at];
+    return ticket ? { id, token, ...ticket } : [];
+  });
+  await sql`
+    update push set "receiptId" = ticket."receiptId", "sentAt" = now()
+    from jsonb_to_recordset(${JSON.stringify(answered)}) as ticket (id uuid, "receiptId" text)
+    where push.id = ticket.id and ticket."receiptId" is not null`.execute(services.db);
+
+  for (const ticket of answered) {
+    if (ticket.status !== 'accepted') await recordFailure(services, ticket, ticket);
+  }
+}
+
 /** Tickets are stored as they come, so a second try sends only what the first did not. */
 export const sendPushes: Job = defineJob('sendPushes', async (services, batchId) => {
   const { db, pushSender } = services;
@@ -35,17 +48,10 @@ export const sendPushes: Job = defineJob('sendPushes', async (services, batchId)
 
   for (const pushes of inCalls(await unsentPushes(db, batchId))) {
     const tickets = (await pushSender?.send(pushes.map(({ message }) => message))) ?? [];
-    for (const [index, push] of pushes.entries()) {
-      const ticket = tickets[index];
-      if (ticket?.status === 'accepted') {
-        const sent = { receiptId: ticket.receiptId, sentAt: now };
-        await db.updateTable('push').set(sent).where('id', '=', push.id).execute();
-      } else if (ticket) {
-        isBusy ||= ticket.status === 'busy';
-        await recordFailure(services, push, ticket);
-      }
-    }
+    await recordTickets(services, pushes, tickets);
+    isBusy ||= tickets.some(({ status }) => status === 'busy');
   }
+
   if (isBusy) throw new Error('The push provider was too busy to take every notification.');
 
   await db
