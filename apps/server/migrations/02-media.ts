@@ -29,4 +29,5 @@ create index on media ("authorId") where "authorId" is not null;
 
 alter table institute
   add "logoId" uuid generated always as ((logo ->> 'mediaId')::uuid) stored references media;
+create index on institute ("logoId");
 `;

@@ -81,4 +81,5 @@ create table "lessonMedia" (
   "isPublished" boolean not null default false,
   primary key ("mediaId", "lessonId")
 );
+create index on "lessonMedia" ("lessonId");
 `;

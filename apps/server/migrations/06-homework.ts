@@ -11,6 +11,7 @@ create table homework (
   check (("revisionId" is null) = ("dueAt" is null))
 );
 create index on homework ("courseId");
+create index on homework ("authorId");
 
 create table "homeworkDraft" (
   "homeworkId" uuid primary key references homework on delete cascade,

@@ -62,4 +62,5 @@ create table "acceptedAnswer" (
   "teacherId" uuid references "user" on delete set null,
   primary key ("exerciseRevisionId", position)
 );
+create index on "acceptedAnswer" ("teacherId");
 `;

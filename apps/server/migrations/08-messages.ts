@@ -19,6 +19,7 @@ create table message (
 );
 create index on message ("studentId", "classId", position) where "studentId" is not null;
 create index on message ("classId", position) where "studentId" is null;
+create index on message ("teacherId") where "teacherId" is not null;
 
 -- Each number is a message's position. A class's teachers share one inbox.
 create table thread (

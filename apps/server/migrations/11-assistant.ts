@@ -24,4 +24,5 @@ create table "assistantDraftMedia" (
   "mediaId" uuid references media on delete cascade,
   primary key ("mediaId", "draftId")
 );
+create index on "assistantDraftMedia" ("draftId");
 `;
