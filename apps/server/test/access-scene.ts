@@ -88,6 +88,7 @@ export async function newScene(world) {
     lessonsByCourse: { studentId, classId },
     lesson: { studentId, classId, lessonId },
     classes: undefined,
+    archivedClasses: { after: classId },
     createClass: { courseId, name: 'Mine' },
     roster: { classId },
     renameClass: { classId, name: 'Changed' },

@@ -22,6 +22,8 @@ export const LIMITS = {
   lessonsPerCourse: 300,
   classesPerTeacher: 200,
   studentsPerClass: 1_000,
+  /** With those who have left, whom its roster, table and record also list. */
+  membersPerClass: 2_000,
   studentsPerAccount: 12,
   classesPerStudent: 50,
   blocksPerLesson: 200,

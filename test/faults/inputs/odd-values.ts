@@ -89,7 +89,9 @@ export function* variantsOf(declared, value, seed, path = '') {
   }
 }
 
-export const idsIn = (value) => [...new Set(JSON.stringify(value).match(/\w{8}(-\w{4}){3}-\w{12}/g))];
+export const idsIn = (value) => [
+  ...new Set(JSON.stringify(value).match(/\w{8}(-\w{4}){3}-\w{12}/g)),
+];
 
 /** Copies of a valid input, each with one of its ids swapped for another. */
 export const mixUpsOf = (valid, otherIds) =>

@@ -55,6 +55,7 @@ export const ROUTES = {
   },
   classes: {
     classes: ['GET', '/classes'],
+    archivedClasses: ['GET', '/archived-classes'],
     createClass: ['POST', '/classes'],
     roster: ['GET', '/classes/{classId}'],
     renameClass: ['PUT', '/classes/{classId}/name'],

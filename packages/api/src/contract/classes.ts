@@ -11,10 +11,19 @@ import { input, output } from './standard-schema';
 const classId = uuid();
 const studentId = uuid();
 
+/** Newest first. */
+const archivedPage = { archived: rows(taughtClassSchema), next: classId.nullable() };
+
 const forTeachers = {
-  classes: route('GET', '/classes', "The teacher's classes").output(
-    output({ classes: rows(taughtClassSchema), archived: rows(taughtClassSchema) }),
-  ),
+  classes: route(
+    'GET',
+    '/classes',
+    "The teacher's classes, and a page of the archived ones",
+  ).output(output({ classes: rows(taughtClassSchema), ...archivedPage })),
+
+  archivedClasses: route('GET', '/archived-classes', 'A later page of the archived classes')
+    .input(input({ after: classId }))
+    .output(output(archivedPage)),
 
   createClass: route('POST', '/classes', 'Create a class with its first code')
     .input(input({ courseId: uuid(), name: nameSchema }))

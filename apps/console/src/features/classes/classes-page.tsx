@@ -19,7 +19,7 @@ export function ClassesPage() {
       actions={hasClasses && <NewClassButton />}
     >
       <Loaded query={query}>
-        {({ classes, archived }) => (
+        {({ classes, ...firstPage }) => (
           <>
             {hasClasses ? (
               <ClassCards classes={classes} />
@@ -28,7 +28,7 @@ export function ClassesPage() {
                 <NewClassButton />
               </EmptyState>
             )}
-            <ArchivedClasses classes={archived} />
+            <ArchivedClasses {...firstPage} />
           </>
         )}
       </Loaded>

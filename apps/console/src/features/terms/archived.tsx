@@ -1,9 +1,10 @@
-import type { TaughtClass } from '@icc/api';
+import type { Outputs } from '@icc/api';
 import { Avatar, Button, Stack, Title } from '@mantine/core';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { Archive } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { useClient, useCourseTitle } from '../../platform';
-import { Notice, Row, Rows, useWrite } from '../../ui';
+import { useClient, useCourseTitle, useQueries } from '../../platform';
+import { Notice, Row, Rows, ShowMore, useWrite } from '../../ui';
 
 export function ArchivedNotice({ classId }: { classId: string }) {
   const { t } = useTranslation('terms', { keyPrefix: 'archive' });
@@ -19,9 +20,20 @@ export function ArchivedNotice({ classId }: { classId: string }) {
   );
 }
 
-export function ArchivedClasses({ classes }: { classes: TaughtClass[] }) {
+export function ArchivedClasses({ archived, next }: Outputs['classes']['archivedClasses']) {
   const { t } = useTranslation(['terms', 'common']);
   const titleOf = useCourseTitle();
+  const later = useInfiniteQuery(
+    useQueries().classes.archivedClasses.infiniteOptions({
+      input: (after: string) => ({ after }),
+      initialPageParam: next ?? '',
+      getNextPageParam: (page) => page.next,
+      // The first page came with the classes. Later ones are kept fresh once they are asked for.
+      enabled: ({ state }) => state.data !== undefined,
+    }),
+  );
+  const classes = [...archived, ...(later.data?.pages.flatMap((page) => page.archived) ?? [])];
+  const hasNextPage = later.data ? later.hasNextPage : next !== null;
   if (classes.length === 0) return null;
 
   return (
@@ -44,6 +56,7 @@ export function ArchivedClasses({ classes }: { classes: TaughtClass[] }) {
           />
         ))}
       </Rows>
+      <ShowMore query={{ ...later, hasNextPage }} label={t('archive.more')} />
     </Stack>
   );
 }

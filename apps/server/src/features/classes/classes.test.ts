@@ -1,3 +1,5 @@
+import { LIMITS } from '@icc/domain';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import {
   openLesson,
@@ -102,4 +104,38 @@ test('Home counts the completed lessons and names the next', async () => {
   expect(await homeOf(classroom.student)).toMatchObject([
     { lessonCount: 2, completedCount: 1, nextLesson: { id: second.lessonId, title: { en: 'Ta' } } },
   ]);
+});
+
+test('archived classes come in pages, newest first', async () => {
+  const { teacher, courseId } = await world.newClassroom();
+  const { classes, terms } = teacher.api;
+  const ids = [];
+  while (ids.length < 21) {
+    const { id } = await classes.createClass({ courseId, name: 'Last year' });
+    await terms.archiveClass({ classId: id, archived: true });
+    ids.unshift(id);
+  }
+
+  const first = await classes.classes();
+  const second = await classes.archivedClasses({ after: first.next });
+  expect(first.archived.map(({ id }) => id)).toEqual(ids.slice(0, 20));
+  expect(second).toMatchObject({ archived: [{ id: ids[20] }], next: null });
+});
+
+test('a class whose record is full takes back a former member, and nobody new', async () => {
+  const { student, studentId, classId, code } = await world.newClassroom();
+  await student.api.classes.leaveClass({ studentId, classId });
+  await sql`
+    with former as (
+      insert into "user" ("authSubject", role, "displayName", language)
+      select "authSubject", role, "displayName", language
+      from "user", generate_series(2, ${LIMITS.membersPerClass})
+      where id = ${(await world.newStudent()).id}
+      returning id
+    )
+    insert into membership ("userId", "classId", status, "endedAt")
+    select id, ${classId}, 'left', now() from former`.execute(world.db);
+
+  expect(await refusedWith(world.newStudent({ code }))).toBe('LIMIT_REACHED');
+  expect(await refusedWith(join(student, code))).toBeUndefined();
 });

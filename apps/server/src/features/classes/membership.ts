@@ -15,6 +15,11 @@ const awayUntilNow = sql<string>`
 /** It leaves out a student whom a teacher removed. */
 export async function admit(db: Database, classId: string, userId: string) {
   const running = joinedClasses(db, userId).where('class.archivedAt', 'is', null);
+  const everJoined = db
+    .selectFrom('membership')
+    .where('classId', '=', classId)
+    .where('userId', '!=', userId);
+  await ensureRoom(db, everJoined, LIMITS.membersPerClass);
   await ensureRoom(db, membersOf(db, classId), LIMITS.studentsPerClass);
   await ensureRoom(db, running, LIMITS.classesPerStudent);
   await db

@@ -1,4 +1,5 @@
+import * as lists from './list-routes';
 import * as student from './student-routes';
 import * as teacher from './teacher-routes';
 
-export const classes = { ...teacher, ...student };
+export const classes = { ...lists, ...teacher, ...student };

@@ -1,5 +1,5 @@
 import { refusal, type TaughtClass } from '@icc/api';
-import { taughtClasses } from '../../platform/access';
+import { runningClasses, taughtClasses } from '../../platform/access';
 import { teachersOfClass } from '../../platform/audiences';
 import type { Teacher } from '../../platform/caller';
 import type { Database } from '../../platform/database/connect';
@@ -8,16 +8,12 @@ import { found } from '../../platform/routes';
 import type { Services } from '../../platform/services';
 import { taughtClassJson } from './columns';
 
-export async function classesOf(db: Database, teacher: Teacher) {
-  const rows = await taughtClasses(db, teacher.id)
+export async function runningClassesOf(db: Database, teacher: Teacher) {
+  const rows = await runningClasses(db, teacher.id)
     .orderBy('class.createdAt')
     .select(taughtClassJson.as('class'))
     .execute();
-  const all = rows.map((row) => row.class);
-  return {
-    classes: all.filter(({ isArchived }) => !isArchived),
-    archived: all.filter(({ isArchived }) => isArchived).reverse(),
-  };
+  return rows.map((row) => row.class);
 }
 
 const classOfTeacher = prepare<{ teacherId: string; classId: string }>()((db, arg) =>

@@ -5,13 +5,9 @@ import { forTeacher } from '../../platform/routes';
 import { addClass } from './add-class';
 import { issueClassCode, revokeClassCode } from './codes';
 import { remove, undoRemoval } from './membership';
-import { announceClass, classesOf, taughtClass } from './taught-class';
+import { announceClass, taughtClass } from './taught-class';
 
 const routes = forTeacher.classes;
-
-export const classes = routes.classes.handler(({ context: { db, teacher } }) =>
-  classesOf(db, teacher),
-);
 
 export const createClass = routes.createClass.handler(async ({ context, input }) => {
   const { db, teacher } = context;

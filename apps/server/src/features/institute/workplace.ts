@@ -1,9 +1,9 @@
-import { editableLessons, taughtStudents } from '../../platform/access';
+import { editableLessons, taughtClasses, taughtStudents } from '../../platform/access';
 import type { Teacher } from '../../platform/caller';
 import { exists } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import { forTeacher } from '../../platform/routes';
-import { classesOf } from '../classes/taught-class';
+import { runningClassesOf } from '../classes/taught-class';
 import { listedCourses } from '../courses/listed-courses';
 import { countUnreadThreads } from '../messages/inbox';
 import { waitingGroups } from '../review/queue';
@@ -18,10 +18,11 @@ export async function instituteOf(db: Database, { instituteId, isOwner }: Teache
   return { ...row, isOwner };
 }
 
-const firstLessonAndStudent = (db: Database, teacher: Teacher) =>
+const firstSteps = (db: Database, teacher: Teacher) =>
   db
     .selectNoFrom([
       exists(editableLessons(db, teacher).where('revisionId', 'is not', null)).as('lesson'),
+      exists(taughtClasses(db, teacher.id)).as('class'),
       exists(taughtStudents(db, teacher.id)).as('student'),
     ])
     .executeTakeFirstOrThrow();
@@ -29,11 +30,10 @@ const firstLessonAndStudent = (db: Database, teacher: Teacher) =>
 export const workplace = forTeacher.institute.workplace.handler(
   async ({ context: { db, teacher } }) => {
     const institute = await instituteOf(db, teacher);
-    const { classes, archived } = await classesOf(db, teacher);
     const courses = await listedCourses(db, teacher);
     return {
       institute,
-      classes,
+      classes: await runningClassesOf(db, teacher),
       courses,
       toReview: await waitingGroups(db, teacher),
       unreadThreads: await countUnreadThreads(db, teacher),
@@ -41,8 +41,7 @@ export const workplace = forTeacher.institute.workplace.handler(
       checklist: {
         theme: institute.editedAt !== null,
         course: courses.length > 0,
-        class: classes.length + archived.length > 0,
-        ...(await firstLessonAndStudent(db, teacher)),
+        ...(await firstSteps(db, teacher)),
       },
     };
   },
