@@ -1,4 +1,5 @@
 import { ATTENDANCE_MARKS, finalScore, localise, totalsOf, type Language } from '@icc/domain';
+import { Box } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useFormats } from '../../../platform';
 import { Khatam } from '../../../ui';
@@ -19,6 +20,17 @@ export function Part(props: { title: string; note?: ReactNode; children?: ReactN
       </header>
       {props.children}
     </section>
+  );
+}
+
+/** A long list takes more columns, so that a term fits on one sheet. */
+function Lines({ children }: { children: ReactNode[] }) {
+  const columns = [0, 6, 20].filter((most) => children.length > most).length;
+  const rows = { '--rows': Math.ceil(children.length / columns) };
+  return (
+    <Box component="ol" className={styles.lines} data-columns={columns} style={rows}>
+      {children}
+    </Box>
   );
 }
 
@@ -58,7 +70,7 @@ export function LessonsPart(term: PartProps) {
   return (
     lines.length > 0 && (
       <Part title={words.lessons}>
-        <ol className={styles.lines}>{lines}</ol>
+        <Lines>{lines}</Lines>
       </Part>
     )
   );
@@ -89,7 +101,7 @@ export function HomeworkPart(term: PartProps) {
   return (
     lines.length > 0 && (
       <Part title={words.homework} note={note}>
-        <ol className={styles.lines}>{lines}</ol>
+        <Lines>{lines}</Lines>
       </Part>
     )
   );

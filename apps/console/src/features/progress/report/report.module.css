@@ -91,16 +91,18 @@
   list-style: none;
 }
 
-/* A long list takes more columns, so that a term fits on one sheet. */
-.lines:has(> :nth-child(7)) {
-  columns: 18em 2;
-  column-gap: 2.5em;
-}
+/* A grid, since balancing CSS columns doubles the time to lay out a class's reports. */
+@media print, (width >= 48em) {
+  .lines {
+    display: grid;
+    grid: repeat(var(--rows), auto) / auto-flow minmax(0, 1fr);
+    column-gap: 2.5em;
+  }
 
-.lines:has(> :nth-child(21)) {
-  columns: 14em 3;
-  column-gap: 1.5em;
-  font-size: 0.92em;
+  .lines[data-columns='3'] {
+    column-gap: 1.5em;
+    font-size: 0.92em;
+  }
 }
 
 .lines > li {
