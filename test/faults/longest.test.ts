@@ -3,7 +3,7 @@ import { MAX_REQUEST_BYTES, MAX_SPEECH_BASE64 } from '@icc/api';
 import { LIMITS } from '@icc/domain';
 import { afterAll, expect, test } from 'vitest';
 import { draftOf, openLesson, sittingOf, withLesson } from '../../apps/server/test/lessons';
-import { match } from '../../dev/lessons';
+import { addVowels, match } from '../../dev/lessons';
 import { exercise } from '../../dev/lessons/exercise';
 import { startProduction } from '../support/production';
 import { routeNamed, routes, send } from './inputs/requests';
@@ -86,6 +86,20 @@ test.each([
 
   const { reply, share } = await shareStalled(() => room.student.api.work.submitTest(sitting));
   expect(reply.submission.score).toEqual({ percent: 0, isFinal: true });
+  expect(share).toBeLessThan(0.5);
+});
+
+test('others are served while the lesson that is slowest to check is published', async () => {
+  const { courses } = classroom.teacher.api;
+  const { lessonId } = await withLesson(classroom, { exercises: [addVowels({}, 'كَتَبَ')] });
+  const exercises = times(LIMITS.exercisesPerLesson, (at) =>
+    addVowels({}, hardText(at, LIMITS.prompt)),
+  );
+  const basedOn = [(await courses.lessonDraft({ lessonId })).version];
+  const saved = { lessonId, version: randomUUID() };
+  await courses.saveLessonDraft({ ...saved, basedOn, draft: draftOf({ exercises }) });
+
+  const { share } = await shareStalled(() => courses.publishLesson(saved));
   expect(share).toBeLessThan(0.5);
 });
 

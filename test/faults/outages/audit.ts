@@ -45,7 +45,7 @@ async function expectRecording(db, { attemptId, mediaId, teacher }) {
 }
 
 /** Every acknowledged write is there once and whole, and all that should follow from it has. */
-export async function expectAllKept({ db, inbox }, acknowledged) {
+export async function expectAllKept({ db, inbox }, acknowledged, { mayMailTwice }) {
   const { sittings, questions, recordings, addresses } = acknowledged;
   expect(Object.values(acknowledged)).not.toContainEqual([]);
   await eventually(() => unfinishedJobs(db)).toEqual([]);
@@ -58,5 +58,7 @@ export async function expectAllKept({ db, inbox }, acknowledged) {
     .execute();
   expect(asked.map(({ body }) => body).sort()).toEqual(questions.toSorted());
   for (const recording of recordings) await expectRecording(db, recording);
-  expect(inbox.messages.map(({ to }) => to)).toEqual(expect.arrayContaining(addresses));
+
+  const mailed = inbox.messages.map(({ to }) => to).filter((to) => addresses.includes(to));
+  expect(mayMailTwice ? [...new Set(mailed)].sort() : mailed.sort()).toEqual(addresses.toSorted());
 }
