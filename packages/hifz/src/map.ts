@@ -11,13 +11,13 @@ export function mapOf({ outline }: Mushaf, cards: Card[], day: number) {
   const bySura: Card[][] = [];
   for (const card of cards) (bySura[card.sura] ??= []).push(card);
   return outline.map((suras) =>
-    suras.map((part) => {
-      const counts = { firm: 0, due: 0, weak: 0 };
-      for (const card of bySura[part.sura] ?? []) {
-        const shared = Math.min(card.to, part.to) - Math.max(card.from, part.from) + 1;
-        if (shared > 0) counts[stateOf(card, day)] += shared;
+    suras.map(({ sura, suraName, from, to }) => {
+      const part = { sura, suraName, from, to, firm: 0, due: 0, weak: 0 };
+      for (const card of bySura[sura] ?? []) {
+        const shared = Math.min(card.to, to) - Math.max(card.from, from) + 1;
+        if (shared > 0) part[stateOf(card, day)] += shared;
       }
-      return { ...part, ...counts };
+      return part;
     }),
   );
 }

@@ -10,11 +10,11 @@ const ayaCount = (ranges: AyaRange[]) =>
   ranges.reduce((count, { from, to }) => count + to - from + 1, 0);
 
 function summaryOf(mushaf: Mushaf, cards: Card[]): HifzSummary {
-  const isWhollyKnown = (whole: AyaRange) =>
-    ayaCount(cards.filter(({ sura }) => sura === whole.sura)) === whole.to;
+  const bySura: number[] = [];
+  for (const card of cards) bySura[card.sura] = (bySura[card.sura] ?? 0) + ayaCount([card]);
   return {
     ayat: ayaCount(cards),
-    suras: mushaf.wholeSuras.filter(isWhollyKnown).length,
+    suras: mushaf.wholeSuras.filter(({ sura, to }) => bySura[sura] === to).length,
     weakAyat: ayaCount(cards.filter(({ isWeak }) => isWeak)),
     juz: mapOf(mushaf, cards, 0).map((parts) => {
       const known = parts.reduce((count, { firm, due, weak }) => count + firm + due + weak, 0);

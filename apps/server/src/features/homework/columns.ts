@@ -13,6 +13,11 @@ const MOST_ON_HOME = 5;
 
 export const isLate = sql<boolean>`submission."finishedAt" > homework."dueAt"`;
 
+/** Whether `assignment` is for the whole class, or names the student of `membership`. */
+export const coversMember = sql<boolean>`(
+  assignment."studentId" is null or assignment."studentId" = membership."userId"
+)`;
+
 export const dueAt = isoTime(sql.ref('homework.dueAt'));
 
 /** Those of the query's `homework`, by the student of its `membership` unless another is named. */

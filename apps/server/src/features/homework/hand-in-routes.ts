@@ -43,7 +43,8 @@ function studentsOf(db: Database, teacher: Teacher, input: Inputs['homework']['h
     .orderBy('user.displayName')
     .orderBy('user.id')
     .limit(STUDENTS_IN_PAGE + 1)
-    .select(['user.id', 'user.displayName', 'roll.className'])
+    .select(['user.id', 'user.displayName'])
+    .select(sql<string>`(select name from class where id = roll."classId")`.as('className'))
     .select((eb) => countedHandIn(eb.ref('user.id')).as('handIn'));
   if (!input.after) return page.execute();
 

@@ -2,18 +2,21 @@ import type { TaughtHomework } from '@icc/api';
 import { expressionBuilder, sql } from 'kysely';
 import { isSetToMember } from '../../platform/access';
 import type { Teacher } from '../../platform/caller';
-import { exists } from '../../platform/database/columns';
+import { anyOf, exists } from '../../platform/database/columns';
 import type { DB } from '../../platform/database/tables';
 import { courseJson, draftState } from '../courses/columns';
-import { dueAt, handInsBy, isCounted } from './columns';
+import { coversMember, dueAt, handInsBy, isCounted } from './columns';
 
+/** The classes are a list and not a join, which PostgreSQL would repeat for every student. */
 const taughtAssignments = (teacher: Teacher) =>
   expressionBuilder<DB, 'homework'>()
     .selectFrom('assignment')
-    .innerJoin('class', 'class.id', 'assignment.classId')
-    .innerJoin('classTeacher', 'classTeacher.classId', 'class.id')
     .whereRef('assignment.homeworkId', '=', 'homework.id')
-    .where('classTeacher.teacherId', '=', teacher.id);
+    .where(
+      'assignment.classId',
+      '=',
+      anyOf(sql`array(select "classId" from "classTeacher" where "teacherId" = ${teacher.id})`),
+    );
 
 const handedInHere = exists(handInsBy().whereRef('submission.classId', '=', 'membership.classId'));
 
@@ -23,11 +26,11 @@ const handedInHere = exists(handInsBy().whereRef('submission.classId', '=', 'mem
  */
 export const rollOf = (teacher: Teacher) =>
   taughtAssignments(teacher)
-    .innerJoin('membership', 'membership.classId', 'class.id')
-    .where(sql<boolean>`(assignment."studentId" = membership."userId") is not false`)
+    .innerJoin('membership', 'membership.classId', 'assignment.classId')
+    .where(coversMember)
     .where((eb) => eb.or([isSetToMember, handedInHere]))
     .distinctOn('membership.userId')
-    .select(['membership.userId', 'class.name as className']);
+    .select(['membership.userId', 'membership.classId']);
 
 type Counts = Pick<TaughtHomework, 'studentCount' | 'handedInCount'>;
 
@@ -40,6 +43,7 @@ const countsOf = (teacher: Teacher) => sql<Counts>`(
 
 export function taughtColumns(teacher: Teacher) {
   const classNames = taughtAssignments(teacher)
+    .innerJoin('class', 'class.id', 'assignment.classId')
     .where('withdrawnAt', 'is', null)
     .groupBy('class.id')
     .orderBy('class.name')

@@ -14,8 +14,17 @@ export const registers = (db: Database) =>
   db
     .selectFrom('liveSession as held')
     .innerJoin('membership', 'membership.classId', 'held.classId')
-    .leftJoin('participant', (join) =>
-      join.onRef('sessionId', '=', 'held.id').onRef('participant.userId', '=', 'membership.userId'),
+    .leftJoinLateral(
+      (eb) =>
+        eb
+          .selectFrom('participant')
+          .whereRef('sessionId', '=', 'held.id')
+          .whereRef('participant.userId', '=', 'membership.userId')
+          // Without it, PostgreSQL reads every class's attendance for one class's term.
+          .limit(sql.lit(1))
+          .selectAll('participant')
+          .as('participant'),
+      (join) => join.onTrue(),
     )
     .where('held.status', '<>', 'scheduled')
     .where(sql<boolean>`membership."joinedAt" <= coalesce(held."endedAt", now())`)

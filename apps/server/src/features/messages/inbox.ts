@@ -37,7 +37,7 @@ export const inbox = routes.inbox.handler(async ({ context: { db, teacher }, inp
   const { classId, before = null } = input;
   const threads = await taughtThreads(db, teacher.id)
     .$call((all) => (classId ? all.where('class.id', '=', classId) : all))
-    .where('thread.lastMessage', '>', 0)
+    .where('thread.lastMessage', '<>', 0)
     .where('thread.lastMessage', '<', positionOf(before))
     .orderBy('thread.lastMessage', 'desc')
     .limit(PAGE + 1)

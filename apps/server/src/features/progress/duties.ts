@@ -4,7 +4,7 @@ import { fallsDueAt, wasSetToMember } from '../../platform/access';
 import { fromNow, now } from '../../platform/database/columns';
 import type { Database } from '../../platform/database/connect';
 import { prepare, type Operand } from '../../platform/database/prepare';
-import { isLate } from '../homework/columns';
+import { coversMember, isCounted, isLate } from '../homework/columns';
 import { mark, registers } from '../live/register';
 import { isKnownHere, partedAt } from './parting';
 
@@ -23,11 +23,11 @@ export const homeworkOfClass = (db: Database, classId: Operand) =>
       join
         .onRef('submission.homeworkId', '=', 'homework.id')
         .onRef('submission.userId', '=', 'membership.userId')
-        .on(sql<boolean>`not submission."isSurplus"`)
+        .on(isCounted)
         .on(isKnownHere),
     )
     .where('class.id', '=', classId)
-    .where(sql<boolean>`(assignment."studentId" = membership."userId") is not false`)
+    .where(coversMember)
     .where('homework.archivedAt', 'is', null)
     .where(sql<boolean>`(${wasAsked} or submission."classId" = class.id)`);
 

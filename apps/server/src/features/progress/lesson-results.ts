@@ -70,7 +70,7 @@ export const lessonResults = forTeacher.progress.lessonResults.handler(
     const questions = asked.map(({ exercise, isCurrent }) => {
       const given = answers
         .filter(({ exerciseRevisionId }) => exerciseRevisionId === exercise.revisionId)
-        .map((row) => ({ ...row, outcome: outcomeOf(toScoredItem(row)) }));
+        .map((row) => ({ outcome: outcomeOf(toScoredItem(row)), ...row }));
       return { ...resultOf(exercise, given, reader), isCurrent };
     });
     return { class: taught, lessons, questions };

@@ -15,7 +15,7 @@ export interface ForeignKey {
 }
 
 /** It holds, but the schema leaves it out for speed. */
-const UNCHECKED: ForeignKey = {
+export const UNCHECKED: ForeignKey = {
   table: 'attempt',
   columns: ['exerciseRevisionId'],
   parent: 'exerciseRevision',
