@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import { useKeepAwake } from 'expo-keep-awake';
 import { lockAsync, unlockAsync } from 'expo-screen-orientation';
+import { useEffect } from 'react';
 import { Dimensions, StatusBar, Text } from 'react-native';
 import { scriptProvider, scriptRoom } from '../../../../../packages/live/test/scripted-room';
 import { launchApp, rememberAccount } from '../../../test/app';
@@ -86,6 +87,19 @@ test('a long drop offers to rejoin, and a class that ended meanwhile says so', a
   network.become('up');
   await press('Rejoin');
   expect(await screen.findByText('Class ended')).toBeOnTheScreen();
+});
+
+test('the screen is held awake afresh once a drop has ended the call', async () => {
+  const held = jest.fn();
+  useKeepAwake.mockImplementation(function useHold() {
+    useEffect(() => void held(), []);
+  });
+  const { network, calls } = await joinClass();
+  held.mockClear();
+  network.become('silent');
+  await wait(10_000);
+  expect(calls).toMatchObject([{ hasLeft: true }]);
+  expect(held).toHaveBeenCalledTimes(1);
 });
 
 test('only the student opens their microphone, and a refusal leads to Settings', async () => {

@@ -38,6 +38,7 @@ export function RoomView({ room, joined, sessionId }: RoomViewProps) {
   const styles = useStyles();
   const localise = useLocalise();
   const board = useStore(room.store, (state) => state.board);
+  const hasCall = useStore(room.store, (state) => state.call !== null);
   const { width, height } = useWindowDimensions();
   const isWide = width > height;
   const boardWidth = isWide ? width * BOARD_SHARE : width;
@@ -49,7 +50,8 @@ export function RoomView({ room, joined, sessionId }: RoomViewProps) {
 
   return (
     <View style={styles.room}>
-      <KeepAwake />
+      {/* Hanging up lets a phone's screen sleep, and asleep it would never reconnect. */}
+      <KeepAwake key={String(hasCall)} />
       <StatusBar hidden={isWide} />
       <Stack.Screen options={{ navigationBarHidden: isWide, autoHideHomeIndicator: isWide }} />
       {!isWide && (
