@@ -2,7 +2,7 @@ import { loadSample } from '../../dev/sample/load';
 import { test } from '../support/fixtures';
 import { inspectConsole } from './access/console-screens';
 import { landmarksOf } from './access/sample';
-import { inspectStudentApp } from './access/student-screens';
+import { inspectStudentApp } from './access/student-app';
 
 // A worker option of its own gives this file its own site, so no other test meets the sample.
 test.use({ settings: {} });
@@ -12,5 +12,8 @@ test('journey access: no screen of either app breaks WCAG 2.2 AA', async ({ site
   await loadSample(site.services, site.inbox);
   const sample = await landmarksOf(site.db);
 
-  await Promise.all([inspectStudentApp(newBrowser, sample), inspectConsole(newBrowser, sample)]);
+  await Promise.all([
+    inspectStudentApp(site, newBrowser, sample),
+    inspectConsole(newBrowser, sample),
+  ]);
 });

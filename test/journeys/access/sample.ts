@@ -1,4 +1,3 @@
-import { KINDS } from '@icc/domain';
 import { revisionContent } from '../../../apps/server/src/features/courses/revisions';
 import { STUDENT } from '../../../dev/sample/people';
 
@@ -30,11 +29,6 @@ export async function landmarksOf(db) {
       lessons.push({ id, classId, exercises, path: `/classes/${classId}/lessons/${id}` });
     }
   }
-  const practice = lessons.flatMap(({ path, exercises }) =>
-    exercises
-      .filter(({ isTest }) => !isTest)
-      .map(({ id, kind }) => ({ kind, path: `${path}/exercises/${id}` })),
-  );
 
   return {
     ...{ student, letters, circle, handedIn, due, handedBack },
@@ -42,6 +36,5 @@ export async function landmarksOf(db) {
     coming: sessions.at(-1),
     letterLessons: lessons.filter(({ classId }) => classId === letters.id),
     suraLessons: lessons.filter(({ classId }) => classId === circle.id),
-    oneOfEachKind: KINDS.flatMap((kind) => practice.findLast((each) => each.kind === kind) ?? []),
   };
 }
