@@ -6,4 +6,5 @@ export { stayInSync } from './stay-in-sync';
 export { StudentContext, useStudent, type Student } from './student';
 export { useCachedQuery, type Read } from './use-cached-query';
 export { usePendingWork } from './use-pending-work';
+export { useWhileInView } from './use-while-in-view';
 export type { PendingWrite, Write } from './writes';

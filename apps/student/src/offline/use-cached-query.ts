@@ -19,30 +19,38 @@ interface Options {
   passive?: boolean;
 }
 
-/** Shows the device's copy at once, and refreshes it while its screen is the one in view. */
+/** Shows the device's copy at once, and refreshes and follows it while its screen is in view. */
 export function useCachedQuery<Data>(
   { queryKey, queryFn }: ReadOptions<Data>,
   { enabled = true, passive = false }: Options = {},
 ): Read<Data> {
   const { cache } = useStudent();
-  const isInView = useIsFocused() && !passive;
+  const isInView = useIsFocused();
 
-  const { data, error, isFetching, refetch } = useQuery<Data>({
+  const query = useQuery<Data>({
     queryKey,
     meta: KEPT,
-    enabled: ({ state }) => enabled && (isInView || state.data === undefined),
+    enabled: ({ state }) => enabled && ((isInView && !passive) || state.data === undefined),
+    notifyOnChangeProps: isInView ? undefined : [],
     async queryFn(context) {
       await cache.restore(queryKey);
       return queryFn(context);
     },
   });
 
-  const hasData = data !== undefined;
+  // Getters, because a query draws its reader again for every property that was ever read.
+  const hasData = query.data !== undefined;
   return {
-    data,
-    error: hasData || isFetching ? null : error,
-    isSyncing: hasData && isFetching,
-    isOffline: hasData && error instanceof UnreachableError,
-    refetch: () => refetch(),
+    data: query.data,
+    get error() {
+      return hasData || query.isFetching ? null : query.error;
+    },
+    get isSyncing() {
+      return hasData && query.isFetching;
+    },
+    get isOffline() {
+      return hasData && query.error instanceof UnreachableError;
+    },
+    refetch: () => query.refetch(),
   };
 }

@@ -1,5 +1,6 @@
 import { kinds, type Cue, type Kind } from '@icc/domain';
 import { SPACE } from '@icc/theme';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, useLocalise } from '../ui';
@@ -16,7 +17,7 @@ interface PromptProps {
 }
 
 /** The teacher's prompt, or the kind's standard instruction where it has no words. */
-export function Prompt({ kind, prompt, isCompact }: PromptProps) {
+export const Prompt = memo(function Prompt({ kind, prompt, isCompact }: PromptProps) {
   const { t } = useTranslation('players');
   const written = useLocalise()(prompt.text);
   const instruction = t(`instruction.${kind}`);
@@ -47,7 +48,7 @@ export function Prompt({ kind, prompt, isCompact }: PromptProps) {
       {prompt.image && <CuePicture image={prompt.image} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   prompt: { gap: SPACE.md },

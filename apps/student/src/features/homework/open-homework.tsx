@@ -5,8 +5,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import type { Homework } from '../../offline';
+import { useWhileInView, type Homework } from '../../offline';
 import { ActionBar, Button, ConfirmSheet, Notice, Screen, Text } from '../../ui';
 import { draftKey, handIn } from '../work/sitting/sitting';
 import { useNow } from '../work/sitting/use-now';
@@ -16,7 +15,8 @@ import { openSitting, taskOf, withEdits } from './sitting';
 import { TaskList } from './task-list';
 
 function useTasks(homework: Homework) {
-  const drafts = useStore(useWorkInHand().drafts.state, ({ values }) => values);
+  const { state } = useWorkInHand().drafts;
+  const drafts = useWhileInView(state.subscribe, () => state.getState().values);
   const begun = useSitting(homework.id);
   if (!begun) return homework.exercises.map((exercise) => taskOf(exercise));
 

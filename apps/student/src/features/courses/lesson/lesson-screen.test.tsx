@@ -4,6 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { launchApp, rememberAccount } from '../../../../test/app';
 import { repliesFor } from '../../../../test/family';
 import { ALIF, lessonWith, practised, tested } from '../../../../test/lessons';
+import { tap } from '../../../../test/play';
 import { scriptServer } from '../../../../test/server';
 
 const paragraph = (id) => ({ id, kind: 'text', text: { en: toRichText(`Paragraph ${id}`) } });
@@ -40,4 +41,25 @@ test('blocks that come into view are sent together, once, and complete the lesso
   const sent = server.calls.filter(({ name }) => name === 'viewBlocks');
   expect(sent.map(({ input }) => input.blockIds)).toEqual([['one', 'two', 'three']]);
   expect(screen.getByText('You have completed this lesson.')).toBeOnTheScreen();
+});
+
+test('a covered lesson is left as it was, sends its blocks once, and catches up on return', async () => {
+  const server = await openLesson({
+    blocks: [paragraph('one')],
+    exercises: [practised('trueFalse')],
+  });
+  server.handlers.submitAttempt = (sent) => ({ attempt: { ...sent, outcome: 'right', parts: [] } });
+  const list = () => screen.UNSAFE_getByType(FlashList.type).props;
+  act(() => list().onViewableItemsChanged({ viewableItems: [{ item: list().data[0] }] }));
+  await tap('button', /seven ayat/);
+  const drawn = list();
+
+  await tap('radio', 'True');
+  await tap('button', 'Check');
+  for (let second = 0; second < 3; second++) await act(() => jest.advanceTimersByTimeAsync(1_000));
+  expect(list() === drawn).toBe(true);
+  expect(server.calls.filter(({ name }) => name === 'viewBlocks')).toHaveLength(1);
+
+  await tap('button', 'Close');
+  expect(await screen.findByRole('button', { name: /seven ayat.*Correct/ })).toBeOnTheScreen();
 });

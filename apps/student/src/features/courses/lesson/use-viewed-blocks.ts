@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { usePendingWork, useStudent, type Lesson } from '../../../offline';
 
@@ -15,18 +15,22 @@ export function useViewedBlocks(lesson: Lesson) {
   const blockIds = lesson.blocks
     .map(({ id }) => id)
     .filter((id) => recorded.has(id) || seen.has(id));
-  const hasNews = blockIds.some((id) => !recorded.has(id));
+  // A covered lesson doesn't follow the outbox, and so remembers what it has put there.
+  const stored = useRef<string[]>([]);
 
   const record = useEffectEvent(() => {
     if (lesson.class.isArchived) return;
     const { id: lessonId, revisionId: lessonRevisionId } = lesson;
     const payload = { classId: lesson.class.id, lessonId, lessonRevisionId, blockIds };
     // If the device is full, these blocks stay news and go with the next batch.
-    outbox.add({ type: 'viewBlocks', payload }).catch(() => undefined);
+    outbox.add({ type: 'viewBlocks', payload }).then(
+      () => (stored.current = blockIds),
+      () => undefined,
+    );
   });
 
   const recordNews = useEffectEvent(() => {
-    if (hasNews) record();
+    if (blockIds.some((id) => !recorded.has(id) && !stored.current.includes(id))) record();
   });
 
   useEffect(() => {

@@ -1,57 +1,49 @@
 import type { PublishedExercise } from '@icc/domain';
-import { useMutation } from '@tanstack/react-query';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { usePendingWork, type Lesson } from '../../../offline';
+import type { MarkedAnswer } from '../../../players';
 import { goBack, Notice } from '../../../ui';
-import { stopMedia } from '../../../ui/media';
 import { ArchivedNotice } from '../../classes/archived';
 import { AskTeacher } from '../../messages/ask-teacher';
 import { EarlierTakes } from '../../review/feedback/earlier-takes';
 import { TeachersFeedback } from '../../review/feedback/teachers-feedback';
 import { DeliveryAction } from '../delivery';
 import { LessonGate, pathOf } from '../lesson-gate';
-import { savedAttempt } from '../standing';
-import { useWorkInHand } from '../work-in-hand';
+import { sentAttempt, unsentAttempt } from '../standing';
 import { Feedback } from './feedback';
 import { PracticeView } from './practice-view';
+import { usePractice } from './use-practice';
 
-interface PracticeProps {
+interface ExerciseProps {
   lesson: Lesson;
-  practice: PublishedExercise[];
   exercise: PublishedExercise;
 }
 
-function Practice({ lesson, practice, exercise }: PracticeProps) {
-  const { t } = useTranslation('work');
-  const { drafts, outbox } = useWorkInHand();
-  const { revisionId } = exercise;
-  const draft = useStore(drafts.state, ({ values }) => values[revisionId]);
-  const saved = savedAttempt(exercise, lesson, usePendingWork());
-  const { isArchived } = lesson.class;
-  const shown = draft && !isArchived ? null : saved;
-  const reviewed = lesson.attempts.find((attempt) => attempt.exerciseRevisionId === revisionId);
+/** Only this much of the screen follows an answer on its way to the server. */
+function Verdict({ lesson, exercise, marked }: ExerciseProps & { marked: MarkedAnswer }) {
+  const unsent = unsentAttempt(exercise, lesson, usePendingWork());
+  return (
+    <Feedback marked={marked} isUnsent={unsent.length > 0}>
+      <DeliveryAction unsent={unsent} />
+    </Feedback>
+  );
+}
 
-  const submit = useMutation({
-    async mutationFn() {
-      await stopMedia();
-      const payload = {
-        classId: lesson.class.id,
-        lessonId: lesson.id,
-        exerciseRevisionId: revisionId,
-        answer: drafts.get(revisionId)?.answer ?? null,
-        take: (saved?.take ?? 0) + 1,
-      };
-      await outbox.add({ type: 'submitAttempt', payload });
-      await drafts.set(revisionId, undefined);
-    },
-  });
+function Practice({
+  lesson,
+  practice,
+  exercise,
+}: ExerciseProps & { practice: PublishedExercise[] }) {
+  const { t } = useTranslation('work');
+  const { answer, shown, wasNotSaved, change, check } = usePractice(lesson, exercise);
+  const { isArchived } = lesson.class;
+  const reviewed = sentAttempt(exercise, lesson);
 
   const notice = isArchived ? (
     <ArchivedNotice />
   ) : (
-    submit.isError && <Notice tone="wrong" message={t('notSaved')} />
+    wasNotSaved && <Notice tone="wrong" message={t('notSaved')} />
   );
   const number = practice.indexOf(exercise) + 1;
   const next = practice[number];
@@ -63,32 +55,22 @@ function Practice({ lesson, practice, exercise }: PracticeProps) {
       number={number}
       total={practice.length}
       isReadOnly={isArchived}
-      answer={draft?.answer ?? null}
+      answer={answer}
       marked={shown?.marked ?? null}
       help={<AskTeacher about={lesson} exercise={{ id: exercise.id, number }} />}
       review={
         // It stays in view during another try, until that is sent.
-        reviewed?.take === saved?.take &&
-        reviewed && (
+        reviewed &&
+        (!shown || shown.take === reviewed.take) && (
           <>
             <TeachersFeedback exercise={exercise} attempt={reviewed} offersRedo={false} />
             <EarlierTakes exercise={exercise} attempt={reviewed} />
           </>
         )
       }
-      feedback={
-        shown ? (
-          <Feedback marked={shown.marked} isUnsent={shown.unsent.length > 0}>
-            <DeliveryAction unsent={shown.unsent} />
-          </Feedback>
-        ) : (
-          notice
-        )
-      }
-      onChange={(answer) => void drafts.set(revisionId, { answer })}
-      onCheck={() => {
-        if (!submit.isPending) submit.mutate();
-      }}
+      feedback={shown ? <Verdict {...{ lesson, exercise }} marked={shown.marked} /> : notice}
+      onChange={change}
+      onCheck={check}
       onContinue={next ? () => router.setParams({ exerciseId: next.id }) : close}
       onClose={close}
     />

@@ -15,7 +15,7 @@ import { Button } from '../../../ui';
 import { useIsRecording } from '../../../ui/media';
 import { StepHeader } from '../step-header';
 import { answerToMend } from './answer-to-mend';
-import { useDoubleTapGuard } from './use-double-tap-guard';
+import { GuardedButton } from './guarded-button';
 
 interface PracticeViewProps {
   exercise: PublishedExercise;
@@ -50,19 +50,12 @@ export function PracticeView(props: PracticeViewProps) {
   const solution = marked && correctionFor(exercise, marked);
   const isPlayable = isKind(exercise.kind) && !props.isUnfinished && !props.isReadOnly;
 
-  const guard = useDoubleTapGuard();
-
-  function check() {
-    guard.raise();
-    props.onCheck();
-  }
-
   const tryAgain = marked && isPlayable && (
-    <Button
+    <GuardedButton
       variant="outlined"
       label={t('common:tryAgain')}
       onPress={() => onChange(answerToMend(exercise.kind, marked))}
-      style={guard.style}
+      isGuarded
     />
   );
 
@@ -74,20 +67,20 @@ export function PracticeView(props: PracticeViewProps) {
 
   const action =
     !isOpen || (countsFirstAnswer && !isAutoMarked(exercise.kind)) ? (
-      <Button
+      <GuardedButton
         label={t('continue')}
         endIcon={ArrowRight}
         disabled={isMissing}
         onPress={props.onContinue}
-        style={guard.style}
+        isGuarded={marked !== null}
       />
     ) : (
-      <Button
+      <GuardedButton
         {...(isAutoMarked(exercise.kind)
           ? { label: t('check') }
           : { label: t('send'), endIcon: SendHorizontal })}
         disabled={isRecording || isMissing}
-        onPress={check}
+        onPress={props.onCheck}
       />
     );
 
