@@ -32,7 +32,7 @@ test('a student hears the model, records, and hears their own take', async () =>
   await press('Record');
   await pass(1_500);
   await press('Stop');
-  expect(await hear('Your recording')).toMatch(/^file:.*\.m4a$/);
+  expect(await hear('Your recording')).toMatch(/^file:.*\.aac$/);
 });
 
 test('an exercise that was left unanswered says so', async () => {

@@ -57,7 +57,7 @@ class AudioRecorder extends SharedObject {
   async prepareToRecordAsync() {
     if (audio.permission !== 'granted' || audio.isBusy) throw new Error('Failed to prepare.');
     const { directory = 'cache', extension } = this.options;
-    this.uri = `file:///${directory}/Audio/recording-${audio.recorders.length}${extension}`;
+    this.uri = `file:///${directory}/${isIos ? 'ExpoAudio' : 'Audio'}/recording-${audio.recorders.length}${extension}`;
     this.state = 'prepared';
     disk.set(this.uri, 0);
   }
@@ -70,11 +70,15 @@ class AudioRecorder extends SharedObject {
   getStatus() {
     this.assertHeld();
     const durationMillis = this.recordedMs + (this.isRecording ? Date.now() - this.resumedAt : 0);
+    const isStreamed = isIos ? this.uri.endsWith('.aac') : this.options.outputFormat === 'aac_adts';
+    if (isStreamed && this.isRecording) this.write(durationMillis);
     return { durationMillis, ...(this.options.isMeteringEnabled && { metering: audio.decibels }) };
   }
-  /** Only this writes the index without which the file can't be played. */
+  write(durationMillis) {
+    disk.set(this.uri, (durationMillis * this.options.bitRate) / 8000);
+  }
   async stop() {
-    disk.set(this.uri, (this.getStatus().durationMillis * this.options.bitRate) / 8000);
+    this.write(this.getStatus().durationMillis);
     this.state = 'stopped';
     this.recordedMs = 0;
     if (isIos && !audio.canFinish) throw new Error('Failed to stop.');

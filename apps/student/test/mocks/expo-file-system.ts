@@ -4,12 +4,15 @@ import { Platform } from 'react-native';
 export const disk = new Map<string, number>();
 /** What each address serves, whatever its query. `cutAt` drops the connection part-way. */
 export const served = new Map<string, { bytes: number; cutAt?: number; hangs?: boolean }>();
+/** The bytes of the few files whose contents matter. */
+export const contents = new Map<string, Uint8Array>();
 export const downloaded: string[] = [];
 export const drive = { isFull: false };
 
 beforeEach(() => {
   disk.clear();
   served.clear();
+  contents.clear();
   downloaded.length = 0;
   drive.isFull = false;
 });
@@ -73,12 +76,22 @@ export class File extends Entry {
   get size() {
     return disk.get(this.uri) ?? 0;
   }
-  async move(to) {
+  bytesSync() {
+    return contents.get(this.uri) ?? new Uint8Array(this.size);
+  }
+  write(bytes) {
+    if (drive.isFull) throw new Error('No space left on device.');
+    contents.set(this.uri, bytes);
+  }
+  async copy(to, { overwrite } = {}) {
     if (drive.isFull) throw new Error('No space left on device.');
     if (!to.parentDirectory.exists) throw new Error('The destination has no folder.');
-    const { size } = this;
+    if (disk.has(to.uri) && !overwrite) throw new Error('The destination already exists.');
+    disk.set(to.uri, this.size);
+  }
+  async move(to, options) {
+    await this.copy(to, options);
     this.delete();
-    disk.set(to.uri, size);
   }
   delete() {
     if (!disk.delete(this.uri)) throw new Error(`No such file: ${this.uri}`);

@@ -50,6 +50,15 @@ test.each([
   expect(Math.abs(served.durationMs - durationMs)).toBeLessThan(100);
 });
 
+test("a phone's take that was cut off in the middle of a frame is served as far as it goes", async () => {
+  const take = fixture('tones-adts.aac');
+  const { mediaId } = await upload(teacher, 'lessonAudio', take.subarray(0, take.length / 2));
+  const served = await inspect(new BufferSource((await download(teacher, mediaId)).body));
+
+  expect(served.mimeType).toBe('video/mp4');
+  expect(Math.abs(served.durationMs - 1_500)).toBeLessThan(150);
+});
+
 test('an MP3 is served as it came', async () => {
   const { mediaId } = await upload(teacher, 'lessonAudio', 'tones.mp3');
 

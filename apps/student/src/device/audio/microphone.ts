@@ -10,22 +10,29 @@ import {
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { setAudioMode } from './audio-mode';
-import { BITS_PER_SECOND, type StartRecording } from './recording';
+import { BITS_PER_SECOND, type RecordedFile, type StartRecording } from './recording';
 
+/** In ADTS, which plays wherever it is cut off. An M4A file is useless until it has been closed. */
 const MONO_AAC: RecordingOptions = {
   directory: 'document',
-  extension: '.m4a',
+  extension: '.aac',
   sampleRate: 44_100,
   numberOfChannels: 1,
   bitRate: BITS_PER_SECOND,
   isMeteringEnabled: true,
-  android: { outputFormat: 'mpeg4', audioEncoder: 'aac' },
+  android: { outputFormat: 'aac_adts', audioEncoder: 'aac' },
   ios: { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.HIGH },
   web: {},
 };
 
 /** Android doesn't reject when it can't finish a file, as on a full disk. It only names none. */
 const isUnfinished = (outcome: unknown) => isRecord(outcome) && !outcome.url;
+
+const recorded = (address: string): RecordedFile => ({
+  address,
+  extension: 'aac',
+  discard: () => new File(address).delete(),
+});
 
 const isAllowed = async () =>
   (await getRecordingPermissionsAsync()).granted ||
@@ -61,18 +68,22 @@ export const startRecording: StartRecording = async () => {
       const { durationMillis, metering = null } = recorder.getStatus();
       return { durationMs: durationMillis, decibels: metering, isLive: recorder.isRecording };
     },
-    // An M4A file gets its index, without which nothing plays it, only when it is stopped.
-    soFar: () => null,
+    async soFar() {
+      const { uri } = recorder;
+      if (!uri) return null;
+      const copy = new File(`${uri}.copy`);
+      await new File(uri).copy(copy, { overwrite: true });
+      return copy.size > 0 ? recorded(copy.uri) : null;
+    },
     async stop() {
       const { uri } = recorder;
       const hasFailed = await recorder.stop().then(isUnfinished).finally(release);
-      if (!uri || hasFailed) return null;
-      return { address: uri, extension: 'm4a', discard: () => new File(uri).delete() };
+      return uri && !hasFailed ? recorded(uri) : null;
     },
   };
 };
 
-/** For the app's start. Whatever is still in expo-audio's folder was cut off by a crash. */
+/** For the app's start. A crash leaves a take in expo-audio's folder, and its copy with its student. */
 export function clearUnfinishedRecordings() {
   const folder = new Directory(Paths.document, Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio');
   if (folder.exists) folder.delete();

@@ -47,7 +47,7 @@ function record(stream: MediaStream): Recording {
   }
 
   return {
-    soFar,
+    soFar: () => Promise.resolve(soFar()),
     read: () => ({
       durationMs: performance.now() - startedAt,
       decibels: level.decibels(),

@@ -15,8 +15,8 @@ export interface RecordedFile {
 
 export interface Recording {
   read: () => Reading;
-  /** A playable copy of what has been recorded up to now. Null where there can be none. */
-  soFar: () => RecordedFile | null;
+  /** A playable copy of what has been recorded up to now. Null while there is none. */
+  soFar: () => Promise<RecordedFile | null>;
   /** Frees the microphone. Null if nothing was written. */
   stop: () => Promise<RecordedFile | null>;
 }

@@ -1,5 +1,6 @@
 import { createAudioPlayer, type AudioStatus } from 'expo-audio';
 import { setAudioMode } from './audio-mode';
+import { seekable } from './seekable';
 import type { PlaySound, SoundEvent } from './sound';
 
 // Otherwise iOS closes the audio session 100 ms after a pause, under a recording that has begun.
@@ -15,7 +16,7 @@ function eventOf({ playing, currentTime, duration, ...status }: AudioStatus): So
 }
 
 export const playSound: PlaySound = ({ address, fromMs, rate }, report) => {
-  const player = createAudioPlayer({ uri: address }, PLAYER_OPTIONS);
+  const player = createAudioPlayer({ uri: seekable(address) }, PLAYER_OPTIONS);
   let stage: 'loading' | 'starting' | 'playing' | 'stopped' = 'loading';
   let startMs = fromMs;
   const isStopped = () => stage === 'stopped';

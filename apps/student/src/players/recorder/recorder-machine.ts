@@ -1,46 +1,27 @@
-import { LIMITS } from '@icc/domain';
-import { AppState } from 'react-native';
 import { createStore } from 'zustand';
 import { startRecording } from '../../device/audio/microphone';
 import type { RecordedFile, Recording } from '../../device/audio/recording';
 import { endTurn, takeTurn } from '../../ui/media';
-
-const READING_EVERY_MS = 100;
-const SAVE_EVERY_MS = 1_500;
-const SHORTEST_TAKE_MS = 500;
-/** Below a quiet room, so only a dead or muted microphone is refused, and never a shy child. */
-const SILENCE_DECIBELS = -60;
-
-type StopReason = 'interrupted' | 'timeUp' | null;
+import { followRecording, type Deliver, type StopReason } from './follow-recording';
+import { faultOf, type Take } from './take';
 
 export type RecorderNote =
-  NonNullable<StopReason> | ('refused' | 'unavailable' | 'tooShort' | 'silent' | 'notSaved');
+  StopReason | ('refused' | 'unavailable' | 'tooShort' | 'silent' | 'notSaved');
 
-interface RecorderState {
+interface RecorderState extends Take {
   phase: 'idle' | 'starting' | 'recording' | 'saving';
   /** Why the last take ended as it did. */
   note: RecorderNote | null;
-  durationMs: number;
-  decibels: number[];
 }
-
-/** Stores a take, or more of it, and makes it the answer. It rejects if that could not be done. */
-type Deliver = (file: RecordedFile, durationMs: number) => Promise<void>;
 
 const FRESH: RecorderState = { phase: 'idle', note: null, durationMs: 0, decibels: [] };
-
-function faultOf({ durationMs, decibels }: RecorderState): RecorderNote | null {
-  if (durationMs < SHORTEST_TAKE_MS) return 'tooShort';
-  const isSilent = decibels.length > 0 && decibels.every((level) => level < SILENCE_DECIBELS);
-  return isSilent ? 'silent' : null;
-}
 
 /** It outlives its screen, so that a take is still saved when the student has left. */
 export function createRecorder() {
   const store = createStore(() => FRESH);
   const turn = { isRecording: true, stop: () => stop('interrupted') };
   /** What stopping means depends on the phase. */
-  let stop: (reason: StopReason) => void | Promise<void> = () => undefined;
+  let stop: (reason: StopReason | null) => void | Promise<void> = () => undefined;
   let unsaved: { file: RecordedFile; deliver: Deliver } | null = null;
 
   function rest(note: RecorderNote | null) {
@@ -62,7 +43,7 @@ export function createRecorder() {
     unsaved = null;
   }
 
-  async function finish(recording: Recording, deliver: Deliver, reason: StopReason) {
+  async function finish(recording: Recording, deliver: Deliver, reason: StopReason | null) {
     const file = await recording.stop().catch(() => null);
     const fault = faultOf(store.getState());
     if (fault || !file) {
@@ -74,46 +55,14 @@ export function createRecorder() {
   }
 
   function follow(recording: Recording, deliver: Deliver) {
-    function read() {
-      const reading = recording.read();
-      store.setState(({ durationMs, decibels }) => ({
-        // A recorder that the system has stopped reads zero.
-        durationMs: Math.min(
-          Math.max(Math.round(reading.durationMs), durationMs),
-          LIMITS.recordingMs,
-        ),
-        decibels: decibels.concat(reading.decibels ?? []),
-      }));
-      return reading;
-    }
-
-    // So that a reload or a crash costs only the last moments.
-    let savingSoFar: Promise<void> | undefined;
-    const saving = setInterval(() => {
-      const file = !savingSoFar && !faultOf(store.getState()) && recording.soFar();
-      if (!file) return;
-      savingSoFar = deliver(file, store.getState().durationMs)
-        .catch(file.discard)
-        .finally(() => (savingSoFar = undefined));
-    }, SAVE_EVERY_MS);
-
-    const ticking = setInterval(() => {
-      const { isLive, durationMs } = read();
-      if (!isLive) void stop('interrupted');
-      else if (durationMs >= LIMITS.recordingMs) void stop('timeUp');
-    }, READING_EVERY_MS);
-
-    // Left alone, a phone would pause here and then resume unasked. An iPhone's app switcher, from
-    // which the app can be closed, is only "inactive".
-    const leaving = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') void stop('interrupted');
+    const stopFollowing = followRecording(recording, {
+      deliver,
+      onReading: store.setState,
+      onMustStop: (reason) => void stop(reason),
     });
 
     stop = (reason) => {
-      clearInterval(ticking);
-      clearInterval(saving);
-      leaving.remove();
-      read();
+      const savingSoFar = stopFollowing();
       const deliverLast: Deliver = async (...take) => {
         await savingSoFar;
         await deliver(...take);
