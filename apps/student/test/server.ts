@@ -13,7 +13,7 @@ const routes = Object.values(contract)
  * above `fetch` is the app's own code. The browser tests meet the real server.
  */
 export function scriptServer(handlers = {}) {
-  const server = { handlers, isReachable: true, calls: [] };
+  const server = { handlers, isReachable: true, calls: [], aheadMs: 0 };
 
   globalThis.fetch = async (url, { method, body }) => {
     if (!server.isReachable) throw new TypeError('Network request failed');
@@ -22,8 +22,9 @@ export function scriptServer(handlers = {}) {
     const input = { ...route.pattern.exec(pathname).groups, ...JSON.parse(body ?? '{}') };
     server.calls.push({ name: route.name, input });
 
+    const date = new Date(Date.now() + server.aheadMs).toUTCString();
     const reply = (value, status) =>
-      new Response(JSON.stringify(value), { status, headers: { [SERVER_HEADER]: '1' } });
+      new Response(JSON.stringify(value), { status, headers: { [SERVER_HEADER]: '1', date } });
     try {
       return reply(await server.handlers[route.name](input), 200);
     } catch (error) {

@@ -1,3 +1,4 @@
+import { createStore } from 'zustand';
 import { openStore } from './store';
 
 /** A smaller step back is only the system keeping its clock in time. */
@@ -14,14 +15,20 @@ const saved = openStore<Reading>('device');
 let last = { time: 0, offset: 0, uptime: 0 };
 let savedTime = 0;
 
+/** How far the steady clock is behind the server's. Null until the server has been heard. */
+export const clockLag = createStore<number | null>(() => null);
+
+export const hearServerTime = (time: number) => clockLag.setState(time - steadyNow());
+
 export async function restoreClock() {
+  clockLag.setState(null);
   last = { time: 0, offset: 0, ...(await saved.get('clock')), uptime: performance.now() };
   savedTime = last.time;
 }
 
 /**
  * The time for timing tests, which never runs backwards. While the app runs, its uptime shows when
- * the device's clock was set back. Of the time that it was closed, only that clock can tell.
+ * the device's clock was set back. Time hidden while it was closed shows only in `clockLag`.
  */
 export function steadyNow(): number {
   const uptime = performance.now();

@@ -40,7 +40,7 @@ export async function exchange(
     }
     return new Response(await response.text(), {
       status: response.status,
-      headers: { 'content-type': 'application/json' },
+      headers: { 'content-type': 'application/json', date: response.headers.get('date') ?? '' },
     });
   } catch (cause) {
     throw new UnreachableError({ cause });

@@ -58,7 +58,7 @@ export async function createApp({
       origin: allowedOrigins,
       methods: ['GET', 'POST', 'PUT', 'DELETE'],
       credentials: true,
-      exposedHeaders: [SERVER_HEADER],
+      exposedHeaders: [SERVER_HEADER, 'date'],
       maxAge: 7200,
     });
   }

@@ -4,7 +4,7 @@ import { getLocales } from 'expo-localization';
 import { createStore } from 'zustand';
 import { forgetPreferencesOf, restorePreferences, setPreferences } from '../../device/preferences';
 import { refreshTokenStore } from '../../device/refresh-token';
-import { restoreClock } from '../../device/steady-clock';
+import { hearServerTime, restoreClock } from '../../device/steady-clock';
 import { openStore } from '../../device/store';
 import { showLanguage } from '../../i18n';
 import { createStudents } from './students';
@@ -38,6 +38,7 @@ export function createAccountKeeper(serverUrl: string) {
     serverUrl,
     app: 'student',
     tokenStore: refreshTokenStore,
+    onServerTime: hearServerTime,
     onAccount(account, isDeleted) {
       const ending = isDeleted ? 'deleted' : 'refused';
       // The refresh token outlives a sign-out made offline, and must not sign anyone back in.

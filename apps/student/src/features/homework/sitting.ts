@@ -1,7 +1,8 @@
 import type { AnswerOf, PublishedExercise } from '@icc/domain';
 import type { Homework } from '../../offline';
 import { isAnswered, markOnDevice, type MarkedAnswer } from '../../players/answers';
-import { draftKey, type Draft, type Sitting, type WorkInHand } from '../work/sitting/sitting';
+import { draftKey, type Sitting } from '../work/sitting/sitting';
+import type { Draft, WorkInHand } from '../work/work-in-hand';
 
 type DraftOf = (key: string) => Draft | undefined;
 

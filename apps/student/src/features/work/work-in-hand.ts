@@ -1,9 +1,27 @@
+import type { AnswerOf } from '@icc/domain';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { Store } from '../../device/store';
 import { useStudent, type Student } from '../../offline';
-import { createKept } from './kept';
-import type { Sitting, WorkInHand } from './sitting/sitting';
+import { createKept, type Kept } from './kept';
+import type { Sitting } from './sitting/sitting';
+
+export interface Draft {
+  answer: AnswerOf | null;
+  /** In homework, its mark has been shown, and so it can no longer be changed. */
+  isChecked?: boolean;
+}
+
+/** What a student has begun and not yet handed to the outbox. */
+export interface WorkInHand {
+  /** By exercise revision in practice, and by `draftKey` in a sitting. */
+  drafts: Kept<Draft>;
+  /** By lesson or homework. */
+  sittings: Kept<Sitting>;
+  /** For the teacher, by what they are about. */
+  questions: Kept<string>;
+  outbox: Student['outbox'];
+}
 
 const opened = new WeakMap<Student, WorkInHand>();
 

@@ -5,7 +5,8 @@ import { entries } from '../../../../test/memory-storage';
 import { openStore } from '../../../device/store';
 import { createKept } from '../kept';
 import { testStanding } from '../standing';
-import { draftKey, handIn, startSitting, timeLeft } from './sitting';
+import { draftKey, handIn, startSitting } from './sitting';
+import { retimed, timeLeft } from './timing';
 
 const lesson = lessonWith({ exercises: [tested('trueFalse')], triesLeft: 2 });
 const SENT = [{ id: 'first', payload: { answers: [{ answer: { value: true } }] } }];
@@ -92,6 +93,13 @@ test('the time left stays between none and all of it, whatever the clock says', 
   expect([0, 1_015_000, 9_000_000].map((now) => timeLeft(sitting, now))).toEqual([
     60_000, 45_000, 0,
   ]);
+});
+
+test("the server's clock takes only the time that was hidden during the sitting", () => {
+  const begunOffline = { startedAt: 1_000_000, minutes: 10 };
+  const heard = retimed(begunOffline, 86_400_000);
+  expect(heard.startedAt).toBe(1_000_000);
+  expect([-60_000, 6_000, 60_000].map((more) => retimed(heard, heard.lag + more)?.startedAt)).toEqual([undefined, undefined, 940_000]);
 });
 
 test('a test that ran out with the app closed is dated at its deadline', async () => {

@@ -1,19 +1,14 @@
-import type { AnswerOf, PublishedExercise } from '@icc/domain';
-import { steadyNow } from '../../../device/steady-clock';
-import type { Lesson, Student, Write } from '../../../offline';
-import type { Kept } from '../kept';
+import type { PublishedExercise } from '@icc/domain';
+import { clockLag, steadyNow } from '../../../device/steady-clock';
+import type { Lesson, Write } from '../../../offline';
+import type { WorkInHand } from '../work-in-hand';
+import { finishTime, timeLeft, type Timing } from './timing';
 
-const MINUTE_MS = 60_000;
-
-interface Paper {
+interface Paper extends Timing {
   /** Also its id in the outbox and on the server, which is why it can't arrive twice. */
   id: string;
   classId: string;
   exercises: PublishedExercise[];
-  /** For a timed test, by the steady clock. */
-  startedAt: number;
-  /** Null for an untimed test. */
-  minutes: number | null;
   /** It takes no more answers, and is on its way to the outbox. */
   isClosed: boolean;
 }
@@ -25,39 +20,14 @@ export type Sitting = Paper &
     | { homeworkId: string; homeworkRevisionId: string }
   );
 
-export interface Draft {
-  answer: AnswerOf | null;
-  /** In homework, its mark has been shown, and so it can no longer be changed. */
-  isChecked?: boolean;
-}
-
-/** What a student has begun and not yet handed to the outbox. */
-export interface WorkInHand {
-  /** By exercise revision in practice, and by `draftKey` in a sitting. */
-  drafts: Kept<Draft>;
-  /** By lesson or homework. */
-  sittings: Kept<Sitting>;
-  /** For the teacher, by what they are about. */
-  questions: Kept<string>;
-  outbox: Student['outbox'];
-}
-
 export const draftKey = (sitting: Sitting, { revisionId }: PublishedExercise) =>
   `${sitting.id}:${revisionId}`;
-
-export function timeLeft({ startedAt, minutes }: Sitting, now: number): number {
-  if (minutes === null) return Infinity;
-  return Math.max(minutes * MINUTE_MS - Math.max(now - startedAt, 0), 0);
-}
 
 export const isOver = (sitting: Sitting, now: number): boolean =>
   sitting.isClosed || timeLeft(sitting, now) === 0;
 
-/** By the device's clock. A test that ran out with the app closed was finished at its deadline. */
-function finishTime({ startedAt, minutes }: Sitting): number {
-  const deadline = startedAt + (minutes ?? Infinity) * MINUTE_MS;
-  return Math.max(Date.now() - Math.max(steadyNow() - deadline, 0), 0);
-}
+export const ownerOf = (sitting: Sitting) =>
+  'homeworkId' in sitting ? sitting.homeworkId : sitting.lessonId;
 
 /** Rejects if the device can't keep the sitting. One that is already open stays as it is. */
 export async function startSitting({ sittings }: WorkInHand, lesson: Lesson, id: string) {
@@ -68,6 +38,7 @@ export async function startSitting({ sittings }: WorkInHand, lesson: Lesson, id:
     lessonRevisionId: lesson.revisionId,
     exercises: lesson.exercises.filter(({ isTest }) => isTest),
     startedAt: steadyNow(),
+    lag: clockLag.getState() ?? undefined,
     minutes: lesson.test.minutes,
     isClosed: false,
   });
@@ -91,7 +62,7 @@ function writeOf(sitting: Sitting, answers: Write<'submitTest'>['payload']['answ
  */
 export async function handIn({ sittings, drafts, outbox }: WorkInHand, sitting: Sitting) {
   const { id, exercises } = sitting;
-  const ownerId = 'homeworkId' in sitting ? sitting.homeworkId : sitting.lessonId;
+  const ownerId = ownerOf(sitting);
   await sittings.load();
   if (sittings.get(ownerId)?.id !== id) return;
 

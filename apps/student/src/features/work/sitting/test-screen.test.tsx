@@ -63,6 +63,18 @@ test('a test that ran out while the app was closed is sent from Home', async () 
   await waitFor(() => expect(sittingsSentTo(server)).toMatchObject([FIRST_ANSWER_ONLY]));
 });
 
+test('time hidden by setting the clock back with the app closed is taken, and stays taken', async () => {
+  const server = await answerFirstQuestion(TIMED);
+  server.aheadMs = 85_000;
+  for (const isReachable of [true, true, false]) {
+    screen.unmount();
+    server.isReachable = isReachable;
+    await launchApp(`${ALIF}/test`);
+    await act(() => jest.advanceTimersByTimeAsync(1_000));
+    expect(screen.getByRole('timer')).toHaveTextContent(/^0:3\d$/);
+  }
+});
+
 test('a sitting that waits for the network uses its try, and then gets its score', async () => {
   const server = await answerFirstQuestion();
   server.isReachable = false;

@@ -1,12 +1,13 @@
 import { useEffect, useState } from 'react';
-import { steadyNow } from '../../../device/steady-clock';
+
+const deviceNow = () => Date.now();
 
 /** The time, read again at intervals. Nothing counts ticks, since a sleeping phone drops them. */
-export function useNow(everyMs = 1_000): number {
-  const [now, setNow] = useState(steadyNow);
+export function useNow(everyMs: number, clock = deviceNow): number {
+  const [now, setNow] = useState(clock);
   useEffect(() => {
-    const timer = setInterval(() => setNow(steadyNow()), everyMs);
+    const timer = setInterval(() => setNow(clock()), everyMs);
     return () => clearInterval(timer);
-  }, [everyMs]);
+  }, [everyMs, clock]);
   return now;
 }
