@@ -39,12 +39,13 @@ async function launch(phone, serverUrl, childIds) {
 export async function newFamily(world, seed) {
   const room = await world.newClassroom();
   const { student: parent, classId, code } = room;
-  const siblings = [
+  const children = [
+    parent,
     await world.newSibling(parent, { code }),
     await world.newSibling(parent, { code }),
   ];
-  const childIds = [parent, ...siblings].map(({ id }) => id);
-  const teacher = await newTeacher(room);
+  const childIds = children.map(({ id }) => id);
+  const teacher = await newTeacher(room, children, world.db);
   const expiredToken = await new SignJWT({ ...decodeJwt(parent.tokens.accessToken), exp: 1 })
     .setProtectedHeader({ alg: 'HS256' })
     .sign(world.services.secrets.accessKey);

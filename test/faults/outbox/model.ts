@@ -1,67 +1,78 @@
+import { mediaIdsIn } from '@icc/domain';
 import { expect } from 'vitest';
 
-const attemptsOf = (db, childIds) =>
-  db
-    .selectFrom('attempt')
-    .leftJoin('media', (join) =>
-      join.on((eb) => eb('media.id', '=', eb.fn.any('attempt.recordingIds'))),
-    )
-    .where('attempt.userId', 'in', childIds)
-    .selectAll('attempt')
-    .select('media.studentId as recordedBy')
-    .execute();
+async function rowsOf(db, childIds) {
+  const all = (table, column = 'userId') =>
+    db.selectFrom(table).where(column, 'in', childIds).selectAll(table);
+  return {
+    attempts: await all('attempt').execute(),
+    pastTakes: await all('pastTake').innerJoin('attempt', 'attempt.id', 'attemptId').execute(),
+    submissions: await all('submission').execute(),
+    progress: await all('progress').execute(),
+    questions: await all('message', 'studentId').execute(),
+    feedback: await all('feedback', 'studentId').execute(),
+    media: await all('media', 'studentId').execute(),
+  };
+}
 
-const rowsOf = (db, table, childIds, column = 'userId') =>
-  db.selectFrom(table).where(column, 'in', childIds).selectAll().execute();
+const viewOf = (userId, id) => `${userId} saw ${id}`;
+
+/** Each thing arrives under a name: its id, or who saw what. */
+function expectEachOnce(model, rows) {
+  const arrived = [
+    ...rows.attempts.map(({ id, submissionId }) => submissionId ?? id),
+    ...[...rows.questions, ...rows.pastTakes].map(({ id }) => id),
+    ...rows.media.map(({ id, studentId }) => `${studentId} recorded ${id}`),
+    ...rows.progress.flatMap((row) => row.viewedBlockIds.map((id) => viewOf(row.userId, id))),
+    ...rows.feedback.flatMap((row) => (row.seenAt ? viewOf(row.studentId, row.id) : [])),
+  ];
+  const namesOf = ([id, { userId, seenId, attempt }]) => [
+    seenId ? viewOf(userId, seenId) : id,
+    ...mediaIdsIn(attempt).map((mediaId) => `${userId} recorded ${mediaId}`),
+  ];
+  const begun = new Set([...model].flatMap(namesOf));
+  const saved = [...model].filter(([, { isSaved }]) => isSaved).flatMap(namesOf);
+
+  expect({
+    lost: saved.filter((name) => !arrived.includes(name)),
+    repeated: arrived.filter((name, index) => arrived.indexOf(name) < index),
+    madeUp: arrived.filter((name) => !begun.has(name)),
+  }).toEqual({ lost: [], repeated: [], madeUp: [] });
+}
+
+/** A redo's row holds the take that it replaced, or its own answer if another phone's came first. */
+function expectEveryTake(model, { attempts, pastTakes, feedback }) {
+  for (const row of attempts) {
+    const redos = pastTakes.filter(({ attemptId }) => attemptId === row.id);
+    const counted = redos.filter(({ isSurplus }) => !isSurplus).sort((a, b) => a.take - b.take);
+    const takes = [row.submissionId ?? row.id, ...counted.map(({ id }) => id)];
+    for (const { id, take, answer, isSurplus } of redos) {
+      expect(answer).toEqual(model.get(isSurplus ? id : takes[take - 1]).attempt.answer);
+    }
+
+    const { attempt, userId, notBefore } = model.get(takes.at(-1));
+    const isHandedBack = feedback.some((each) => each.attemptId === row.id && each.take === row.take);
+    const status = isHandedBack ? 'handedBack' : attempt.status;
+    expect(row).toMatchObject({ ...attempt, userId, status, take: takes.length });
+    expect(new Date(row.finishedAt).getTime()).toBeGreaterThanOrEqual(notBefore);
+    expect(new Date(row.finishedAt).getTime()).toBeLessThanOrEqual(Date.now());
+  }
+}
 
 /**
  * Holds the database against what the children did. A write that was cut off before it was called
  * saved may be missing, but is held to the same rules if it is there.
  */
 export async function expectDelivered({ model, childIds }, db) {
-  const attempts = await attemptsOf(db, childIds);
-  const progress = await rowsOf(db, 'progress', childIds);
-  const submissions = await rowsOf(db, 'submission', childIds);
-  const questions = await rowsOf(db, 'message', childIds, 'studentId');
-  const arrived = [...attempts, ...questions].map(({ id, submissionId }) => submissionId ?? id);
+  const rows = await rowsOf(db, childIds);
+  expectEachOnce(model, rows);
+  expectEveryTake(model, rows);
 
-  const isViewed = ({ userId, blockId }) =>
-    progress.some((row) => row.userId === userId && row.viewedBlockIds.includes(blockId));
-  const lost = [...model].filter(
-    ([id, write]) => write.isSaved && !arrived.includes(id) && !isViewed(write),
-  );
-  expect(
-    lost.map(([id]) => id),
-    'lost',
-  ).toEqual([]);
-  expect(
-    arrived.filter((id, index) => arrived.indexOf(id) < index),
-    'repeated',
-  ).toEqual([]);
-  expect(
-    arrived.filter((id) => !model.has(id)),
-    'made up',
-  ).toEqual([]);
-
-  for (const row of attempts) {
-    const { attempt, userId, notBefore } = model.get(row.submissionId ?? row.id);
-    expect(row).toMatchObject({ ...attempt, userId });
-    expect(new Date(row.finishedAt).getTime()).toBeGreaterThanOrEqual(notBefore);
-    expect(new Date(row.finishedAt).getTime()).toBeLessThanOrEqual(Date.now());
-  }
-
-  for (const { id, body, studentId } of questions) {
+  for (const { id, body, studentId } of rows.questions) {
     expect([body, studentId]).toEqual([model.get(id).body, model.get(id).userId]);
   }
 
-  const views = [...model.values()].map(({ userId, blockId }) => userId + blockId);
-  for (const { userId, viewedBlockIds } of progress) {
-    expect(views).toEqual(expect.arrayContaining(viewedBlockIds.map((id) => userId + id)));
-  }
-
-  const counted = submissions.filter((row) => row.lessonRevisionId && !row.isSurplus);
-  expect(
-    progress.reduce((sum, row) => sum + row.sittings, 0),
-    'tries used',
-  ).toBe(counted.length);
+  const counted = rows.submissions.filter((row) => row.lessonRevisionId && !row.isSurplus);
+  const triesUsed = rows.progress.reduce((sum, row) => sum + row.sittings, 0);
+  expect(triesUsed, 'tries used').toBe(counted.length);
 }

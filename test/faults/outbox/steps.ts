@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { count } from './phone';
+import { WEIGHTS } from './weights';
 import { WORK } from './work';
 
 const DAY_MS = 86_400_000;
@@ -18,7 +19,7 @@ const byChild = (work) => async (scene) => {
 
 /** Each step, after how often it is taken. */
 export const STEPS = {
-  ...Object.fromEntries(Object.entries(WORK).map(([name, work]) => [name, [14, byChild(work)]])),
+  ...Object.fromEntries(Object.entries(WEIGHTS).map(([type, weight]) => [type, [weight, byChild(WORK[type])]])),
 
   switchChild: [8, ({ phone, number }) => (phone.activeChild = number % 3)],
   killApp: [
@@ -26,6 +27,7 @@ export const STEPS = {
     ({ phone, number }) => (phone.app.usesLeft = Math.min(phone.app.usesLeft, number % 60)),
   ],
   republish: [3, ({ family, week }) => family.teacher.republish(week)],
+  handBack: [7, ({ family, child }) => family.teacher.handBack(child.id)],
   archive: [1, ({ family }) => family.teacher.archive()],
   endSessions: [1, ({ family }) => family.endSessions()],
 
@@ -66,8 +68,9 @@ export async function take({ name, ...step }, family) {
   const child = phone.app.children[phone.activeChild];
   const [, perform] = STEPS[name];
 
-  count(name);
-  await perform({ ...step, family, phone, child, week: family.teacher.weeks[step.week] });
+  // Work is counted once it has been saved.
+  if (!WORK[name]) count(name);
+  await perform({ ...step, name, family, phone, child, week: family.teacher.weeks[step.week] });
   // Sending goes on between the steps, and so is caught at every stage by the next.
   await sleep(3);
 }

@@ -1,3 +1,4 @@
+import { portionsOf, withHifz } from '../../../apps/server/test/hifz';
 import { editHomework, question, withHomework } from '../../../apps/server/test/homework';
 import {
   republish,
@@ -6,6 +7,7 @@ import {
   textBlock,
   withLesson,
 } from '../../../apps/server/test/lessons';
+import { grade } from '../../../apps/server/test/review';
 
 // Each question's prompt gives its answer away, and every republishing turns both round. So the
 // model knows the right mark from what the child saw, and marking by any other revision shows.
@@ -18,7 +20,7 @@ const turned = (exercises) =>
     each.kind === 'trueFalse' ? { ...each, ...keyed(!rightAnswerTo(each)) } : each,
   );
 
-export async function newTeacher(room) {
+export async function newTeacher(room, children, db) {
   const { api } = room.teacher;
   /** Newest first. Each is a lesson and its homework; the last may be deleted. */
   const weeks = [];
@@ -35,8 +37,29 @@ export async function newTeacher(room) {
 
   for (let week = 0; week < 3; week++) await addWeek();
 
+  for (const student of children) await withHifz({ ...room, student });
+  const [{ date, kind, ranges }] = await portionsOf(room);
+  const handedBack = new Map();
+
   return {
     weeks,
+    portion: { date, kind, parts: [ranges] },
+    /** By child, the attempt that they were last asked to do again. */
+    handedBack,
+
+    async handBack(childId) {
+      const newest = await db
+        .selectFrom('attempt')
+        .innerJoin('exerciseRevision', 'exerciseRevision.id', 'exerciseRevisionId')
+        .where('userId', '=', childId)
+        .where('status', 'in', ['autoMarked', 'awaitingReview'])
+        .where('submissionId', 'is', null)
+        .where('portionId', 'is', null)
+        .orderBy('receivedAt', 'desc')
+        .select(['attempt.id', 'take'])
+        .executeTakeFirst();
+      if (newest) handedBack.set(childId, await grade(room.teacher, newest, { isHandedBack: true }));
+    },
 
     async republish(week) {
       if (week.isArchived) return;
