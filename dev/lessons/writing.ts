@@ -7,6 +7,7 @@ import {
   vowellingFrom,
 } from '@icc/domain';
 import type { AudioRef, LetterForm, Localised } from '@icc/domain';
+import { tracingQuestion } from '@icc/domain/letter-shape';
 import { exercise, type Shown } from './exercise';
 import { wordIn } from './words';
 
@@ -39,7 +40,7 @@ export const giveNumber = (value: number, prompt: Shown) =>
   exercise('numeric', prompt, { question: { unit: {} }, key: { value, tolerance: 0 } });
 
 export const trace = (letter: string, form: LetterForm = 'isolated') =>
-  exercise('tracing', {}, { question: { letter, form, model: [] }, key: {} });
+  exercise('tracing', {}, { question: tracingQuestion(letter, form), key: {} });
 
 export const addVowels = (prompt: Shown, vowelled: string) =>
   exercise('vowelling', prompt, vowellingFrom(vowelled, 'all'));

@@ -1,4 +1,5 @@
-import { ALPHABET, compactStroke, formsOf, letterShape, passesTrace } from '../src';
+import { ALPHABET, compactStroke, formsOf, passesTrace } from '../src';
+import { letterShape } from '../src/tracing/letter-shape';
 import { pointsOf, resample } from '../src/tracing/geometry';
 import { seededRandom } from './seeded-random';
 

@@ -1,4 +1,4 @@
-import { letterShape } from '@icc/domain';
+import { letterShape } from '@icc/domain/letter-shape';
 import { expect } from '../../support/fixtures';
 import { field, record } from '../../support/student-app';
 

@@ -1,4 +1,5 @@
-import { kinds, letterShape, LIMITS, pointsOf } from '@icc/domain';
+import { kinds, LIMITS, pointsOf } from '@icc/domain';
+import { letterShape } from '@icc/domain/letter-shape';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { State } from 'react-native-gesture-handler';
@@ -16,7 +17,7 @@ const { left, top, side } = letterWindow(TA);
 const onSlate = ({ x, y }) => ({ x: ((x - left) * SLATE) / side, y: ((y - top) * SLATE) / side });
 
 async function setUp(model = []) {
-  const question = { letter: 'ت', form: 'isolated', model };
+  const question = { letter: 'ت', form: 'isolated', shape: TA, model };
   const onRender = jest.fn();
   function Exercise() {
     const [answer, setAnswer] = useState(null);

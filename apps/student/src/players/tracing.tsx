@@ -1,4 +1,4 @@
-import { checkTrace, glyphText, letterShape, LIMITS, type TraceCheck } from '@icc/domain';
+import { checkTrace, glyphText, LIMITS, type TraceCheck } from '@icc/domain';
 import { SIZE, SPACE } from '@icc/theme';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Play from 'lucide-react-native/icons/play';
@@ -41,7 +41,7 @@ export function TracingPlayer(props: PlayerProps<'tracing'>) {
   const { question, answer, onChange, marks, readOnly } = props;
   const { t } = useTranslation('media', { keyPrefix: 'tracing' });
   const { colours } = useTheme();
-  const shape = letterShape(question.letter, question.form);
+  const { shape } = question;
   const strokes = answer?.strokes ?? [];
   const check = useMemo(() => checkTrace(shape, answer?.strokes ?? []), [shape, answer]);
 
@@ -65,7 +65,7 @@ export function TracingPlayer(props: PlayerProps<'tracing'>) {
         onTouch={endReplay}
         onStroke={(stroke) => onChange({ strokes: [...strokes, stroke] })}
       >
-        <Guide letter={question.letter} form={question.form} />
+        <Guide letter={question.letter} form={question.form} shape={shape} />
         {showsModel ? (
           <ModelReplay model={question.model} onEnd={endReplay} />
         ) : (

@@ -2,7 +2,7 @@ import { mixed } from 'yup';
 import { problemsWhere } from '../content/problems';
 import { ALPHABET, glyphText, LETTER_FORMS } from '../letters';
 import { LIMITS } from '../limits';
-import { isStroke, letterShape, passesTrace, type Stroke } from '../tracing';
+import { isStroke, passesTrace, type Stroke } from '../tracing';
 import { list, oneOf, record, text } from '../validation/fields';
 import { defineKind } from './kind';
 import { allOrNothing, verdictOf } from './markers/tally';
@@ -16,6 +16,8 @@ export const tracing = defineKind(
     question: record({
       letter: text(1),
       form: oneOf(LETTER_FORMS),
+      /** It comes with the exercise, so that the student app needs no letters of its own. */
+      shape: record({ strokes, dots: strokes }),
       /** The teacher's own trace, which the app replays. It plays no part in the marking. */
       model: strokes,
     }),
@@ -24,19 +26,16 @@ export const tracing = defineKind(
   },
   {
     needsPrompt: false,
-    blank: () => ({ question: { letter: '', form: 'isolated', model: [] }, key: {} }),
-    problems: ({ question }) => problemsWhere({ noLetter: !ALPHABET.includes(question.letter) }),
+    blank: () => ({ question: { letter: '', form: 'isolated', shape: { strokes: [], dots: [] }, model: [] }, key: {} }),
+    problems: ({ question: { letter, shape } }) => problemsWhere({ noLetter: !ALPHABET.includes(letter) || shape.strokes.length === 0 }),
     isComplete: (_question, answer) => answer.strokes.length > 0,
 
-    mark({ question: { letter, form } }, answer) {
-      const passes = passesTrace(letterShape(letter, form), answer.strokes);
+    mark({ question }, answer) {
+      const passes = passesTrace(question.shape, answer.strokes);
       return allOrNothing([{ id: 'letter', verdict: verdictOf(passes) }]);
     },
 
-    solution({ question: { letter, form } }) {
-      const shape = letterShape(letter, form);
-      return { strokes: [...shape.strokes, ...shape.dots] };
-    },
+    solution: ({ question: { shape } }) => ({ strokes: [...shape.strokes, ...shape.dots] }),
 
     summarise: glyphText,
   },

@@ -1,6 +1,5 @@
 import { distance, isNear, lengthOf, pointsOf, resample, thin, type Point } from './geometry';
-import type { LetterShape } from './letter-shape';
-import type { Stroke } from './stroke';
+import type { LetterShape, Stroke } from './stroke';
 
 /** How far a finger may stray from the centre line. */
 export const TRACE_TOLERANCE = 20;

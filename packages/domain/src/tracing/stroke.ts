@@ -7,6 +7,13 @@ export const TRACE_CANVAS = 320;
 /** One touch from landing to lifting, as `[x, y, x, y, …]`. */
 export type Stroke = number[];
 
+export interface LetterShape {
+  /** Centre lines. Their order and direction are not those of a pen. */
+  strokes: Stroke[];
+  /** The centre of each dot, as `[x, y]`. */
+  dots: number[][];
+}
+
 const isOnCanvas = (value: unknown) =>
   typeof value === 'number' && value >= 0 && value <= TRACE_CANVAS;
 

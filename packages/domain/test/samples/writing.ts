@@ -1,4 +1,5 @@
-import { DEFAULT_TEXT_RULES, letterShape, vowellingFrom } from '../../src';
+import { DEFAULT_TEXT_RULES, vowellingFrom } from '../../src';
+import { tracingQuestion } from '../../src/tracing/letter-shape';
 import { exercise, items, SOUND, type Samples } from './sample';
 
 const typed = (texts: Record<string, string>) => ({
@@ -18,7 +19,7 @@ const vowelled = (...signs: string[]) => ({
   letters: signs.map((harakat, index) => ({ id: String(index), harakat })),
 });
 
-const BA = letterShape('ب', 'isolated');
+const BA = tracingQuestion('ب', 'isolated');
 
 export const writing: Samples<
   | 'fillBlanks'
@@ -99,9 +100,9 @@ export const writing: Samples<
     exercise: exercise(
       'tracing',
       {},
-      { question: { letter: 'ب', form: 'isolated', model: [] }, key: {} },
+      { question: BA, key: {} },
     ),
-    right: { strokes: [...BA.strokes, ...BA.dots] },
+    right: { strokes: [...BA.shape.strokes, ...BA.shape.dots] },
     wrong: { strokes: [[40, 40, 280, 280]] },
   },
 

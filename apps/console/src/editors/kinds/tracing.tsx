@@ -1,5 +1,6 @@
 import { ALPHABET, type LetterForm } from '@icc/domain';
 import { letterOutline } from '@icc/domain/letter-outline';
+import { tracingQuestion } from '@icc/domain/letter-shape';
 import { Button, Group, Input } from '@mantine/core';
 import { Eraser } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ export function TracingEditor({ content: { question }, edit }: EditorProps<'trac
 
   function choose(letter: string, form: LetterForm) {
     if (letter === question.letter && form === question.form) return;
-    setter(edit, 'question')({ letter, form: formFor(letter, form), model: [] });
+    setter(edit, 'question')(tracingQuestion(letter, formFor(letter, form)));
   }
 
   return (

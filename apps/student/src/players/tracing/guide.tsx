@@ -1,4 +1,4 @@
-import { letterShape, type LetterForm } from '@icc/domain';
+import type { LetterForm, LetterShape } from '@icc/domain';
 import { lazy, Suspense } from 'react';
 import { useTheme } from '../../ui';
 import { Ink } from './ink';
@@ -6,10 +6,10 @@ import { Ink } from './ink';
 interface GuideProps {
   letter: string;
   form: LetterForm;
+  shape: LetterShape;
 }
 
-function CentreLines({ letter, form }: GuideProps) {
-  const { strokes, dots } = letterShape(letter, form);
+function CentreLines({ shape: { strokes, dots } }: GuideProps) {
   return <Ink strokes={[...strokes, ...dots]} stroke={useTheme().colours.line} />;
 }
 

@@ -1,4 +1,5 @@
-import { ALPHABET, LETTER_FORMS, letterShape, pointsOf, TRACE_TOLERANCE } from '@icc/domain';
+import { ALPHABET, LETTER_FORMS, pointsOf, TRACE_TOLERANCE } from '@icc/domain';
+import { letterShape } from '@icc/domain/letter-shape';
 import { letterWindow } from './letter-window';
 
 test('every form of every letter is shown whole, with room to stray and nothing off the canvas', () => {

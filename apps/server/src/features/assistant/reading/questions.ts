@@ -16,6 +16,7 @@ import {
   wordBuildingFrom,
   type Cue,
 } from '@icc/domain';
+import { tracingQuestion } from '@icc/domain/letter-shape';
 import type { ExerciseReply } from './replies';
 import { Unusable } from './salvage';
 
@@ -101,7 +102,7 @@ export const BUILDERS: Record<Written['kind'], Builder> = {
   reordering: ({ text }) => reorderingFrom(text),
   vowelling: ({ text }) => vowellingFrom(text, 'all'),
   wordBuilding: ({ text }) => wordBuildingFrom({ word: text, decoys: suggestDecoys(text) }),
-  tracing: ({ text }) => ({ question: { letter: text, form: 'isolated', model: [] }, key: {} }),
+  tracing: ({ text }) => ({ question: tracingQuestion(text, 'isolated'), key: {} }),
   writtenAnswer: ({ answers: [modelAnswer = ''] }) => ({ question: {}, key: { modelAnswer } }),
   recitation: ({ text }) => recitationFrom({ text, hideText: false }),
   recitationByHeart: ({ text }) => recitationFrom({ text, hideText: true }),
