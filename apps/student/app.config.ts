@@ -33,6 +33,7 @@ export default ({ config }: ConfigContext): Partial<ExpoConfig> => {
     },
     plugins: [
       ...(config.plugins ?? []),
+      './without-backup',
       ['expo-splash-screen', { image: icon, imageWidth: 200, backgroundColor }],
     ],
     extra: { ...config.extra, eas: { projectId: env.EXPO_PUBLIC_PROJECT_ID } },
