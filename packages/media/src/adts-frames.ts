@@ -9,7 +9,7 @@ export function adtsFrames(stream: Uint8Array) {
   const view = new DataView(stream.buffer, stream.byteOffset, stream.length);
   const frames = [];
 
-  for (let at = 0; at + HEADER_BYTES <= stream.length; ) {
+  for (let at = 0; at + HEADER_BYTES <= stream.length;) {
     const header = view.getUint32(at);
     const start = at + HEADER_BYTES + (header & 0x1_0000 ? 0 : CHECKSUM_BYTES);
     const end = at + ((view.getUint32(at + 2) >> 5) & 0x1fff);

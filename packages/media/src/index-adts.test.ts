@@ -27,7 +27,9 @@ test('wherever a take is cut off, each whole frame is kept without its header', 
   const whole = await packetsOf(TAKE);
   await fc.assert(
     fc.asyncProperty(fc.integer({ min: 200, max: TAKE.length }), async (length) => {
-      const kept = whole.filter((_, last) => whole.slice(0, last + 1).join('').length <= length * 2);
+      const kept = whole.filter(
+        (_, last) => whole.slice(0, last + 1).join('').length <= length * 2,
+      );
       const packets = await packetsOf(indexAdts(TAKE.subarray(0, length)));
       expect(packets).toEqual(kept.map((frame) => frame.slice(14)));
     }),

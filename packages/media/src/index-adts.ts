@@ -47,8 +47,24 @@ function index(frames: AdtsFrame[], format: AdtsFrame, offset: number) {
     box('minf', box('smhd', zeros(8)), inThisFile, table),
   );
   const volume = shorts([FULL_VOLUME, 0]);
-  const track = box('tkhd', words([3, 0, 0, 1, 0, duration]), zeros(12), volume, UNTURNED, zeros(8));
-  const movie = box('mvhd', timing, words([ONE]), volume, zeros(8), UNTURNED, zeros(24), words([2]));
+  const track = box(
+    'tkhd',
+    words([3, 0, 0, 1, 0, duration]),
+    zeros(12),
+    volume,
+    UNTURNED,
+    zeros(8),
+  );
+  const movie = box(
+    'mvhd',
+    timing,
+    words([ONE]),
+    volume,
+    zeros(8),
+    UNTURNED,
+    zeros(24),
+    words([2]),
+  );
   return box('moov', movie, box('trak', track, media));
 }
 

@@ -51,7 +51,9 @@ function expectEveryTake(model, { attempts, pastTakes, feedback }) {
     }
 
     const { attempt, userId, notBefore } = model.get(takes.at(-1));
-    const isHandedBack = feedback.some((each) => each.attemptId === row.id && each.take === row.take);
+    const isHandedBack = feedback.some(
+      (each) => each.attemptId === row.id && each.take === row.take,
+    );
     const status = isHandedBack ? 'handedBack' : attempt.status;
     expect(row).toMatchObject({ ...attempt, userId, status, take: takes.length });
     expect(new Date(row.finishedAt).getTime()).toBeGreaterThanOrEqual(notBefore);

@@ -19,7 +19,9 @@ const byChild = (work) => async (scene) => {
 
 /** Each step, after how often it is taken. */
 export const STEPS = {
-  ...Object.fromEntries(Object.entries(WEIGHTS).map(([type, weight]) => [type, [weight, byChild(WORK[type])]])),
+  ...Object.fromEntries(
+    Object.entries(WEIGHTS).map(([type, weight]) => [type, [weight, byChild(WORK[type])]]),
+  ),
 
   switchChild: [8, ({ phone, number }) => (phone.activeChild = number % 3)],
   killApp: [

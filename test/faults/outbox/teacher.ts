@@ -58,7 +58,8 @@ export async function newTeacher(room, children, db) {
         .orderBy('receivedAt', 'desc')
         .select(['attempt.id', 'take'])
         .executeTakeFirst();
-      if (newest) handedBack.set(childId, await grade(room.teacher, newest, { isHandedBack: true }));
+      if (newest)
+        handedBack.set(childId, await grade(room.teacher, newest, { isHandedBack: true }));
     },
 
     async republish(week) {

@@ -5,4 +5,6 @@ export interface KeyValues {
   remove(key: string): Promise<void>;
   /** From `first` up to, but not including, `end`. */
   keysBetween(first: string, end: string): Promise<string[]>;
+  /** Names each key that another tab sets or removes. A phone runs one copy of the app. */
+  watch?(listener: (key: string) => void): void;
 }

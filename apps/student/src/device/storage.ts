@@ -1,9 +1,8 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { connection } from './connection';
 import type { KeyValues } from './key-values';
 
-let opened: Promise<SQLiteDatabase> | undefined;
-
-async function open() {
+const database = connection(async () => {
   const db = await openDatabaseAsync('student.db');
   await db.execAsync(`
     PRAGMA journal_mode = WAL;
@@ -11,9 +10,7 @@ async function open() {
     CREATE TABLE IF NOT EXISTS entries (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
   `);
   return db;
-}
-
-const database = () => (opened ??= open());
+});
 
 export const storage: KeyValues = {
   async get(key) {

@@ -1,34 +1,29 @@
-import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import { indexedDb } from './indexed-db';
 import type { KeyValues } from './key-values';
-import { changedKeys } from './storage-channel';
 
-interface Schema extends DBSchema {
-  entries: { key: string; value: string };
-}
+const { reading, writing, remove } = indexedDb<string>('student');
 
-let opened: Promise<IDBPDatabase<Schema>> | undefined;
-
-const database = () =>
-  (opened ??= openDB<Schema>('student', 1, {
-    upgrade: (db) => db.createObjectStore('entries'),
-    // Safari drops the connections of a tab that has been in the background.
-    terminated: () => (opened = undefined),
-  }));
+/** Between a browser's tabs. None hears its own messages. */
+const changedKeys = new BroadcastChannel('storage');
 
 export const storage: KeyValues = {
-  get: async (key) => (await database()).get('entries', key),
+  get: async (key) => (await reading()).get(key),
 
   async set(key, value) {
-    const write = (await database()).transaction('entries', 'readwrite', { durability: 'strict' });
-    await Promise.all([write.store.put(value, key), write.done]);
+    const { store, done } = await writing();
+    await Promise.all([store.put(value, key), done]);
     changedKeys.postMessage(key);
   },
 
   async remove(key) {
-    await (await database()).delete('entries', key);
+    await remove(key);
     changedKeys.postMessage(key);
   },
 
   keysBetween: async (first, end) =>
-    (await database()).getAllKeys('entries', IDBKeyRange.bound(first, end, false, true)),
+    (await reading()).getAllKeys(IDBKeyRange.bound(first, end, false, true)),
+
+  watch(listener) {
+    changedKeys.addEventListener('message', ({ data }: MessageEvent<string>) => listener(data));
+  },
 };

@@ -1,4 +1,3 @@
-import { watchOtherTabs } from './other-tabs';
 import { storage } from './storage';
 
 /** Values of one type, kept as JSON under one path of the device's storage. */
@@ -26,6 +25,9 @@ export function openStore<T>(path: string): Store<T> {
       const keys = await storage.keysBetween(prefix, `${path}0`);
       return keys.map((key) => key.slice(prefix.length));
     },
-    watch: (listener) => watchOtherTabs(path, listener),
+    watch: (listener) =>
+      storage.watch?.((key) => {
+        if (key.startsWith(prefix)) listener(key.slice(prefix.length));
+      }),
   };
 }

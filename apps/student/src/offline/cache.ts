@@ -1,18 +1,10 @@
-import { isRefusal, refusalOf } from '@icc/api';
-import { hashKey, partialMatchKey, QueryCache, QueryClient } from '@tanstack/react-query';
-import type { DataTag, Query, QueryFunction, QueryKey } from '@tanstack/react-query';
+import { hashKey, partialMatchKey } from '@tanstack/react-query';
+import type { DataTag, QueryFunction, QueryKey } from '@tanstack/react-query';
 import { DiskFullError } from '../device/files/disk-full';
 import type { Store } from '../device/store';
-
-/** The socket says when something changes, so this only bounds what a missed message can cost. */
-const FRESH_FOR_MS = 60_000;
+import { createQueryClient, isKept, KEPT } from './query-client';
 
 const STALE = { updatedAt: 0 };
-
-/** The `meta` of a query whose replies are kept on the device. */
-export const KEPT = { isKept: true };
-
-const isKept = ({ meta }: Pick<Query, 'meta'>) => meta?.isKept === true;
 
 export interface ReadOptions<Data> {
   queryKey: QueryKey;
@@ -27,28 +19,9 @@ export function createCache(copies: Store<unknown>) {
   const keep = (key: QueryKey, data: unknown) =>
     copies.set(hashKey(key), data).catch(() => undefined);
 
-  const queries = new QueryClient({
-    queryCache: new QueryCache({
-      onSuccess(data, query) {
-        if (isKept(query)) void keep(query.queryKey, data);
-      },
-      onError(error, query) {
-        if (!isKept(query) || !isRefusal(error, 'NOT_FOUND')) return;
-        query.setState({ data: undefined });
-        void copies.remove(query.queryHash);
-      },
-    }),
-    defaultOptions: {
-      // What the device believes about its network may prompt a request, but never forbids one.
-      mutations: { networkMode: 'always' },
-      queries: {
-        networkMode: 'always',
-        staleTime: FRESH_FOR_MS,
-        refetchOnWindowFocus: false,
-        retry: (failures, error) => failures < 1 && !refusalOf(error),
-        retryDelay: 300,
-      },
-    },
+  const queries = createQueryClient({
+    onReply: (key, data) => void keep(key, data),
+    onGone: (key) => void copies.remove(hashKey(key)),
   });
 
   /** Brings the stored copy into memory, as stale data, unless something newer is there. */

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { openStore } from '../device/store';
 import { createCache } from './cache';
 import { readsFor } from './reads';
-import { send, SENDERS } from './senders';
+import { send } from './senders';
 import type { Student } from './student';
 import type { Write } from './writes';
 
@@ -21,7 +21,7 @@ export function openStudent(client: Client, id: string): Student {
       storage: store('outbox'),
       newId: randomUUID,
       send: (entry) => send(entry, student),
-      laneOf: ({ type }) => SENDERS[type].lane,
+      laneOf: ({ type }) => (type === 'uploadTake' ? 'uploads' : 'answers'),
       seriesOf: ({ type, payload }) => (type === 'askQuestion' ? payload.classId : undefined),
       classify: failureOf,
     }),

@@ -1,7 +1,8 @@
 import { UnreachableError } from '@icc/api';
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { KEPT, type ReadOptions } from './cache';
+import type { ReadOptions } from './cache';
+import { KEPT } from './query-client';
 import { useStudent } from './student';
 
 export interface Read<Data> {

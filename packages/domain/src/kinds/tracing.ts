@@ -26,8 +26,12 @@ export const tracing = defineKind(
   },
   {
     needsPrompt: false,
-    blank: () => ({ question: { letter: '', form: 'isolated', shape: { strokes: [], dots: [] }, model: [] }, key: {} }),
-    problems: ({ question: { letter, shape } }) => problemsWhere({ noLetter: !ALPHABET.includes(letter) || shape.strokes.length === 0 }),
+    blank: () => ({
+      question: { letter: '', form: 'isolated', shape: { strokes: [], dots: [] }, model: [] },
+      key: {},
+    }),
+    problems: ({ question: { letter, shape } }) =>
+      problemsWhere({ noLetter: !ALPHABET.includes(letter) || shape.strokes.length === 0 }),
     isComplete: (_question, answer) => answer.strokes.length > 0,
 
     mark({ question }, answer) {

@@ -97,11 +97,7 @@ export const writing: Samples<
   },
 
   tracing: {
-    exercise: exercise(
-      'tracing',
-      {},
-      { question: BA, key: {} },
-    ),
+    exercise: exercise('tracing', {}, { question: BA, key: {} }),
     right: { strokes: [...BA.shape.strokes, ...BA.shape.dots] },
     wrong: { strokes: [[40, 40, 280, 280]] },
   },

@@ -1,30 +1,15 @@
-import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import { indexedDb } from '../indexed-db';
 import { DiskFullError } from './disk-full';
 import type { FileSystem } from './file-system';
 
-interface Schema extends DBSchema {
-  files: { key: string; value: Blob };
-}
-
-let opened: Promise<IDBPDatabase<Schema>> | undefined;
-const database = () =>
-  (opened ??= openDB<Schema>('media', 1, {
-    upgrade(created) {
-      created.createObjectStore('files');
-    },
-    // Safari drops the connections of a tab that has been in the background.
-    terminated: () => (opened = undefined),
-  }));
-
-const writing = async () =>
-  (await database()).transaction('files', 'readwrite', { durability: 'strict' });
+const { reading, writing, remove } = indexedDb<Blob>('files');
 
 const inside = (folder: string) => IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
 
 const objectUrls = new Map<string, string>();
 
 async function read(path: string) {
-  const blob = await (await database()).get('files', path);
+  const blob = await (await reading()).get(path);
   if (!blob) throw new Error(`There is no file at ${path}.`);
   return blob;
 }
@@ -61,12 +46,12 @@ export const files: FileSystem = {
   },
 
   async list(folder) {
-    const paths = await (await database()).getAllKeys('files', inside(folder));
+    const paths = await (await reading()).getAllKeys(inside(folder));
     return [...new Set(paths.map((path) => path.slice(folder.length + 1).replace(/\/.*/, '')))];
   },
 
   async bytesIn(folder) {
-    const blobs = await (await database()).getAll('files', inside(folder));
+    const blobs = await (await reading()).getAll(inside(folder));
     return blobs.reduce((bytes, blob) => bytes + blob.size, 0);
   },
 
@@ -88,7 +73,7 @@ export const files: FileSystem = {
   },
 
   async remove(folder) {
-    await (await database()).delete('files', inside(folder));
+    await remove(inside(folder));
     for (const [path, url] of objectUrls) {
       if (!inside(folder).includes(path)) continue;
       URL.revokeObjectURL(url);

@@ -1,8 +1,7 @@
 import type { AnswerOf, Portion } from '@icc/domain';
-import { useStore } from 'zustand';
-import { useStudent, type Student } from '../../offline';
-import type { Kept } from '../work/kept';
-import { sharedBetweenTabs } from '../work/work-in-hand';
+import { useEffect } from 'react';
+import { useWhileInView } from '../../offline';
+import { useWorkInHand } from '../work/work-in-hand';
 
 /** Takes that aren't sent yet. They keep their portion, which may be planned again meanwhile. */
 export interface Begun {
@@ -13,17 +12,8 @@ export interface Begun {
   answer: AnswerOf<'recitation'>;
 }
 
-const opened = new WeakMap<Student, Kept<Begun>>();
-
-function begunBy(student: Student) {
-  const kept = opened.get(student) ?? sharedBetweenTabs(student.store<Begun>('portions'));
-  if (!opened.has(student)) void kept.load();
-  opened.set(student, kept);
-  return kept;
-}
-
-/** By the portion's path. */
 export function useBegun() {
-  const kept = begunBy(useStudent());
-  return { kept, ...useStore(kept.state) };
+  const kept = useWorkInHand().portions;
+  useEffect(() => void kept.load(), [kept]);
+  return { kept, ...useWhileInView(kept.state.subscribe, kept.state.getState) };
 }

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { Store } from '../../device/store';
 import { useStudent, type Student } from '../../offline';
+import type { Begun } from '../hifz/begun';
 import { createKept, type Kept } from './kept';
 import type { Sitting } from './sitting/sitting';
 
@@ -20,12 +21,14 @@ export interface WorkInHand {
   sittings: Kept<Sitting>;
   /** For the teacher, by what they are about. */
   questions: Kept<string>;
+  /** By the portion's path. */
+  portions: Kept<Begun>;
   outbox: Student['outbox'];
 }
 
 const opened = new WeakMap<Student, WorkInHand>();
 
-export function sharedBetweenTabs<T>(store: Store<T>) {
+function sharedBetweenTabs<T>(store: Store<T>) {
   const kept = createKept(store);
   store.watch(() => void kept.load());
   return kept;
@@ -36,6 +39,7 @@ function workOf(student: Student): WorkInHand {
     drafts: sharedBetweenTabs(student.store('drafts')),
     sittings: sharedBetweenTabs(student.store('sittings')),
     questions: sharedBetweenTabs(student.store('questions')),
+    portions: sharedBetweenTabs(student.store('portions')),
     outbox: student.outbox,
   };
   opened.set(student, work);

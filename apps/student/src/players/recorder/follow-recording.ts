@@ -21,7 +21,10 @@ interface Follower {
  * Meters a recording, and saves it as it grows so that a crash costs only its last moments. The
  * returned function ends that, and resolves once no save is under way.
  */
-export function followRecording(recording: Recording, { deliver, onReading, onMustStop }: Follower) {
+export function followRecording(
+  recording: Recording,
+  { deliver, onReading, onMustStop }: Follower,
+) {
   let take: Take = { durationMs: 0, decibels: [] };
   let saving: Promise<unknown> | undefined;
 

@@ -10,6 +10,7 @@ import { renderUi } from '../../../test/render';
 import { clearUnfinishedRecordings } from '../../device/audio/microphone';
 import { createLibrary } from '../../features/media/library';
 import { openStudent } from '../../offline';
+import { findCopy } from '../../offline/media/shelves';
 import { MediaProvider, SoundButton, stopMedia } from '../../ui/media';
 import { Recorder } from './recorder';
 
@@ -20,7 +21,7 @@ const takePath = ({ recording }, student = 'amina') =>
 
 const libraryOf = (studentId) => ({
   ...createLibrary(openStudent({ api: {} }, studentId)),
-  locate: async () => 'https://school.example/model',
+  locate: async (id) => (await findCopy(studentId, id)) ?? 'https://school.example/model',
 });
 
 async function setUp() {
@@ -90,7 +91,10 @@ test('a take is played with an index to seek by, or as it is on a full disk', as
   contents.set(takePath(answers[0]), readFileSync('../../test/fixtures/tones-adts.aac'));
   await press('Play');
   const { uri } = await loadSound();
-  expect([uri, Buffer.from(contents.get(uri)).includes('moov')]).toEqual(['file:///cache/playing.m4a', true]);
+  expect([uri, Buffer.from(contents.get(uri)).includes('moov')]).toEqual([
+    'file:///cache/playing.m4a',
+    true,
+  ]);
 
   await press('Pause');
   drive.isFull = true;

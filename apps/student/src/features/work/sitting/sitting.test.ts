@@ -99,7 +99,9 @@ test("the server's clock takes only the time that was hidden during the sitting"
   const begunOffline = { startedAt: 1_000_000, minutes: 10 };
   const heard = retimed(begunOffline, 86_400_000);
   expect(heard.startedAt).toBe(1_000_000);
-  expect([-60_000, 6_000, 60_000].map((more) => retimed(heard, heard.lag + more)?.startedAt)).toEqual([undefined, undefined, 940_000]);
+  expect(
+    [-60_000, 6_000, 60_000].map((more) => retimed(heard, heard.lag + more)?.startedAt),
+  ).toEqual([undefined, undefined, 940_000]);
 });
 
 test('a test that ran out with the app closed is dated at its deadline', async () => {

@@ -1,6 +1,7 @@
 import type { CorrectedItem, CorrectionRow } from '@icc/api';
-import type { Student } from './student';
-import type { Write } from './writes';
+import type { Student } from '../student';
+import type { Write } from '../writes';
+import { amendHomeCards } from './home';
 
 /** A list of corrections as it stands after these writes, whether or not they have arrived. */
 export function correctionsAfter(rows: CorrectionRow[], writes: readonly Write[]) {
@@ -11,17 +12,14 @@ export function correctionsAfter(rows: CorrectionRow[], writes: readonly Write[]
     .map((row) => (seen.includes(row.feedbackId) ? { ...row, isSeen: true } : row));
 }
 
-export async function settleCorrections({ cache, reads }: Student, write: Write) {
-  await cache.amend(reads.corrections().queryKey, (page) => ({
+export async function settleCorrections(student: Student, write: Write) {
+  await student.cache.amend(student.reads.corrections().queryKey, (page) => ({
     ...page,
     corrections: correctionsAfter(page.corrections, [write]),
   }));
-  await cache.amend(reads.home().queryKey, (home) => ({
-    ...home,
-    classes: home.classes.map((card) => ({
-      ...card,
-      corrections: card.corrections && correctionsAfter(card.corrections, [write]),
-    })),
+  await amendHomeCards(student, (card) => ({
+    ...card,
+    corrections: card.corrections && correctionsAfter(card.corrections, [write]),
   }));
 }
 

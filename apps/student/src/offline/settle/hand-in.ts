@@ -1,13 +1,15 @@
 import type { Submission } from '@icc/api';
-import type { Student } from './student';
-import type { Write } from './writes';
+import type { Student } from '../student';
+import type { Write } from '../writes';
+import { amendHomeCards } from './home';
 
-/** As `settle` does for a lesson. Null is the receipt for homework that is no longer set. */
+/** Null is the receipt for homework that is no longer set. */
 export async function settleHandIn(
-  { cache, reads }: Student,
+  student: Student,
   { payload: { classId, homeworkId } }: Write<'submitHomework'>,
   submission: Submission | null,
 ) {
+  const { cache, reads } = student;
   const withHandIn = <T extends { dueAt: string; handIn: Submission | null }>(held: T): T => {
     if (held.handIn || !submission) return held;
     return { ...held, handIn: { ...submission, isLate: submission.finishedAt > held.dueAt } };
@@ -18,12 +20,9 @@ export async function settleHandIn(
     ...list,
     homework: list.homework.map((row) => (row.id === homeworkId ? withHandIn(row) : row)),
   }));
-  await cache.amend(reads.home().queryKey, (home) => ({
-    ...home,
-    classes: home.classes.map((card) => ({
-      ...card,
-      dueHomework: card.dueHomework.filter(({ id }) => id !== homeworkId),
-    })),
+  await amendHomeCards(student, (card) => ({
+    ...card,
+    dueHomework: card.dueHomework.filter(({ id }) => id !== homeworkId),
   }));
   void cache.fetchAhead(reads.homework(classId, homeworkId));
 }

@@ -1,8 +1,9 @@
 import type { Attempt, LessonProgress, Submission } from '@icc/api';
-import { cardWithLessons, lessonWithWork } from './overlay';
-import type { Lesson } from './reads';
-import type { Student } from './student';
-import type { Write } from './writes';
+import { cardWithLessons, lessonWithWork } from '../overlay';
+import type { Lesson } from '../reads';
+import type { Student } from '../student';
+import type { Write } from '../writes';
+import { amendHomeCards } from './home';
 
 /** What the server now holds. Null is the bare receipt that a student who has left gets. */
 interface Accepted {
@@ -27,15 +28,12 @@ function withAccepted(lesson: Lesson, { blockIds = [], attempt, submission }: Ac
   };
 }
 
-/**
- * Writes accepted work into every copy that shows it, before it leaves the outbox. Otherwise it
- * would vanish from the screen until the next fetch, which may be days away.
- */
-export async function settle(
-  { cache, reads }: Student,
+export async function settleLesson(
+  student: Student,
   write: Write<'submitAttempt' | 'submitTest' | 'viewBlocks'>,
   accepted: Accepted,
 ) {
+  const { cache, reads } = student;
   const { classId, lessonId } = write.payload;
   const score = accepted.submission?.isSurplus ? undefined : accepted.submission?.score;
 
@@ -55,10 +53,7 @@ export async function settle(
   await cache.amend(reads.progress().queryKey, (held) => ({ classes: held.classes.map(withWork) }));
 
   const lessons = (await cache.peek(reads.course(classId).queryKey))?.lessons ?? [];
-  await cache.amend(reads.home().queryKey, (home) => ({
-    ...home,
-    classes: home.classes.map((card) =>
-      card.id === classId ? cardWithLessons(card, lessons) : card,
-    ),
-  }));
+  await amendHomeCards(student, (card) =>
+    card.id === classId ? cardWithLessons(card, lessons) : card,
+  );
 }

@@ -1,2 +1,0 @@
-/** Between a browser's tabs. None hears its own messages. */
-export const changedKeys = new BroadcastChannel('storage');
