@@ -19,7 +19,6 @@ Date.now = phoneTime;
 
 const world = await startWorld();
 const writes = inject('writesPerFamily');
-const seeds = Array.from({ length: inject('families') }, (_, index) => index + 1);
 
 const unmet = () =>
   [...Object.keys(FAULTS), ...Object.keys(STEPS), 'killed', 'diskFull'].filter(
@@ -28,7 +27,7 @@ const unmet = () =>
 
 afterAll(() => console.info(JSON.stringify(tally)));
 
-test.concurrent.for(seeds)(
+test.concurrent.for(inject('seeds'))(
   'all that was called saved arrives once, under its child, marked as it was asked (seed %i)',
   async (seed) => {
     const family = await newFamily(world, seed);

@@ -6,7 +6,7 @@ export default defineProject({
   test: {
     name: 'faults',
     include: ['{inputs,exercises,outbox}.test.ts'],
-    provide: { families: 2, writesPerFamily: 100, variantsPerInput: 3, shareOfRoutes: [0, 1] },
+    provide: { seeds: [1, 2], writesPerFamily: 100, variantsPerInput: 3, shareOfRoutes: [0, 1] },
     globalSetup: '../../apps/server/test/template-database.ts',
     execArgv: ['--import', new URL('../../dev/typescript-in-workers.js', import.meta.url).href],
     testTimeout: 300_000,

@@ -17,6 +17,10 @@ async function openLesson(changes) {
   return server;
 }
 
+async function passThreeSeconds() {
+  for (let second = 0; second < 3; second++) await act(() => jest.advanceTimersByTimeAsync(1_000));
+}
+
 test('a block newer than the app asks for an update, and the rest is shown', async () => {
   await openLesson({
     blocks: [{ id: 'new', kind: 'hologram' }, paragraph('one')],
@@ -36,7 +40,7 @@ test('blocks that come into view are sent together, once, and complete the lesso
   });
   const { data, onViewableItemsChanged } = screen.UNSAFE_getByType(FlashList.type).props;
   for (const item of data) act(() => onViewableItemsChanged({ viewableItems: [{ item }] }));
-  for (let second = 0; second < 3; second++) await act(() => jest.advanceTimersByTimeAsync(1_000));
+  await passThreeSeconds();
 
   const sent = server.calls.filter(({ name }) => name === 'viewBlocks');
   expect(sent.map(({ input }) => input.blockIds)).toEqual([['one', 'two', 'three']]);
@@ -52,11 +56,12 @@ test('a covered lesson is left as it was, sends its blocks once, and catches up 
   const list = () => screen.UNSAFE_getByType(FlashList.type).props;
   act(() => list().onViewableItemsChanged({ viewableItems: [{ item: list().data[0] }] }));
   await tap('button', /seven ayat/);
+  await passThreeSeconds();
   const drawn = list();
 
   await tap('radio', 'True');
   await tap('button', 'Check');
-  for (let second = 0; second < 3; second++) await act(() => jest.advanceTimersByTimeAsync(1_000));
+  await passThreeSeconds();
   expect(list() === drawn).toBe(true);
   expect(server.calls.filter(({ name }) => name === 'viewBlocks')).toHaveLength(1);
 
