@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Header, ProgressBar, Text } from '../../ui';
@@ -11,7 +11,8 @@ interface StepHeaderProps {
   end?: ReactNode;
 }
 
-export function StepHeader({ number, total, onClose, end }: StepHeaderProps) {
+export const StepHeader = memo(function StepHeader(props: StepHeaderProps) {
+  const { number, total, onClose, end } = props;
   const { t } = useTranslation('work');
   return (
     <Header onClose={onClose} end={end}>
@@ -27,7 +28,7 @@ export function StepHeader({ number, total, onClose, end }: StepHeaderProps) {
       </View>
     </Header>
   );
-}
+});
 
 const styles = StyleSheet.create({
   steps: { flexDirection: 'row', alignItems: 'center', gap: 12 },

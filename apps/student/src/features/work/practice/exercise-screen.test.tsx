@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { launchApp, rememberAccount } from '../../../../test/app';
 import { repliesFor } from '../../../../test/family';
 import { ALIF, lessonWith, practised } from '../../../../test/lessons';
@@ -80,4 +80,33 @@ test('a full device gives no verdict, says so, and keeps the answer on screen', 
   expect(await screen.findByText(/could not save your work/)).toBeOnTheScreen();
   expect(screen.queryByText('Correct')).toBeNull();
   expect(screen.getByRole('radio', { name: 'True' })).toBeChecked();
+});
+
+/** Holds every write to the device, until the returned function fails them all. */
+function stallDisk() {
+  let fail;
+  const stalled = new Promise((_, reject) => (fail = reject));
+  jest.spyOn(storage, 'set').mockReturnValue(stalled);
+  return () => act(async () => fail(new Error('The disk is full.')));
+}
+
+test('a verdict does not wait for a slow disk, but leaving does, and a failure withdraws it', async () => {
+  await openExercise('trueFalse');
+  await tap('radio', 'True');
+  const fail = stallDisk();
+  await tap('button', 'Check', 'Close');
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
+
+  await fail();
+  expect(screen.getByText(/could not save your work/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Check' })).toBeEnabled();
+});
+
+test('work for the teacher is not called saved while the disk is still writing it', async () => {
+  await openExercise('writtenAnswer');
+  await type('Your answer', 'My family is small.');
+  stallDisk();
+  await tap('button', 'Send');
+  expect(screen.queryByText(/saved|for review/i)).toBeNull();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import type { PublishedExercise } from '@icc/domain';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePendingWork, type Lesson } from '../../../offline';
 import type { MarkedAnswer } from '../../../players';
@@ -30,13 +31,13 @@ function Verdict({ lesson, exercise, marked }: ExerciseProps & { marked: MarkedA
   );
 }
 
-function Practice({
-  lesson,
-  practice,
-  exercise,
-}: ExerciseProps & { practice: PublishedExercise[] }) {
+interface PracticeProps extends ExerciseProps {
+  practice: PublishedExercise[];
+}
+
+function Practice({ lesson, practice, exercise }: PracticeProps) {
   const { t } = useTranslation('work');
-  const { answer, shown, wasNotSaved, change, check } = usePractice(lesson, exercise);
+  const { answer, shown, wasNotSaved, change, check, onceSaved } = usePractice(lesson, exercise);
   const { isArchived } = lesson.class;
   const reviewed = sentAttempt(exercise, lesson);
 
@@ -47,7 +48,14 @@ function Practice({
   );
   const number = practice.indexOf(exercise) + 1;
   const next = practice[number];
-  const close = () => goBack(pathOf(lesson));
+  const path = pathOf(lesson);
+
+  // Kept the same, so that an answer doesn't draw the header again.
+  const close = useCallback(() => onceSaved(() => goBack(path)), [onceSaved, path]);
+  const help = useMemo(
+    () => <AskTeacher about={lesson} exercise={{ id: exercise.id, number }} />,
+    [lesson, exercise.id, number],
+  );
 
   return (
     <PracticeView
@@ -57,7 +65,7 @@ function Practice({
       isReadOnly={isArchived}
       answer={answer}
       marked={shown?.marked ?? null}
-      help={<AskTeacher about={lesson} exercise={{ id: exercise.id, number }} />}
+      help={help}
       review={
         // It stays in view during another try, until that is sent.
         reviewed &&
@@ -71,7 +79,7 @@ function Practice({
       feedback={shown ? <Verdict {...{ lesson, exercise }} marked={shown.marked} /> : notice}
       onChange={change}
       onCheck={check}
-      onContinue={next ? () => router.setParams({ exerciseId: next.id }) : close}
+      onContinue={next ? () => onceSaved(() => router.setParams({ exerciseId: next.id })) : close}
       onClose={close}
     />
   );

@@ -1,56 +1,76 @@
-import type { AnswerOf, PublishedExercise } from '@icc/domain';
-import { useMemo, useRef, useState } from 'react';
+import { isAutoMarked, type AnswerOf, type PublishedExercise } from '@icc/domain';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useStore } from 'zustand';
-import { useWhileInView, type Lesson } from '../../../offline';
+import { useWhileInView, type Lesson, type Write } from '../../../offline';
 import { stopMedia } from '../../../ui/media';
 import { latestAttempt, queuedAttempt } from '../standing';
-import { useWorkInHand } from '../work-in-hand';
+import { useWorkInHand, type Draft } from '../work-in-hand';
+
+interface Checked {
+  draft: Draft;
+  payload: Write<'submitAttempt'>['payload'];
+}
 
 /**
- * An exercise's draft, or else its last attempt. Between a tap on Check and the verdict, the screen
- * is drawn once: nothing here follows the stages of saving and sending.
+ * An exercise's draft, or else its last attempt. A verdict shows at the tap, and is withdrawn if
+ * the device can't store the answer. Work for the teacher is called saved only once it has been.
  */
 export function usePractice(lesson: Lesson, exercise: PublishedExercise) {
   const { drafts, outbox } = useWorkInHand();
   const { revisionId } = exercise;
-  const draft = useStore(drafts.state, ({ values }) => values[revisionId]);
-  const isAnswering = draft !== undefined && !lesson.class.isArchived;
-
-  const readQueued = () => queuedAttempt(exercise, outbox.items())?.payload;
-  const queued = useWhileInView(outbox.subscribe, () => (isAnswering ? undefined : readQueued()));
-  const shown = useMemo(
-    () => (isAnswering ? null : latestAttempt(exercise, lesson, queued)),
-    [isAnswering, exercise, lesson, queued],
-  );
-
-  const isSaving = useRef(false);
+  const [checked, setChecked] = useState<Checked>();
   const [wasNotSaved, setNotSaved] = useState(false);
+  const saving = useRef<Promise<boolean>>(null);
 
-  async function save() {
-    await stopMedia();
+  const draft = useStore(drafts.state, ({ values }) =>
+    values[revisionId] === checked?.draft ? undefined : values[revisionId],
+  );
+  const isAnswering = draft !== undefined && !lesson.class.isArchived;
+  const readQueued = () => queuedAttempt(exercise, outbox.items())?.payload;
+  const queued = useWhileInView(outbox.subscribe, () =>
+    checked && checked.draft === drafts.get(revisionId) ? checked.payload : readQueued(),
+  );
+  const latest = useMemo(() => latestAttempt(exercise, lesson, queued), [exercise, lesson, queued]);
+
+  async function save(payload: Checked['payload']) {
+    try {
+      await outbox.add({ type: 'submitAttempt', payload });
+      void drafts.set(revisionId, undefined);
+      return true;
+    } catch {
+      setChecked(undefined);
+      setNotSaved(true);
+      return false;
+    } finally {
+      saving.current = null;
+    }
+  }
+
+  /** Nobody moves on from a verdict whose answer turns out not to have been stored. */
+  const onceSaved = useCallback((moveOn: () => void) => {
+    if (saving.current) void saving.current.then((isSaved) => isSaved && moveOn());
+    else moveOn();
+  }, []);
+
+  const change = (answer: AnswerOf | null) =>
+    onceSaved(() => void drafts.set(revisionId, { answer }));
+
+  function check() {
+    const given = drafts.get(revisionId);
+    if (saving.current || !given) return;
     const payload = {
       classId: lesson.class.id,
       lessonId: lesson.id,
       exerciseRevisionId: revisionId,
-      answer: drafts.get(revisionId)?.answer ?? null,
-      take: (latestAttempt(exercise, lesson, readQueued())?.take ?? 0) + 1,
+      answer: given.answer,
+      take: (latest?.take ?? 0) + 1,
     };
-    await outbox.add({ type: 'submitAttempt', payload });
-    await drafts.set(revisionId, undefined);
+    void stopMedia();
+    setNotSaved(false);
+    if (isAutoMarked(exercise.kind)) setChecked({ draft: given, payload });
+    saving.current = save(payload);
   }
 
-  return {
-    answer: draft?.answer ?? null,
-    shown,
-    wasNotSaved,
-    change: (answer: AnswerOf | null) => void drafts.set(revisionId, { answer }),
-    check: () => {
-      if (isSaving.current) return;
-      isSaving.current = true;
-      if (wasNotSaved) setNotSaved(false);
-      void save()
-        .catch(() => setNotSaved(true))
-        .finally(() => (isSaving.current = false));
-    },
-  };
+  const shown = isAnswering ? null : latest;
+  return { answer: draft?.answer ?? null, shown, wasNotSaved, change, check, onceSaved };
 }
