@@ -22,21 +22,6 @@ create table "hifzAtTermEnd" (
   primary key ("recordId", "classId")
 );
 
--- A portion that was sent as a recording. It owns the exercise that the recording answers.
-create table "sentPortion" (
-  id uuid primary key,
-  "userId" uuid not null references "user" on delete cascade,
-  date text not null,
-  kind text not null,
-  title jsonb not null
-);
-create index on "sentPortion" ("userId");
-
-alter table "exerciseRevision"
-  add "portionId" uuid unique references "sentPortion" on delete cascade,
-  drop constraint "exerciseHasOneOwner",
-  add constraint "exerciseHasOneOwner" check (num_nonnulls("lessonId", "homeworkId", "portionId") = 1);
-
 create table hearing (
   -- For a recording, that of its feedback.
   id uuid primary key,
