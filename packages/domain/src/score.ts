@@ -9,7 +9,6 @@ export const ATTEMPT_STATUSES = [
   'graded',
   'handedBack',
 ] as const;
-export type AttemptStatus = (typeof ATTEMPT_STATUSES)[number];
 
 export interface ScoredItem {
   points: number;

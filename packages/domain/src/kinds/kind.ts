@@ -5,8 +5,7 @@ import type { ProblemCode } from '../content/problems';
 import type { Random } from '../random';
 
 /** `missed` is a right item that the student left out, so it gives away part of the key. */
-export const VERDICTS = ['right', 'wrong', 'missed'] as const;
-export type Verdict = (typeof VERDICTS)[number];
+export type Verdict = 'right' | 'wrong' | 'missed';
 
 /** The verdict on one choice, gap, tile or letter. */
 export interface PartMark {

@@ -1,4 +1,3 @@
-export { SHADDA } from '../arabic/signs';
 export * from './alphabet';
 export * from './forms';
 export * from './harakat';

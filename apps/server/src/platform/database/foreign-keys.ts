@@ -46,7 +46,7 @@ const listOf = (columns: string[]) => sql.join(columns.map((column) => sql.id(co
 
 export const unionOf = (parts: Rows[]): Rows => sql`${sql.join(parts, sql` union `)}`;
 
-export const childrenOf = (parents: Rows, key: ForeignKey): Rows => sql`
+const childrenOf = (parents: Rows, key: ForeignKey): Rows => sql`
   select * from ${sql.table(key.table)}
   where (${listOf(key.columns)}) in (select ${listOf(key.parentColumns)} from (${parents}) as parent)`;
 
