@@ -3,40 +3,46 @@ import { useMemo } from 'react';
 import { useLanguage } from '../i18n';
 import { useInstitute } from './institute';
 
+const DAY_AND_TIME = { day: 'numeric', month: 'long', hour: 'numeric', minute: '2-digit' } as const;
+
+export function formatsFor(language: Language, timeZone: string) {
+  const locale = localeOf(language);
+  const showing = (parts: Intl.DateTimeFormatOptions) => {
+    let format: Intl.DateTimeFormat | undefined;
+    return (timestamp: string | number) =>
+      (format ??= new Intl.DateTimeFormat(locale, { ...parts, timeZone })).format(
+        new Date(timestamp),
+      );
+  };
+  const date = showing({ dateStyle: 'long' });
+  const clock = showing({ timeStyle: 'short' });
+  const day = showing({ day: 'numeric', month: 'short' });
+  const year = showing({ year: 'numeric' });
+  /** Names the year only when it isn't this one. */
+  const dated = (parts: Intl.DateTimeFormatOptions) => {
+    const [near, far] = [showing(parts), showing({ ...parts, year: 'numeric' })];
+    return (timestamp: string) => (year(timestamp) === year(Date.now()) ? near : far)(timestamp);
+  };
+  const percent = new Intl.NumberFormat(locale, { style: 'percent' });
+  return {
+    date,
+    clock,
+    day,
+    dayOfMonth: showing({ day: 'numeric' }),
+    dateTime: dated(DAY_AND_TIME),
+    weekdayTime: dated({ weekday: 'long', ...DAY_AND_TIME }),
+    /** The time if it is today, and otherwise the day. */
+    brief: (timestamp: string) => (date(timestamp) === date(Date.now()) ? clock : day)(timestamp),
+    list: (items: string[]) => new Intl.ListFormat(locale).format(items),
+    percent: (outOf100: number) => percent.format(outOf100 / 100),
+  };
+}
+
 /** Dates are in the institute's time zone, wherever the teacher happens to be. */
 export function useFormats(chosen?: Language) {
   const own = useLanguage();
   const language = chosen ?? own;
   const { timeZone } = useInstitute();
 
-  return useMemo(() => {
-    const locale = localeOf(language);
-    const date = new Intl.DateTimeFormat(locale, { dateStyle: 'long', timeZone });
-    const time = new Intl.DateTimeFormat(locale, {
-      dateStyle: 'long',
-      timeStyle: 'short',
-      timeZone,
-    });
-    const clock = new Intl.DateTimeFormat(locale, { timeStyle: 'short', timeZone });
-    const day = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', timeZone });
-    const percent = new Intl.NumberFormat(locale, { style: 'percent' });
-    const showing = (parts: Intl.DateTimeFormatOptions) => (timestamp: string) =>
-      new Date(timestamp).toLocaleString(locale, { ...parts, timeZone });
-    return {
-      time: showing({ timeStyle: 'short' }),
-      dayOfMonth: showing({ day: 'numeric' }),
-      weekdayTime: showing({ dateStyle: 'full', timeStyle: 'short' }),
-      date: (timestamp: string) => date.format(new Date(timestamp)),
-      day: (timestamp: string) => day.format(new Date(timestamp)),
-      dateTime: (timestamp: string) => time.format(new Date(timestamp)),
-      clock: (timestamp: string) => clock.format(new Date(timestamp)),
-      /** The time if it is today, and otherwise the day. */
-      brief: (timestamp: string) => {
-        const moment = new Date(timestamp);
-        return (date.format(moment) === date.format() ? clock : day).format(moment);
-      },
-      list: (items: string[]) => new Intl.ListFormat(locale).format(items),
-      percent: (outOf100: number) => percent.format(outOf100 / 100),
-    };
-  }, [language, timeZone]);
+  return useMemo(() => formatsFor(language, timeZone), [language, timeZone]);
 }

@@ -19,6 +19,7 @@ export * from './loaded';
 export * from './localised-input';
 export * from './notice';
 export * from './notify';
+export * from './opening';
 export * from './page';
 export * from './panel';
 export * from './preview/preview-drawer';

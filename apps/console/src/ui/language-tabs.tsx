@@ -29,7 +29,7 @@ export function LanguageTabs({ value, onChange, isWritten }: LanguageTabsProps) 
       value={value}
       onChange={onChange}
       withItemsBorders={false}
-      styles={{ label: { paddingInline: 6 } }}
+      styles={{ label: { paddingInline: '0.375rem', fontSize: '0.875rem' } }}
     />
   );
 }

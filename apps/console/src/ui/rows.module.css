@@ -41,7 +41,7 @@
 }
 
 .text {
-  flex: 1 1 10rem;
+  flex: 1 1 clamp(9rem, 35vw, 16rem);
   min-width: 0;
 }
 
@@ -76,4 +76,17 @@
 .row button {
   z-index: 2;
   flex: none;
+}
+
+/* With large text on a phone, the words take a line of their own, under the row's controls. */
+@media (width < 20em) {
+  .row {
+    flex-wrap: wrap;
+    justify-content: space-between;
+  }
+
+  .body {
+    flex-basis: 100%;
+    order: 1;
+  }
 }

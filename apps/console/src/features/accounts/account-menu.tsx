@@ -29,7 +29,7 @@ export function AccountMenu({ onNavigate }: { onNavigate?: () => void }) {
           <span aria-hidden className={styles.initial}>
             {initialOf(displayName)}
           </span>
-          <Text component="span" size="sm" fw={500} flex={1} miw={0}>
+          <Text component="span" size="sm" fw={500} lh={1.3} flex={1} miw={0}>
             <bdi>{displayName}</bdi>
           </Text>
           <ChevronsUpDown size={16} />

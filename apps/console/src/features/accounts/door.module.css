@@ -7,6 +7,7 @@
 
 .cover {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 1rem;
   padding: 2rem 1.5rem 1.5rem;
@@ -44,7 +45,7 @@
   }
 
   .cover {
-    flex-direction: column;
+    flex-flow: column;
     align-items: start;
     justify-content: end;
     gap: 1.5rem;

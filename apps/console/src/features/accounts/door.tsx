@@ -17,7 +17,7 @@ export function Door({ instituteName, children }: { instituteName?: string; chil
     <main className={styles.door}>
       <Cover lattice="top" className={styles.cover}>
         <Khatam size={72} variant="onCover">
-          <BookOpen size={28} strokeWidth={1.5} />
+          <BookOpen size={32} strokeWidth={1.5} />
         </Khatam>
         <div>
           <p className={styles.name}>

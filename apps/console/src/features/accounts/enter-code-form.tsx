@@ -1,11 +1,11 @@
 import { emailCodeSchema, passwordSchema } from '@icc/api';
-import { Anchor, TextInput } from '@mantine/core';
+import { TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n';
 import { useClient } from '../../platform';
 import { Form, notify, useServerForm, useWrite } from '../../ui';
 import { DoorHeading } from './door';
-import { PasswordField } from './fields';
+import { FieldLink, PasswordField } from './fields';
 import type { CodePurpose } from './request-code-form';
 
 export function EnterCodeForm({ email, purpose }: { email: string; purpose: CodePurpose }) {
@@ -56,18 +56,9 @@ export function EnterCodeForm({ email, purpose }: { email: string; purpose: Code
           }}
           {...form.field('code')}
         />
-        <Anchor
-          component="button"
-          type="button"
-          size="sm"
-          me="auto"
-          my={-8}
-          py={8}
-          disabled={resend.isPending}
-          onClick={() => resend.mutate()}
-        >
+        <FieldLink disabled={resend.isPending} onClick={() => resend.mutate()}>
           {t('code.resend')}
-        </Anchor>
+        </FieldLink>
         {isReset && <PasswordField isNew {...form.field('password')} />}
       </Form>
     </>

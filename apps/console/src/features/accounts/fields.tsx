@@ -1,5 +1,6 @@
 import { LIMITS } from '@icc/domain';
 import {
+  Anchor,
   PasswordInput,
   TextInput,
   type PasswordInputProps,
@@ -40,3 +41,10 @@ export function PasswordField({ isNew, ...props }: PasswordInputProps & { isNew?
     />
   );
 }
+
+/** A lesser action, tucked under a field. */
+export const FieldLink = (button: {
+  disabled?: boolean;
+  onClick: () => void;
+  children: string;
+}) => <Anchor component="button" type="button" size="sm" me="auto" my={-8} py={8} {...button} />;

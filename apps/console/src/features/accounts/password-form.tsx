@@ -1,12 +1,12 @@
 import { emailSchema } from '@icc/api';
 import { filledText, LIMITS } from '@icc/domain';
-import { Anchor, Button, Divider } from '@mantine/core';
+import { Button, Divider } from '@mantine/core';
 import { Mail } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useClient, useSession } from '../../platform';
 import { Form, Notice, useServerForm } from '../../ui';
 import { DoorHeading } from './door';
-import { EmailField, PasswordField } from './fields';
+import { EmailField, FieldLink, PasswordField } from './fields';
 import type { CodePurpose } from './request-code-form';
 
 interface PasswordFormProps {
@@ -34,17 +34,7 @@ export function PasswordForm({ email, onWantCode }: PasswordFormProps) {
       <Form form={form} action={t('signIn')} unreachable={t('unavailable')}>
         <EmailField autoFocus {...form.field('email')} />
         <PasswordField {...form.field('password')} />
-        <Anchor
-          component="button"
-          type="button"
-          size="sm"
-          me="auto"
-          my={-8}
-          py={8}
-          onClick={wantCode('resetPassword')}
-        >
-          {t('forgot')}
-        </Anchor>
+        <FieldLink onClick={wantCode('resetPassword')}>{t('forgot')}</FieldLink>
       </Form>
       <Divider label={t('or')} my={-8} />
       <Button

@@ -39,3 +39,22 @@
   color: var(--icc-primary-fill);
   border-color: transparent;
 }
+
+/* Beside the code, where it can't be left on a row of its own. */
+@media (20em <= width < 36em) {
+  .code {
+    font-size: 2rem;
+  }
+
+  .actions {
+    flex-basis: 100%;
+  }
+
+  .actions > [aria-haspopup='menu'] {
+    position: absolute;
+    inset-block-start: 0.25rem;
+    inset-inline-end: 0.25rem;
+    border-color: transparent;
+    background: none;
+  }
+}

@@ -3,7 +3,7 @@ import { Avatar, Badge, Box, Group, Text, VisuallyHidden } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { NavLink } from 'react-router';
 import { useFormats } from '../../platform';
-import { initialOf } from '../../ui';
+import { initialOf, openingOf } from '../../ui';
 import styles from './messages.module.css';
 
 export function InboxEntry({
@@ -13,7 +13,7 @@ export function InboxEntry({
 }) {
   const { classId, className, student, latest, unread } = thread;
   const { t } = useTranslation(['messages', 'common']);
-  const words = latest.body || t('voice');
+  const words = openingOf(latest.body) || t('voice');
 
   return (
     <NavLink to={`/messages/${classId}/${student.id}`} className={styles.entry}>
@@ -33,7 +33,7 @@ export function InboxEntry({
           <bdi>{className}</bdi>
         </Text>
         <Group gap="xs" wrap="nowrap" mt={2}>
-          <Text size="sm" c={unread ? undefined : 'dimmed'} lineClamp={2} flex={1}>
+          <Text size="sm" c={unread ? undefined : 'dimmed'} flex={1} miw={0}>
             {latest.kind === 'question' ? <bdi>{words}</bdi> : t('replied', { words })}
           </Text>
           {unread > 0 && (

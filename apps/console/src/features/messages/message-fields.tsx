@@ -47,13 +47,13 @@ export function MessageFields({ label, value, onChange, onSend, isSending }: Mes
           </ActionIcon>
         </Group>
       )}
-      <Group gap="xs" align="end" wrap="nowrap">
+      <Group gap="xs" align="end" justify="end">
         <Textarea
           {...(onSend
             ? { 'aria-label': label, placeholder: label, maxRows: 8 }
             : { label, minRows: 4 })}
           autosize
-          flex={1}
+          flex="1 1 9rem"
           dir={textDirection(value.body) ?? directionOf(language)}
           maxLength={LIMITS.message}
           readOnly={isSending}

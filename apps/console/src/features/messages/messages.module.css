@@ -1,7 +1,8 @@
 .page {
   display: grid;
   grid-template: minmax(0, 1fr) / minmax(0, 1fr);
-  height: calc(100dvh - var(--icc-top-bar));
+  height: 100dvh;
+  min-height: 22rem;
 }
 
 .inbox,
@@ -104,6 +105,22 @@
   background: var(--icc-surface);
   color: var(--icc-primary-text);
   text-align: start;
+}
+
+@media (width < 62em) {
+  .page {
+    height: calc(100dvh - max(var(--icc-top-bar), 3rem));
+  }
+}
+
+@media (width < 20em) {
+  .page {
+    min-height: 36rem;
+  }
+
+  .entry > :first-child {
+    display: none;
+  }
 }
 
 @media (width < 48em) {

@@ -43,11 +43,11 @@ export function ThreadPane(address: Address) {
         const status = student?.status ?? 'active';
         return (
           <>
-            <Group component="header" gap="sm" wrap="nowrap" className={styles.header}>
+            <Group component="header" gap="0 0.75rem" className={styles.header}>
               <ActionIcon component={Link} to="/messages" aria-label={t('back')} hiddenFrom="sm">
                 <ArrowLeft size={20} />
               </ActionIcon>
-              <Box flex={1} miw={0}>
+              <Box flex="1 1 6rem" miw={0}>
                 <Title order={2} size="h3">
                   <bdi>{student?.displayName ?? t('announcements')}</bdi>
                 </Title>

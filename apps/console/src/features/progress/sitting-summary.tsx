@@ -1,5 +1,5 @@
 import type { ReceivedSubmission } from '@icc/api';
-import { Badge, Group, Text, VisuallyHidden } from '@mantine/core';
+import { Badge, Box, Group, Text, VisuallyHidden } from '@mantine/core';
 import { Check, Hourglass } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,7 @@ export function SittingSummary({ sitting, showsBothTimes = false, badge }: Sitti
   const Icon = score.isFinal ? Check : Hourglass;
 
   return (
-    <Group wrap="nowrap">
+    <Group>
       <Khatam size={72}>
         {percent ? (
           <Text span fz={16} fw={700}>
@@ -36,7 +36,7 @@ export function SittingSummary({ sitting, showsBothTimes = false, badge }: Sitti
           <Icon />
         )}
       </Khatam>
-      <div>
+      <Box flex="1 1 10rem">
         <VisuallyHidden>{percent}</VisuallyHidden>
         <Group gap="xs">
           {items.length > 0 && (
@@ -53,7 +53,7 @@ export function SittingSummary({ sitting, showsBothTimes = false, badge }: Sitti
             {t('work.received', { time: formats.dateTime(receivedAt) })}
           </Text>
         )}
-      </div>
+      </Box>
     </Group>
   );
 }

@@ -36,8 +36,8 @@ export function StudentDrawer(props: StudentDrawerProps) {
     >
       <Drawer.Overlay />
       <Drawer.Content>
-        <Drawer.Header>
-          <Box flex={1} miw={0}>
+        <Drawer.Header style={{ flexWrap: 'wrap', justifyContent: 'end' }}>
+          <Box flex="1 1 8rem" miw={0}>
             <Drawer.Title>
               <bdi>{students[index]?.displayName}</bdi>
             </Drawer.Title>

@@ -3,7 +3,7 @@
   --icc-leading: 1.5;
   --icc-title-leading: 1.3;
   --icc-control: 2.5rem;
-  --icc-gutter: clamp(1rem, 3vw, 2.5rem);
+  --icc-gutter: clamp(16px, 3vw, 2.5rem);
   /* What a sticky element must clear. Only a narrow, tall screen keeps a bar at the top. */
   --icc-top-bar: 0rem;
 }
@@ -22,7 +22,7 @@
 
 @media (width < 36em) {
   body {
-    --mantine-h1-font-size: calc(1.5rem * var(--icc-text-scale));
+    --mantine-h1-font-size: calc(min(1.5rem, 11vw) * var(--icc-text-scale));
   }
 }
 
@@ -30,6 +30,11 @@ body {
   background: var(--icc-background);
   font-synthesis: none;
   overflow-wrap: break-word;
+}
+
+/* Mantine measures text in this unseen field, which keeps its width after a phone is turned. */
+body > textarea {
+  max-width: 100%;
 }
 
 .lucide {
@@ -96,6 +101,7 @@ body {
 
 .mantine-SegmentedControl-root {
   flex-wrap: wrap;
+  box-shadow: inset 0 0 0 1px var(--icc-sunken);
 }
 
 .mantine-SegmentedControl-control {
@@ -138,6 +144,11 @@ body {
   font-weight: 700;
 }
 
+.mantine-MultiSelect-input,
+.mantine-TagsInput-input {
+  align-content: safe center;
+}
+
 .mantine-NativeSelect-input {
   text-overflow: ellipsis;
 }
@@ -163,9 +174,20 @@ body {
   text-transform: none;
 }
 
+.mantine-Drawer-header {
+  flex: none;
+}
+
 .mantine-Modal-title,
 .mantine-Drawer-title {
   font: 700 1.25rem / var(--icc-title-leading) var(--icc-font-heading);
+}
+
+@media (height < 30em) {
+  .mantine-Modal-header,
+  .mantine-Drawer-header {
+    position: static;
+  }
 }
 
 .mantine-Tabs-tab {

@@ -38,9 +38,9 @@ export function Assisted({ draft, children }: { draft: OpenDraft; children: Reac
         radius="lg"
         p="md"
       >
-        <Group gap="xs" wrap="nowrap" c="var(--icc-primary-text)">
+        <Group gap="xs" c="var(--icc-primary-text)">
           <Sparkles size={16} />
-          <Text size="sm" fw={700} flex={1}>
+          <Text size="sm" fw={700} flex="1 1 auto">
             {t('youAsked')}
           </Text>
           <DiscardButton draft={draft} />

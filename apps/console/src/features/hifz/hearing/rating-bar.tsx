@@ -18,7 +18,7 @@ export function RatingBar({ kind, onRate }: RatingBarProps) {
           {t('hear.declares')}
         </Text>
       )}
-      <SimpleGrid minColWidth="4.5rem" autoFlow="auto-fit" spacing={6} w="100%">
+      <SimpleGrid minColWidth="4.25rem" autoFlow="auto-fit" spacing={6} w="100%">
         {RATINGS.map((rating) => {
           const [colour, Icon] = LOOKS[rating];
           return (

@@ -5,7 +5,7 @@
 
 .student {
   display: grid;
-  grid-template-columns: repeat(2, minmax(0, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(max(8rem, 40%), 1fr));
   column-gap: 0.5rem;
   padding: 0.5rem;
 }

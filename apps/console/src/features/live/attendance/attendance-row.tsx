@@ -26,7 +26,7 @@ export function AttendanceRow(props: {
 
   const recorded = student.joinedAt
     ? [
-        t('attendance.joinedAt', { time: formats.time(student.joinedAt) }),
+        t('attendance.joinedAt', { time: formats.clock(student.joinedAt) }),
         t('minutes', { count: student.minutes }),
       ]
     : [t('attendance.didNotJoin')];
@@ -44,6 +44,7 @@ export function AttendanceRow(props: {
       badge={
         <SegmentedControl<AttendanceMark>
           aria-label={student.displayName}
+          withItemsBorders={false}
           w={{ base: '100%', xs: 'auto' }}
           data={ATTENDANCE_MARKS.map((value) => ({ value, label: t(`attendance.marks.${value}`) }))}
           value={shown}

@@ -15,10 +15,10 @@ export function StudentStepper({ students, value, onChange }: StudentStepperProp
   const step = (by: number) => onChange(students.at((place + by) % students.length)?.id ?? value);
 
   return (
-    <Group gap={4} wrap="nowrap">
+    <Group gap={4}>
       <NativeSelect
         aria-label={t('student')}
-        flex={1}
+        flex="1 1 8rem"
         me={4}
         data={students.map(({ id, displayName }) => ({ value: id, label: displayName }))}
         value={value}

@@ -126,3 +126,10 @@
     padding-inline: 0.75rem;
   }
 }
+
+/* With large text, it would hide the words being heard. */
+@media (height < 30em) {
+  .actions {
+    position: static;
+  }
+}

@@ -1,8 +1,5 @@
-import { bindSigns, splitWords, textDirection } from '@icc/domain';
-import { fontClasses } from '../../../../ui';
-
-const MOST_WORDS = 12;
-const MOST_CHARACTERS = 400;
+import { textDirection } from '@icc/domain';
+import { fontClasses, openingOf } from '../../../../ui';
 
 interface ExcerptProps {
   text: string;
@@ -10,10 +7,9 @@ interface ExcerptProps {
   font?: 'arabic' | 'quran';
 }
 
-/** The opening of a text. It ends between words, because Arabic must never be cut inside one. */
 export function Excerpt({ text, font }: ExcerptProps) {
-  const words = splitWords(text.slice(0, MOST_CHARACTERS));
-  if (words.length === 0) return null;
+  const opening = openingOf(text);
+  if (!opening) return null;
   const isStudied = font && textDirection(text) === 'rtl';
   return (
     <bdi
@@ -22,8 +18,7 @@ export function Excerpt({ text, font }: ExcerptProps) {
         style: { fontSize: '1.25rem', lineHeight: 1.9 },
       })}
     >
-      {bindSigns(words.slice(0, MOST_WORDS).join(' '))}
-      {words.length > MOST_WORDS && ' …'}
+      {opening}
     </bdi>
   );
 }

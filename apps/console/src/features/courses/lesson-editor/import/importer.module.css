@@ -36,6 +36,7 @@
 .actions {
   position: sticky;
   bottom: 0;
-  padding-block: 12px;
+  margin-inline: -2px;
+  padding: 0.75rem 2px;
   background: var(--icc-surface);
 }
