@@ -14,6 +14,6 @@ test('journey access: no screen of either app breaks WCAG 2.2 AA', async ({ site
 
   await Promise.all([
     inspectStudentApp(site, newBrowser, sample),
-    inspectConsole(newBrowser, sample),
+    inspectConsole(site, newBrowser, sample),
   ]);
 });

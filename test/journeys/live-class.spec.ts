@@ -5,6 +5,7 @@ import { expect, test } from '../support/fixtures';
 import { endLiveClass, joinLiveClass, WITH_CAMERA } from '../support/live';
 import { STAND_INS } from '../support/production';
 import { press, shown, signIn } from '../support/student-app';
+import { expectUsable } from '../support/usable';
 
 test.use({ program: STAND_INS });
 
@@ -30,6 +31,8 @@ test('a class is scheduled, held with a recitation, and its attendance corrected
   expect(calendar).toContain('SUMMARY:Madd\\, part one');
 
   await desk.getByRole('link', { name: 'Open', exact: true }).click();
+  await expect(desk.getByLabel('Your camera')).toBeVisible();
+  await expectUsable(desk, 'device check');
   await press(desk, 'Open the class');
   await joinLiveClass(phone);
   await expect(shown(phone, "Teacher's camera")).toBeVisible();
@@ -39,6 +42,7 @@ test('a class is scheduled, held with a recitation, and its attendance corrected
   await press(desk, 'Quran passage');
   await desk.getByRole('combobox', { name: 'Sura' }).fill('112');
   await desk.getByRole('option', { name: /^112/ }).click();
+  await expectUsable(desk, 'passage for the board');
   await press(desk, 'Show to the class');
   const words = desk.getByRole('region', { name: 'Board' }).locator('[aria-pressed]');
   await words.first().click();
@@ -49,11 +53,12 @@ test('a class is scheduled, held with a recitation, and its attendance corrected
   await press(desk, 'Give Maryam the floor');
   await press(phone, 'Speak');
   await expect(desk.getByText('The class is listening')).toBeVisible();
-  await Promise.all([phone, desk].map((page) => expectAccessible(page, 'live room')));
+  await Promise.all([expectAccessible(phone, 'live room'), expectUsable(desk, 'live room')]);
   await press(desk, 'End the turn');
   await expect(shown(phone, 'Raise my hand')).toBeVisible();
 
   await endLiveClass(desk);
+  await expectUsable(desk, 'class ended');
   await expect(shown(phone, 'Class ended')).toBeVisible();
   await press(phone, 'Go to Home');
   await expect(shown(phone, 'Coming live classes')).toBeVisible();

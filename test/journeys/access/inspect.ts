@@ -17,7 +17,7 @@ async function take(page, step) {
  * Each screen is the steps that lead to it from the one before: an address, the name of a button,
  * or a function of the page. Only a screen whose name starts with "failure" may show one.
  */
-export async function inspect(page, screens) {
+export async function inspect(page, screens, check = expectAccessible) {
   for (const [name, steps] of Object.entries(screens)) {
     for (const step of steps) await take(page, step);
     await expect(page.getByLabel('Loading', { exact: true }), name).toHaveCount(0);
@@ -25,6 +25,6 @@ export async function inspect(page, screens) {
       await expect(shown(preview.contentFrame(), /./).first(), name).toBeVisible();
     }
     await expect(shown(page, FAILED), name).toHaveCount(name.startsWith('failure') ? 1 : 0);
-    await expectAccessible(page, name);
+    await check(page, name);
   }
 }
