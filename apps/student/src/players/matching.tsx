@@ -3,7 +3,7 @@ import { RADIUS, SPACE } from '@icc/theme';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Directed, makeStyles, Text } from '../ui';
+import { Directed, makeStyles, Text, useIsCramped } from '../ui';
 import { useContentDirection } from './parts/content-direction';
 import { FaceLabel } from './parts/face-label';
 import { useItemFaces } from './parts/faces';
@@ -26,11 +26,13 @@ export function MatchingPlayer(props: PlayerProps<'matching'>) {
   const items = useItemFaces(question.items);
   const targets = useItemFaces(question.targets);
   const direction = useContentDirection(items.map(({ name }) => name));
+  const isStacked = useIsCramped();
   const [pickedId, setPickedId] = useState<string>();
 
   const unpaired = readOnly ? [] : items.filter(({ id }) => !targetOf(answer, id));
   const asking = unpaired.find(({ id }) => id === pickedId) ?? unpaired[0];
-  const isLong = items.length > PAIRS_IN_VIEW;
+  const isLong = isStacked || items.length > PAIRS_IN_VIEW;
+  const half = !isStacked && styles.half;
   const tray = asking && (
     <TileTray
       tiles={targets}
@@ -52,11 +54,11 @@ export function MatchingPlayer(props: PlayerProps<'matching'>) {
           const name = `${item.name}: ${partner?.name ?? t('noPartner')}`;
           return (
             <Fragment key={item.id}>
-              <View style={styles.pair}>
-                <View style={[styles.half, styles.item]}>
+              <View style={isStacked ? styles.stacked : styles.pair}>
+                <View style={[half, styles.item]}>
                   <FaceLabel face={item} />
                 </View>
-                <View style={styles.link} />
+                <View style={[styles.link, isStacked && styles.upright]} />
                 <Tile
                   isWide
                   face={{ view: item === asking && questionMark, ...partner, name }}
@@ -67,7 +69,7 @@ export function MatchingPlayer(props: PlayerProps<'matching'>) {
                     setPickedId(item.id);
                     if (partner) onChange(withLink(answer, item.id, null));
                   }}
-                  style={[styles.half, partner ? styles.filled : looks.empty]}
+                  style={[half, partner ? styles.filled : looks.empty]}
                 />
               </View>
               {isLong && item === asking && tray}
@@ -84,8 +86,10 @@ export function MatchingPlayer(props: PlayerProps<'matching'>) {
 const useStyles = makeStyles(({ colours }) => ({
   pairs: { gap: 12 },
   pair: { flexDirection: 'row' },
+  stacked: { marginBottom: SPACE.sm },
   half: { flex: 1 },
   item: { justifyContent: 'center', borderRadius: RADIUS.md, backgroundColor: colours.sunken },
   link: { alignSelf: 'center', width: SPACE.md, height: 2, backgroundColor: colours.outline },
+  upright: { width: 2, height: SPACE.md },
   filled: { borderColor: colours.outline },
 }));

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, makeStyles, Tappable } from '../ui';
+import { Icon, makeStyles, Tappable, useIsCramped } from '../ui';
 import { FaceLabel } from './parts/face-label';
 import { useItemFaces } from './parts/faces';
 import { Hint } from './parts/hint';
@@ -25,6 +25,7 @@ export function SortingPlayer(props: PlayerProps<'sorting'>) {
   const looks = usePartStyles();
   const items = useItemFaces(question.items);
   const groups = useItemFaces(question.targets);
+  const flexBasis = useIsCramped() ? '100%' : '40%';
   const [pickedId, setPickedId] = useState<string>();
 
   const itemsIn = (groupId?: string) => items.filter(({ id }) => targetOf(answer, id) === groupId);
@@ -57,7 +58,12 @@ export function SortingPlayer(props: PlayerProps<'sorting'>) {
       )}
       <View style={styles.wrapped}>
         {groups.map((group) => (
-          <View key={group.id} role="group" aria-label={group.name} style={styles.group}>
+          <View
+            key={group.id}
+            role="group"
+            aria-label={group.name}
+            style={[styles.group, { flexBasis }]}
+          >
             {inHand && (
               <Tappable
                 label={t('putIn', { group: group.name })}
@@ -84,7 +90,6 @@ export function SortingPlayer(props: PlayerProps<'sorting'>) {
 const useStyles = makeStyles(({ colours }) => ({
   wrapped: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
   group: {
-    flexBasis: '40%',
     flexGrow: 1,
     gap: 10,
     minHeight: 112,

@@ -2,6 +2,7 @@ import type { PartMark } from '@icc/domain';
 import { SPACE } from '@icc/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../../ui';
 import { Indicator, INDICATOR_SIZE } from './indicator';
 import { Tile, type Face } from './tile';
 import { verdictIn } from './verdict';
@@ -21,6 +22,7 @@ interface OptionListProps {
 export function OptionList(props: OptionListProps) {
   const { options, chosenIds, role = 'radio', isGrid, marks = null, readOnly = false } = props;
   const { t } = useTranslation('players');
+  const cell = [styles.cell, useIsCramped() ? styles.asWideAsItsWord : styles.half];
   const hasIndicator = role === 'checkbox' || (role === 'radio' && !isGrid);
 
   return (
@@ -49,7 +51,7 @@ export function OptionList(props: OptionListProps) {
             verdict={verdict}
             readOnly={readOnly}
             onPress={() => props.onChoose(option.id)}
-            style={isGrid && styles.cell}
+            style={isGrid && cell}
           />
         );
       })}
@@ -60,7 +62,9 @@ export function OptionList(props: OptionListProps) {
 const styles = StyleSheet.create({
   list: { gap: 12 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  cell: { flexBasis: '40%', flexGrow: 1, maxWidth: '50%', minHeight: 72 },
+  cell: { flexGrow: 1, minHeight: 72 },
+  half: { flexBasis: '40%', maxWidth: '50%' },
+  asWideAsItsWord: { minWidth: '47%' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.xs },
   balanced: { paddingEnd: INDICATOR_SIZE + SPACE.sm },
   face: { flex: 1 },
