@@ -47,7 +47,9 @@ describe.each(['student', 'console'])('the %s app', (app) => {
     });
 
     // The console's bundler finds its files by itself.
-    test.runIf(app === 'student')('loads every file of strings', () => {
+    if (app === 'console') return;
+
+    test('loads every file of strings', () => {
       const index = readFileSync(`apps/${app}/src/i18n/${language}/index.ts`, 'utf8');
       const files = new Set([...english.keys()].map((key) => key.replace(/(?<=\.json).*/, '')));
       expect([...files].filter((file) => !index.includes(`./${file}`))).toEqual([]);
