@@ -69,3 +69,9 @@ test('a covered lesson is left as it was, sends its blocks once, and catches up 
   await tap('button', 'Close');
   expect(await screen.findByText('Correct')).toBeOnTheScreen();
 });
+
+test("a lesson takes its class from Home, and doesn't fetch the course", async () => {
+  const server = await openLesson({});
+
+  expect(server.calls.map(({ name }) => name)).not.toContain('lessonsByCourse');
+});
