@@ -15,7 +15,7 @@ import { Link, useLocation } from 'react-router';
 import { AccountMenu } from '../features/accounts/account-menu';
 import { InstituteLogo } from '../features/institute/institute-logo';
 import { useWaitingCount } from '../features/review/waiting';
-import { useWorkplace } from '../platform';
+import { useInstitute, useWorkplace } from '../platform';
 import { Cover } from '../ui';
 import styles from './sidebar.module.css';
 
@@ -31,6 +31,14 @@ const SECTIONS = [
   { name: 'staff', Icon: IdCard, to: '/staff', holds: /^\/staff/ },
 ] as const;
 
+function Count({ section }: { section: string }) {
+  const waiting: Record<string, number | undefined> = {
+    review: useWaitingCount(),
+    messages: useWorkplace().unreadThreads,
+  };
+  return Boolean(waiting[section]) && <span className={styles.count}>{waiting[section]}</span>;
+}
+
 interface SidebarProps {
   onNavigate?: () => void;
   onAssistant: () => void;
@@ -40,11 +48,7 @@ interface SidebarProps {
 export function Sidebar({ onNavigate, onAssistant }: SidebarProps) {
   const { t } = useTranslation();
   const { pathname } = useLocation();
-  const { institute, unreadThreads } = useWorkplace();
-  const waiting: Record<string, number | undefined> = {
-    review: useWaitingCount(),
-    messages: unreadThreads,
-  };
+  const institute = useInstitute();
 
   return (
     <Cover lattice="bottom" className={styles.sidebar}>
@@ -77,7 +81,7 @@ export function Sidebar({ onNavigate, onAssistant }: SidebarProps) {
           >
             <Icon size={20} strokeWidth={1.75} />
             {t(`nav.${name}`)}
-            {Boolean(waiting[name]) && <span className={styles.count}>{waiting[name]}</span>}
+            <Count section={name} />
           </Link>
         ))}
       </nav>

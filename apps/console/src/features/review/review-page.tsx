@@ -6,18 +6,23 @@ import { Queue } from './queue/queue';
 import { RefusedWrites, SendingStatus } from './unsent';
 import { useWaitingCount } from './waiting';
 
-export function ReviewPage() {
-  const { t } = useTranslation(['review', 'common']);
-  const filters = useFilters();
-  const count = useWaitingCount(filters);
-  const subtitle = (
+/** The count changes after every mark, and the rest of the page needn't draw again with it. */
+function Waiting() {
+  const { t } = useTranslation();
+  const count = useWaitingCount(useFilters());
+  return (
     <>
-      {t('common:count.waiting', { count })} <SendingStatus />
+      {t('count.waiting', { count })} <SendingStatus />
     </>
   );
+}
+
+export function ReviewPage() {
+  const { t } = useTranslation('review');
+  const filters = useFilters();
 
   return (
-    <Page title={t('title')} subtitle={subtitle} actions={<Filters />}>
+    <Page title={t('title')} subtitle={<Waiting />} actions={<Filters />}>
       <Stack gap="md">
         <RefusedWrites />
         <Queue key={JSON.stringify(filters)} filters={filters} />

@@ -68,7 +68,7 @@ export function PinEditor({ pin, voice, onChange, onDone }: PinEditorProps) {
                 {pin.rule ? t(`editors:rules.${pin.rule}`) : t('whichRule')}
               </Button>
             </Menu.Target>
-            <Menu.Dropdown mah="18rem" style={{ overflowY: 'auto' }}>
+            <Menu.Dropdown>
               {TAJWEED_RULES.map((rule) => (
                 <Menu.Item key={rule} onClick={() => onChange({ rule })}>
                   {t(`editors:rules.${rule}`)}

@@ -23,9 +23,9 @@ export function WhoseWork({ item }: { item: ReviewItem }) {
   const { source, attempt, exercise } = item;
 
   return (
-    <Group gap="sm" align="start" wrap="nowrap">
+    <Group gap="sm" align="start">
       <Khatam size={48}>{initialOf(item.studentName)}</Khatam>
-      <Box miw={0}>
+      <Box flex="1 1 10rem" miw={0}>
         <Group gap="0 0.5rem">
           <Title order={2} aria-live="polite">
             <bdi>{item.studentName}</bdi>
@@ -39,7 +39,10 @@ export function WhoseWork({ item }: { item: ReviewItem }) {
         </Group>
         <Text size="sm" c="dimmed">
           <bdi>{item.className}</bdi> · {t(`source.${source.type}`)} ·{' '}
-          <bdi>{localise(source.title, reader)}</bdi> · {dateTime(item.receivedAt)}
+          <bdi>{localise(source.title, reader)}</bdi> ·{' '}
+          <time dateTime={item.receivedAt} style={{ display: 'inline-block' }}>
+            {dateTime(item.receivedAt)}
+          </time>
         </Text>
       </Box>
     </Group>
