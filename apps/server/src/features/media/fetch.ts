@@ -17,9 +17,9 @@ const WAIT_MS = 25_000;
 const POLL_MS = 200;
 
 /** A player that began on the original would be handed ranges of another file halfway. */
-async function onceConverted(db: Database, reader: Reader, id: string) {
+async function onceConverted(db: Database, reader: Reader, id: string, reply: FastifyReply) {
   const deadline = Date.now() + WAIT_MS;
-  while (Date.now() < deadline) {
+  while (Date.now() < deadline && !reply.raw.destroyed) {
     const media = found((await readableMedia(db, reader, [id]))[0]);
     if (!media.isConverting) return media;
     await sleep(POLL_MS);
@@ -40,7 +40,7 @@ export async function fetchMedia(services: Services, request: MediaRequest, repl
   const reader = link
     ? await readerOfLink(services, link, id)
     : { caller: await authenticate(services, request.headers.authorization), studentId };
-  const { fileKey, type, bytes, sha256 } = await onceConverted(services.db, reader, id);
+  const { fileKey, type, bytes, sha256 } = await onceConverted(services.db, reader, id, reply);
 
   const etag = `"${sha256}"`;
   const range = wantedRange(request, bytes, etag);
