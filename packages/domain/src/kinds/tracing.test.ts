@@ -1,6 +1,7 @@
 import { fractionOf } from '../../test/marks';
 import { samples } from '../../test/samples';
-import { LIMITS, parseAnswer } from '..';
+import { GLYPHS } from '../../test/simulated-traces';
+import { kinds, LIMITS, parse, parseAnswer } from '..';
 
 const { exercise, right, wrong } = samples.tracing;
 
@@ -25,4 +26,20 @@ test.each([
     path: 'strokes[0]',
     rule: 'stroke',
   });
+});
+
+const isTaken = (shape) => parse(kinds.tracing.question, { ...exercise.question, shape }).ok;
+
+test("every letter's own shape is taken", () => {
+  expect(GLYPHS.filter(({ shape }) => isTaken(shape))).toHaveLength(100);
+});
+
+test.each([
+  ['four dots', { dots: Array(4).fill([9, 9]) }],
+  ['a dot of two points', { dots: [[9, 9, 9, 9]] }],
+  ['seven lines', { strokes: Array(7).fill([9, 9, 50, 50]) }],
+  ['a line of 51 points', { strokes: [Array(102).fill(9)] }],
+  ['a line that zigzags over the canvas', { strokes: [[0, 0, 320, 320, 0, 0]] }],
+])('a shape with %s, which could make marking slow, is refused', (_fault, change) => {
+  expect(isTaken({ ...exercise.question.shape, ...change })).toBe(false);
 });

@@ -3,12 +3,19 @@ import { problemsWhere } from '../content/problems';
 import { ALPHABET, glyphText, LETTER_FORMS } from '../letters';
 import { LIMITS } from '../limits';
 import { isStroke, passesTrace, type Stroke } from '../tracing';
+import { isCentreLine, isOnePoint } from '../tracing/stroke';
 import { list, oneOf, record, text } from '../validation/fields';
 import { defineKind } from './kind';
 import { allOrNothing, verdictOf } from './markers/tally';
 
 // One test for a whole stroke, since a schema for each number would cost more than the marking.
 const strokes = list(mixed<Stroke>().required().test('stroke', isStroke), LIMITS.strokes);
+
+// No letter has more dots, and marking tries every pairing of dots with taps.
+const shapeSchema = record({
+  strokes: list(mixed<Stroke>().required().test('stroke', isCentreLine), 6),
+  dots: list(mixed<Stroke>().required().test('stroke', isOnePoint), 3),
+});
 
 /** The one part is named `letter`. */
 export const tracing = defineKind(
@@ -17,7 +24,7 @@ export const tracing = defineKind(
       letter: text(1),
       form: oneOf(LETTER_FORMS),
       /** It comes with the exercise, so that the student app needs no letters of its own. */
-      shape: record({ strokes, dots: strokes }),
+      shape: shapeSchema,
       /** The teacher's own trace, which the app replays. It plays no part in the marking. */
       model: strokes,
     }),

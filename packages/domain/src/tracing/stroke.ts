@@ -24,6 +24,16 @@ export const isStroke = (value: unknown): value is Stroke =>
   value.length <= LIMITS.pointsPerStroke * 2 &&
   value.every(isOnCanvas);
 
+/** Both are above any letter's. Marking takes longer with each point and each unit of length. */
+const CENTRE_LINE = { points: 50, length: TRACE_CANVAS * 2 };
+
+export const isCentreLine = (value: unknown) =>
+  isStroke(value) &&
+  value.length <= CENTRE_LINE.points * 2 &&
+  lengthOf(pointsOf(value)) <= CENTRE_LINE.length;
+
+export const isOnePoint = (value: unknown) => isStroke(value) && value.length === 2;
+
 /** A finger's raw path as it is stored: whole numbers, on the canvas and within the limit. */
 export function compactStroke(raw: readonly number[]): Stroke {
   const line = pointsOf(raw.map((value) => Math.round(Math.min(Math.max(value, 0), TRACE_CANVAS))));
