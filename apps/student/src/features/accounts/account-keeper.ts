@@ -1,10 +1,11 @@
 import { createClient, type Account, type Tokens } from '@icc/api';
 import { preferredLanguage, type Language } from '@icc/domain';
 import { getLocales } from 'expo-localization';
+import { AppState } from 'react-native';
 import { createStore } from 'zustand';
 import { forgetPreferencesOf, restorePreferences, setPreferences } from '../../device/preferences';
 import { refreshTokenStore } from '../../device/refresh-token';
-import { hearServerTime, restoreClock } from '../../device/steady-clock';
+import { clockLag, hearServerTime, restoreClock } from '../../device/steady-clock';
 import { openStore } from '../../device/store';
 import { showLanguage } from '../../i18n';
 import { createStudents } from './students';
@@ -46,6 +47,9 @@ export function createAccountKeeper(serverUrl: string) {
     },
   });
   const students = createStudents(client);
+
+  // A clock can be set back unseen while the app is away, and a test begun later must not pay.
+  AppState.addEventListener('change', () => clockLag.setState(null));
 
   async function speak(language: Language) {
     await showLanguage(language);

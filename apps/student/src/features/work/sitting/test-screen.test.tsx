@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { launchApp, rememberAccount } from '../../../../test/app';
 import { repliesFor } from '../../../../test/family';
 import { ALIF, lessonWith, tested } from '../../../../test/lessons';
+import { leaveAppFor } from '../../../../test/phone';
 import { tap, type } from '../../../../test/play';
 import { refuse, scriptServer } from '../../../../test/server';
 
@@ -73,6 +74,23 @@ test('time hidden by setting the clock back with the app closed is taken, and st
     await act(() => jest.advanceTimersByTimeAsync(1_000));
     expect(screen.getByRole('timer')).toHaveTextContent(/^0:3\d$/);
   }
+});
+
+test('a clock that was set back before a test, with the app away, costs it no time', async () => {
+  const lesson = () => lessonWith({ exercises: [tested('trueFalse')], ...TIMED });
+  const server = scriptServer({ ...repliesFor(), lesson });
+  await rememberAccount();
+  await launchApp(`${ALIF}/test`);
+  await screen.findByRole('button', { name: 'Start test' });
+  Object.assign(server, { isReachable: false, aheadMs: 3_600_000 });
+  await leaveAppFor(1_000);
+  await tap('button', 'Start test');
+  await screen.findByRole('timer');
+
+  server.isReachable = true;
+  await leaveAppFor(1_000);
+  await act(() => jest.advanceTimersByTimeAsync(2_000));
+  expect(screen.getByRole('timer')).toHaveTextContent(/^1:5\d$/);
 });
 
 test('a sitting that waits for the network uses its try, and then gets its score', async () => {
