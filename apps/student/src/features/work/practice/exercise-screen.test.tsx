@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { launchApp, rememberAccount } from '../../../../test/app';
 import { repliesFor } from '../../../../test/family';
 import { ALIF, lessonWith, practised } from '../../../../test/lessons';
@@ -100,6 +101,21 @@ test('a verdict does not wait for a slow disk, but leaving does, and a failure w
   await fail();
   expect(screen.getByText(/could not save your work/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Check' })).toBeEnabled();
+});
+
+test('Close, tapped twice while a slow disk is writing, goes back by one screen', async () => {
+  await openExercise('trueFalse');
+  await tap('radio', 'True');
+  let finish;
+  jest.spyOn(storage, 'set').mockReturnValue(new Promise((resolve) => (finish = resolve)));
+  jest.spyOn(router, 'canGoBack').mockReturnValue(true);
+  const back = jest.spyOn(router, 'back').mockReturnValue(undefined);
+  await tap('button', 'Check', 'Close', 'Close');
+  expect(back).not.toHaveBeenCalled();
+
+  finish();
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  expect(back).toHaveBeenCalledTimes(1);
 });
 
 test('work for the teacher is not called saved while the disk is still writing it', async () => {

@@ -20,7 +20,8 @@ export function usePractice(lesson: Lesson, exercise: PublishedExercise) {
   const { revisionId } = exercise;
   const [checked, setChecked] = useState<Checked>();
   const [wasNotSaved, setNotSaved] = useState(false);
-  const saving = useRef<Promise<boolean>>(null);
+  /** Set while an answer is being stored, with what the student last asked to do next. */
+  const saving = useRef<{ moveOn?: () => void }>(null);
 
   const draft = useStore(drafts.state, ({ values }) =>
     values[revisionId] === checked?.draft ? undefined : values[revisionId],
@@ -33,14 +34,14 @@ export function usePractice(lesson: Lesson, exercise: PublishedExercise) {
   const latest = useMemo(() => latestAttempt(exercise, lesson, queued), [exercise, lesson, queued]);
 
   async function save(payload: Checked['payload']) {
+    saving.current = {};
     try {
       await outbox.add({ type: 'submitAttempt', payload });
       void drafts.set(revisionId, undefined);
-      return true;
+      saving.current.moveOn?.();
     } catch {
       setChecked(undefined);
       setNotSaved(true);
-      return false;
     } finally {
       saving.current = null;
     }
@@ -48,7 +49,7 @@ export function usePractice(lesson: Lesson, exercise: PublishedExercise) {
 
   /** Nobody moves on from a verdict whose answer turns out not to have been stored. */
   const onceSaved = useCallback((moveOn: () => void) => {
-    if (saving.current) void saving.current.then((isSaved) => isSaved && moveOn());
+    if (saving.current) saving.current = { moveOn };
     else moveOn();
   }, []);
 
@@ -68,7 +69,7 @@ export function usePractice(lesson: Lesson, exercise: PublishedExercise) {
     void stopMedia();
     setNotSaved(false);
     if (isAutoMarked(exercise.kind)) setChecked({ draft: given, payload });
-    saving.current = save(payload);
+    void save(payload);
   }
 
   const shown = isAnswering ? null : latest;
