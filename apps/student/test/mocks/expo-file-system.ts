@@ -73,6 +73,9 @@ export class File extends Entry {
     if (reply.hangs) await new Promise((resolve) => signal.addEventListener('abort', resolve));
     throw new Error('The connection was lost.');
   }
+  get exists() {
+    return disk.has(this.uri);
+  }
   get size() {
     return disk.get(this.uri) ?? 0;
   }
@@ -81,6 +84,7 @@ export class File extends Entry {
   }
   write(bytes) {
     if (drive.isFull) throw new Error('No space left on device.');
+    disk.set(this.uri, bytes.length);
     contents.set(this.uri, bytes);
   }
   async copy(to, { overwrite } = {}) {

@@ -1,6 +1,6 @@
 import { createAudioPlayer, type AudioStatus } from 'expo-audio';
 import { setAudioMode } from './audio-mode';
-import { seekable } from './seekable';
+import { dropSeekableCopy, seekable } from './seekable';
 import type { PlaySound, SoundEvent } from './sound';
 
 // Otherwise iOS closes the audio session 100 ms after a pause, under a recording that has begun.
@@ -60,6 +60,7 @@ export const playSound: PlaySound = ({ address, fromMs, rate }, report) => {
       player.pause();
       player.remove();
       player.release();
+      dropSeekableCopy();
     },
   };
 };

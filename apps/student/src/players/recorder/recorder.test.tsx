@@ -97,6 +97,8 @@ test('a take is played with an index to seek by, or as it is on a full disk', as
   ]);
 
   await press('Pause');
+  expect([...disk.keys()]).toEqual([takePath(answers[0])]);
+
   drive.isFull = true;
   await press('Play');
   expect((await loadSound()).uri).toBe(takePath(answers[0]));
