@@ -9,10 +9,10 @@ import { ContentText } from './parts/content-text';
 export function Slips({ parts, most }: { parts: PartMark[]; most?: number }) {
   const { t } = useTranslation('players');
   const slips = parts
-    .flatMap(({ id, slip }) =>
+    .flatMap(({ slip }) =>
       !slip || slip.kind === 'different' || slip.kind === 'empty'
         ? []
-        : { id, word: slip.word, advice: t(`slip.${slip.kind}`) },
+        : { word: slip.word, advice: t(`slip.${slip.kind}`) },
     )
     .slice(0, most);
 
