@@ -86,16 +86,20 @@ export const ownDrafts = (db: From, teacher: Teacher) =>
 
 export const fallsDueAt = sql`greatest(homework."dueAt", assignment."assignedAt")`;
 
-/** Whether `assignment` set `homework` to `membership`, who is spared what fell due in their absence. */
-export const wasSetToMember = sql<boolean>`(
+/** Whether `assignment` gives `homework` to `membership`. A newcomer is spared what was due already. */
+export const reachesMember = sql<boolean>`(
   assignment."homeworkId" = homework.id and assignment."classId" = membership."classId"
   and assignment."withdrawnAt" is null and homework."archivedAt" is null
   and coalesce(
     assignment."studentId" = membership."userId",
     membership."joinedAt" <= ${fallsDueAt}
   )
-  and not membership.away @> ${fallsDueAt}
 )`;
+
+export const wasThereWhenDue = sql<boolean>`not membership.away @> ${fallsDueAt}`;
+
+/** A student who comes back is spared what fell due in their absence. */
+export const wasSetToMember = sql<boolean>`(${reachesMember} and ${wasThereWhenDue})`;
 
 export const isSetToMember = sql<boolean>`(${wasSetToMember} and membership."endedAt" is null)`;
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { inDays, listOf, withHomework } from '../../../test/homework';
-import { textBlock, withLesson } from '../../../test/lessons';
+import { handIn, inDays, listOf, withHomework } from '../../../test/homework';
+import { RIGHT, textBlock, withLesson } from '../../../test/lessons';
 import { startWorld } from '../../../test/world';
 import { fromNow, now } from '../../platform/database/columns';
 
@@ -38,6 +38,17 @@ test('what a class did while a student was out of it counts for nothing when the
     { attendance: ['absent'], homework: [['missing', null, false]], concerns: [] },
   ]);
   expect(await listOf(student)).toMatchObject([{ id: homework[0].id }]);
+});
+
+test('homework that was handed in stays in their list, though it fell due in their absence', async () => {
+  const room = await withHomework(await world.newClassroom());
+  const { student, studentId, classId, code, homeworkId } = room;
+  const { id } = await handIn(room, [RIGHT]);
+  await student.api.classes.leaveClass({ studentId, classId });
+  await db.updateTable('homework').set({ dueAt: now }).where('id', '=', homeworkId).execute();
+  await student.api.classes.joinClass({ studentId, code });
+
+  expect(await listOf(student)).toMatchObject([{ id: homeworkId, handIn: { id } }]);
 });
 
 test("a former student's record keeps the homework that they missed, and gains none", async () => {

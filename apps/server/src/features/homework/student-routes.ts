@@ -1,7 +1,7 @@
 import type { Inputs } from '@icc/api';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { isSetToMember, joinedClasses, openHomework } from '../../platform/access';
+import { joinedClasses, openHomework, reachesMember, wasThereWhenDue } from '../../platform/access';
 import { exists } from '../../platform/database/columns';
 import { prepare } from '../../platform/database/prepare';
 import { pageOf } from '../../platform/paging';
@@ -17,14 +17,17 @@ const PHONE_PAGE = 20;
 
 const PLACE = sql`"handIn" is null, "dueAt", id`;
 
+/** Any other homework is listed only if it was handed in. */
+const isAsked = sql<boolean>`(class."archivedAt" is null and ${wasThereWhenDue})`;
+
 const listOfStudent = (isFirstPage: boolean) =>
   prepare<Inputs['homework']['homeworkForUser']>()((db, arg) => {
     const own = joinedClasses(db, arg('studentId'))
       .crossJoin('assignment')
       .crossJoin('homework')
       .innerJoin('homeworkRevision', 'homeworkRevision.id', 'homework.revisionId')
-      .where(isSetToMember)
-      .where((eb) => eb('class.archivedAt', 'is', null).or(eb.not(isToDo)))
+      .where(reachesMember)
+      .where((eb) => eb.or([isAsked, eb.not(isToDo)]))
       .distinctOn('homework.id')
       .select([...dueColumns, countedHandIn().as('handIn')]);
     const isLater = sql<boolean>`(${PLACE}) < (select ${PLACE} from own where id = ${arg('after')})`;
