@@ -80,15 +80,16 @@ export async function removeHearing(trx: Database, record: HifzRecord, id: strin
   const hearing = await trx
     .deleteFrom('hearing')
     .where('id', '=', id)
-    .returning(['date', 'kind', 'change', 'attemptId'])
+    .returning(['date', 'kind', 'change', 'attemptId', 'recitedAt'])
     .executeTakeFirstOrThrow();
   await sql`
     update slip set "rightIn" = array_remove("rightIn", ${id})
     where "recordId" = ${record.id} and ${id} = any("rightIn")`.execute(trx);
   const cards = revert(record.cards, hearing.change);
   const [standing] = await hearingsOf(trx, record.id, hearing);
+  const wasLatest = !standing || standing.recitedAt <= hearing.recitedAt;
   return withPortion({ ...record, cards }, hearing, (portion) => {
     const rated = { ...portion, rating: standing?.rating ?? null };
-    return hearing.attemptId ? asSent(rated) : rated;
+    return hearing.attemptId && wasLatest ? asSent(rated) : rated;
   });
 }

@@ -187,6 +187,16 @@ describe('recordings', () => {
     expect((await mapFor(room)).words).toHaveLength(1);
   });
 
+  test('changing its mark leaves a later repeat standing', async () => {
+    const room = await newRoom();
+    const passed = await grade(room.teacher, await send(room, room.sabaq), { grade: 8 });
+    await room.hifz.hearPortion(hearingOf(room, room.sabaq, 'repeat'));
+    await grade(room.teacher, passed, { grade: 9 });
+
+    const [today, tomorrow] = await portionsOf(room, 'sabaq');
+    expect([today.rating, tomorrow.ranges[0].sura]).toEqual(['repeat', 114]);
+  });
+
   test("a slip in a lesson's recitation lands in the same record", async () => {
     const room = await newRoom();
     const { passage } = await room.teacher.api.quran.passage({ ...AN_NABA, to: 5 });
