@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connect';
 import { theMushaf } from './mushaf';
 import { withPortion, type HifzRecord } from './record';
+import { restorePass } from './restore-pass';
 
 interface Hearing extends Pick<Recitation, 'kind' | 'rating' | 'ranges'> {
   id: string;
@@ -29,7 +30,7 @@ const hearingsOf = (
     .where('kind', '=', kind)
     .orderBy('recitedAt', 'desc')
     .orderBy('createdAt', 'desc')
-    .select(['rating', 'change', 'recitedAt'])
+    .select(['id', 'rating', 'change', 'recitedAt'])
     .execute();
 
 /** A word is right again only in a recitation that came after its slip. */
@@ -85,10 +86,11 @@ export async function removeHearing(trx: Database, record: HifzRecord, id: strin
   await sql`
     update slip set "rightIn" = array_remove("rightIn", ${id})
     where "recordId" = ${record.id} and ${id} = any("rightIn")`.execute(trx);
-  const cards = revert(record.cards, hearing.change);
+  const reverted = { ...record, cards: revert(record.cards, hearing.change) };
   const [standing] = await hearingsOf(trx, record.id, hearing);
+  const restored = standing ? await restorePass(trx, reverted, standing.id) : reverted;
   const wasLatest = !standing || standing.recitedAt <= hearing.recitedAt;
-  return withPortion({ ...record, cards }, hearing, (portion) => {
+  return withPortion(restored, hearing, (portion) => {
     const rated = { ...portion, rating: standing?.rating ?? null };
     return hearing.attemptId && wasLatest ? asSent(rated) : rated;
   });

@@ -197,6 +197,22 @@ describe('recordings', () => {
     expect([today.rating, tomorrow.ranges[0].sura]).toEqual(['repeat', 114]);
   });
 
+  test('a sabaq that was passed twice stays memorised until both passes are undone', async () => {
+    const room = await newRoom();
+    const passed = await grade(room.teacher, await send(room, room.sabaq), { grade: 5 });
+    const heard = hearingOf(room, room.sabaq, 'shaky');
+    await room.hifz.hearPortion(heard);
+    const changed = await grade(room.teacher, passed, { grade: 6 });
+    expect(await knownBy(room)).toEqual([AN_NABA, AN_NAS]);
+
+    await room.hifz.undoHearing(heard);
+    expect(await knownBy(room)).toEqual([AN_NABA, AN_NAS]);
+    for (const { id: attemptId, feedback } of [changed, passed]) {
+      await room.teacher.api.review.undoGrade({ attemptId, id: feedback.id });
+    }
+    expect(await knownBy(room)).toEqual([AN_NABA]);
+  });
+
   test("a slip in a lesson's recitation lands in the same record", async () => {
     const room = await newRoom();
     const { passage } = await room.teacher.api.quran.passage({ ...AN_NABA, to: 5 });
