@@ -8,6 +8,7 @@ import { Link } from 'react-router';
 import { useClient, useQueries, useSession, useTeacher } from '../../platform';
 import { DialogButton, Form, Loaded, Notice, notify, Panel, useServerForm } from '../../ui';
 import { forgetUnsavedCopies } from '../../ui/autosave/unsaved-copy';
+import { keptFilesOf } from '../../ui/media/uploading/kept-files';
 import { useDesk } from '../desk/desk-provider';
 import { needsSuccessor, SuccessorField, type Leaving } from '../staff/successor-field';
 import { ConfirmPasswordForm } from './confirm-password-form';
@@ -32,7 +33,7 @@ function DeletionForm({ leaver, staff, onCancel }: Leaving & { onCancel: () => v
       });
       forgetUnsavedCopies(localStorage, leaver.id);
       useSession.setState({ account: null, wasCutShort: false });
-      await Promise.allSettled([session.end(), desk.forget()]);
+      await Promise.allSettled([session.end(), desk.forget(), keptFilesOf(leaver.id).forget()]);
       notify(t('deletion.done'));
     },
   });

@@ -45,6 +45,9 @@ export const keptFilesOf = remembering((teacherId) => {
     follow,
     discard,
 
+    /** For a teacher whose account is deleted. */
+    forget: async () => (await store).clear('files'),
+
     keep(place: string, file: Blob, upload: Upload) {
       // No recording is this large, so it is still on the teacher's disk. Its conversion needs the room.
       if (file.size > LIMITS.audioBytes) return;
