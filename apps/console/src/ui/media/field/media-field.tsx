@@ -16,7 +16,7 @@ export interface FieldProps<Ref> {
   /** An upload outlives its field, so this may be called after unmounting. */
   onChange: (value: Ref | null) => void;
   label: string;
-  /** Tells it from the page's other fields of this label. */
+  /** Tells it from other fields of this label in its `FieldScope`. */
   name?: string;
   /** One icon button, which opens the field. */
   compact?: boolean;

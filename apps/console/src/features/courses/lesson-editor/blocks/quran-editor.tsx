@@ -21,7 +21,6 @@ export function QuranEditor({ block, edit }: BlockProps<'quran'>) {
           <CaptionInput block={block} edit={edit} />
           <AudioField
             label={t('recitation.audio')}
-            name={block.id}
             value={block.audio}
             onChange={fileSetter(edit, 'audio')}
           />

@@ -31,7 +31,6 @@ export function ImageEditor({ block, edit }: BlockProps<'image'>) {
     <>
       <ImageField
         label={t('blocks.image')}
-        name={block.id}
         value={block.image}
         onChange={fileSetter(edit, 'image')}
       />
@@ -46,7 +45,6 @@ export function AudioEditor({ block, edit }: BlockProps<'audio'>) {
     <>
       <AudioField
         label={t('blocks.audio')}
-        name={block.id}
         value={block.audio}
         onChange={fileSetter(edit, 'audio')}
       />
@@ -61,7 +59,6 @@ export function VideoEditor({ block, edit }: BlockProps<'video'>) {
     <>
       <VideoField
         label={t('blocks.video')}
-        name={block.id}
         value={block.video}
         onChange={fileSetter(edit, 'video')}
       />

@@ -4,6 +4,7 @@ import { CircleAlert, GripVertical, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSortableItem } from '../../../../ui';
+import { FieldScope } from '../../../../ui/media/uploading/use-kept-files';
 import { useDraft } from '../draft/draft-provider';
 import { CardBody } from './card-body';
 import { CardMenu, type CardPlace } from './card-menu';
@@ -55,7 +56,11 @@ export function Card(props: CardProps) {
         </UnstyledButton>
         <CardMenu id={id} section={section} name={title} {...place} />
       </div>
-      {isOpen && <CardBody problems={problems}>{children}</CardBody>}
+      {isOpen && (
+        <CardBody problems={problems}>
+          <FieldScope value={id}>{children}</FieldScope>
+        </CardBody>
+      )}
     </article>
   );
 }
