@@ -21,7 +21,7 @@ function readsByTopic(queries: Queries): Record<Topic, { key(): QueryKey }[]> {
     classes: [workplace, classes, hifz, homework, progress, courses.courses],
     course: [workplace, courses, classes, progress],
     messages: [workplace, messages],
-    homework: [homework, progress],
+    homework: [workplace, homework, progress],
     hifz: [hifz, progress.classRecord],
     progress: [workplace, review, hifz, progress, homework, work],
   };

@@ -22,6 +22,9 @@ export function useCourseDetails(read: CourseWithLessons) {
     save: (details, versions) =>
       client.api.courses.saveCourse({ courseId, ...details, ...versions }),
     load: async () => versioned(await client.api.courses.course({ courseId })),
-    onSaved: () => void queryClient.invalidateQueries({ queryKey: queries.courses.key() }),
+    onSaved() {
+      void queryClient.invalidateQueries({ queryKey: queries.courses.key() });
+      void queryClient.invalidateQueries({ queryKey: queries.institute.workplace.key() });
+    },
   });
 }
