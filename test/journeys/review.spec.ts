@@ -112,7 +112,7 @@ test('journey review: ten students are graded by keyboard over stalled uploads, 
     await note.click();
   });
 
-  await test.step('a mark that the disk refuses is told, and stays in hand', async () => {
+  await test.step('a mark that the disk refuses is told, and returns to the queue as it was', async () => {
     await desk.evaluate(() => {
       const { put } = IDBObjectStore.prototype;
       IDBObjectStore.prototype.put = () => {
@@ -122,7 +122,9 @@ test('journey review: ten students are graded by keyboard over stalled uploads, 
     });
     await keyboard.press('ArrowDown');
     await keyboard.press('Enter');
-    await expect(desk.getByRole('alert')).toContainText('Something went wrong');
+    await expect(desk.getByRole('alert')).toContainText("couldn't store your mark for Dunya");
+    await turnOf('Farah');
+    await press(desk, 'Dunya');
     await turnOf('Dunya');
     await expect(desk.getByRole('button', { name: 'Send 9 of 10' })).toBeVisible();
     await keyboard.press('ArrowUp');

@@ -38,7 +38,7 @@ export async function loadAllWords(language = shown) {
 
 /** Keeps a name from reordering the sentence around it, where the two may differ in direction. */
 const isolate = (value: string) =>
-  i18next.dir() === 'rtl' || hasArabic(String(value)) ? `\u2068${value}\u2069` : value;
+  directionOf(shown) === 'rtl' || hasArabic(String(value)) ? `\u2068${value}\u2069` : value;
 
 export async function setLanguage(language: Language) {
   await loadFirstWords(language);

@@ -27,7 +27,8 @@ export function DeskProvider({ children }: { children: ReactNode }) {
   useWindowEvent('online', () => void outbox.wake());
   // Nothing would be lost, but the students would wait until the teacher's next visit.
   useWindowEvent('beforeunload', (event) => {
-    if (outbox.items().some(({ status }) => status !== 'refused')) event.preventDefault();
+    const isSending = outbox.items().some(({ status }) => status !== 'refused');
+    if (isSending || desk.storing.size > 0) event.preventDefault();
   });
 
   // Before the outbox is read, the queue would offer answers that are marked already.

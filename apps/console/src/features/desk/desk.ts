@@ -27,6 +27,8 @@ export function openDesk(services: Services, teacherId: string) {
   const given = createStore<Given[]>(() => []);
   const drafts = keptDrafts<Marking>(teacherId, 'markings');
   const messages = keptDrafts<MessageDraft>(teacherId, 'messages');
+  /** Marks that have been given, and are not yet on the disk. */
+  const storing = new Map<string, Promise<void>>();
   const ownFeedbackIds = new Set<string>();
   const voiceUrls = new Map<string, string>();
 
@@ -45,8 +47,23 @@ export function openDesk(services: Services, teacherId: string) {
     await Promise.all(refused.map(({ id }) => outbox.withdraw(id)));
   }
 
+  async function storeMark(item: ReviewItem, marking: Marking) {
+    const entry = entryOf(item);
+    const { attemptId, take, studentName } = entry;
+    const basedOn = standingId(item);
+    const feedbackId = await outbox.add(
+      { type: 'grade', attemptId, take, studentName, basedOn, marking },
+      { after: [...mediaIdsIn(marking), ...unsent(entry).map(({ id }) => id)] },
+    );
+    ownFeedbackIds.add(feedbackId);
+    await dropRefused(entry);
+    given.setState((all) => [...all, { entry, marking, feedbackId, basedOn }], true);
+    setDraft(entry, undefined);
+  }
+
   return {
     outbox,
+    storing,
     given,
     drafts,
     setDraft,
@@ -54,6 +71,7 @@ export function openDesk(services: Services, teacherId: string) {
     ownFeedbackIds,
 
     isMarked(take: Take) {
+      if (storing.has(keyOf(take))) return true;
       const last = unsent(take).at(-1);
       return last ? last.type === 'grade' : marked.has(keyOf(take));
     },
@@ -86,22 +104,18 @@ export function openDesk(services: Services, teacherId: string) {
     saveCorrection: (correction: Correction) =>
       outbox.add({ type: 'saveCorrection', correction }, { after: mediaIdsIn(correction) }),
 
-    async grade(item: ReviewItem, marking: Marking) {
-      const entry = entryOf(item);
-      const { attemptId, take, studentName } = entry;
-      const basedOn = standingId(item);
-      const feedbackId = await outbox.add(
-        { type: 'grade', attemptId, take, studentName, basedOn, marking },
-        { after: [...mediaIdsIn(marking), ...unsent(entry).map(({ id }) => id)] },
-      );
-      ownFeedbackIds.add(feedbackId);
-      await dropRefused(entry);
-      given.setState((all) => [...all, { entry, marking, feedbackId, basedOn }], true);
-      setDraft(entry, undefined);
+    /** The take leaves the queue at once, and returns to it with its draft if this rejects. */
+    grade(item: ReviewItem, marking: Marking) {
+      const key = keyOf(entryOf(item));
+      const stored = storeMark(item, marking).finally(() => storing.delete(key));
+      storing.set(key, stored);
+      return stored;
     },
 
     /** Takes back the last mark, puts its words and pins back in hand, and gives its entry. */
     async undo() {
+      // Otherwise a quick undo would take back the mark of the student before.
+      await Promise.all(storing.values());
       const last = given.getState().at(-1);
       if (!last) return undefined;
       const { entry, marking, feedbackId, basedOn } = last;

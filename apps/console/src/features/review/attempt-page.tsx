@@ -20,7 +20,8 @@ export function AttemptMarker({ attemptId, onDone }: { attemptId: string; onDone
         <Marker
           item={item}
           knownFeedbackId={item.attempt.feedback?.id}
-          onSent={() => {
+          onGiven={async (stored) => {
+            await stored;
             notifyUndo(t('marked', { name: item.studentName }), undo);
             onDone();
           }}

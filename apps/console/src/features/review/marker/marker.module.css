@@ -12,33 +12,6 @@
   padding: min(var(--icc-gutter), 1.5rem);
 }
 
-/* A long passage scrolls beneath it. */
-.player {
-  position: sticky;
-  top: var(--icc-top-bar);
-  z-index: 2;
-  padding-block: 0.5rem;
-  border-bottom: 1px solid var(--icc-line);
-  background: var(--icc-surface);
-}
-
-.wave {
-  position: relative;
-  flex: 1;
-  min-width: 0;
-  min-height: 64px;
-}
-
-.moment {
-  position: absolute;
-  inset-block: -4px;
-  z-index: 5;
-  width: 3px;
-  border-radius: 2px;
-  background: var(--icc-wrong-text);
-  pointer-events: none;
-}
-
 .written {
   margin-top: 0.25rem;
   padding: 0.5rem 1rem;
@@ -53,6 +26,10 @@
 
 .unbroken {
   white-space: nowrap;
+}
+
+.ayaNumber {
+  color: var(--icc-secondary-text);
 }
 
 .word {

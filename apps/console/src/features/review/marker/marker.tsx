@@ -21,14 +21,15 @@ export interface MarkerProps {
   knownFeedbackId?: string;
   playsAtOnce?: boolean;
   extraAction?: ReactNode;
-  onSent: () => void;
+  /** Called as the mark is given. If it rejects, the take stays in hand. */
+  onGiven: (stored: Promise<void>) => Promise<void>;
 }
 
 /**
  * Every tool for marking a take. Building the tools takes several frames, so they stay from one take
  * to the next, and those that would look the same aren't drawn again.
  */
-export function Marker({ item, knownFeedbackId, playsAtOnce, extraAction, onSent }: MarkerProps) {
+export function Marker({ item, knownFeedbackId, playsAtOnce, extraAction, onGiven }: MarkerProps) {
   const { t } = useTranslation('review');
   const desk = useDesk();
   const inHand = useMarking(item);
@@ -56,8 +57,7 @@ export function Marker({ item, knownFeedbackId, playsAtOnce, extraAction, onSent
     isSending.current = true;
     try {
       if (await voice.finish()) {
-        await desk.grade(item, inHand.finished(isHandedBack));
-        return onSent();
+        return await onGiven(desk.grade(item, inHand.finished(isHandedBack)));
       }
     } catch (error) {
       notifyError(error);

@@ -1,6 +1,8 @@
 import { LIMITS } from '@icc/domain';
 import { ActionIcon, Button, Group, Stack, UnstyledButton } from '@mantine/core';
+import { useCallbackRef } from '@mantine/hooks';
 import { Play, Plus, X } from 'lucide-react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { clockText } from '../../../ui/media/clock';
 import { CorrectionName } from './correction-name';
@@ -8,6 +10,15 @@ import styles from './marker.module.css';
 import { PinEditor } from './pin-editor';
 import type { DraftInHand } from './use-draft';
 import type { Voice } from './use-voice';
+
+const AddPin = memo(function AddPin(props: { disabled: boolean; onClick: () => void }) {
+  const { t } = useTranslation('review');
+  return (
+    <Button variant="subtle" px="xs" me="auto" leftSection={<Plus size={16} />} {...props}>
+      {t('addPin')}
+    </Button>
+  );
+});
 
 interface PinsProps {
   inHand: DraftInHand & { addGeneralPin?: () => void };
@@ -18,6 +29,7 @@ interface PinsProps {
 export function Pins({ inHand, voice, onHear }: PinsProps) {
   const { t } = useTranslation('review');
   const { marking, openPinId, openPin, changePin } = inHand;
+  const addGeneralPin = useCallbackRef(inHand.addGeneralPin);
 
   function remove(id: string) {
     if (voice.target === id) voice.recorder.discard();
@@ -71,16 +83,7 @@ export function Pins({ inHand, voice, onHear }: PinsProps) {
         );
       })}
       {inHand.addGeneralPin && (
-        <Button
-          variant="subtle"
-          px="xs"
-          me="auto"
-          disabled={marking.pins.length >= LIMITS.pins}
-          leftSection={<Plus size={16} />}
-          onClick={inHand.addGeneralPin}
-        >
-          {t('addPin')}
-        </Button>
+        <AddPin disabled={marking.pins.length >= LIMITS.pins} onClick={addGeneralPin} />
       )}
     </Stack>
   );

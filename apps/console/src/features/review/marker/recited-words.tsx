@@ -41,9 +41,9 @@ export function TappableLines({ label, lines, isQuran, pins, watched, onPin }: T
                   {word.text}
                 </button>
                 {word.aya && word === words.at(-1) && (
-                  <Text span inherit c="var(--icc-secondary-text)">
+                  <span className={styles.ayaNumber}>
                     {`\u00a0\u06dd${toArabicDigits(String(word.aya))}`}
-                  </Text>
+                  </span>
                 )}
               </span>
             </Fragment>

@@ -1,5 +1,5 @@
 import { startOfPart, type Pin } from '@icc/domain';
-import { Group, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -8,7 +8,7 @@ import { Clock } from '../../../ui/media/clock';
 import { useKeys } from '../keys';
 import type { Listening } from './listening';
 import { ListeningHabits } from './listening-habits';
-import styles from './marker.module.css';
+import styles from './recording-player.module.css';
 import { Sound } from './sound';
 import { useRecordingFile } from './use-recording-file';
 
@@ -43,8 +43,8 @@ export function RecordingPlayer({ listening, pins }: { listening: Listening; pin
 
   return (
     <div role="group" aria-label={t('recording')} className={styles.player}>
-      {file && <Sound key={mediaId} file={file} listening={listening} />}
-      <Group gap="sm" wrap="nowrap" dir="ltr">
+      {file && <Sound key={mediaId} url={file.url} listening={listening} />}
+      <div dir="ltr" className={styles.track}>
         <PlayToggle
           status={file ? loaded : unloaded}
           label={t('media:player.play')}
@@ -57,11 +57,11 @@ export function RecordingPlayer({ listening, pins }: { listening: Listening; pin
           </Suspense>
           {moments}
         </div>
-      </Group>
-      <Group gap="xs" mt="xs">
+      </div>
+      <div className={styles.habits}>
         <Position listening={listening} durationMs={durationMs} />
         <ListeningHabits />
-      </Group>
+      </div>
     </div>
   );
 }

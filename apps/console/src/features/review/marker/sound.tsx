@@ -5,10 +5,10 @@ import { useHabits } from './listening-habits';
 
 /** The element that plays one downloaded part. */
 export function Sound({
-  file,
+  url,
   listening: { store, events },
 }: {
-  file: Blob;
+  url: string;
   listening: Listening;
 }) {
   const ref = useRef<HTMLAudioElement>(null);
@@ -18,10 +18,9 @@ export function Sound({
   useLayoutEffect(() => {
     const element = ref.current;
     if (!element) return;
-    element.src = URL.createObjectURL(file);
+    element.src = url;
     store.setState({ element });
-    return () => URL.revokeObjectURL(element.src);
-  }, [file, store]);
+  }, [url, store]);
 
   useEffect(() => {
     if (ref.current) ref.current.defaultPlaybackRate = ref.current.playbackRate = speed;

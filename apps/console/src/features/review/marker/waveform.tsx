@@ -3,6 +3,7 @@ import { useDeferredValue, useEffect, useRef } from 'react';
 import WaveSurfer from 'wavesurfer.js';
 import { useStore } from 'zustand';
 import type { Listening } from './listening';
+import styles from './recording-player.module.css';
 
 /** It only draws and seeks. The element plays, so listening never waits for this code. */
 export function Waveform({ listening }: { listening: Listening }) {
@@ -32,5 +33,5 @@ export function Waveform({ listening }: { listening: Listening }) {
     return () => surfer.destroy();
   }, [media, scheme]);
 
-  return <div ref={ref} hidden={!media || media !== element} />;
+  return <div ref={ref} className={styles.drawing} hidden={!media || media !== element} />;
 }

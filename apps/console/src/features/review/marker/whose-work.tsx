@@ -1,9 +1,10 @@
 import type { Feedback, ReviewItem } from '@icc/api';
 import { localise } from '@icc/domain';
-import { Badge, Box, Group, Text, Title } from '@mantine/core';
+import { Badge, Text, Title } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormats, useReader } from '../../../platform';
 import { initialOf, Khatam } from '../../../ui';
+import styles from './whose-work.module.css';
 
 export function FeedbackBadge({ feedback, points }: { feedback: Feedback; points: number }) {
   const { t } = useTranslation('review');
@@ -23,10 +24,10 @@ export function WhoseWork({ item }: { item: ReviewItem }) {
   const { source, attempt, exercise } = item;
 
   return (
-    <Group gap="sm" align="start">
+    <div className={styles.whose}>
       <Khatam size={48}>{initialOf(item.studentName)}</Khatam>
-      <Box flex="1 1 10rem" miw={0}>
-        <Group gap="0 0.5rem">
+      <div className={styles.about}>
+        <div className={styles.name}>
           <Title order={2} aria-live="polite">
             <bdi>{item.studentName}</bdi>
           </Title>
@@ -36,7 +37,7 @@ export function WhoseWork({ item }: { item: ReviewItem }) {
           {attempt.feedback && (
             <FeedbackBadge feedback={attempt.feedback} points={exercise.points} />
           )}
-        </Group>
+        </div>
         <Text size="sm" c="dimmed">
           <bdi>{item.className}</bdi> · {t(`source.${source.type}`)} ·{' '}
           <bdi>{localise(source.title, reader)}</bdi> ·{' '}
@@ -44,7 +45,7 @@ export function WhoseWork({ item }: { item: ReviewItem }) {
             {dateTime(item.receivedAt)}
           </time>
         </Text>
-      </Box>
-    </Group>
+      </div>
+    </div>
   );
 }

@@ -1,8 +1,9 @@
+import { useCallbackRef, useForceUpdate } from '@mantine/hooks';
 import { CheckCheck } from 'lucide-react';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { flushSync } from 'react-dom';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ErrorState, LoadingState, notifyError } from '../../../ui';
+import { EmptyState, ErrorState, LoadingState, notifyError, notifyFailure } from '../../../ui';
 import { useDesk } from '../../desk/desk-provider';
 import { useKeys } from '../keys';
 import { LoadAhead, OpenEntry } from './entries';
@@ -18,6 +19,8 @@ export function Queue({ filters }: { filters: QueueFilters }) {
   const desk = useDesk();
   const { query, readyItem, current, ahead, open, skip } = useQueue(filters);
   const [isUnderWay, setUnderWay] = useState(false);
+  const redraw = useForceUpdate();
+  const soon = useDeferredValue(ahead).slice(0, LOADED_AHEAD);
 
   const undo = useCallback(
     () => void desk.undo().then((entry) => entry && open(entry), notifyError),
@@ -25,14 +28,20 @@ export function Queue({ filters }: { filters: QueueFilters }) {
   );
   useKeys({ KeyU: undo, KeyN: ahead.length > 0 ? skip : undefined });
 
-  const goOn = useCallback(() => {
+  const goOn = useCallbackRef(async (stored: Promise<void>) => {
+    // The next answer needn't wait for the disk, but "All caught up" must.
+    if (!ahead[0]) await stored;
+    stored.catch(() => {
+      notifyFailure(t('unsent.notStored', { name: current?.studentName }));
+      redraw();
+    });
+    window.scrollTo({ top: 0 });
     // Left to React's scheduler, it would wait for a frame that still shows the last student.
     flushSync(() => {
       setUnderWay(true);
-      open(undefined);
+      open(ahead[0]);
     });
-    window.scrollTo({ top: 0 });
-  }, [open]);
+  });
 
   const undoButton = useMemo(() => <UndoButton onUndo={undo} />, [undo]);
 
@@ -54,10 +63,10 @@ export function Queue({ filters }: { filters: QueueFilters }) {
         entry={current}
         ready={readyItem(current)}
         playsAtOnce={isUnderWay}
-        onSent={goOn}
+        onGiven={goOn}
         extraAction={undoButton}
       />
-      {ahead.slice(0, LOADED_AHEAD).map((entry) => (
+      {soon.map((entry) => (
         <LoadAhead key={entry.attemptId} entry={entry} ready={readyItem(entry)} />
       ))}
     </>
