@@ -1,6 +1,6 @@
 import { Anchor, Text, Title } from '@mantine/core';
 import { ChevronLeft } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useInstitute } from '../platform';
 import styles from './page.module.css';
@@ -10,12 +10,14 @@ export interface Back {
   label: string;
 }
 
-export const BackLink = ({ to, label }: Back) => (
-  <Anchor component={Link} to={to} className={styles.back} size="sm">
-    <ChevronLeft size={16} />
-    <bdi>{label}</bdi>
-  </Anchor>
-);
+export const BackLink = memo(function BackLink({ to, label }: Back) {
+  return (
+    <Anchor component={Link} to={to} className={styles.back} size="sm">
+      <ChevronLeft size={16} />
+      <bdi>{label}</bdi>
+    </Anchor>
+  );
+});
 
 interface PageProps {
   title: string;

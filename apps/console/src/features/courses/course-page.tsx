@@ -29,7 +29,7 @@ function Course({ read }: { read: CourseWithLessons }) {
       back={{ to: '/courses', label: t('all') }}
       actions={
         <>
-          <SaveStatus autosave={autosave} />
+          <SaveStatus status={autosave.status} />
           {lessons.length > 0 && addLesson}
         </>
       }

@@ -27,7 +27,7 @@ export function ThemePage() {
     <Page
       title={t('common:nav.theme')}
       subtitle={t('theme.help')}
-      actions={<SaveStatus autosave={autosave} />}
+      actions={<SaveStatus status={autosave.status} />}
     >
       <SaveNotice autosave={autosave} />
       <WithAside aside={<ThemePreview settings={autosave.value} />}>

@@ -1,5 +1,6 @@
 import { Group, Text } from '@mantine/core';
 import { CircleAlert, CloudCheck, CloudOff, CloudUpload } from 'lucide-react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AutosaveControls } from './use-autosave';
 
@@ -14,13 +15,13 @@ const LOOKS = {
   conflict: NOT_SAVED,
 } as const;
 
-export function SaveStatus({ autosave }: { autosave: AutosaveControls }) {
+export const SaveStatus = memo(function SaveStatus({ status }: Pick<AutosaveControls, 'status'>) {
   const { t } = useTranslation();
-  const { Icon, colour, label } = LOOKS[autosave.status];
+  const { Icon, colour, label } = LOOKS[status];
   return (
     <Group role="status" aria-label={t('save.label')} gap={6} wrap="nowrap" c={colour}>
       <Icon size={18} />
       <Text size="sm">{t(label)}</Text>
     </Group>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { useSortable } from '@dnd-kit/sortable';
 import { CSS } from '@dnd-kit/utilities';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 export interface ListPlace {
@@ -11,7 +12,12 @@ export interface ListPlace {
 export function useSortableItem(id: string) {
   const { t } = useTranslation();
   const sortable = useSortable({ id, attributes: { roleDescription: t('sort.role') } });
-  const { index, items, transform, transition } = sortable;
+  const { index, items, transform, transition, setActivatorNodeRef, attributes, listeners } =
+    sortable;
+  const handle = useMemo(
+    () => ({ ref: setActivatorNodeRef, ...attributes, ...listeners }),
+    [setActivatorNodeRef, attributes, listeners],
+  );
   return {
     place: { index, isLast: index === items.length - 1 },
     item: {
@@ -19,6 +25,6 @@ export function useSortableItem(id: string) {
       style: { transform: CSS.Translate.toString(transform), transition },
       'data-dragging': sortable.isDragging || undefined,
     },
-    handle: { ref: sortable.setActivatorNodeRef, ...sortable.attributes, ...sortable.listeners },
+    handle,
   };
 }

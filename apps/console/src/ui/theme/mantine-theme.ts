@@ -87,7 +87,13 @@ export function mantineTheme(closeLabel: string) {
       Modal: { defaultProps: { ...dialog, xOffset: '2.5vw', radius: 'lg', centered: true } },
       Notification: { defaultProps: { ...closable, withBorder: true } },
       Menu: {
-        defaultProps: { shadow: 'md', position: 'bottom-end', withInitialFocusPlaceholder: false },
+        defaultProps: {
+          shadow: 'md',
+          position: 'bottom-end',
+          withInitialFocusPlaceholder: false,
+          // By default even a closed menu hears every key, and a long lesson has hundreds of them.
+          clickOutsideEvents: ['mousedown', 'touchstart'],
+        },
       },
       Overlay: { defaultProps: { bg: 'var(--icc-scrim)' } },
       Popover: { defaultProps: { shadow: 'md' } },

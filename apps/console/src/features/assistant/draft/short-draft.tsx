@@ -32,7 +32,7 @@ export function ShortDraft({ draft, scene, isComplete, summary, children }: Shor
       subtitle={
         <Group gap="sm">
           <NotSentBadge />
-          <SaveStatus autosave={draft.autosave} />
+          <SaveStatus status={draft.autosave.status} />
         </Group>
       }
       actions={

@@ -43,7 +43,7 @@ export function DraftEditor<D extends Draft>(props: DraftEditorProps<D>) {
       <header className={styles.bar}>
         <BackLink {...back} />
         {badge}
-        <SaveStatus autosave={autosave} />
+        <SaveStatus status={autosave.status} />
         <Group gap="sm" className={styles.tools}>
           <LessonTools hasPhone={hasPhone} hasKeyboard={hasKeyboard} onKeyboard={keyboard.toggle} />
           {action}

@@ -49,7 +49,7 @@ export function RemarkField({ classId, student, onType }: RemarkFieldProps) {
         error={problemWith(remarkSchema, text)}
         onChange={({ target }) => autosave.setValue({ text: target.value })}
       />
-      <SaveStatus autosave={autosave} />
+      <SaveStatus status={autosave.status} />
     </Stack>
   );
 }

@@ -5,7 +5,7 @@ import { useWriting, within, withinItem } from '../../../../editors';
 import { BlockSummary } from '../blocks/block-summary';
 import { BLOCK_ICONS, BlockEditor } from '../blocks/block-editor';
 import { blocksOf, isLesson, narrowed } from '../draft/draft';
-import { useDraft } from '../draft/draft-provider';
+import { useDraft, useDraftStore } from '../draft/draft-provider';
 import { Card } from './card';
 import type { CardPlace } from './card-menu';
 import { versionNotes } from './versions';
@@ -14,7 +14,7 @@ export const BlockCard = memo(function BlockCard(place: CardPlace) {
   const { t } = useTranslation('lesson');
   const { language } = useWriting();
   const block = useDraft(({ draft }) => blocksOf(draft).find(({ id }) => id === place.id));
-  const editDraft = useDraft((state) => state.edit);
+  const editDraft = useDraftStore().getState().edit;
   const edit = useMemo(
     () => withinItem<Block>(within(narrowed(editDraft, isLesson), 'blocks'), place.id),
     [editDraft, place.id],

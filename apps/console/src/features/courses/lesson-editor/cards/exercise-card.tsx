@@ -9,7 +9,7 @@ import {
   within,
   withinItem,
 } from '../../../../editors';
-import { useDraft } from '../draft/draft-provider';
+import { useDraft, useDraftStore } from '../draft/draft-provider';
 import { Card } from './card';
 import type { CardPlace } from './card-menu';
 import { Excerpt } from './excerpt';
@@ -19,7 +19,7 @@ export const ExerciseCard = memo(function ExerciseCard(place: CardPlace) {
   const { t } = useTranslation(['lesson', 'editors']);
   const writing = useWriting();
   const exercise = useDraft(({ draft }) => draft.exercises.find(({ id }) => id === place.id));
-  const editDraft = useDraft((state) => state.edit);
+  const editDraft = useDraftStore().getState().edit;
   const edit = useMemo(
     () => withinItem<Exercise>(within(editDraft, 'exercises'), place.id),
     [editDraft, place.id],

@@ -8,8 +8,9 @@ import {
 } from '@icc/domain';
 import { Paper, Text } from '@mantine/core';
 import { useForceUpdate } from '@mantine/hooks';
+import type { EditorProps } from '@tiptap/pm/view';
 import { EditorContent, useEditor } from '@tiptap/react';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setter, useWriting, within } from '../../../../../editors';
 import type { BlockProps } from '../block-props';
@@ -61,11 +62,9 @@ function RichTextInput({ language, value, onChange }: RichTextInputProps) {
   const [content] = useState(() => toDocument(value));
   const shown = useRef(value);
   const redraw = useForceUpdate();
-  const editor = useEditor({
-    extensions,
-    content,
-
-    editorProps: {
+  // Given a new object, the editor would update its view a second time at every key.
+  const editorProps = useMemo<EditorProps>(
+    () => ({
       attributes: {
         role: 'textbox',
         'aria-multiline': 'true',
@@ -76,7 +75,13 @@ function RichTextInput({ language, value, onChange }: RichTextInputProps) {
       },
       // Tab moves on to the next control, rather than nest a list that a lesson can't hold.
       handleDOMEvents: { keydown: (_view, { key }) => key === 'Tab' },
-    },
+    }),
+    [language, t],
+  );
+  const editor = useEditor({
+    extensions,
+    content,
+    editorProps,
     onUpdate({ editor: changed }) {
       shown.current = fromDocument(changed.getJSON());
       onChange(shown.current);
