@@ -27,7 +27,10 @@ export function connect(databaseUrl: string, onError: (error: Error) => void) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: 20_000,
-    idleTimeoutMillis: 60_000,
+    // A new connection plans each prepared statement five times over, so those that are open stay.
+    idleTimeoutMillis: 0,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 60_000,
     // Compiling a query to machine code costs far more than any of ours takes to run. The default
     // price of a random page is a spinning disk's, at which whole tables are read for one row.
     options: '-c jit=off -c random_page_cost=1.1',
