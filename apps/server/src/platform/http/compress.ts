@@ -4,8 +4,8 @@ import type { onSendHookHandler } from 'fastify';
 /** Anything shorter travels in one packet as it is. */
 const WORTH_ZIPPING = 1_200;
 
-/** Chunks this small come from Node's pool of buffers. */
-const QUICKLY = { level: constants.Z_BEST_SPEED, chunkSize: 4_000 };
+/** The window is cleared for each reply, and chunks this small come from Node's pool of buffers. */
+const QUICKLY = { level: constants.Z_BEST_SPEED, windowBits: 13, chunkSize: 4_000 };
 
 const TAKES_GZIP = /\bgzip\b(?!\s*;\s*q=0[.0]*\s*(,|$))/i;
 
