@@ -1,9 +1,12 @@
 import { contract, TOPICS } from '@icc/api';
+import { createORPCClient } from '@orpc/client';
+import { OpenAPILink } from '@orpc/openapi-client/fetch';
 import { afterEach, describe, expect, test } from 'vitest';
 import { scriptedDrafter } from '../../../../dev/stand-ins/models';
 import { newScene } from '../../test/access-scene';
 import { followed } from '../../test/assistant';
 import { checkpoint } from '../../test/checkpoint';
+import { signInOf } from '../../test/outsiders';
 import { listenAs } from '../../test/sockets';
 import { refusedWith, startWorld } from '../../test/world';
 
@@ -41,6 +44,26 @@ test.each(routes)('$name needs a session', async ({ method, path }) => {
     method,
   });
   expect(response.status).toBe(401);
+});
+
+test("a student's unexpired token opens no route once its session has ended", async () => {
+  const signedOut = await world.newStudent({ code: room.code });
+  const authorization = `Bearer ${await signedOut.session.accessToken()}`;
+  await world.db
+    .deleteFrom('session')
+    .where('id', '=', await signInOf(signedOut))
+    .execute();
+  const api = createORPCClient(
+    new OpenAPILink(contract, { url: `${world.url}/api`, headers: { authorization } }),
+  );
+
+  for (const route of routes.filter(
+    ({ path, name }) => path.startsWith('/students/') && name in inputs,
+  )) {
+    const request = call({ api }, route, { ...inputs[route.name], studentId: signedOut.id });
+    await expect(request, route.name).rejects.toMatchObject({ code: 'UNAUTHORIZED' });
+  }
+  await restore();
 });
 
 /** A student is tried in the other student's name, and in their own. */

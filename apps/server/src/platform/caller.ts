@@ -1,7 +1,8 @@
 import { refusal } from '@icc/api';
 import { jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
-import { prepare } from './database/prepare';
+import type { Database } from './database/connect';
+import { prepare, type Operand } from './database/prepare';
 import type { Role } from './database/tables';
 import type { Secrets } from './secrets';
 import type { Services } from './services';
@@ -49,18 +50,26 @@ async function claimsOf({ accessKey }: Secrets, token: string): Promise<Claims |
   return result?.payload ?? null;
 }
 
-const usersOfSession = prepare<{ sessionId: string }>()((db, arg) =>
+export const usersOfSession = (db: Database, sessionId: Operand) =>
   db
     .selectFrom('session')
     .innerJoin('user', 'user.authSubject', 'session.accountId')
     .whereRef('user.role', '=', 'session.role')
-    .where('session.id', '=', arg('sessionId'))
-    .select(['user.id', 'user.role', 'user.instituteId', 'user.isOwner', 'session.accountId']),
+    .where('session.id', '=', sessionId);
+
+const findUsers = prepare<{ sessionId: string }>()((db, arg) =>
+  usersOfSession(db, arg('sessionId')).select([
+    'user.id',
+    'user.role',
+    'user.instituteId',
+    'user.isOwner',
+    'session.accountId',
+  ]),
 );
 
 /** Null once the session has ended. */
 export async function callerOf({ db }: Services, sessionId: string): Promise<Caller | null> {
-  const users = await usersOfSession(db, { sessionId });
+  const users = await findUsers(db, { sessionId });
   if (!users[0]) return null;
 
   const { id, role, accountId, instituteId, isOwner } = users[0];
@@ -68,10 +77,15 @@ export async function callerOf({ db }: Services, sessionId: string): Promise<Cal
   return { sessionId, accountId, role, userIds: users.map((user) => user.id), teacher };
 }
 
-/** Takes an access token, bare or as an Authorization header. */
-export async function authenticate(services: Services, credential = ''): Promise<Caller> {
-  const claims = await claimsOf(services.secrets, credential.replace(/^Bearer /i, ''));
-  const caller = claims && (await callerOf(services, claims.sid));
+/** Takes an access token, bare or as an Authorization header. Its session may since have ended. */
+export async function claimedSession({ secrets }: Services, credential = ''): Promise<string> {
+  const claims = await claimsOf(secrets, credential.replace(/^Bearer /i, ''));
+  if (!claims) throw refusal('UNAUTHORIZED');
+  return claims.sid;
+}
+
+export async function authenticate(services: Services, credential?: string): Promise<Caller> {
+  const caller = await callerOf(services, await claimedSession(services, credential));
   if (!caller) throw refusal('UNAUTHORIZED');
   return caller;
 }

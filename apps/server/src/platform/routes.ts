@@ -13,8 +13,8 @@ export interface RequestContext extends Services {
   reply: FastifyReply;
 }
 
-// A handler can only be written on one of these four, so no route lacks an audience. Which rows
-// that audience may reach is said by the filters in access.ts.
+// A handler can only be written on one of these, or on that of one-trip.ts, so no route lacks an
+// audience. Which rows that audience may reach is said by the filters in access.ts.
 
 export const forAnyone = implement(contract).$context<RequestContext>();
 

@@ -17,7 +17,12 @@ function copyScalar(value: unknown) {
 function listCopier({ tests }: Schema, copyItem: Copier): Copier {
   const max = tests.find((test) => test.OPTIONS?.name === 'max')?.OPTIONS?.params?.max;
   const end = typeof max === 'number' ? max + 1 : Infinity;
-  return (value) => (Array.isArray(value) ? value.slice(0, end).map(copyItem) : copyScalar(value));
+  const copy = (items: unknown[]) => items.slice(0, end).map(copyItem);
+  const copyOnce = oncePer(copy);
+  return (value) => {
+    if (!Array.isArray(value)) return copyScalar(value);
+    return Object.isFrozen(value) ? copyOnce(value) : copy(value);
+  };
 }
 
 function recordCopier(shape: Record<string, object>): Copier {
@@ -45,7 +50,7 @@ const copierOf = oncePer((schema: unknown): Copier => {
 
 /**
  * Copies what the schema declares and nothing else. A list is cut just past its limit, because
- * yup would walk all of it before refusing it.
+ * yup would walk all of it before refusing it. A frozen list is taken never to change, at any depth.
  */
 export function keepDeclared<T>(schema: object, value: T): T;
 export function keepDeclared(schema: object, value: unknown): unknown {

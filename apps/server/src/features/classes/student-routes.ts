@@ -2,7 +2,7 @@ import { refusal } from '@icc/api';
 import { normaliseClassCode } from '@icc/domain';
 import { joinedClasses } from '../../platform/access';
 import type { Database } from '../../platform/database/connect';
-import { prepare } from '../../platform/database/prepare';
+import { forStudentInOneTrip, prepareWithSession } from '../../platform/one-trip';
 import type { RateLimit } from '../../platform/rate-limits';
 import { forStudent } from '../../platform/routes';
 import { comingSessionsJson } from '../live/sessions';
@@ -19,7 +19,7 @@ const routes = forStudent.classes;
 
 const UNKNOWN_CODES: RateLimit = { name: 'class-code', times: 20, minutes: 15 };
 
-const classCards = prepare<{ studentId: string }>()((db, arg) =>
+const classCards = prepareWithSession<{ studentId: string }>()((db, arg) =>
   joinedClasses(db, arg('studentId'))
     .orderBy('class.archivedAt', (order) => order.desc().nullsFirst())
     .orderBy('membership.joinedAt')
@@ -31,8 +31,8 @@ const classCards = prepare<{ studentId: string }>()((db, arg) =>
     .select(comingSessionsJson.as('liveSessions')),
 );
 
-export const home = routes.home.handler(async ({ context: { db }, input }) => ({
-  classes: (await classCards(db, input)).map((row) => ({
+export const home = forStudentInOneTrip.classes.home.handler(async ({ context, input }) => ({
+  classes: (await classCards(context, input)).map((row) => ({
     dueHomework: row.class.isArchived ? [] : row.dueHomework,
     corrections: row.corrections?.map(toCorrectionRow) ?? null,
     hifz: row.hifz,

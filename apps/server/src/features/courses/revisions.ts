@@ -9,7 +9,13 @@ interface RevisionContent {
   exercises: ExerciseRevision[];
 }
 
-const fetchContent = (db: Database, id: string): Promise<RevisionContent> => {
+/** A reply's schema cuts a frozen list once, and not at every request. */
+function frozen<Item>(items: Item[]) {
+  Object.freeze(items);
+  return items;
+}
+
+const fetchContent = async (db: Database, id: string): Promise<RevisionContent> => {
   const exercises = db
     .selectFrom('lessonExercise')
     .innerJoin('exerciseRevision', 'exerciseRevision.id', 'exerciseRevisionId')
@@ -17,11 +23,12 @@ const fetchContent = (db: Database, id: string): Promise<RevisionContent> => {
     .orderBy('position')
     .select(exerciseRevisionJson.as('exercise'));
 
-  return db
+  const content = await db
     .selectFrom('lessonRevision')
     .where('id', '=', id)
     .select(['blocks', sql<ExerciseRevision[]>`to_json(array${exercises})`.as('exercises')])
     .executeTakeFirstOrThrow();
+  return { blocks: frozen(content.blocks), exercises: content.exercises };
 };
 
 // Only accepted answers change what a revision holds, and a copy's name counts them.
@@ -36,6 +43,9 @@ const cache = new LRUCache<string, RevisionContent, { db: Database; id: string }
 export const revisionContent = (db: Database, id: string, keyVersion = 0) =>
   cache.forceFetch(`${id}:${keyVersion}`, { context: { db, id } });
 
-export const withoutTestKey = oncePer((exercise: ExerciseRevision): PublishedExercise =>
-  exercise.isTest ? { ...exercise, key: null } : exercise,
+const withoutTestKey = (exercise: ExerciseRevision): PublishedExercise =>
+  exercise.isTest ? { ...exercise, key: null } : exercise;
+
+export const withoutTestKeys = oncePer((exercises: ExerciseRevision[]) =>
+  frozen(exercises.map(withoutTestKey)),
 );

@@ -1,28 +1,29 @@
 import type { Inputs } from '@icc/api';
-import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { sql } from 'kysely';
+import { jsonArrayFrom, jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { joinedClasses, openLessons } from '../../platform/access';
-import { prepare } from '../../platform/database/prepare';
-import { forStudent, found } from '../../platform/routes';
+import { forStudentInOneTrip, prepareWithSession } from '../../platform/one-trip';
+import { found } from '../../platform/routes';
 import { joinedClassJson } from '../classes/columns';
 import { lessonFacts, toLessonProgress } from '../progress/lesson-progress';
 import { ATTEMPT_COLUMNS, latestPractice, toAttempt } from '../work/attempts';
 import { submissionColumns, triesLeft } from '../work/submissions';
-import { revisionContent, withoutTestKey } from './revisions';
+import { revisionContent, withoutTestKeys } from './revisions';
 
-const courseOfClass = prepare<Inputs['courses']['lessonsByCourse']>()((db, arg) =>
+const routes = forStudentInOneTrip.courses;
+
+const courseOfClass = prepareWithSession<Inputs['courses']['lessonsByCourse']>()((db, arg) =>
   joinedClasses(db, arg('studentId'))
     .where('class.id', '=', arg('classId'))
     .select([joinedClassJson.as('class'), lessonFacts.as('lessons')]),
 );
 
-export const lessonsByCourse = forStudent.courses.lessonsByCourse.handler(
-  async ({ context, input }) => {
-    const [row] = await courseOfClass(context.db, input);
-    return { class: found(row).class, lessons: found(row).lessons.map(toLessonProgress) };
-  },
-);
+export const lessonsByCourse = routes.lessonsByCourse.handler(async ({ context, input }) => {
+  const [row] = await courseOfClass(context, input);
+  return { class: found(row).class, lessons: found(row).lessons.map(toLessonProgress) };
+});
 
-const lessonOfClass = prepare<Inputs['courses']['lesson']>()((db, arg) =>
+const lessonOfClass = prepareWithSession<Inputs['courses']['lesson']>()((db, arg) =>
   openLessons(db, arg('studentId'))
     .where('class.id', '=', arg('classId'))
     .where('lesson.id', '=', arg('lessonId'))
@@ -37,10 +38,9 @@ const lessonOfClass = prepare<Inputs['courses']['lesson']>()((db, arg) =>
       'lesson.keyVersion',
       'lessonRevision.id as revisionId',
       'lessonRevision.title',
-      'tries',
-      'minutes',
-      'viewedBlockIds',
-      'completedAt',
+      jsonBuildObject({ tries: eb.ref('tries'), minutes: eb.ref('minutes') }).as('test'),
+      sql<string[]>`to_json(coalesce("viewedBlockIds", '{}'))`.as('viewedBlockIds'),
+      sql<boolean>`"completedAt" is not null`.as('isCompleted'),
       triesLeft.as('triesLeft'),
       jsonArrayFrom(
         latestPractice(db, arg('studentId'), arg('lessonId')).select(ATTEMPT_COLUMNS),
@@ -54,20 +54,15 @@ const lessonOfClass = prepare<Inputs['courses']['lesson']>()((db, arg) =>
     ]),
 );
 
-export const lesson = forStudent.courses.lesson.handler(async ({ context: { db }, input }) => {
-  const [row] = await lessonOfClass(db, input);
-  const { tries, minutes, viewedBlockIds, completedAt, attempts, ...summary } = found(row);
-  const { blocks, exercises } = await revisionContent(db, summary.revisionId, summary.keyVersion);
+export const lesson = routes.lesson.handler(async ({ context, input }) => {
+  const row = found((await lessonOfClass(context, input))[0]);
+  const { blocks, exercises } = await revisionContent(context.db, row.revisionId, row.keyVersion);
   const isCurrent = ({ exerciseRevisionId }: { exerciseRevisionId: string }) =>
     exercises.some(({ revisionId }) => revisionId === exerciseRevisionId);
 
-  return {
+  return Object.assign({}, row, {
     blocks,
-    exercises: exercises.map(withoutTestKey),
-    test: { tries, minutes },
-    viewedBlockIds: viewedBlockIds ?? [],
-    isCompleted: completedAt !== null,
-    attempts: attempts.filter(isCurrent).map(toAttempt),
-    ...summary,
-  };
+    exercises: withoutTestKeys(exercises),
+    attempts: row.attempts.filter(isCurrent).map(toAttempt),
+  });
 });

@@ -4,6 +4,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { joinedClasses, openHomework, reachesMember, wasThereWhenDue } from '../../platform/access';
 import { exists } from '../../platform/database/columns';
 import { prepare } from '../../platform/database/prepare';
+import { forStudentInOneTrip, prepareWithSession } from '../../platform/one-trip';
 import { pageOf } from '../../platform/paging';
 import { forStudent, found } from '../../platform/routes';
 import { joinedClassJson } from '../classes/columns';
@@ -21,7 +22,7 @@ const PLACE = sql`"handIn" is null, "dueAt", id`;
 const isAsked = sql<boolean>`(class."archivedAt" is null and ${wasThereWhenDue})`;
 
 const listOfStudent = (isFirstPage: boolean) =>
-  prepare<Inputs['homework']['homeworkForUser']>()((db, arg) => {
+  prepareWithSession<Inputs['homework']['homeworkForUser']>()((db, arg) => {
     const own = joinedClasses(db, arg('studentId'))
       .crossJoin('assignment')
       .crossJoin('homework')
@@ -51,9 +52,9 @@ const listOfStudent = (isFirstPage: boolean) =>
 // Two statements, because PostgreSQL would plan one with a null cursor afresh at every call.
 const [firstPage, laterPage] = [listOfStudent(true), listOfStudent(false)];
 
-export const homeworkForUser = routes.homeworkForUser.handler(
-  async ({ context: { db }, input }) => {
-    const [row] = await (input.after ? laterPage : firstPage)(db, input);
+export const homeworkForUser = forStudentInOneTrip.homework.homeworkForUser.handler(
+  async ({ context, input }) => {
+    const [row] = await (input.after ? laterPage : firstPage)(context, input);
     const { classes, homework } = found(row);
     const { rows, next } = pageOf(homework, PHONE_PAGE, 'id');
     return { classes: classes.map((row) => row.class), homework: rows, next };

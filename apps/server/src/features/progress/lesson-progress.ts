@@ -53,19 +53,16 @@ export const lessonFacts = sql<LessonFacts[]>`(
 export function toLessonProgress(facts: LessonFacts): LessonProgress {
   const [id, title, totalBlocks, hasTest, viewed, wasCompleted, testSubmitted, percent, marking] =
     facts;
-  const counts = { completedBlocks: viewed ?? 0, totalBlocks, hasTest };
-  const score = {
-    percent,
-    isFinal: marking === 'final',
-    ...(marking === 'handedBack' && { isHandedBack: true }),
-  };
-  return {
-    id,
-    title,
-    ...counts,
-    ...lessonStanding({ ...counts, started: viewed !== null, wasCompleted, testSubmitted }),
-    score: testSubmitted ? score : null,
-  };
+  const [started, completedBlocks] = [viewed !== null, viewed ?? 0];
+  const study = { started, wasCompleted, completedBlocks, totalBlocks, hasTest, testSubmitted };
+  const score =
+    marking === 'handedBack'
+      ? { percent, isFinal: false, isHandedBack: true }
+      : { percent, isFinal: marking === 'final' };
+  return Object.assign(
+    { id, title, completedBlocks, totalBlocks, hasTest, score: testSubmitted ? score : null },
+    lessonStanding(study),
+  );
 }
 
 interface CourseStanding {

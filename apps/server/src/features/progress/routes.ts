@@ -1,5 +1,6 @@
 import { joinedClasses } from '../../platform/access';
 import { prepare } from '../../platform/database/prepare';
+import { forStudentInOneTrip } from '../../platform/one-trip';
 import { forStudent, found } from '../../platform/routes';
 import { joinedClassJson } from '../classes/columns';
 import { revisionContent } from '../courses/revisions';
@@ -21,9 +22,9 @@ const classesWithLessons = prepare<{ studentId: string }>()((db, arg) =>
 );
 
 export const progress = {
-  viewBlocks: routes.viewBlocks.handler(async ({ context, input }) => {
+  viewBlocks: forStudentInOneTrip.progress.viewBlocks.handler(async ({ context, input }) => {
     const { db } = context;
-    const intake = found(await intakeForLesson(db, input));
+    const intake = found(await intakeForLesson(context, input));
     const { blocks } = await revisionContent(db, input.lessonRevisionId, intake.keyVersion);
     const blockIds = blocks.map(({ id }) => id).filter((id) => input.blockIds.includes(id));
     await recordViews(db, { ...intake, blockIds });

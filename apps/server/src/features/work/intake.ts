@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { everJoinedClasses } from '../../platform/access';
 import type { Database } from '../../platform/database/connect';
 import { prepare, type Operand } from '../../platform/database/prepare';
+import { prepareWithSession } from '../../platform/one-trip';
 import { exerciseRevisionJson } from '../courses/exercise-revisions';
 import { closingTime, deliveryColumns, takesWork, type Sender } from './delivery';
 
@@ -21,7 +22,7 @@ const revisionsTakingWork = (db: Database, studentId: Operand, classId: Operand)
       sql<string[]>`array["lessonRevision".id, lesson."revisionId"]`.as('revisionIds'),
     ]);
 
-const byLesson = prepare<Sender & { lessonRevisionId: string }>()((db, arg) =>
+const byLesson = prepareWithSession<Sender & { lessonRevisionId: string }>()((db, arg) =>
   revisionsTakingWork(db, arg('studentId'), arg('classId')).where(
     'lessonRevision.id',
     '=',

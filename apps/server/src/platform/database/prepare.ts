@@ -4,6 +4,8 @@ import type { DB } from './tables';
 /** A value, or its place in a prepared statement. */
 export type Operand<T = string> = T | Expression<T>;
 
+export type Arg<Args> = <Name extends keyof Args>(name: Name) => Expression<Args[Name]>;
+
 class Placeholder<Args> {
   constructor(readonly pick: (args: Args) => unknown) {}
 }
@@ -18,12 +20,7 @@ export const statementName = (text: string) => names.get(text);
  */
 export const prepare =
   <Args>() =>
-  <Row>(
-    build: (
-      db: Kysely<DB>,
-      arg: <Name extends keyof Args>(name: Name) => Expression<Args[Name]>,
-    ) => Compilable<Row>,
-  ) => {
+  <Row>(build: (db: Kysely<DB>, arg: Arg<Args>) => Compilable<Row>) => {
     let compiled: CompiledQuery<Row> | undefined;
 
     return async (db: Kysely<DB>, args: Args): Promise<Row[]> => {
@@ -34,6 +31,6 @@ export const prepare =
       const parameters = compiled.parameters.map((value) =>
         value instanceof Placeholder ? value.pick(args) : value,
       );
-      return (await db.executeQuery<Row>({ ...compiled, parameters })).rows;
+      return (await db.executeQuery<Row>(Object.assign({}, compiled, { parameters }))).rows;
     };
   };
