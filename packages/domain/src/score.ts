@@ -37,11 +37,10 @@ export function itemScore({ points, auto, grade, isHandedBack }: ScoredItem): Fr
 }
 
 export function testScore(items: readonly ScoredItem[]): TestScore {
-  const marked = items.flatMap((item) => {
-    const score = itemScore(item);
-    return score ? { score, points: item.points } : [];
-  });
-  const earned = marked.reduce((sum, { score }) => sum.add(score), new Fraction(0));
+  const marked = items
+    .map((item) => ({ score: itemScore(item), points: item.points }))
+    .filter(({ score }) => score);
+  const earned = marked.reduce((sum, { score }) => sum.add(score ?? 0), new Fraction(0));
   const possible = marked.reduce((sum, { points }) => sum + points, 0);
   return {
     percent: possible === 0 ? null : percentOf(earned, possible),

@@ -67,7 +67,7 @@ export function vowellingWords(question: Question, answer: Answer | null): Vowel
       const isOpen = question.scope === 'all' ? takesHarakat(letter) : endings.has(letter.id);
       const placed = isOpen ? (placedOn.get(letter.id) ?? '').replace(letter.harakat, '') : '';
       const harakat = harakatOf(letter.harakat + placed);
-      return { ...letter, harakat, text: letter.seat + harakat, placed, isOpen };
+      return Object.assign({}, letter, { harakat, text: letter.seat + harakat, placed, isOpen });
     });
     return { text: opening + letters.map(letterText).join(''), letters };
   });

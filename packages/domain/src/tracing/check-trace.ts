@@ -29,7 +29,8 @@ const isDot = ([start, ...rest]: Point[]) =>
 const totalLength = (lines: Point[][]) => lines.reduce((sum, line) => sum + lengthOf(line), 0);
 
 function liesAlong(lines: Point[][], guides: Point[][]): boolean {
-  const samples = lines.flatMap((line) => resample(line, SAMPLE_STEP));
+  // flatMap would take longer than the geometry does.
+  const samples = Array<Point>().concat(...lines.map((line) => resample(line, SAMPLE_STEP)));
   const near = samples.filter((point) => isNear(point, guides, TRACE_TOLERANCE));
   return near.length >= samples.length * PASS_SHARE;
 }

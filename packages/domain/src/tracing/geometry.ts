@@ -4,7 +4,7 @@ export interface Point {
 }
 
 export const pointsOf = (flat: readonly number[]): Point[] =>
-  flat.flatMap((x, index) => (index % 2 === 0 ? { x, y: flat[index + 1] ?? 0 } : []));
+  flat.filter((_value, index) => index % 2 === 0).map((x, at) => ({ x, y: flat[at * 2 + 1] ?? 0 }));
 
 export const distance = (a: Point, b: Point): number =>
   Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
