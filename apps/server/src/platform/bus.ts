@@ -11,7 +11,8 @@ export type Notice =
   | { type: 'interrupted' };
 
 const CHANNEL = 'icc';
-const BATCH_MS = 25;
+const NOTIFY_ALL = `select count(pg_notify('${CHANNEL}', notice::text)) from json_array_elements($1) as notice`;
+const BATCH_MS = 50;
 const RECONNECT_MS = 1_000;
 /** Keeps a notice under PostgreSQL's 8,000 bytes. */
 const USERS_PER_NOTICE = 150;
@@ -45,7 +46,7 @@ export async function openBus(databaseUrl: string, pool: pg.Pool, log: Log) {
     pending.clear();
     if (batch.length === 0) return;
     await pool
-      .query('select pg_notify($1, notice) from unnest($2::text[]) as notice', [CHANNEL, batch])
+      .query({ name: 'notify', text: NOTIFY_ALL, values: [`[${batch.join()}]`] })
       .catch(warn);
   }
 
