@@ -80,8 +80,9 @@ function Caption({ caption }: { caption: Localised }) {
 
 export function BlockPartView({ part }: { part: BlockPart }) {
   switch (part.type) {
-    case 'aya':
-      return <AyaText aya={part.aya} />;
+    case 'ayat':
+      // Keyed by place, so that a recycled row keeps its views.
+      return part.ayat.map((aya, place) => <AyaText key={place} aya={aya} />);
     case 'passageFoot':
       return <PassageFoot />;
     case 'gridLine':

@@ -6,10 +6,14 @@ import {
   type Localised,
   type PublishedExercise,
 } from '@icc/domain';
+import { inRuns } from './aya-runs';
+
+/** A list is laid out afresh whenever a row comes or goes, so a row of ayat fills a screen or two. */
+const RUN_CHARACTERS = 900;
 
 export type BlockPart =
   | { type: 'opening'; block: Block }
-  | { type: 'aya'; aya: Aya }
+  | { type: 'ayat'; ayat: Aya[] }
   | { type: 'passageFoot' }
   | { type: 'gridLine'; cells: GridCell[]; columns: number; letters: number }
   | { type: 'caption'; caption: Localised }
@@ -21,10 +25,10 @@ export type Row = { key: string } & (
   | { type: 'exercise'; exercise: PublishedExercise; number: number }
 );
 
-function bodyOf(block: Block): BlockPart[] {
+function bodyOf(block: Block, runLength: number): BlockPart[] {
   if (block.kind === 'quran' && block.passage) {
-    const ayat = block.passage.ayat.map((aya): BlockPart => ({ type: 'aya', aya }));
-    return [...ayat, { type: 'passageFoot' }];
+    const runs = inRuns(block.passage.ayat, runLength);
+    return [...runs.map((ayat): BlockPart => ({ type: 'ayat', ayat })), { type: 'passageFoot' }];
   }
   if (block.kind !== 'soundGrid') return [];
 
@@ -38,11 +42,12 @@ function bodyOf(block: Block): BlockPart[] {
   }));
 }
 
-export function partsOf(block: Block): BlockPart[] {
+/** By default, each aya is a part of its own. */
+export function partsOf(block: Block, runLength = 0): BlockPart[] {
   if (!BLOCK_KINDS.includes(block.kind)) return [{ type: 'unknown' }];
   const caption: BlockPart[] =
     'caption' in block ? [{ type: 'caption', caption: block.caption }] : [];
-  return [{ type: 'opening', block }, ...bodyOf(block), ...caption];
+  return [{ type: 'opening', block }, ...bodyOf(block, runLength), ...caption];
 }
 
 /** A passage or a grid is many rows, so that a list draws only what is in view. */
@@ -51,7 +56,7 @@ export function lessonRows(
   exercises: readonly PublishedExercise[],
 ): Row[] {
   const reading = blocks.flatMap((block) =>
-    partsOf(block).map((part, index): Row => ({
+    partsOf(block, RUN_CHARACTERS).map((part, index): Row => ({
       key: `${block.id}:${index}`,
       type: 'block',
       blockId: block.id,

@@ -66,8 +66,8 @@ export function Board({ room, block, width }: { room: Room; block: Block; width:
             {wordsOf(index)}
           </Text>
         );
-      case 'aya':
-        return <AyaText aya={row.aya}>{wordsOf(index)}</AyaText>;
+      case 'ayat':
+        return row.ayat[0] && <AyaText aya={row.ayat[0]}>{wordsOf(index)}</AyaText>;
       case 'gridLine':
         return <GridLine {...row} width={width} pointedAt={index === line ? word : undefined} />;
       default:
