@@ -1,9 +1,9 @@
-import { isFilled, type Kind, type PublishedExercise } from '@icc/domain';
-import { SPACE } from '@icc/theme';
+import { isFilled, oncePer, type Kind, type PublishedExercise } from '@icc/domain';
+import { SPACE, type Theme } from '@icc/theme';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, makeStyles, Text, ThemeProvider, useTheme } from '../ui';
+import { Icon, makeStyles, Text, ThemeContext, useTheme } from '../ui';
 import { solutionOf, type MarkedAnswer } from './answers';
 import { AnswerView } from './exercise-view';
 
@@ -31,6 +31,12 @@ export function correctionFor(
   return marked.outcome === 'right' || isShown ? null : solutionOf(exercise);
 }
 
+/** What is chosen in a correction is right, and must not take the colour of a red brand. */
+const inGreen = oncePer(({ colours, ...theme }: Theme): Theme => ({
+  ...theme,
+  colours: { ...colours, primary: colours.right },
+}));
+
 interface CorrectionProps {
   exercise: PublishedExercise;
   solution: MarkedAnswer['answer'];
@@ -39,14 +45,7 @@ interface CorrectionProps {
 export function Correction({ exercise, solution }: CorrectionProps) {
   const { t } = useTranslation('players');
   const styles = useStyles();
-  const { colours, fonts } = useTheme();
-  // What is chosen here is right, and must not take the colour of a red brand.
-  const brand = {
-    primary: colours.right.fill,
-    secondary: colours.secondary.fill,
-    fontHeading: fonts.heading,
-    fontBody: fonts.body,
-  };
+  const theme = inGreen(useTheme());
   const title = t(exercise.kind === 'writtenAnswer' ? 'modelAnswer' : 'rightAnswer');
 
   // It takes the focus, since it holds no control by which a keyboard could scroll to it.
@@ -59,9 +58,9 @@ export function Correction({ exercise, solution }: CorrectionProps) {
         </Text>
         <View style={styles.rule} />
       </View>
-      <ThemeProvider brand={brand}>
+      <ThemeContext value={theme}>
         <AnswerView isSolution exercise={exercise} answer={solution} />
-      </ThemeProvider>
+      </ThemeContext>
     </View>
   );
 }

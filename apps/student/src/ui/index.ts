@@ -32,7 +32,7 @@ export { Tappable, type TappableProps } from './tappable';
 export { Text, type TextProps } from './text';
 export { TextField, type TextFieldProps } from './text-field';
 export { MostTextScale, PINNED_TEXT_SCALE, useIsCramped, useTextScale } from './text-scale';
-export { makeStyles, ThemeProvider, useTheme } from './theme';
+export { makeStyles, ThemeContext, ThemeProvider, useTheme } from './theme';
 export { showToast, Toasts } from './toasts';
 export { useTypeStyle, type TextVariant } from './typography';
 export { useAnnouncement } from './use-announcement';

@@ -2,7 +2,7 @@ import { deriveTheme, NEUTRAL_BRAND, type Brand, type Scheme, type Theme } from 
 import { createContext, use, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-const ThemeContext = createContext(deriveTheme(NEUTRAL_BRAND, 'light'));
+export const ThemeContext = createContext(deriveTheme(NEUTRAL_BRAND, 'light'));
 
 export const useTheme = (): Theme => use(ThemeContext);
 

@@ -48,7 +48,9 @@ export function HomeworkExerciseScreen() {
           {marked && <Feedback marked={marked} />}
         </>
       }
-      onChange={(changed) => void drafts.set(key, { answer: changed })}
+      onChange={(changed) => {
+        if (!drafts.get(key)?.isChecked) void drafts.set(key, { answer: changed });
+      }}
       onCheck={() => void drafts.set(key, { answer, isChecked: true })}
       onContinue={() => leaveFor(next?.id)}
       onClose={() => leaveFor()}

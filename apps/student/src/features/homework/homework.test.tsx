@@ -46,6 +46,8 @@ async function handInWith(submitHomework) {
   await screen.findByText('1 of 2');
   await tap('radio', 'False');
   await tap('button', 'Check');
+  // In the moment between the feedback and the marks.
+  await tap('radio', /^True/);
 
   await restart(DETAIL);
   await screen.findByText('Continue');

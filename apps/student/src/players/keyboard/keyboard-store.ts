@@ -40,5 +40,7 @@ export function attachField(field: FieldRef) {
 
 export const activeField = () => useKeyboard.getState().active?.current;
 
+export const putKeyboardAway = () => useKeyboard.setState({ active: null });
+
 export const setKeyboardOpen = (isChosen: boolean) =>
   useKeyboard.setState(({ fields, active }) => ({ isChosen, active: active ?? fields[0] ?? null }));

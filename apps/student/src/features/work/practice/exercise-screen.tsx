@@ -24,9 +24,10 @@ interface ExerciseProps {
 /** Only this much of the screen follows an answer on its way to the server. */
 function Verdict({ lesson, exercise, marked }: ExerciseProps & { marked: MarkedAnswer }) {
   const unsent = unsentAttempt(exercise, lesson, usePendingWork());
+  const isUnsent = unsent.length > 0;
   return (
-    <Feedback marked={marked} isUnsent={unsent.length > 0}>
-      <DeliveryAction unsent={unsent} />
+    <Feedback marked={marked} isUnsent={isUnsent}>
+      {isUnsent && <DeliveryAction unsent={unsent} />}
     </Feedback>
   );
 }

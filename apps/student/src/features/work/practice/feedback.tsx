@@ -2,7 +2,6 @@ import { RADIUS, SPACE } from '@icc/theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FadingIn } from '../../../device/motion';
 import { OUTCOME_LOOKS, Slips, type MarkedAnswer } from '../../../players';
 import { Icon, Text, tonesOf, useAnnouncement, useTheme } from '../../../ui';
 
@@ -24,7 +23,7 @@ export function Feedback({ marked: { outcome, parts }, isUnsent, children }: Fee
   useAnnouncement(title);
 
   return (
-    <FadingIn role="status" style={[styles.feedback, { backgroundColor }]}>
+    <View role="status" style={[styles.feedback, { backgroundColor }]}>
       <View style={styles.line}>
         <Icon icon={icon} size={26} tone={tone} />
         <Text variant="heading" tone={tone} style={styles.title}>
@@ -32,8 +31,8 @@ export function Feedback({ marked: { outcome, parts }, isUnsent, children }: Fee
         </Text>
         {children}
       </View>
-      <Slips parts={parts} most={MOST_SLIPS} />
-    </FadingIn>
+      {parts.some(({ slip }) => slip) && <Slips parts={parts} most={MOST_SLIPS} />}
+    </View>
   );
 }
 

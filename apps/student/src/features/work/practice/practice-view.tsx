@@ -9,13 +9,16 @@ import {
   ExercisePage,
   ExerciseView,
   isAnswered,
+  putKeyboardAway,
   type MarkedAnswer,
 } from '../../../players';
 import { Button } from '../../../ui';
 import { useIsRecording } from '../../../ui/media';
 import { StepHeader } from '../step-header';
 import { answerToMend } from './answer-to-mend';
+import { FeedbackFirst, FeedbackSlot } from './feedback-first';
 import { GuardedButton } from './guarded-button';
+import { useWarmMarking } from './use-warm-marking';
 
 interface PracticeViewProps {
   exercise: PublishedExercise;
@@ -42,8 +45,7 @@ interface PracticeViewProps {
   onClose: () => void;
 }
 
-/** One exercise on a screen of its own. It saves nothing, so the console's preview shows it too. */
-export function PracticeView(props: PracticeViewProps) {
+function PracticePage(props: PracticeViewProps) {
   const { exercise, number, total, answer, marked, countsFirstAnswer, onChange } = props;
   const { t } = useTranslation(['work', 'common']);
   const isRecording = useIsRecording();
@@ -80,14 +82,17 @@ export function PracticeView(props: PracticeViewProps) {
           ? { label: t('check') }
           : { label: t('send'), endIcon: SendHorizontal })}
         disabled={isRecording || isMissing}
-        onPress={props.onCheck}
+        onPress={() => {
+          putKeyboardAway();
+          props.onCheck();
+        }}
       />
     );
 
   return (
     <ExercisePage
       header={<StepHeader number={number} total={total} onClose={props.onClose} end={props.help} />}
-      notice={props.feedback}
+      notice={<FeedbackSlot />}
       lesserAction={countsFirstAnswer ? skip : tryAgain}
       action={action}
     >
@@ -100,5 +105,15 @@ export function PracticeView(props: PracticeViewProps) {
       />
       {solution && <Correction exercise={exercise} solution={solution} />}
     </ExercisePage>
+  );
+}
+
+/** One exercise on a screen of its own. It saves nothing, so the console's preview shows it too. */
+export function PracticeView(props: PracticeViewProps) {
+  useWarmMarking(props.exercise);
+  return (
+    <FeedbackFirst isMarked={props.marked !== null} feedback={props.feedback}>
+      <PracticePage {...props} />
+    </FeedbackFirst>
   );
 }
