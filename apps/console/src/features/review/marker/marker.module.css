@@ -1,4 +1,5 @@
-.marker {
+.marker,
+.tools {
   display: flex;
   flex-direction: column;
   gap: var(--mantine-spacing-md);
@@ -22,6 +23,13 @@
 
 .words {
   text-align: center;
+}
+
+.hint {
+  color: var(--icc-muted-text);
+  font-size: var(--mantine-font-size-xs);
+  text-align: center;
+  text-wrap: balance;
 }
 
 .unbroken {
@@ -60,6 +68,12 @@
   background: var(--icc-wrong-tint);
   box-shadow: inset 0 -2px var(--icc-wrong-text);
   color: var(--icc-wrong-text);
+}
+
+.pins {
+  display: flex;
+  flex-direction: column;
+  gap: var(--mantine-spacing-xs);
 }
 
 .pin {

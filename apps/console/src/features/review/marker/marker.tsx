@@ -1,5 +1,5 @@
 import type { ReviewItem } from '@icc/api';
-import { Button, Stack } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { useCallbackRef } from '@mantine/hooks';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -77,7 +77,7 @@ export function Marker({ item, knownFeedbackId, playsAtOnce, extraAction, onGive
   });
 
   const aside = (
-    <Stack gap="md">
+    <div className={styles.tools}>
       <ReplyPanel
         {...{ marking, grade, points, onChange, onRecord }}
         {...voice.statusOf(takeKey)}
@@ -86,7 +86,7 @@ export function Marker({ item, knownFeedbackId, playsAtOnce, extraAction, onGive
         hasRecordKey={!openPinId}
       />
       <SavedCorrections onAttach={onAttach} />
-    </Stack>
+    </div>
   );
 
   return (

@@ -1,5 +1,5 @@
 import { LIMITS } from '@icc/domain';
-import { ActionIcon, Button, Group, Stack, UnstyledButton } from '@mantine/core';
+import { ActionIcon, Button, Group, UnstyledButton } from '@mantine/core';
 import { useCallbackRef } from '@mantine/hooks';
 import { Play, Plus, X } from 'lucide-react';
 import { memo } from 'react';
@@ -38,7 +38,7 @@ export function Pins({ inHand, voice, onHear }: PinsProps) {
   }
 
   return (
-    <Stack role="group" aria-label={t('corrections')} gap="xs">
+    <div role="group" aria-label={t('corrections')} className={styles.pins}>
       {marking.pins.map((pin) => {
         const { id, atMs } = pin;
         const isOpen = id === openPinId || voice.statusOf(id).recording !== null;
@@ -85,6 +85,6 @@ export function Pins({ inHand, voice, onHear }: PinsProps) {
       {inHand.addGeneralPin && (
         <AddPin disabled={marking.pins.length >= LIMITS.pins} onClick={addGeneralPin} />
       )}
-    </Stack>
+    </div>
   );
 }

@@ -1,6 +1,5 @@
 import { isSameWord, recitedLines, toArabicDigits, wordKey } from '@icc/domain';
 import type { Pin, PublishedExercise, RecitedWord } from '@icc/domain';
-import { Text } from '@mantine/core';
 import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fontClasses } from '../../../ui';
@@ -62,9 +61,9 @@ export function RecitedWords({ exercise, ...pinning }: Pinning & { exercise: Pub
   return (
     <div>
       <TappableLines {...pinning} label={t('pinHelp')} lines={lines} isQuran={isQuran} />
-      <Text aria-hidden size="xs" c="dimmed" ta="center" style={{ textWrap: 'balance' }}>
+      <div aria-hidden className={styles.hint}>
         {t('pinHelp')}
-      </Text>
+      </div>
     </div>
   );
 }

@@ -33,5 +33,6 @@ export function Waveform({ listening }: { listening: Listening }) {
     return () => surfer.destroy();
   }, [media, scheme]);
 
-  return <div ref={ref} className={styles.drawing} hidden={!media || media !== element} />;
+  const visibility = media && media === element ? undefined : 'hidden';
+  return <div ref={ref} className={styles.drawing} style={{ visibility }} />;
 }

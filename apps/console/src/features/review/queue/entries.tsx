@@ -30,9 +30,14 @@ export const LoadAhead = memo(function LoadAhead(props: EntryProps) {
   return null;
 });
 
+/** A fresh copy of the queue most often holds the same answer. */
+const SteadyMarker = memo(function SteadyMarker(props: MarkerProps) {
+  return <Marker {...props} />;
+});
+
 type OpenEntryProps = EntryProps & Omit<MarkerProps, 'item'>;
 
 export const OpenEntry = memo(function OpenEntry({ entry, ready, ...marker }: OpenEntryProps) {
   const query = useItem({ entry, ready });
-  return <Loaded query={query}>{(item) => <Marker item={item} {...marker} />}</Loaded>;
+  return <Loaded query={query}>{(item) => <SteadyMarker item={item} {...marker} />}</Loaded>;
 });

@@ -19,6 +19,8 @@
 .card[data-open] {
   border-color: var(--icc-primary-border);
   outline: 1px solid var(--icc-primary-border);
+  /* On a layer of its own, typing doesn't repaint the cards around it. */
+  will-change: opacity;
 }
 
 .card[data-dragging] {
