@@ -28,11 +28,11 @@ export function serveApi(
   services: Services,
   { assistant, ...groups }: Record<string, Group> & { assistant: Group },
 ) {
-  function refuse(err: unknown, { context }: { context: RequestContext }) {
+  function refuse(err: unknown, { path }: { path: readonly string[] }) {
     const violation = violationIn(err);
     if (violation) throw refusal('INVALID_INPUT', violation);
     if (err instanceof ORPCError) return;
-    services.log.error({ err, route: context.request.routeOptions.url }, 'A request failed');
+    services.log.error({ err, route: path.join('.') }, 'A request failed');
     throw new ORPCError('INTERNAL_SERVER_ERROR');
   }
 
@@ -42,9 +42,10 @@ export function serveApi(
     return { request, reply, ...services };
   }
 
-  for (const procedure of Object.values(groups).flatMap((group) => Object.values(group))) {
+  function serve(procedure: AnyProcedure, names: string[]) {
     const { method = 'POST', path = '' } = procedure['~orpc'].route;
     const call = createProcedureClient(procedure, {
+      path: names,
       context: (context: RequestContext) => context,
       interceptors: [onError(refuse)],
     });
@@ -62,9 +63,16 @@ export function serveApi(
     });
   }
 
-  const streaming = new OpenAPIHandler<RequestContext>(assistant, {
-    clientInterceptors: [onError(refuse)],
-  });
+  for (const [feature, group] of Object.entries(groups)) {
+    for (const [name, procedure] of Object.entries(group)) serve(procedure, [feature, name]);
+  }
+
+  const streaming = new OpenAPIHandler<RequestContext>(
+    { assistant },
+    {
+      clientInterceptors: [onError(refuse)],
+    },
+  );
   async function stream(request: FastifyRequest, reply: FastifyReply) {
     const context = begin(request, reply);
     const { matched } = await streaming.handle(request, reply, { prefix: API_PATH, context });
