@@ -30,6 +30,9 @@ const deviceContents = (page) =>
     return JSON.stringify(contents);
   });
 
+// A site of its own, where no job left by another test makes ids while this one counts them.
+test.use({ settings: {} });
+
 test('journey deletion: a family takes its data, and nothing of it stays anywhere', async ({
   site,
   newBrowser,

@@ -69,7 +69,9 @@ export async function record(page, milliseconds = 2_000) {
 
 /** Waits until the app is installed, so that the page can be reloaded with no network. */
 export async function goOffline(page) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  // A page that was loading just as the worker took over gets no controller until its next load.
+  const workerState = async () => (await navigator.serviceWorker.getRegistration())?.active?.state;
+  await expect.poll(() => page.evaluate(workerState), { timeout: 60_000 }).toBe('activated');
   await page.context().setOffline(true);
 }
 
