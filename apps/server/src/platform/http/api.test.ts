@@ -1,3 +1,4 @@
+import { MAX_REQUEST_BYTES } from '@icc/api';
 import { LIMITS } from '@icc/domain';
 import { expect, test } from 'vitest';
 import { startWorld } from '../../../test/world';
@@ -35,6 +36,16 @@ test.each([
   ['a prototype', '{"__proto__":{"admin":true}}'],
 ])('%s is refused as invalid', async (_name, body) => {
   expect((await post(body)).code).toBe('INVALID_INPUT');
+});
+
+test('a body far past the limit gets its refusal, and not a broken connection', async () => {
+  const body = course({ padding: 'a'.repeat(MAX_REQUEST_BYTES * 4) });
+  for (let turn = 0; turn < 5; turn++) {
+    expect(await post(body)).toMatchObject({
+      code: 'TOO_LARGE',
+      data: { limit: MAX_REQUEST_BYTES },
+    });
+  }
 });
 
 test("another site's form can't post", async () => {

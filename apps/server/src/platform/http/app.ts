@@ -47,6 +47,8 @@ export async function createApp({
   app.setErrorHandler<FastifyError>((err, request, reply) => {
     const refused = asRefusal(err);
     if (!refused) app.log.error({ err, route: request.routeOptions.url }, 'A request failed');
+    // Closing on a device that is still sending would look to it like a failed network.
+    if (err.code === 'FST_ERR_CTP_BODY_TOO_LARGE') reply.removeHeader('connection');
     const answer = refused ?? new ORPCError('INTERNAL_SERVER_ERROR');
     return reply.status(answer.status).type('application/json').send(answer.toJSON());
   });
