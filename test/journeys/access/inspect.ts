@@ -20,7 +20,9 @@ async function take(page, step) {
 export async function inspect(page, screens, check = expectAccessible) {
   for (const [name, steps] of Object.entries(screens)) {
     for (const step of steps) await take(page, step);
-    await expect(page.getByLabel('Loading', { exact: true }), name).toHaveCount(0);
+    // A screen that was covered while it loaded keeps its skeleton until it is back in view.
+    const loading = page.getByLabel('Loading', { exact: true }).filter({ visible: true });
+    await expect(loading, name).toHaveCount(0);
     for (const preview of await page.locator('iframe:visible').all()) {
       await expect(shown(preview.contentFrame(), /./).first(), name).toBeVisible();
     }
