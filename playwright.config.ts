@@ -10,6 +10,8 @@ export default defineConfig({
   workers: Math.min(Math.max(availableParallelism() - 1, 2), 4),
   fullyParallel: true,
   forbidOnly: true,
+  // A test that passes only on its second try is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 240_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
