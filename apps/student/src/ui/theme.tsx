@@ -1,3 +1,4 @@
+import { oncePer } from '@icc/domain';
 import { deriveTheme, NEUTRAL_BRAND, type Brand, type Scheme, type Theme } from '@icc/theme';
 import { createContext, use, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -26,13 +27,7 @@ export function ThemeProvider({ brand = NEUTRAL_BRAND, scheme, children }: Theme
 
 /** Gives a hook for styles that are built once for each theme. */
 export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (theme: Theme) => T) {
-  const sheets = new WeakMap<Theme, T>();
-
-  function sheetFor(theme: Theme): T {
-    const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme));
-    sheets.set(theme, sheet);
-    return sheet;
-  }
+  const sheetFor = oncePer((theme: Theme): T => StyleSheet.create(build(theme)));
 
   return function useStyles(): T {
     return sheetFor(useTheme());

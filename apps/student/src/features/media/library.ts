@@ -1,10 +1,11 @@
+import { oncePer } from '@icc/domain';
 import NetInfo from '@react-native-community/netinfo';
 import type { Student } from '../../offline';
 import { classShelf, findCopy, removeCopies } from '../../offline/media/shelves';
 import { dropTake, keepTake } from '../../offline/media/takes';
 import type { MediaSource } from '../../ui/media';
 import { createDownloads, type Downloads } from './downloads';
-import { createLinks, type LinkTo } from './links';
+import { createLinks } from './links';
 
 /** Above any recording, sound or picture, and below all but the shortest videos. */
 const LARGE_BYTES = 5_000_000;
@@ -17,13 +18,7 @@ export interface Library extends MediaSource {
   keep: (classId: string, mediaIds: string[]) => Promise<boolean>;
 }
 
-const links = new WeakMap<Student, LinkTo>();
-
-function linksOf(student: Student) {
-  const linkTo = links.get(student) ?? createLinks(student.client, student.id);
-  links.set(student, linkTo);
-  return linkTo;
-}
+const linksOf = oncePer(({ client, id }: Student) => createLinks(client, id));
 
 export function downloadsOf(student: Student, classId: string): Downloads {
   const shelf = classShelf(student.id, classId);

@@ -1,4 +1,4 @@
-import type { AnswerOf } from '@icc/domain';
+import { oncePer, type AnswerOf } from '@icc/domain';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { Store } from '../../device/store';
@@ -26,25 +26,19 @@ export interface WorkInHand {
   outbox: Student['outbox'];
 }
 
-const opened = new WeakMap<Student, WorkInHand>();
-
 function sharedBetweenTabs<T>(store: Store<T>) {
   const kept = createKept(store);
   store.watch(() => void kept.load());
   return kept;
 }
 
-function workOf(student: Student): WorkInHand {
-  const work: WorkInHand = opened.get(student) ?? {
-    drafts: sharedBetweenTabs(student.store('drafts')),
-    sittings: sharedBetweenTabs(student.store('sittings')),
-    questions: sharedBetweenTabs(student.store('questions')),
-    portions: sharedBetweenTabs(student.store('portions')),
-    outbox: student.outbox,
-  };
-  opened.set(student, work);
-  return work;
-}
+const workOf = oncePer((student: Student): WorkInHand => ({
+  drafts: sharedBetweenTabs(student.store('drafts')),
+  sittings: sharedBetweenTabs(student.store('sittings')),
+  questions: sharedBetweenTabs(student.store('questions')),
+  portions: sharedBetweenTabs(student.store('portions')),
+  outbox: student.outbox,
+}));
 
 export const useWorkInHand = (): WorkInHand => workOf(useStudent());
 
