@@ -1,9 +1,9 @@
 import type { Compilable, Expression, SqlBool } from 'kysely';
-import { authenticate, claimedSession, ownStudent, usersOfSession } from './caller';
+import { claimedSession, ownStudent, usersOfSession } from './caller';
 import { exists } from './database/columns';
 import type { Database } from './database/connect';
 import { prepare, type Arg } from './database/prepare';
-import { forAnyone, type RequestContext } from './routes';
+import { callerIn, forAnyone, type RequestContext } from './routes';
 
 // A round trip to PostgreSQL is a fifth of what a student's busiest requests cost. So theirs make
 // the checks of `forStudent` inside their first statement.
@@ -37,11 +37,8 @@ export const prepareWithSession =
         context.db,
         Object.assign({}, args, { sessionId: context.sessionId }),
       );
-      if (rows.length === 0)
-        ownStudent(
-          await authenticate(context, context.request.headers.authorization),
-          args.studentId,
-        );
+      // No rows may mean an ended session or another family's student, each with its own refusal.
+      if (rows.length === 0) ownStudent(await callerIn(context), args.studentId);
       return rows;
     };
   };

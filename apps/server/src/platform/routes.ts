@@ -18,7 +18,7 @@ export interface RequestContext extends Services {
 
 export const forAnyone = implement(contract).$context<RequestContext>();
 
-const callerIn = (context: RequestContext) =>
+export const callerIn = (context: RequestContext) =>
   authenticate(context, context.request.headers.authorization);
 
 export const forAccount = forAnyone.use(async ({ context, next }) =>
